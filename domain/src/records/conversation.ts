@@ -1,0 +1,4 @@
+import { z } from 'zod';
+import { instant, localDate, localTime } from '../localTime.ts';
+
+export const conversation = z.strictObject({ startedAt: instant, localDate, localTime });
