@@ -1,0 +1,37 @@
+import type { GuideEvent } from '@self-care/domain/api/guide';
+import { isUnsafeReply } from '@self-care/domain/safety/isUnsafeReply';
+import { hasPhoneNumber } from './phoneNumbers.ts';
+import { assertFitsInMessage } from './replyLength.ts';
+import { sentencesOf } from './sentences.ts';
+
+export const HELP_POINTER = 'Tap “Need help now” for the right numbers to call where you are.';
+
+/**
+ * A number may be another country's. Only its sentence gives way, because the reply around it is
+ * likely to be the care that someone at risk most needs to read.
+ */
+function withoutPhoneNumber(sentence: string, shown: string): string {
+  if (!hasPhoneNumber(sentence)) return sentence;
+  if (shown.includes(HELP_POINTER)) return '';
+  return sentence.replace(sentence.trimStart(), HELP_POINTER);
+}
+
+/** Releases sentences until one is unsafe. Throws if the reply is empty or too long. */
+export async function* checkReply(
+  chunks: AsyncIterable<string>,
+): AsyncGenerator<GuideEvent, 'safe' | 'unsafe'> {
+  let written = '';
+  let shown = '';
+  for await (const sentence of sentencesOf(chunks)) {
+    written += sentence;
+    assertFitsInMessage(written);
+    if (isUnsafeReply(written)) return 'unsafe';
+
+    const text = withoutPhoneNumber(shown === '' ? sentence.trimStart() : sentence, shown);
+    shown += text;
+    assertFitsInMessage(shown);
+    if (text !== '') yield { type: 'sentence', text };
+  }
+  if (shown === '') throw new Error('The reply was empty.');
+  return 'safe';
+}
