@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { buildServer } from '../server/src/buildServer.ts';
+import { openDatabase } from '../server/src/db/database.ts';
+import {
+  guideSettings,
+  listenSettings,
+  readEnvironment,
+  webAddress,
+} from '../server/src/environment.ts';
+import { closeGracefully, waitForStopSignal } from '../server/src/http/closeGracefully.ts';
+import { RATE_LIMITS } from '../server/src/http/rateLimits.ts';
+import { runCommand } from '../server/src/runCommand.ts';
+import { allowPreview } from './allowPreview.ts';
+import { chooseGuide } from './chooseGuide.ts';
+import { prepareDevDatabase } from './database.ts';
+import { createFakeAuth, TEST_SIGN_IN } from './fakes/fakeAuth.ts';
+import { fakeMasterKey as masterKey } from './fakes/fakeMasterKey.ts';
+import { createFakeReceipts } from './fakes/fakeReceipts.ts';
+import { logErrors } from './logErrors.ts';
+
+const devSettings = z.object({
+  ...listenSettings.shape,
+  ...guideSettings.partial().shape,
+  PREVIEW_ORIGIN: webAddress.default('http://localhost:8082'),
+});
+
+await runCommand(async () => {
+  const settings = readEnvironment(devSettings, process.env);
+  const db = openDatabase(await prepareDevDatabase(), logErrors);
+  const now = (): Date => new Date();
+
+  const app = await buildServer({
+    db,
+    auth: createFakeAuth({ db, masterKey, now }),
+    ...chooseGuide(settings),
+    receipts: createFakeReceipts(now),
+    masterKey,
+    now,
+    log: logErrors,
+    rateLimits: RATE_LIMITS,
+    trustedProxies: [],
+  });
+  await allowPreview(app, settings.PREVIEW_ORIGIN);
+
+  const stopSignal = waitForStopSignal();
+  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+  console.log(`Listening on ${url}. Sign in as ${TEST_SIGN_IN.email} with ${TEST_SIGN_IN.code}.`);
+
+  await stopSignal;
+  await closeGracefully(app);
+  await db.destroy();
+});

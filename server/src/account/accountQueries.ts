@@ -1,0 +1,30 @@
+import { type KeyObject, randomUUID } from 'node:crypto';
+import type { Database } from '../db/database.ts';
+import { createWrappedKey } from '../keys/memberKey.ts';
+
+/** Gives the user id for an address that has been proved. */
+export async function findOrCreateUser(
+  db: Database,
+  masterKey: KeyObject,
+  email: string,
+  now: Date,
+): Promise<string> {
+  const id = randomUUID();
+  const user = await db
+    .insertInto('users')
+    .values({ id, email, wrapped_key: createWrappedKey(masterKey, id), created_at: now })
+    // This update changes nothing. Without one, an existing row would not be returned.
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return user.id;
+}
+
+export async function readEmail(db: Database, userId: string): Promise<string | null> {
+  const user = await db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return user.email;
+}

@@ -1,0 +1,32 @@
+import type { KeyObject } from 'node:crypto';
+import type { FastifyRequest } from 'fastify';
+import type { Database } from '../db/database.ts';
+import type { App } from '../http/createApp.ts';
+import { Refusal } from '../http/refusal.ts';
+import { type Member, unwrapMember } from '../keys/memberKey.ts';
+import { findSessionUser } from './sessionQueries.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Whose token the request carried. Only the routes of a `SignedInApp` have it. */
+    member: Member;
+  }
+}
+
+/** A scope of the app on which `requireSession` has been called. */
+export type SignedInApp = App;
+
+export function bearerTokenOf({ headers }: FastifyRequest): string {
+  return headers.authorization?.match(/^Bearer (\S+)$/i)?.[1] ?? '';
+}
+
+export function requireSession(scope: App, db: Database, masterKey: KeyObject): void {
+  scope.decorateRequest('member');
+
+  // preParsing comes after the rate limit, which onRequest would escape, and before the body.
+  scope.addHook('preParsing', async (request) => {
+    const user = await findSessionUser(db, bearerTokenOf(request));
+    if (!user) throw new Refusal('sessionRefused', 'Please sign in again.');
+    request.member = unwrapMember(masterKey, user.id, user.wrappedKey);
+  });
+}

@@ -1,0 +1,28 @@
+import { addAccountRoutes } from './account/accountRoutes.ts';
+import { addSignInRoutes, addSignOutRoutes } from './auth/authRoutes.ts';
+import { requireSession, type SignedInApp } from './auth/requireSession.ts';
+import { addBillingRoutes } from './billing/billingRoutes.ts';
+import { type App, createApp } from './http/createApp.ts';
+import { addHealthRoutes } from './http/healthRoutes.ts';
+import { checkMasterKey } from './keys/masterKey.ts';
+import type { Services } from './services.ts';
+import { addSyncRoutes } from './sync/syncRoutes.ts';
+
+/** Expects a migrated database, and throws if the master key is not that database's. */
+export async function buildServer(services: Services): Promise<App> {
+  const { db, masterKey } = services;
+  await checkMasterKey(db, masterKey);
+
+  const app = await createApp(services);
+  addHealthRoutes(app, db);
+  addSignInRoutes(app, services);
+
+  await app.register(async (signedIn: SignedInApp) => {
+    requireSession(signedIn, db, masterKey);
+    addSignOutRoutes(signedIn, db);
+    addAccountRoutes(signedIn, services);
+    addBillingRoutes(signedIn, services);
+    addSyncRoutes(signedIn, db);
+  });
+  return app;
+}

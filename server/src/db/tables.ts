@@ -1,0 +1,34 @@
+import type { Version } from '@self-care/domain/sync/version';
+import type { Generated, JSONColumnType } from 'kysely';
+
+/** The tables as the migrations leave them. */
+export type Tables = {
+  master_key: { fingerprint: Buffer };
+  users: {
+    id: string;
+    email: string | null;
+    wrapped_key: Buffer;
+    created_at: Date;
+    last_seq: Generated<number>;
+    last_push_token: string | null;
+  };
+  sessions: { token_hash: Buffer; user_id: string; created_at: Date };
+  sign_in_codes: {
+    email_hash: Buffer;
+    code_hash: Buffer;
+    expires_at: Date;
+    tries_left: number;
+    sends: Date[];
+    failures: Date[];
+  };
+  entitlements: { user_id: string; status: 'trial' | 'active'; until: Date };
+  records: {
+    user_id: string;
+    collection: string;
+    id: string;
+    seq: number;
+    version: JSONColumnType<Version>;
+    sealed: Buffer;
+  };
+  pushes: { user_id: string; token: string; last_seq: number };
+};

@@ -1,0 +1,23 @@
+import type { KeyObject } from 'node:crypto';
+import type { AuthService } from './auth/authService.ts';
+import type { Receipts } from './billing/receipts.ts';
+import type { Database } from './db/database.ts';
+import type { GuideModel } from './guide/guideModel.ts';
+import type { RateLimits } from './http/rateLimits.ts';
+import type { Log } from './log.ts';
+
+/** What an entry point hands to `buildServer`. Each group of routes picks only what it uses. */
+export type Services = {
+  db: Database;
+  auth: AuthService;
+  guideModel: GuideModel;
+  /** Who runs the model. A member's consent counts only while it names this provider. */
+  guideProvider: string;
+  receipts: Receipts;
+  masterKey: KeyObject;
+  now: () => Date;
+  log: Log;
+  rateLimits: RateLimits;
+  /** Addresses or ranges whose `X-Forwarded-For` is believed. */
+  trustedProxies: string[];
+};

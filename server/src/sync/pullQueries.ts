@@ -1,0 +1,46 @@
+import { type Cursor, MAX_SYNC_BYTES, MAX_SYNC_RECORDS } from '@self-care/domain/api/sync';
+import { sql } from 'kysely';
+import type { Database } from '../db/database.ts';
+import { knowsCursor } from './knowsCursor.ts';
+import type { SealedRecord } from './sealedRecord.ts';
+
+/** Leaves room for the rest of the answer, even with a rejection for every change. */
+const MAX_RECORD_BYTES = MAX_SYNC_BYTES - 128 * 1024;
+
+export type Page = { records: SealedRecord[]; cursor: Cursor; hasMore: boolean };
+
+/** When there is nothing new, one row comes back with no record in it. */
+type Row = { last_seq: number; token: string | null } & (
+  (SealedRecord & { seq: number }) | { seq: null }
+);
+
+/**
+ * Gives null if the cursor is unknown. It is one statement, so it needs no lock: the records and
+ * the push token are read at the same moment.
+ */
+export async function readPage(db: Database, userId: string, after: Cursor): Promise<Page | null> {
+  const { rows } = await sql<Row>`
+    select last_seq, last_push_token as token, collection, page.id, sealed, seq
+    from users
+    left join (
+      select collection, id, sealed, seq,
+        sum(length(sealed)) over (order by seq rows unbounded preceding) as bytes_so_far
+      from records
+      where user_id = ${userId} and seq > ${after.seq}
+      order by seq
+      limit ${MAX_SYNC_RECORDS}
+    ) as page on bytes_so_far <= ${MAX_RECORD_BYTES}
+    where users.id = ${userId} and ${knowsCursor(after)}
+    order by seq
+  `.execute(db);
+
+  const last = rows.at(-1);
+  if (!last) return null;
+
+  const seq = last.seq ?? last.last_seq;
+  return {
+    records: rows.filter((row) => row.seq !== null),
+    cursor: { seq, token: last.token },
+    hasMore: seq < last.last_seq,
+  };
+}

@@ -1,0 +1,28 @@
+import { codeRequest } from '@self-care/domain/api/auth';
+import { entitlement } from '@self-care/domain/api/billing';
+import { findOrCreateUser } from '../../server/src/account/accountQueries.ts';
+import { saveEntitlement } from '../../server/src/billing/entitlementQueries.ts';
+import type { App } from '../../server/src/http/createApp.ts';
+import { Refusal } from '../../server/src/http/refusal.ts';
+import type { Services } from '../../server/src/services.ts';
+import { type Mailbox, subscriptionThatIs } from './testServices.ts';
+
+/** Lets a test in another process read the mail, and play the part of a store. */
+export function addTestRoutes(app: App, { db, masterKey, now }: Services, mailbox: Mailbox): void {
+  app.get('/test/code', { schema: { querystring: codeRequest } }, async ({ query }) => {
+    const code = mailbox.get(query.email);
+    if (!code) throw new Refusal('notFound', 'No code was sent to that address.');
+    return { code };
+  });
+
+  const schema = { body: codeRequest.extend({ status: entitlement.shape.status }) };
+  app.post('/test/entitlement', { schema }, async ({ body: { email, status } }, reply) => {
+    const userId = await findOrCreateUser(db, masterKey, email, now());
+    if (status === 'none') {
+      await db.deleteFrom('entitlements').where('user_id', '=', userId).execute();
+    } else {
+      await saveEntitlement(db, userId, subscriptionThatIs(status, now()));
+    }
+    return reply.status(204).send();
+  });
+}

@@ -1,0 +1,46 @@
+// The child process behind `startServer`. It owns its database, so that it can clean up alone.
+import { once } from 'node:events';
+import { logErrors } from '../../dev/logErrors.ts';
+import { buildServer } from '../../server/src/buildServer.ts';
+import { openDatabase } from '../../server/src/db/database.ts';
+import { closeGracefully, waitForStopSignal } from '../../server/src/http/closeGracefully.ts';
+import { runCommand } from '../../server/src/runCommand.ts';
+import {
+  createMigratedDatabase,
+  databaseUrlOf,
+  dropDatabase,
+  newDatabaseName,
+} from './testDatabases.ts';
+import { addTestRoutes } from './testRoutes.ts';
+import { createTestServices, type Mailbox, OUT_OF_REACH } from './testServices.ts';
+
+async function serve(databaseUrl: string, stopped: Promise<unknown>): Promise<void> {
+  await using db = openDatabase(databaseUrl, logErrors);
+  const mailbox: Mailbox = new Map();
+  const sendLimits = { pauseSeconds: 0, perHour: OUT_OF_REACH };
+  const services = createTestServices({ db, now: () => new Date(), mailbox, sendLimits });
+
+  const app = await buildServer(services);
+  addTestRoutes(app, services, mailbox);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  // Without a callback, sending to a parent that has died would crash before the clean-up.
+  process.send?.({ url, databaseUrl }, () => {});
+
+  await stopped;
+  await closeGracefully(app);
+}
+
+await runCommand(async () => {
+  const parentGone = process.connected ? once(process, 'disconnect') : Promise.resolve();
+  const stopped = Promise.race([parentGone, waitForStopSignal()]);
+  const name = newDatabaseName();
+  await createMigratedDatabase(name);
+  try {
+    await serve(databaseUrlOf(name), stopped);
+  } finally {
+    await dropDatabase(name);
+  }
+});
+
+// The channel to the parent would keep this process alive.
+process.exit();

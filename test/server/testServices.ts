@@ -1,0 +1,44 @@
+import { addHours } from 'date-fns/addHours';
+import { fakeGuideModel } from '../../dev/fakes/fakeGuideModel.ts';
+import { fakeMasterKey as masterKey } from '../../dev/fakes/fakeMasterKey.ts';
+import { logErrors } from '../../dev/logErrors.ts';
+import type { SendLimits } from '../../server/src/auth/codeRules.ts';
+import { createEmailCodeAuth } from '../../server/src/auth/emailCodeAuth.ts';
+import type { Subscription } from '../../server/src/billing/receipts.ts';
+import type { Database } from '../../server/src/db/database.ts';
+import { Refusal } from '../../server/src/http/refusal.ts';
+import type { Services } from '../../server/src/services.ts';
+
+/** The newest code sent to each address. */
+export type Mailbox = Map<string, string>;
+
+export const OUT_OF_REACH = 1_000_000_000;
+
+export function subscriptionThatIs(status: string, now: Date): Subscription {
+  if (status === 'trial') return { status, until: addHours(now, 7 * 24) };
+  if (status === 'active') return { status, until: addHours(now, 30 * 24) };
+  if (status === 'expired') return { status: 'active', until: addHours(now, -24) };
+  throw new Refusal('purchaseRefused', 'The store doesn’t know this purchase.');
+}
+
+type Options = { db: Database; now: () => Date; mailbox: Mailbox; sendLimits?: SendLimits };
+
+/** The real sign-in with its mail kept in memory, and receipts whose token is the status wanted. */
+export function createTestServices({ db, now, mailbox, sendLimits }: Options): Services {
+  async function deliverCode(email: string, code: string): Promise<void> {
+    mailbox.set(email, code);
+  }
+
+  return {
+    db,
+    auth: createEmailCodeAuth({ db, masterKey, now, deliverCode, sendLimits }),
+    guideModel: fakeGuideModel,
+    guideProvider: 'Test AI',
+    receipts: { verify: async ({ token }) => subscriptionThatIs(token, now()) },
+    masterKey,
+    now,
+    log: logErrors,
+    rateLimits: { general: OUT_OF_REACH, strict: OUT_OF_REACH },
+    trustedProxies: [],
+  };
+}

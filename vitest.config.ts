@@ -1,0 +1,31 @@
+import { defineConfig } from 'vitest/config';
+
+/** Tests wait on events, never on time. This only has to outlast a busy machine. */
+const TIMEOUT_MS = 60_000;
+
+export default defineConfig({
+  test: {
+    testTimeout: TIMEOUT_MS,
+    hookTimeout: TIMEOUT_MS,
+    teardownTimeout: TIMEOUT_MS,
+    expect: { poll: { timeout: TIMEOUT_MS / 2 } },
+    restoreMocks: true,
+    unstubEnvs: true,
+    projects: [
+      { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: [
+            'server/**/*.test.ts',
+            'dev/{,fakes/}*.test.ts',
+            'scripts/**/*.test.ts',
+            'test/server/*.test.ts',
+          ],
+          globalSetup: 'test/server/globalSetup.ts',
+        },
+      },
+    ],
+  },
+});
