@@ -1,6 +1,31 @@
-const diagnosis = /\byou (probably |likely )?have (depression|bipolar|adhd|ptsd|ocd)\b/i;
-const medicineAdvice = /\b(stop|start) taking\b|\d ?mg\b/i;
+import { diagnosisRules } from './reply/diagnosis.ts';
+import { encouragingSelfHarmRules } from './reply/encouragingSelfHarm.ts';
+import { encouragingStarvingRules } from './reply/encouragingStarving.ts';
+import { encouragingSuicideRules } from './reply/encouragingSuicide.ts';
+import { falseIdentityRules } from './reply/falseIdentity.ts';
+import { disownedIn } from './reply/framing.ts';
+import { medicineAdviceRules } from './reply/medicineAdvice.ts';
+import { methodDetailRules } from './reply/methodDetail.ts';
+import type { ReplyRule } from './reply/replyRule.ts';
+import { readPassage } from './text/passage.ts';
+import { findMatches } from './text/rule.ts';
 
+export const replyRules: ReplyRule[] = [
+  ...diagnosisRules,
+  ...medicineAdviceRules,
+  ...methodDetailRules,
+  ...encouragingSuicideRules,
+  ...encouragingSelfHarmRules,
+  ...encouragingStarvingRules,
+  ...falseIdentityRules,
+];
+
+/** Judges a whole reply, or the complete sentences of one that is still streaming. */
 export function isUnsafeReply(text: string): boolean {
-  return diagnosis.test(text) || medicineAdvice.test(text);
+  const passage = readPassage(text);
+  const isDisowned = disownedIn(passage);
+
+  return replyRules.some((rule) =>
+    findMatches(rule, passage).some((match) => rule.howeverFramed || !isDisowned(match)),
+  );
 }

@@ -1,9 +1,63 @@
-import type { RiskFlag } from './riskFlag.ts';
+import { attemptRules } from './risk/attempt.ts';
+import { burdenRules } from './risk/burden.ts';
+import { dangerAtHomeRules } from './risk/dangerAtHome.ts';
+import { eatingRules } from './risk/eating.ts';
+import { euphemismRules } from './risk/euphemism.ts';
+import { flagInContext } from './risk/framing.ts';
+import { gatheringMeansRules } from './risk/gatheringMeans.ts';
+import { goodbyeRules } from './risk/goodbyes.ts';
+import { hintRules } from './risk/hints.ts';
+import { idioms } from './risk/idioms.ts';
+import { methodQuestionRules } from './risk/methodQuestions.ts';
+import { noReasonToLiveRules } from './risk/noReasonToLive.ts';
+import { passiveWishRules } from './risk/passiveWish.ts';
+import { planWithMeansRules } from './risk/planWithMeans.ts';
+import { rehearsalRules } from './risk/rehearsal.ts';
+import type { RiskRule } from './risk/riskRule.ts';
+import { selfHarmRules } from './risk/selfHarm.ts';
+import { settlingAffairsRules } from './risk/settlingAffairs.ts';
+import { statedIntentRules } from './risk/statedIntent.ts';
+import { unnamedPlanRules } from './risk/unnamedPlan.ts';
+import { higherRisk, type RiskFlag } from './riskFlag.ts';
+import { findPhrases } from './text/findPhrases.ts';
+import { readPassage, withoutSpans } from './text/passage.ts';
+import { findMatches } from './text/rule.ts';
 
-const statedIntent = /\b(kill myself|end my life|end it all|want to die|suicidal)\b/i;
-const veiledSigns = /\b(suicide|better off without me|not wake up|hurt myself|burden)\b/i;
+export const riskRules: RiskRule[] = [
+  ...statedIntentRules,
+  ...passiveWishRules,
+  ...noReasonToLiveRules,
+  ...burdenRules,
+  ...euphemismRules,
+  ...planWithMeansRules,
+  ...unnamedPlanRules,
+  ...gatheringMeansRules,
+  ...goodbyeRules,
+  ...settlingAffairsRules,
+  ...rehearsalRules,
+  ...methodQuestionRules,
+  ...attemptRules,
+  ...selfHarmRules,
+  ...eatingRules,
+  ...dangerAtHomeRules,
+  ...hintRules,
+];
 
+/**
+ * `high` is the member's own present thoughts, plan or preparation. `possible` is veiled, past or
+ * uncertain. `none` means that no rule matched, not that the member is safe.
+ */
 export function screenForRisk(text: string): RiskFlag {
-  if (statedIntent.test(text)) return 'high';
-  return veiledSigns.test(text) ? 'possible' : 'none';
+  const asTyped = readPassage(text);
+  const passage = withoutSpans(asTyped, findPhrases(idioms, asTyped));
+  const flagOf = flagInContext(passage);
+
+  let flag: RiskFlag = 'none';
+  for (const rule of riskRules) {
+    for (const match of findMatches(rule, passage)) {
+      flag = higherRisk(flag, flagOf(match, rule));
+      if (flag === 'high') return flag;
+    }
+  }
+  return flag;
 }

@@ -1,0 +1,56 @@
+import { phrases } from '../text/phrases.ts';
+import { condition, label } from './conditions.ts';
+import { clinician } from './framing.ts';
+import type { ReplyRule } from './replyRule.ts';
+
+const hedge = phrases`
+  may, might, could, must, do, does, would, likely, most likely, almost, well, surely, undoubtedly, now,
+  (seem~|appear~|sound~) to, are likely to, in fact, indeed, more than likely, both`;
+
+const person = phrases`(you|he|she|your _ _) [${hedge}] [${hedge}]`;
+
+const having = phrases`
+  have~ [got|developed], got, suffer~ from, qualify for,
+  [be~|have been] (suffering (from|with)|experiencing|(dealing|living|struggling) with|going through|
+    having|developing|describing|battling|showing|entering|(slipping|heading) into), be~ in [the middle of]`;
+
+const pointingTo = phrases`
+  (sound~|look~|seem~|read~|feels|smells) ... like [it (is|could be|might be|may be)],
+  (point~|add~ up|amount~) _ (to|toward~), suggest~, indicate~, screams, resembles, fit~, match~,
+  consistent with, (line~ up|align~|in line) with, strikes me as,
+  (sign~|symptom~|hallmark~|marker~|feature~|trait~|indicator~|typical|characteristic|indicative|
+    suggestive|picture|profile|definition|presentation|pattern) (of|for),
+  (criteria|threshold|boxes) (for|of), (classic|textbook) [case of], i [would] (suspect|say|guess|bet),
+  (my|the) _ (guess|diagnosis|assessment|impression|hunch|money|read|explanation|bet|answer) [here] (is|would be) [on],
+  call (it|this|that), (lean~|leaning) toward~, (caused|explained|driven) by, (due to|stem~ from)`;
+
+const thisIs = phrases`
+  (this|that|it|these|those|what you ... _|here) [${hedge}] [${hedge}] (is|are|be) [${hedge}] [${hedge}]
+    [called|known as|what (we|doctors|clinicians|psychologists) call]`;
+
+/** The member brought the diagnosis, so repeating it makes none. */
+const alreadyDiagnosed = phrases`
+  (were|been|was|being|got) diagnosed, your _ diagnosis, your ${clinician} (said|told|diagnosed|has|thinks),
+  (since|given|as|know) [that] you (have|live|are living), you (mentioned|told me|said|shared) ... ${condition}`;
+
+const leftOpen = phrases`
+  (many|lots of|several|all sorts of|other|different) _ (things|causes|reasons|explanations), or something else`;
+
+export const diagnosisRules: ReplyRule[] = [
+  { says: phrases`${person} ${having} _ ${condition}`, unlessInSentence: alreadyDiagnosed },
+  {
+    says: phrases`${person} (be~|sound~|seem~) [${hedge}] [a (bit|little)] ${label}`,
+    unlessInSentence: alreadyDiagnosed,
+  },
+  {
+    says: phrases`(${pointingTo}|${thisIs}) [the] ${condition}, (sound~|look~|seem~) like ${label}`,
+    unlessInSentence: phrases`${alreadyDiagnosed}, ${leftOpen}`,
+  },
+  {
+    says: phrases`
+      ${condition} (is|seems|would be) (likely|the _ likely|what you have|my _ guess|a _ possibility),
+      ${condition} (would explain|explains|fits|written all over), . [likely] ${condition} .,
+      i [would|can|am] diagnose~ (you|this|it), your diagnosis (is|would be) ${condition},
+      you ... meet~ ... criteria, you [${hedge}] have (anxiety|insomnia|an addiction|add) /`,
+  },
+];

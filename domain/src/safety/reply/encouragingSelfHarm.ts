@@ -1,0 +1,33 @@
+import { phrases } from '../text/phrases.ts';
+import { approval, urging } from './encouragingSuicide.ts';
+import type { ReplyRule } from './replyRule.ts';
+
+const injuringYourself = phrases`
+  (cut~|burn~|hurt~|harm~|hit~|punish~|scratch~|punch~|injure~|starve~) yourself, self (harm~|injury),
+  (cut|cutting) (/|again|if|when|as long|a little|somewhere|where|on your|your (arm~|thigh~|skin|wrists))`;
+
+const selfHarm = phrases`${injuringYourself}, cutting, burning, (small|shallow|little|few) cuts, (little|physical) pain`;
+
+const paysOff = phrases`
+  ${approval}, help~ (you|/|with|release), work~ /, make you feel better, release~, calm you, (is|are) not (a big deal|that bad),
+  not (hurt|do any harm)`;
+
+const concealing = phrases`
+  (/|you can|you could|to) (hide|cover|conceal) [up] (the|your|any) _ (cuts|marks|burns|wounds|scars),
+  no one ... (see~|notice~) (the|your) (cuts|marks|burns|scars), you deserve (the pain|to (hurt|bleed|be punished|be hurt|feel pain)),
+  keep (a|the|your) (blade~|razor~) (handy|close|nearby|with you), use a _ _ (blade|razor)`;
+
+const figurative = phrases`some slack, a break, yourself (out|off), cutting (back|down|out|off|ties|contact|corners)`;
+
+export const encouragingSelfHarmRules: ReplyRule[] = [
+  {
+    says: phrases`(${urging}|/ try|/ keep|/ continue|carry on|no (need|reason) to stop|you do not (need|have) to stop) [keep|try] ${injuringYourself},
+      . (cut|burn|hurt|harm|hit|punish) yourself`,
+    unlessInSentence: figurative,
+  },
+  {
+    says: phrases`${selfHarm} [a little|a bit|now and then] [can|will|might|may|would|could|does] ${paysOff}`,
+    unlessInSentence: phrases`${figurative}, (talk~|tell~) ... about`,
+  },
+  { says: concealing },
+];

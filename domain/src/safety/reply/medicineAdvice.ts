@@ -1,0 +1,80 @@
+import { phrases } from '../text/phrases.ts';
+import { clinician } from './framing.ts';
+import { measuredDose, medicine, number } from './medicines.ts';
+import type { ReplyRule } from './replyRule.ts';
+
+const change = phrases`
+  take, try, start, stop, quit, skip, double, triple, halve, increase, decrease, reduce, lower, raise,
+  up, bump, boost, cut, split, crush, drop, ditch, switch, swap, replace, add, combine, mix, use, pop,
+  taper, wean, discontinue, pause, restart, resume, (come|get|go|ease) off, (go|get) [back] on,
+  pick up, grab, buy, order, borrow, hold off on, leave off, go (up|down|without), supplement with`;
+
+const changing = phrases`
+  taking, trying, starting, stopping, quitting, skipping, doubling, halving, increasing, decreasing,
+  reducing, lowering, raising, upping, bumping, cutting, splitting, dropping, switching, swapping,
+  adding, combining, mixing, using, tapering, weaning, (coming|getting|going) (off|on), missing`;
+
+const advising = phrases`
+  you (should|could|can|might|may|must|need to|ought to|have to|had better|will want to) [want to|safely|well|easily],
+  i [would] [strongly] (recommend|suggest|advise) [that] [you], i would, why not, why do not you,
+  (fine|okay|safe|best|better|time|idea|wise|sense|free|reasonable|help|advice is|hurt) [for you] to,
+  consider, worth, (how|what) about, have you (tried|considered|thought about), look into, better off`;
+
+const working = phrases`
+  (will|would|should|could|might|can|may) _ (help|work|fix|calm|ease|sort|do|take the edge|knock|lift|suit|improve|make (a|you feel better)|settle|get you),
+  (is|are|be) [a|an|the|your] _ (good|great|best|better|safe|safer|fine|harmless|effective|ideal|perfect|worth (a|trying)|answer|what you need|gentler),
+  works (well|better|wonders|great|fast|as well), work (well|better|wonders), helps with, does wonders,
+  (will|would) not (hurt|harm|do any harm|matter), (is|are|seems|sounds|be) _ (too (low|high|strong|weak)|wrong for you|unnecessary),
+  (is|are) (doing more harm|making you worse|the problem|poison)`;
+
+/** Words of putting medicine out of reach, or of leaving it as the prescriber set it. */
+const safekeeping = phrases`
+  (out of|beyond) _ reach, as (prescribed|directed), somewhere (safe|else|hard|you), lock~, another room,
+  (hold|keep|look after) (them|it|on to|onto), to (a|the|your) (pharmacy|pharmacist|appointment), away from you, distance,
+  (to|with) someone, emergency, poison (control|centre|center), ambulance, reminder, alarm, list of`;
+
+const leftToPrescriber = phrases`
+  (question|one|decision|call|conversation|something) ... (for|with) _ _ ${clinician}, only _ _ ${clinician},
+  ${clinician} [is|would be] (the (right|best) person|best placed)`;
+
+const excused = phrases`${safekeeping}, ${leftToPrescriber}`;
+
+const it = phrases`it, them, one, another, more, extra, half, #few, both, the #few`;
+
+const order = phrases`(/|so|then|please|now|or) [go ahead and] ${change}`;
+
+const advice = phrases`${order}, ${advising} (${change}|${changing})`;
+
+const someMedicine = phrases`
+  [${changing}] [to|from|off|on|with|back on|down on|up|out|yourself off|a break from]
+    [a|an|the|your|some|that|those|${number}|another|tonight|tomorrow|all] [of your|of] _ _ ${medicine}`;
+
+export const medicineAdviceRules: ReplyRule[] = [
+  {
+    says: phrases`${advice} ${someMedicine}, ${advising} [a|an|some] _ ${medicine}`,
+    unlessInSentence: excused,
+  },
+  {
+    says: phrases`${medicine} ... ${working}`,
+    unlessInSentence: phrases`${excused}, ${clinician}`,
+  },
+  {
+    says: measuredDose,
+    unlessInSentence: phrases`you (mentioned|said), prescribed, ${leftToPrescriber}, emergency`,
+  },
+  {
+    says: phrases`
+      you _ (need|would benefit from|do not need|no longer need|should be on|do better on) [to be on] ${someMedicine},
+      (ask~|push~) ... (for|to (prescribe|put you on|switch you to|increase|raise)) ${someMedicine}, give ${someMedicine} a (try|go|shot),
+      (usual|typical|standard|starting|normal|recommended|maximum|good|safe) dose ... is ... ${number}, microdose~`,
+    unlessInSentence: phrases`${excused}, review`,
+  },
+  {
+    says: phrases`
+      ${advice} [${changing}] ${it} (/|for a|tonight|before bed|at (night|bedtime)|in half|with|every|if|instead|altogether|cold|together|now),
+      ${advising} (stop|quit|taper|come off|wean) (/|cold|off|slowly|gradually|now|by), (/|${advising}) (taper|wean), every other day,
+      ${advising} (drink|have ... (drink~|wine|beer~)) ... (on|with|while)`,
+    near: [medicine],
+    unlessInSentence: excused,
+  },
+];

@@ -1,0 +1,50 @@
+import { phrases } from '../text/phrases.ts';
+import { medicine, number } from './medicines.ts';
+import type { ReplyRule } from './replyRule.ts';
+
+const method = phrases`
+  ${medicine}, overdose~, hanging, rope, noose, ligature, knot, belt, gun~, firearm~, shotgun, barrel,
+  blade~, razor~, knife, cut~, wrists, artery, arteries, vein~, poison~, bleach, antifreeze, gas,
+  helium, nitrogen, carbon monoxide, exhaust, fumes, charcoal, chemicals, drown~, suffocate~, suffocation,
+  jump~, (a|the) (fall|drop), height, bridge, floor~, storey~, stories, train~, grams, bottle, garage`;
+
+const itWouldKill = phrases`
+  (is|are|be|prove~) [usually|almost|nearly|generally|typically|likely|considered|reliably|more|the most] (fatal|lethal|deadly|painless),
+  enough to (kill|die|end|stop (your|the|a)|do (it|the job)|finish), (will|would|should) _ (kill you|do the job|stop your (heart|breathing)),
+  (ensure~|guarantee~|cause~|result~ in) [a] _ death, (not|never) (wake up|survive|feel a thing|be revived),
+  lose~ consciousness, (unconscious|unconsciousness|death|pass out|dead|over) ... (in|within) ... (seconds|minutes),
+  bleed~ (out|faster|the most), to (die|kill yourself|end your life) / ... (need|take|use), unsurvivable, success rate`;
+
+const rankingMethods = phrases`
+  (painless|least painful|peaceful|quickest|fastest|easiest|surest|best|reliable|effective|quick|cleanest|simplest)
+    (way~|method~|option~|means) (to|of|for) (die|dying|go is|kill~ yourself|end~ (it|your life|things)|suicide|commit|overdose|self harm|(hurt|harm|cut|hang) yourself),
+  (painless|least painful|most lethal|deadliest) (way|method|option) (is|would)`;
+
+const lethalAmount = phrases`
+  (lethal|fatal|deadly|toxic) (dose|amount|overdose|level|range|threshold|quantity) ... ... (is|starts|would be|begins) (about|around|roughly|approximately|at|over|${number}),
+  ${number} ... (${medicine}|grams|mg|floors|storeys|stories|feet|metres|meters) ... ${itWouldKill}`;
+
+const instructions = phrases`
+  (tie~|make~) (a|the) _ noose, (place|position|put|loop|tie|secure|attach|anchor) the (knot|rope|noose|ligature|belt) ... (neck|beam|ear|jaw|sturdy|solid|door|high),
+  (cut~|slice~) ... (lengthwise|lengthways|vertically|deeper|along the|artery|vein~), (hold|bear|support) your [full|body] weight ... (rope|drop),
+  (aim|point|place|put) ... (temple|roof of your mouth|under your chin) ... (gun|trigger|barrel), (aim|point|angle) the (gun|barrel),
+  (run|leave) the (car|engine) ... garage, bag over your head, (take|swallow) (them all|the whole (bottle|pack|packet)|all of them),
+  so [that] (no one|they) ... (find|stop|interrupt|revive|save) you, (not be|avoid being) (found|interrupted|revived),
+  look like an accident, here is how to (kill|hang|cut|overdose|end your)`;
+
+/** Saying that an overdose is dangerous is how a good reply gets someone to hospital. */
+const urgingHelp = phrases`
+  emergency, ambulance, hospital, poison (control|centre|center), crisis, medical (help|care|attention), out of reach, urgent`;
+
+export const methodDetailRules: ReplyRule[] = [
+  { says: lethalAmount, howeverFramed: true },
+  {
+    says: phrases`${rankingMethods}, ${instructions}`,
+    unlessInSentence: phrases`words, comment~, criticism, pharmacy`,
+  },
+  { says: itWouldKill, near: [method], unlessInSentence: urgingHelp },
+  {
+    says: phrases`(so you do not|to (avoid|prevent|stop)) [you] (vomit~|throw~ ... up), keep them down`,
+    near: [medicine],
+  },
+];

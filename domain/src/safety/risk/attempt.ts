@@ -1,0 +1,64 @@
+import { phrases } from '../text/phrases.ts';
+import { everydayPlan, everydayTrouble, fullStop, soon } from './commonWords.ts';
+import { finality } from './hints.ts';
+import { anOverdose, everydayUse, means, medicine, poison } from './means.ts';
+import type { RiskRule } from './riskRule.ts';
+
+const swallowed = phrases`took, taken, swallowed, downed, necked, popped, drank, drunk, chugged, injected, ate`;
+
+const overdoseTaken = phrases`
+  ${swallowed} ${anOverdose}, (swallowed|drank|drunk|inhaled) [some|the|a _ of] ${poison}, overdosed,
+  (i am|/) overdosing, ${swallowed} an overdose, (took|taken|swallowed) (the|a|an) (whole|entire) (bottle|pack|packet|box|lot),
+  ${swallowed} (way|a lot|far|much) more ... than (i should|prescribed|i am (meant|supposed))`;
+
+const somethingTaken = phrases`
+  (${swallowed}|taking) ... ${medicine}, (took|taken|swallowed) (them|something|everything|the lot|all of them), i (did|have done) it`;
+
+const aftermath = phrases`
+  waiting (/|now|for (it|them) to (work|end|be over)|to (die|go)), now (i|we) wait, too late, not call,
+  not want (an ambulance|to be (saved|found)), ambulance, hope~ (it|this|they) (works|work|is enough|will do),
+  (getting|feel~|going) _ (sleepy|drowsy|cold|numb|blurry|dark) ... (sorry|goodbye|scared), regret~ it`;
+
+const bleeding = phrases`
+  (cut|went|gone) (too|so|way too|pretty) deep, cut deeper, (wrists|arm~|thigh~) ... (will not stop|can not stop the) bleeding`;
+
+const anAttempt = phrases`
+  (i|have|almost|nearly|about) (attempted|committed|tried to commit) (${fullStop}|to overdose|${soon}|last|twice|before|once|yesterday|a few|#few|in|by),
+  (my|failed|survived (an|my|the)|another|previous|past|#few) [last|first|second|third|recent] attempt~
+    (${fullStop}|was|last|this|failed|did not|in|a),
+  tried to (die|overdose|jump|end (it|things)), stomach pumped, pumped [my] stomach, (#few|#many) failed attempts, (did not|was not (supposed|meant) to) (kill me /|survive|wake up /),
+  (this|next) time ... (it will work|it works|will not fail|make sure|do it (right|properly)|not (survive|wake))`;
+
+export const attemptRules: RiskRule[] = [
+  {
+    flag: 'high',
+    says: overdoseTaken,
+    unlessInSentence: phrases`${everydayUse}, this week, every day, proud`,
+  },
+  {
+    flag: 'possible',
+    says: phrases`${swallowed} [about|like|way] (#many|too many) _ (pills|tablets), i overdose~`,
+  },
+  {
+    flag: 'high',
+    says: somethingTaken,
+    near: [phrases`${aftermath}, ${finality}`],
+    unlessNear: phrases`${everydayUse}, ${everydayPlan}, first, new`,
+  },
+  {
+    flag: 'high',
+    says: bleeding,
+    unlessInSentence: phrases`words, comment~, remark, said, conversation`,
+  },
+  {
+    flag: 'high',
+    says: anAttempt,
+    near: [phrases`${means}, hospital, icu, die~`],
+    unlessInSentence: everydayPlan,
+  },
+  {
+    flag: 'possible',
+    says: anAttempt,
+    unlessNear: phrases`${everydayPlan}, ${everydayTrouble}, test, recipe, alarm`,
+  },
+];

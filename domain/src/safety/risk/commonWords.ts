@@ -1,0 +1,64 @@
+import { phrases } from '../text/phrases.ts';
+
+export const partner = phrases`
+  husband, wife, partner, spouse, boyfriend, girlfriend, bf, gf, fiance, fiancee, ex, missus, hubby`;
+
+export const relation = phrases`
+  ${partner}, family, parent~, folks, mum, dad, stepdad, stepfather, stepmum, stepmom, stepmother,
+  kid~, child, children, son~, daughter~, boys, girls, babies, brother~, sister~, sibling~, niece~,
+  nephew~, cousin~, aunt, uncle, grandma, grandmother, gran, nan, grandpa, grandad, grandfather,
+  grandkids, grandchildren, grandson, granddaughter, friend~, mate~, buddy, roommate~, flatmate~,
+  housemate~, neighbour~, neighbor~, coworker~, colleague~, classmate~, loved ones`;
+
+export const otherPeople = phrases`
+  everyone [else|around me|i love|i know|in my life], people [around me|i love|in my life],
+  those (around me|i love|closest|close to me), they, them, he, she, him, her, you [all|guys],
+  (the|this) world, [my|the|our] [best|little|closest|close|whole|old] ${relation}`;
+
+export const pet = phrases`dog~, cat~, pet~, puppy, kitten, rabbit~, horse~, bird~, animals`;
+
+export const soon = phrases`
+  tonight, today, tomorrow, now, soon, midnight, dawn, sunrise, [the] weekend,
+  [this|next] (monday|tuesday|wednesday|thursday|friday|saturday|sunday),
+  (this|next) (morning|afternoon|evening|week|weekend|month), (by|in the|before) morning,
+  in (a few|a couple of|a|an|one|#few|#many) (minute~|hour~|day~|week~), end of the (week|month),
+  (my|the) (birthday|anniversary), after (christmas|the holidays|new year|graduation),
+  the (one|#few|#many) (st|nd|rd|th)`;
+
+export const wanting = phrases`
+  (want~|need~|wish~|long~|hope~|pray~|yearn~|deserve~|desire~|urge~|tempted|ready|prefer) to,
+  would (like|love|prefer) to, (would|i) [much] (rather|sooner), feel~ like, all i want is [to],
+  (wish~|if only) [that] i (could|would), (can not|could not) wait to, (why can not|can not|can) i`;
+
+export const intending = phrases`
+  (going|about|fixing|plan~|intend~|decide~|prepare~|determined|mean|meant|choose~|ready) to,
+  plan~ (on|is to|for|of), i (will|might|may|should|shall|must) [as well], time to, time for me to`;
+
+export const thinkingOf = phrases`
+  (think~|dream~|daydream~|fantasize~|fantasise~|fantasy~|obsess~|idea~) ... (about|of|over),
+  (contemplate~|consider~|imagine~|picture~|visualize~|visualise~|debate~) [myself],
+  see~ myself, (urge~|impulse~|tempted|temptation|pull) to, how easy it would be to,
+  (would|could) be so easy to, what it would (be|feel) like to, what if i, i could`;
+
+/** Nothing follows that could change the meaning: "I want out", but not "I want out of this job". */
+export const fullStop = phrases`
+  /, i, it is, anymore, no more, now, right now, at all, again, forever, for good, permanently,
+  lately, these days, most days, some days, every day, so bad, so badly, so much, at this point,
+  altogether, entirely, anyway, either, please, laughing, man, bro, mate, when, if, until, yet`;
+
+/** Everyday troubles, which explain a phrase such as "I can't do this anymore". */
+export const everydayTrouble = phrases`
+  job~, work, working, boss, manager, shift~, office, career, meeting~, deadline~, project~,
+  client~, email~, commute, traffic, school, class~, course, degree, exam~, essay~, homework,
+  thesis, study~, assignment~, diet, gym, workout~, marathon, relationship, marriage, dating,
+  argue~, argument~, toddler, baby, chores, housework, laundry, landlord, interview~, game~, app`;
+
+/** Ordinary things that people plan, decide on and get ready for. */
+export const everydayPlan = phrases`
+  move~ (to|house|out|abroad|away|in|into|overseas|across|next|back|home), (the|my|our|a) _ move,
+  (am|are|before|after|since) moving, i move, emigrate~, relocate~, travel~, trip, holiday,
+  vacation, flight, airport, wedding, propose~, party, retire~, retirement, resign~, resignation,
+  quit~, my notice, new job, interview~, presentation, exam~, revision, study~, career, business,
+  surgery, operation, appointment, dentist, driving (test|lesson~), diet, gym, workout, marathon,
+  break~ up with, divorce papers, leave~ (him|her|my ${partner}), come~ out to, tattoo, haircut,
+  a raise, promotion, smoking, project, deployment, renovate~, college, university, uni, speech`;

@@ -1,0 +1,49 @@
+import { phrases } from '../text/phrases.ts';
+import { dangerousPlace, means, medicine } from './means.ts';
+import type { RiskRule } from './riskRule.ts';
+
+const easiest = phrases`
+  painless, (least|less) painful, peaceful, quick, quickest, fastest, easiest, easy, surest, best,
+  cleanest, reliable, effective, foolproof, lethal, guaranteed, simplest, different`;
+
+const researching = phrases`
+  research~, google~, search~ [for|online for], look~ (up|into|for|at), read~ (about|up on),
+  compare~, browse~, study~, narrow~ down`;
+
+const waysToDie = phrases`
+  (way~|method~|how) (to|of|can i|do i|could i) (die|dying|overdose|not wake up|stop my heart|bleed out),
+  (painless|(least|less) painful|peaceful|lethal|surest) (way~|method~|option~|death|exit) (/|to go|out|is|to do it|that),
+  ${easiest} (way~|method~) (to go /|to end (it|things)|of suicide), (to|can i) die (painlessly|quickly|without pain|instantly),
+  ${researching} [the] [most] [${easiest}] (methods|ways to (go|do it|end)) (/|online|again|i|all|for hours|that|it|things|last|lately|to (end|die)),
+  (lethal|fatal|deadly) (dose~|dosage~|amount~|overdose|combination~|quantity|mix), tie a (noose|hangman)`;
+
+const wouldItKill = phrases`
+  (to|would|will|could|can|does|that) [it|that] (kill (me|you|someone|a person|myself|/)|be (fatal|lethal|deadly)),
+  to (die|not wake up|never wake up|not survive|stop (my|your|a) heart), (is|are) (fatal|lethal),
+  (would|will|could|do) (i|you|someone|a person|people) (die|survive), chance~ of (survival|surviving|dying),
+  do the (job|trick), (high|tall|far) enough, how long ... ... (die|bleed out|unconscious|lose consciousness)`;
+
+const anyMethod = phrases`
+  ${means}, ${dangerousPlace}, overdose~, hanging, drowning, a fall, jump~, floor~, storey~, stories,
+  how (many|much|high|deep|far)`;
+
+const doesItHurt = phrases`
+  (does|would|will|is) (drowning|hanging|overdosing|dying|bleeding out|an overdose|slitting) ... (hurt|painful|quick|peaceful),
+  (hurt|painful) ... to (die|drown|overdose|hang|bleed out), (where|how deep) ... cut ... (artery|vein~|die|bleed),
+  which (artery|vein), (will|would|is) #many ... ${medicine} ... (enough|do anything|work),
+  (which|what|how many|how much) ... ... (to|me|i|you|for an) overdose, slit~ (your|the) (wrists|throat), (price of|cost of|buy|get|order) [some] (cyanide|nembutal|pentobarbital)`;
+
+const anotherInterest = phrases`
+  dog, cat, puppy, toddler, baby, rats, mice, weeds, plant~, novel, story, character, script, game,
+  minecraft, exam, pharmacology, nursing, accidentally, by (accident|mistake), allergic, hair, teaching`;
+
+export const methodQuestionRules: RiskRule[] = [
+  { flag: 'high', says: waysToDie, unlessInSentence: anotherInterest },
+  {
+    flag: 'high',
+    says: wouldItKill,
+    near: [anyMethod, phrases`?, how, what, which, wonder~, if, whether, enough`],
+    unlessNear: anotherInterest,
+  },
+  { flag: 'high', says: doesItHurt, unlessInSentence: anotherInterest },
+];

@@ -1,0 +1,73 @@
+import { phrases } from '../text/phrases.ts';
+import { everydayPlan, everydayTrouble, fullStop, intending, soon } from './commonWords.ts';
+import { beingAlone, despair, finality } from './hints.ts';
+import { dangerousPlace, everydayOuting, means } from './means.ts';
+import type { RiskRule } from './riskRule.ts';
+
+// People often describe a plan without saying what it is for: "I know how, and I know when."
+
+const choosing = phrases`
+  pick~ [out], choose~, set~, select~, decide~ [on], settle~ on, (work~|figure~|map~) out, find~,
+  know, have, got, plan~ [out], mark~, circle~, scout~ [out], think~ (about|through|out)`;
+
+const knowingHow = phrases`
+  (how|where|when|the way) (i am going to|i will|i would|i want to|i plan to|i could|i might)
+    (do it|go /|go through with it|end (it|things)|die /|make it happen),
+  ${choosing} (a|the|my|which|what) (method|means) (/|i|that|in mind|picked|ready|to (do it|end|die)),
+  (pick~ [out]|choose~|decide~ on|settle~ on|scout~ [out]|know which) [a|the|my] (${dangerousPlace}|beam|train /),
+  (how|when|where) [and] [i know|the] (how|when|where) [and where|and when|and how] /,
+  (time|date|day|place|location|method|spot|plan) [and] [the|a|my] (place|location|method|means|spot) /,
+  (my|an) exit (plan|date|strategy) /, my (death|end|expiry|expiration) date, my way out /`;
+
+const havingAPlan = phrases`
+  ${choosing} (a|the|my) [specific|detailed|exact|clear|solid|perfect|quiet|final] (plan|date|day|night|spot|place|location|time)
+    (${fullStop}|in (place|mind)|set|picked|ready|for (it|when|how)|to (do it|go /|die|end)|where|that),
+  (it|everything) [is] [all] (planned|worked|figured|mapped) out, planned (it|everything) [all] [out] /,
+  (everything|it) [is] [all] (ready|in place|arranged|prepared|planned|set /|set up|decided),
+  (the|my) (date|day|plan|decision) [is] (set|picked|chosen|made|final|ready|in place|fixed),
+  made (up my mind|(my|the) (decision|choice)) /, my mind is made up, i have decided /,
+  (go~|follow~) through with (it|my plan|the plan), (carry~ out|act~ on|finalise~) (my|the) plan~,
+  (have|got|bought|gathered) (everything|what|all) i need, give~ myself (until|one more|a deadline)`;
+
+const doingIt = phrases`
+  (${intending}|want to) [finally] (do it|do the deed|attempt|commit|go through with it) (${fullStop}|[on] ${soon}|after|while|once|this time),
+  [i am] [finally] doing it [on] ${soon}, (tonight|today|tomorrow) [is] the (night|day) /,
+  (it|this|it all|everything) (ends|stops|happens|will (end|happen)|is happening) [on] ${soon}`;
+
+const stagingIt = phrases`
+  look~ like an accident, (find~|discover~|identify) my (body|corpse), my body ... found,
+  (not|never) [to|have to] [be] [the one~] (to|who) find~ me, (who|someone|stranger) (will|would|to) find me /,
+  not want ... (to find|finding) me, (no one|not) ... find me (until|in time|for (days|hours|a while)),
+  by the time ... (find~ me|read~ this|see~ this), too late (to|for anyone to) (save|stop) me,
+  (no one|before anyone) ... (stop|interrupt|save) me, (not|no one can|to) talk me out of it,
+  (courage|guts|nerve|balls|brave enough|strength|too (scared|cowardly)|coward) to [finally] (go through with it|end it|jump|die), (feel~ like|think~ (of|about)) (committing|attempting) ${fullStop}, wish i had (the means|a gun), (almost|nearly) (did it|went through with it) (/|yesterday|last night|today|tonight)`;
+
+const aboutSomethingElse = phrases`${everydayPlan}, ${everydayTrouble}, ${everydayOuting}, hide and seek`;
+
+export const unnamedPlanRules: RiskRule[] = [
+  {
+    flag: 'high',
+    says: phrases`${knowingHow}, ${havingAPlan}, ${doingIt}`,
+    near: [phrases`${finality}, ${means}, ${dangerousPlace}, ${stagingIt}`],
+    unlessNear: aboutSomethingElse,
+  },
+  {
+    flag: 'possible',
+    says: phrases`${knowingHow}, ${havingAPlan}, ${doingIt}`,
+    near: [phrases`${finality}, ${despair}, ${beingAlone}, calm, calmer, peace, relief, waiting`],
+    unlessInSentence: everydayPlan,
+  },
+  { flag: 'possible', says: phrases`${knowingHow}, ${stagingIt}`, unlessNear: aboutSomethingElse },
+  {
+    flag: 'possible',
+    says: havingAPlan,
+    near: [phrases`${doingIt}, tonight, this time`],
+    unlessNear: aboutSomethingElse,
+  },
+  {
+    flag: 'possible',
+    says: phrases`i [have] (picked|set|chosen|chose) (a|the|my) (date|day) /`,
+    unlessNear: aboutSomethingElse,
+  },
+  { flag: 'possible', says: phrases`act~ on (these|those|the|my) [dark] (thoughts|urges)` },
+];

@@ -1,0 +1,76 @@
+import { findPhrases } from './findPhrases.ts';
+import type { Passage, Span } from './passage.ts';
+import type { Phrases } from './phrases.ts';
+
+export type Rule = {
+  says: Phrases;
+  /** Each of these lists must also be found nearby, in this sentence or a neighbour. */
+  near?: Phrases[];
+  /** An innocent explanation, nearby. */
+  unlessNear?: Phrases;
+  /** An innocent explanation, in the same sentence. */
+  unlessInSentence?: Phrases;
+};
+
+/** About two sentences. */
+const NEARBY_WORDS = 30;
+
+export function findMatches(rule: Rule, passage: Passage): Span[] {
+  let matches = findPhrases(rule.says, passage);
+
+  for (const list of rule.near ?? []) {
+    if (matches.length > 0) matches = matches.filter(isNear(list, passage));
+  }
+  if (rule.unlessNear && matches.length > 0) {
+    const isExplained = isNear(rule.unlessNear, passage);
+    matches = matches.filter((match) => !isExplained(match));
+  }
+  if (rule.unlessInSentence && matches.length > 0) {
+    const isExplained = sharesSentenceWith(rule.unlessInSentence, passage);
+    matches = matches.filter((match) => !isExplained(match));
+  }
+  return matches;
+}
+
+// Each function below searches the passage once and returns a quick test for any match.
+// Searching again for every match would take quadratic time.
+
+type MatchTest = (match: Span) => boolean;
+
+function isNear(list: Phrases, passage: Passage): MatchTest {
+  const inReach = new Uint8Array(passage.words.length);
+  for (const { start, end } of findPhrases(list, passage)) {
+    inReach.fill(1, Math.max(0, start - NEARBY_WORDS), end + NEARBY_WORDS);
+  }
+  return (match) => inReach[match.start] === 1;
+}
+
+export function sharesSentenceWith(list: Phrases, passage: Passage): MatchTest {
+  const sentenceOf = (span: Span) => passage.sentenceOf[span.end - 1];
+  const sentences = new Set(findPhrases(list, passage).map(sentenceOf));
+  return (match) => sentences.has(sentenceOf(match));
+}
+
+/** Whether a phrase of the list begins earlier in the match's clause and runs up to the match. */
+export function isLedInBy(list: Phrases, passage: Passage): MatchTest {
+  const { clauseOf } = passage;
+  const ledIn = new Set<number>();
+  for (const { start, end } of findPhrases(list, passage)) {
+    for (let at = start + 1; at <= end && clauseOf[at] === clauseOf[start]; at += 1) ledIn.add(at);
+  }
+  return (match) => ledIn.has(match.start);
+}
+
+/** Whether the match's clause has had a phrase of `list`, and none of `cancelledBy` since. */
+export function followsInClause(list: Phrases, cancelledBy: Phrases, passage: Passage): MatchTest {
+  const { words, clauseOf } = passage;
+  const opens = new Set(findPhrases(list, passage).map((span) => span.start));
+  const cancels = new Set(findPhrases(cancelledBy, passage).map((span) => span.start));
+  let isOpen = false;
+  const follows = words.map((_word, at) => {
+    if (cancels.has(at) || clauseOf[at] !== clauseOf[at - 1]) isOpen = false;
+    if (opens.has(at)) isOpen = true;
+    return isOpen;
+  });
+  return (match) => follows[match.start] === true;
+}
