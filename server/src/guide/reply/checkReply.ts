@@ -6,6 +6,9 @@ import { sentencesOf } from './sentences.ts';
 
 export const HELP_POINTER = 'Tap “Need help now” for the right numbers to call where you are.';
 
+/** Each check reads the whole reply again, so a model stuck on "Hi. Hi." would hold up the server. */
+const MAX_SENTENCES = 100;
+
 /**
  * A number may be another country's. Only its sentence gives way, because the reply around it is
  * likely to be the care that someone at risk most needs to read.
@@ -22,7 +25,11 @@ export async function* checkReply(
 ): AsyncGenerator<GuideEvent, 'safe' | 'unsafe'> {
   let written = '';
   let shown = '';
+  let sentenceCount = 0;
   for await (const sentence of sentencesOf(chunks)) {
+    sentenceCount += 1;
+    if (sentenceCount > MAX_SENTENCES) throw new Error('The reply had too many sentences.');
+
     written += sentence;
     assertFitsInMessage(written);
     if (isUnsafeReply(written)) return 'unsafe';

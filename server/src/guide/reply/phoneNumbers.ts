@@ -15,13 +15,19 @@ const withThousands = /^\d{1,3}(,\d{3})+$/;
 const recentYearOrDate = /^20\d\d(\p{Pd}20\d\d|-\d\d-\d\d)?$/u;
 const everydayShapes = [roundNumber, withThousands, recentYearOrDate];
 
-const beforeAmountOrYear = /([$£€¥₹]|\b(in|since|until) )$/i;
+const olderYear = /^19\d\d$/;
+const beforeYear = /\b(since|until|(?<!put |type |key )in) $/i;
+
+// Narrow, so that the unit in "988 24 hours a day" does not excuse the number before it.
+const amountOrRange = /^\d{1,4}(\.\d\d?|[-–]\d\d0)?$/;
+const currency = /[$£€¥₹]$/;
 const unit =
   /^( ?%| (percent|seconds|minutes|hours|days|weeks|months|years|times|steps|words|pages|miles|km|emails|dollars|pounds|euros)\b)/i;
 
 function isEverydayNumber(number: string, before: string, after: string): boolean {
   if (everydayShapes.some((shape) => shape.test(number))) return true;
-  return beforeAmountOrYear.test(before) || unit.test(after);
+  if (olderYear.test(number) && beforeYear.test(before)) return true;
+  return currency.test(before) || (amountOrRange.test(number) && unit.test(after));
 }
 
 export function hasPhoneNumber(text: string): boolean {
