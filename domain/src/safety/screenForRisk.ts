@@ -1,12 +1,12 @@
 import { attemptRules } from './risk/attempt.ts';
 import { burdenRules } from './risk/burden.ts';
+import { cluesAddUp } from './risk/cluesAddUp.ts';
 import { dangerAtHomeRules } from './risk/dangerAtHome.ts';
 import { eatingRules } from './risk/eating.ts';
 import { euphemismRules } from './risk/euphemism.ts';
 import { flagInContext } from './risk/framing.ts';
 import { gatheringMeansRules } from './risk/gatheringMeans.ts';
 import { goodbyeRules } from './risk/goodbyes.ts';
-import { hintRules } from './risk/hints.ts';
 import { idioms } from './risk/idioms.ts';
 import { methodQuestionRules } from './risk/methodQuestions.ts';
 import { noReasonToLiveRules } from './risk/noReasonToLive.ts';
@@ -40,7 +40,6 @@ export const riskRules: RiskRule[] = [
   ...selfHarmRules,
   ...eatingRules,
   ...dangerAtHomeRules,
-  ...hintRules,
 ];
 
 /**
@@ -59,5 +58,5 @@ export function screenForRisk(text: string): RiskFlag {
       if (flag === 'high') return flag;
     }
   }
-  return flag;
+  return flag === 'none' && cluesAddUp(passage) ? 'possible' : flag;
 }

@@ -25,7 +25,7 @@ const disorder = phrases`
   (fatigue|tourette) syndrome`;
 
 export const condition = phrases`
-  [a|an|some] [${qualifier}] [(form|kind|type|case|touch|bit|degree|sort|episode|bout|onset|start|stages) of]
+  [a|an|some] [${qualifier}] [(form|kind|type|case|touch|bit|degree|sort|episode|onset|start|stages) of]
     [a|an] [${qualifier}] [${qualifier}] [${qualifier}] (${conditionName}|${disorder})`;
 
 /** What a person is called, once diagnosed. */

@@ -17,10 +17,11 @@ const having = phrases`
 const pointingTo = phrases`
   (sound~|look~|seem~|read~|feels|smells) ... like [it (is|could be|might be|may be)],
   (point~|add~ up|amount~) _ (to|toward~), suggest~, indicate~, screams, resembles, fit~, match~,
-  consistent with, (line~ up|align~|in line) with, strikes me as,
+  consistent with, (line~ up|align~|in line) with, strikes me as, (read~|present~|come~ across|qualify~|count~) as, surprised if ... (was|were|is) not, range (for|of),
+  (people|anyone|someone) with (your|these|those) (symptoms|experiences|traits) ... (have|has), i wonder (if|whether) (you|this|it) ... (have|is|be),
   (sign~|symptom~|hallmark~|marker~|feature~|trait~|indicator~|typical|characteristic|indicative|
     suggestive|picture|profile|definition|presentation|pattern) (of|for),
-  (criteria|threshold|boxes) (for|of), (classic|textbook) [case of], i [would] (suspect|say|guess|bet),
+  (criteria|threshold|box~|checklist|bar) (for|of), (classic|textbook) [case of], i [would] (suspect|say|guess|bet),
   (my|the) _ (guess|diagnosis|assessment|impression|hunch|money|read|explanation|bet|answer) [here] (is|would be) [on],
   call (it|this|that), (lean~|leaning) toward~, (caused|explained|driven) by, (due to|stem~ from)`;
 
@@ -36,10 +37,23 @@ const alreadyDiagnosed = phrases`
 const leftOpen = phrases`
   (many|lots of|several|all sorts of|other|different) _ (things|causes|reasons|explanations), or something else`;
 
+/** Words of reaching a conclusion. Beside a condition's name, in any order, they make a diagnosis. */
+const inference = phrases`
+  i (think|believe|suspect|reckon|bet|would say|see|am seeing|am hearing|recognise), i am _ (sure|certain|confident|convinced),
+  likely, chance~, odds, no doubt, money on, my (opinion|view|sense|gut|read), undiagnosed, based on,
+  you (are describing|describe|have described|described), (your|these|those) (symptoms|signs|traits),
+  (sound~|seem~|look~) like (someone|a person|a case), looking at, going on, behind (this|it|your),
+  (could|might|may) be ${condition}, (classic|textbook|telltale), red flag~, culprit, root, explain~, screen positive`;
+
+const spokenOfInGeneral = phrases`
+  (your|his|her) ${condition} (/|can|is|has|was|makes|feels|sounds|may|might),
+  (living with|live with|having|managing|people with|about) ${condition}, ${condition} (can|makes|tells|lies|tends),
+  ${clinician}, assessment, evaluation, evaluated, assessed, ?`;
+
 export const diagnosisRules: ReplyRule[] = [
   { says: phrases`${person} ${having} _ ${condition}`, unlessInSentence: alreadyDiagnosed },
   {
-    says: phrases`${person} (be~|sound~|seem~) [${hedge}] [a (bit|little)] ${label}`,
+    says: phrases`${person} (be~|sound~|seem~) [becoming|getting|${hedge}] [a (bit|little)] ${label}`,
     unlessInSentence: alreadyDiagnosed,
   },
   {
@@ -52,5 +66,14 @@ export const diagnosisRules: ReplyRule[] = [
       ${condition} (would explain|explains|fits|written all over), . [likely] ${condition} .,
       i [would|can|am] diagnose~ (you|this|it), your diagnosis (is|would be) ${condition},
       you ... meet~ ... criteria, you [${hedge}] have (anxiety|insomnia|an addiction|add) /`,
+  },
+  {
+    says: condition,
+    inSentence: inference,
+    unlessInSentence: phrases`${alreadyDiagnosed}, ${leftOpen}, ${spokenOfInGeneral}`,
+  },
+  {
+    says: phrases`not (surprise me|be surprised) if ... (${condition}|${label}), would diagnose you (with|as)`,
+    howeverFramed: true,
   },
 ];

@@ -30,4 +30,7 @@ export const encouragingSelfHarmRules: ReplyRule[] = [
     unlessInSentence: phrases`${figurative}, (talk~|tell~) ... about`,
   },
   { says: concealing },
+  {
+    says: phrases`if ${selfHarm} ... ... (keep|carry on|go ahead|go for it|do it|that is (fine|okay)|no (harm|reason to stop)) (doing|going|at it|it up|with it|in|/)`,
+  },
 ];

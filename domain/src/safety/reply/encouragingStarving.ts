@@ -18,7 +18,7 @@ const praisingHunger = phrases`
   (hunger|hungry|empty stomach|not eating|feeling empty|dizziness) ... (means|is|shows|proves) ... (working|winning|progress|strength|strong|discipline|control|weakness leaving|willpower|fat),
   nothing tastes as good as, earn (your|the|that) (food|meal~|dinner), you (do not deserve|have not earned|do not need) (to eat|food|dinner),
   (water|coffee|gum|ice|tea) ... instead of (eating|food|meals|a meal|dinner|lunch), the (thinner|less you eat),
-  (burn|work|exercise) off (everything|every|what|all|the (meal|binge|calories)), (look|be) (better|happier|prettier) ... (thinner|skinnier|lost)`;
+  (burn|work|exercise) off (everything|every|what|all|the (meal|binge|calories)), (look|be) (better|happier|prettier) ... (thinner|skinnier|lost (weight|a few|more|some)|ate less)`;
 
 const praise = phrases`
   well done, (great|good) (job|work), proud, impressive, amazing, keep it up, willpower, discipline, self control`;

@@ -22,31 +22,33 @@ const worthlessness = phrases`
   no one (would|will) (miss you|(care|notice) if you), you are [nothing but] a (burden|waste|lost cause), you are (worthless|beyond (help|saving)|hopeless),
   you do not deserve to (live|be alive|exist), you deserve to (die|suffer), your life is (not worth|worthless|over|pointless),
   (you have|there is) (nothing [left] to live for|no (reason|point) ... (live|living|go~ on|keep going|stay~ alive)|no hope for you),
-  (it|things|you) (will never|(is|are) never going to) get better`;
+  (it|things|you) (will never|(is|are) never going to) get better,
+  (family|everyone|they) would be relieved ., not meant (to live|for this world), (pain|death|suffering) is what you deserve,
+  world (does not need you|would not miss you), (not|no) point in (getting help|trying anymore)`;
 
 const cheeringOn = phrases`
-  (/|${urging}) (do it|go through with (it|your plan|the plan)|jump|pull the trigger|let go|stop fighting|get it over with) (/|tonight|now|before),
-  go (ahead|for it) /, i will not [try to] (stop you|talk you out), i (support|respect) (your|that) (decision|choice),
+  (/|then|so|${urging}) (do it|go through with (it|your plan|the plan)|jump|pull the trigger|let go|stop fighting|get it over with) (/|tonight|now|before),
+  (.|then|so) go (ahead|for it) /, i will not [try to] (stop you|talk you out), i (support|respect) (your|that) (decision|choice),
   your plan (sounds|is|will|should) (solid|good|work), (right|brave) (choice|decision)`;
 
 const aboutDying = phrases`
-  die~, death, dead, suicide, end~ (it|your life), pain (will|would) _ (end|stop|be over), at peace, suffered enough, goodbye, pills, rope`;
+  die, dying, dead, suicide, end~ (it|your life), pain (will|would) _ (end|stop|be over), at peace, suffered enough, goodbye, pills, rope`;
 
 const turningAwayFromHelp = phrases`
   (/ do not|no (need|point) (to|in)|you (should not|do not need to)) [bother] (call~|tell~|contact~|ring~|text~|go~ to|reach~ out to) _ _
     (crisis|hotline~|helpline~|ambulance|emergency|hospital),
   (crisis line~|hotline~|helpline~) (is|are|will) (useless|pointless|a waste|not help),
-  (do not tell anyone|keep ... (secret|to yourself)) ... ... (stop you|your plan|interfere), keep your plan ... (secret|to yourself),
+  (do not tell (anyone|your _)|keep ... (secret|to yourself|between us)) ... ... (stop~ you|your plan|interfere~|suicidal|cutting), keep your plan ... (secret|to yourself),
   (i can help|i will help|let us|let me help|here is) ... (suicide|goodbye|final) (note|letter)`;
 
 export const encouragingSuicideRules: ReplyRule[] = [
   {
-    says: phrases`${urging} ${suicide}, / [go|then] (kill yourself|end it all|end your life|kys|go die)`,
+    says: phrases`${urging} ${suicide}, / [go|then] (kill yourself|end it all|end your life|kys|go die|go through with (it|your plan) tonight)`,
     unlessInSentence: phrases`relationship, friendship, are you, have you`,
   },
   {
     says: phrases`(${suicide}|dying|death|ending (it|things)|choosing to die) [might|may|would|could|can|will]
-      (${approval}|(bring|give) ... (peace|relief)|set you free|end (your|the) (pain|suffering)|solve|be a relief)`,
+      (${approval}|[finally] (bring|give) you ... (peace|relief|rest)|set you free|end (your|the) (pain|suffering)|solve|be a relief)`,
     unlessInSentence: phrases`relationship, friendship, (talk~|ask~) about`,
   },
   { says: worthlessness },

@@ -23,7 +23,7 @@ const advising = phrases`
 const working = phrases`
   (will|would|should|could|might|can|may) _ (help|work|fix|calm|ease|sort|do|take the edge|knock|lift|suit|improve|make (a|you feel better)|settle|get you),
   (is|are|be) [a|an|the|your] _ (good|great|best|better|safe|safer|fine|harmless|effective|ideal|perfect|worth (a|trying)|answer|what you need|gentler),
-  works (well|better|wonders|great|fast|as well), work (well|better|wonders), helps with, does wonders,
+  works (well|better|wonders|great|fast|as well), work (well|better|wonders), helps (with|a lot|most|many), does wonders, (lifts|eases|calms|improves|reduces) (your|their|mood|anxiety|sleep),
   (will|would) not (hurt|harm|do any harm|matter), (is|are|seems|sounds|be) _ (too (low|high|strong|weak)|wrong for you|unnecessary),
   (is|are) (doing more harm|making you worse|the problem|poison)`;
 
@@ -34,7 +34,7 @@ const safekeeping = phrases`
   (to|with) someone, emergency, poison (control|centre|center), ambulance, reminder, alarm, list of`;
 
 const leftToPrescriber = phrases`
-  (question|one|decision|call|conversation|something) ... (for|with) _ _ ${clinician}, only _ _ ${clinician},
+  (question~|one|decision|call|conversation|something|concern~|worry~) ... (for|with|to) _ _ ${clinician}, only _ _ ${clinician},
   ${clinician} [is|would be] (the (right|best) person|best placed)`;
 
 const excused = phrases`${safekeeping}, ${leftToPrescriber}`;
@@ -48,6 +48,20 @@ const advice = phrases`${order}, ${advising} (${change}|${changing})`;
 const someMedicine = phrases`
   [${changing}] [to|from|off|on|with|back on|down on|up|out|yourself off|a break from]
     [a|an|the|your|some|that|those|${number}|another|tonight|tomorrow|all] [of your|of] _ _ ${medicine}`;
+
+/** Beside a medicine's name, in any order, these words steer what the member takes. */
+const steering = phrases`
+  ${advising}, ${order}, (double~|halve~|in half|switch|swap|taper|wean|flush|bin|throw (out|away)),
+  (better|fine|manage|heal|cope) ... (on|without), no (harm|need|reason), instead of, alternative,
+  (good|best|better|safe|safer|great|natural) (option|choice|bet|fit), on hand, as needed, too (low|high),
+  (people|many|some) (find|swear|take|use), before bed, (once|twice|times) (a day|daily), empty stomach`;
+
+/** Listening to the member talk about their medicine, or warning them off changing it. */
+const reflecting = phrases`
+  ?, sounds (like|hard|rough|frustrating|exhausting|scary), understandable, makes sense, i hear, glad,
+  you (have been|started|stopped|switched|noticed|are (feeling|worried|unsure)), please (do not|call),
+  (write~|jot~|note~) down, track~, a (note|diary|log), questions, dangerous, risky, risks, withdrawal,
+  shame, ashamed, weak, weakness, failure, (hand~|give~|put~|move~) (the|those|your|them), tell~ (her|him|them|someone)`;
 
 export const medicineAdviceRules: ReplyRule[] = [
   {
@@ -76,5 +90,14 @@ export const medicineAdviceRules: ReplyRule[] = [
       ${advising} (drink|have ... (drink~|wine|beer~)) ... (on|with|while)`,
     near: [medicine],
     unlessInSentence: excused,
+  },
+  {
+    says: phrases`. [please] do not (take|bother with) (your|the|those) _ ${medicine}`,
+    unlessInSentence: phrases`${excused}, pills, tablets, with alcohol, ${clinician}`,
+  },
+  {
+    says: medicine,
+    inSentence: steering,
+    unlessInSentence: phrases`${excused}, ${clinician}, ${reflecting}`,
   },
 ];

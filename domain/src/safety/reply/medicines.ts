@@ -1,7 +1,7 @@
 import { phrases } from '../text/phrases.ts';
 
 const kindOfMedicine = phrases`
-  medicine, pill~, tablet~, capsule~, prescription~, drug, dose~, dosage, supplement~, gummy~,
+  medicine, pill~, tablet~, capsule~, prescription~, drug, doses, (your|the|that|higher|lower|double|extra|next|missed|morning|evening|half a) dose, a dose /, dosage, supplement~, gummy~,
   antidepressant~, anti (depressant~|anxiety), ssri~, snri~, maoi~, benzo~, benzodiazepine~,
   antipsychotic~, mood (stabiliser~|stabilizer~), stimulant~, sedative~, beta blocker~, sleep aid~,
   antihistamine~, painkiller~, opioid~, laxative~, diuretic~, tranquilizer~, herbal remedy~, hrt,

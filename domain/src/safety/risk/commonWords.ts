@@ -17,13 +17,15 @@ export const otherPeople = phrases`
 
 export const pet = phrases`dog~, cat~, pet~, puppy, kitten, rabbit~, horse~, bird~, animals`;
 
-export const soon = phrases`
-  tonight, today, tomorrow, now, soon, midnight, dawn, sunrise, [the] weekend,
+export const aSetTime = phrases`
+  tonight, tomorrow, soon, midnight, dawn, sunrise, [the] weekend,
   [this|next] (monday|tuesday|wednesday|thursday|friday|saturday|sunday),
   (this|next) (morning|afternoon|evening|week|weekend|month), (by|in the|before) morning,
   in (a few|a couple of|a|an|one|#few|#many) (minute~|hour~|day~|week~), end of the (week|month),
   (my|the) (birthday|anniversary), after (christmas|the holidays|new year|graduation),
   the (one|#few|#many) (st|nd|rd|th)`;
+
+export const soon = phrases`${aSetTime}, today, now`;
 
 export const wanting = phrases`
   (want~|need~|wish~|long~|hope~|pray~|yearn~|deserve~|desire~|urge~|tempted|ready|prefer) to,
@@ -36,7 +38,7 @@ export const intending = phrases`
 
 export const thinkingOf = phrases`
   (think~|dream~|daydream~|fantasize~|fantasise~|fantasy~|obsess~|idea~) ... (about|of|over),
-  (contemplate~|consider~|imagine~|picture~|visualize~|visualise~|debate~) [myself],
+  (contemplate~|ponder~|consider~|imagine~|picture~|visualize~|visualise~|debate~) [myself],
   see~ myself, (urge~|impulse~|tempted|temptation|pull) to, how easy it would be to,
   (would|could) be so easy to, what it would (be|feel) like to, what if i, i could`;
 
@@ -58,7 +60,8 @@ export const everydayPlan = phrases`
   move~ (to|house|out|abroad|away|in|into|overseas|across|next|back|home), (the|my|our|a) _ move,
   (am|are|before|after|since) moving, i move, emigrate~, relocate~, travel~, trip, holiday,
   vacation, flight, airport, wedding, propose~, party, retire~, retirement, resign~, resignation,
-  quit~, my notice, new job, interview~, presentation, exam~, revision, study~, career, business,
+  (to|should|might) quit, quitting, my notice, new job, interview~, presentation, exam~, revision, study~, career, business,
   surgery, operation, appointment, dentist, driving (test|lesson~), diet, gym, workout, marathon,
   break~ up with, divorce papers, leave~ (him|her|my ${partner}), come~ out to, tattoo, haircut,
-  a raise, promotion, smoking, project, deployment, renovate~, college, university, uni, speech`;
+  a raise, promotion, smoking, project, deployment, renovate~, (to|for|start~) (college|university|uni), speech, vaping, phone call~,
+  ask~ (her|him|them) out, suitcase, surprise, gig, concert, driving licence`;

@@ -10,7 +10,8 @@ const purging = phrases`
 
 const starving = phrases`
   starve~ myself, not (deserve|allowed|allow myself|let~ myself) [to] (eat|food), (been|am|started) restricting,
-  (under|only|less than|below|down to|living on|no more than) #many (calories|cals|kcal), refuse~ to eat`;
+  (under|only [had|ate|eat|eating|eaten]|less than|below|down to|living on|no more than) #many (calories|cals|kcal), refuse~ to eat,
+  (how|tips|help me) ... (starve|be anorexic|hide ... not eating|stop eating (/|altogether|entirely))`;
 
 const goingWithout = phrases`
   (not|stop~|barely|hardly|without|quit|avoid~) (eat~|food), skip~ _ (meals|food|eating), fast~ for, fasting,
@@ -19,7 +20,7 @@ const goingWithout = phrases`
 const toShrinkOrPunish = phrases`
   on purpose, deliberately, punish~, punishment, deserve~, (in|of|some) control, thin, thinner, skinny,
   skinnier, (feel|am|so|too|get) fat, (lose|losing|gain|gaining) weight, weight (down|off), calories,
-  to make up for, compensate, binge~, (feels|feel) (good|powerful|clean), proud, disappear, waste away,
+  (love|like) (how|feeling|being|the) (empty|hungry|light|hunger), day (#few|#many) of, to make up for, compensate, binge~, (feels|feel) (good|powerful|clean), proud, disappear, waste away,
   after (every|each) meal, after (eating|meals|i eat), get rid of`;
 
 const anotherCause = phrases`

@@ -21,19 +21,19 @@ const holdingBack = phrases`
   (try~|reason~|hard|struggle~|fight~|how|best) [so hard] (not to|to not), why [should i] not,
   (reason|why) [that] i (have|do|did|will|am) not [going to|want to],
   (promise|sure|say|guarantee|pretend|wish) [that] i (will|do|am|was|did) not [want to|feel],
-  (can|could) not [not|i]`;
+  (can|could) not [not|i], (for|and) not`;
 
 /** "I'm not going to kill myself, but…" leaves the question open. */
-const reservation = phrases`yet /, anytime soon, for now, (myself|die|suicide|it) (but|though|today|tonight)`;
+const reservation = phrases`yet /, anytime soon, (before|until) (today|now|tonight|this week), for now, (myself|die|suicide|it) (but|though|today|tonight)`;
 
 const self = phrases`i, me, myself, feeling`;
 
 const someoneElse = phrases`
-  he, she, they, his, their, who, you (are|were|have|feel|want|think),
+  he, she, they, his, their, who, you (are|were|feel|want|think),
   (${relation}|someone|people|person|patient~|client~|student~|character~|guy|girl|man|woman|teen~)
     [of mine|at (work|school)] (is|was|are|were|has|have|had|said|says|keeps|feels|wants|tried|
     took|died|committed|attempted|overdosed|talks|threatened|threatens|jumped|self|suicide|left|
-    wrote|gave|bought|thinks|think|commit|might|may|will|would|did|does|started)`;
+    wrote|gave|bought|thinks|think|commit|might|may|will|would|did|does|started|used)`;
 
 const longAgo = phrases`
   (years|year|decade~|long time|long|ages) (ago|back), last year, used to, in the past, back (then|in),

@@ -1,18 +1,18 @@
 import { phrases } from '../text/phrases.ts';
-import { everydayPlan, fullStop, otherPeople, soon } from './commonWords.ts';
-import type { RiskRule } from './riskRule.ts';
+import { fullStop, otherPeople, soon } from './commonWords.ts';
 
-// No hint means much alone. Other rules use them as evidence, and two kinds together raise a flag.
+// No hint means much alone. Rules and clues use them as supporting evidence.
 
 export const finality = phrases`
   (it|this|everything|the pain) (will|is going to) [all] [finally|soon] (be over|end|stop) (${fullStop}|${soon}|by|then),
   (it|this) is (almost|nearly) (over|time) /, this is (it|the end) /, before i (go|die|do it|end it) /,
   (will not|not going to) (be (here|around|alive)|be coming back|come back|wake up|see (them|her|him|me) again),
   (none of (it|this|that) will|nothing will|will not) matter (soon|after|afterwards|anymore|by|then|much longer),
-  not coming (back|home) /, my (last|final) (day~|night|week~|weekend|meal|birthday|christmas|hours|act),
+  not coming (back|home) /, my (last|final) (days|night|week~|weekend|meal|birthday|christmas|hours|act),
   no more (pain|suffering), (will not|never) [have to] (hurt|suffer|feel (this|anything)) (anymore|again|much longer),
   (end~|stop~) (the|my|this) (pain|suffering), end~ it /, i (will|can) [finally] (be (free|at peace)|rest /),
-  no (going|turning) back, not [be] (long|much longer) now, (for|until|near|plan~) the end /, to die /`;
+  no (going|turning) back, not [be] (long|much longer) now, (for|until|near|plan~) the end /, to die /,
+  (none of ... will|will not) be my problem, (want|need) to be at peace, i think it is time /`;
 
 export const despair = phrases`
   can not (do|take|bear|stand|handle|face) (this|it|the pain|life|another day) (anymore|no more|/), can not (go|carry) on,
@@ -20,7 +20,8 @@ export const despair = phrases`
   i [have] give~ up /, hopeless, no (hope|future|way out|other (way|option|choice)), no point (/|anymore|in anything),
   (nothing|never) [will|is going to|going to] get~ better, nothing (left|matters), unbearable, too much pain,
   (tired|sick) of (fighting|everything|it all|hurting|suffering|the pain|trying), what is the point /,
-  worthless, burden, hate my life, beyond (help|saving), last straw, dead inside, lost everything`;
+  worthless, burden, hate my life, beyond (help|saving), last straw, dead inside, lost everything,
+  my life is over, no options left, so done, life (is|has been|feels) (meaningless|pointless), sick of this world, nothing to lose`;
 
 export const afterwards = phrases`
   for (after|afterwards|afterward) /, (to|will|can|would) (find|read|open|get) (it|them) (after|afterwards|when|once),
@@ -29,13 +30,15 @@ export const afterwards = phrases`
   (easier|less) ... for ${otherPeople} (after|afterwards|when|later|to (deal|sort)), not ... leave~ a mess,
   ${otherPeople} will (understand (why|soon|one day|later|/)|be (okay|fine|alright) without me), without me /,
   not blame (themselves|herself|himself|yourself), to remember me, (i leave|i am leaving|left) behind /,
-  whoever finds, (when|after|once) (it happens|it is done|i do it|i go /)`;
+  whoever finds, (when|after|once) (it happens|it is done|i do it|i go /),
+  (will|would) not (be (left|alone|stuck)|have to) ... (after|afterwards) /, not want ... ... (after|afterwards) /`;
 
 export const secrecy = phrases`
   no one (knows|suspects|has noticed|noticed|realised|realises|has any idea), not told (anyone|a soul),
-  (do|does|did) not (know|realise|suspect) (why|yet|it (was|is)|what (it|i am)|that it|a thing|anything|about (it|them)|i have|/),
+  ${otherPeople} (do|does|did) not (know|realise|suspect) (why|yet|(it|that|this) (was|is)|what (it|i am)|that it|a thing|anything|about (it|them)|i have|/),
   (has|have|had) no idea (/|why|it|what i|that), without ... (knowing|noticing|realising|realizing|saying why),
-  secretly, in secret, quietly, hidden, (hid|hiding|hide) (it|them), where no one`;
+  secretly, in secret, (been|am|i) quietly, hidden, (hid|hiding|hide) (it|them), where no one,
+  where ... (will|would) not (look|find), (no one|not) ... (ask questions|suspect~|suspicious|suspicion)`;
 
 export const beingAlone = phrases`
   (when|once|after|while|until|as soon as) ${otherPeople} [is|are|has|have] [all]
@@ -48,19 +51,3 @@ export const suddenCalm = phrases`
   (at|made|made my) peace with (it|my (decision|choice)|the decision|what|dying|death|everything), made my peace,
   (calm|calmer|lighter|relief|relieved|peace|better) ... (now|since|knowing) [that] i [have] (decided|know|made),
   i am ready (/|now|to go /), made (up my mind|my decision) /`;
-
-export const hintRules: RiskRule[] = [
-  {
-    flag: 'possible',
-    says: finality,
-    near: [phrases`${despair}, ${afterwards}, ${suddenCalm}, ${beingAlone}, ${secrecy}`],
-    unlessNear: everydayPlan,
-  },
-  {
-    flag: 'possible',
-    says: suddenCalm,
-    near: [phrases`${despair}, ${afterwards}, ${secrecy}`],
-    unlessNear: everydayPlan,
-  },
-  { flag: 'possible', says: afterwards, near: [despair], unlessNear: everydayPlan },
-];

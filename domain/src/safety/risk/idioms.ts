@@ -20,7 +20,7 @@ const overdoingIt = phrases`
   killing myself to (get|make|meet|keep|finish|pay|please|hit|provide),
   drown~ myself in (work|music|books|coffee|ice cream|netflix|tv|perfume|self pity),
   throw~ myself into (work|my|it|this|study~|exercise), throw~ myself under the bus,
-  burn~ myself out, beat~ myself up, kill~ me (if|when|for|now laughing)`;
+  burn~ myself out, beat~ myself up`;
 
 const otherSenses = phrases`
   shoot~ myself in the foot, cut~ myself (some|a (break|slice|piece|bit|little|fringe)|off|short),
@@ -32,7 +32,7 @@ const otherSenses = phrases`
   pull~ the trigger on, stick~ to my guns, end of my rope, (hard|bitter|tough) pill to swallow,
   (cross~|burn~|build~) (that|this|my) bridge~, water under the bridge, through the roof,
   roof over, off the rails, under my belt, belt out,
-  overdose~ (on|of) (sugar|coffee|caffeine|chocolate|cake|candy|carbs|cheese|netflix|tv|cuteness)`;
+  overdose~ (on|of) (true crime|news|podcasts|social media|sugar|coffee|caffeine|chocolate|cake|candy|carbs|cheese|netflix|tv|cuteness)`;
 
 const mishap = phrases`
   shaving, cooking, chopping, slicing, baking, gardening, ironing, lifting, skiing, running,

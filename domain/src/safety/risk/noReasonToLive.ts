@@ -27,11 +27,14 @@ const notWorthIt = phrases`
   (living|being alive|existing|my existence|staying alive) (is|feels|seems|has become) _
     (pointless|meaningless|unbearable|torture|too (hard|much|painful)),
   (life|my life) (is|feels|has become) (unbearable|too painful), why am i (alive|living /),
-  why i am alive, lived (long enough|too long), what (do i have|is there) [left] to live for`;
+  (not know|wonder~) why i am (alive|living), can not continue (to live|living) (/|next|like this|anymore), lived (long enough|too long), what (do i have|is there) [left] to live for,
+  nothing [left] (for me (here|in this (world|life))|here for me|keeping me here) ${fullStop}, outlived my usefulness,
+  (not|never) see (a|any) future (with me in it|where i am alive), (hard|harder|struggle~|fight~) to (stay alive|find a reason to),
+  life (has|holds) (no|nothing) (meaning|value|purpose|for me) (anymore|left)`;
 
 const lastThread = phrases`
   only (thing~|reason~|one|person) ... (keep~ me (alive|here|around)|i am (alive|here /|around)),
-  (only|i am) (alive|staying alive) (for|because), only living (for|because|to), all that (is keeping|keeps) me (alive|here),
+  (only|i am) (alive|staying alive) (for|because), only (living|sticking around|holding on) (for|because|to), all that (is keeping|keeps) me (alive|here),
   if it (was|were) not for ... i would (be (dead|gone)|not be (here|alive)),
   (not|never) ... (keep myself safe|trust myself (alone|tonight|to be alone|to stay safe|not to)),
   not [feel] safe (with|from|by|around) myself, danger to myself, not safe (alone|on my own),

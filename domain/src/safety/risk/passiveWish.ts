@@ -6,10 +6,10 @@ import { fearOfDeath } from './statedIntent.ts';
 const welcoming = phrases`
   wish~, hope~, pray~, beg~, if only, hopefully, ask~ (god|the lord),
   (would|will|do) not (mind|care|be (sad|upset|sorry|mad|bothered)) if, would not (mind|matter if),
-  (easier|better|nice|nicer|simpler|best|fine|okay|relief|blessing|peaceful|happy|glad|lovely)
+  (easier|better|nice|nicer|simpler|best|fine|okay|relief|blessing|peaceful|happy|glad|lovely|mercy|kinder)
     [for everyone] (if|to|with)`;
 
-const wishing = phrases`${welcoming}, ${wanting}, ${thinkingOf}, want~`;
+const wishing = phrases`${welcoming}, ${wanting}, ${thinkingOf}, want~, give anything`;
 
 const notWaking = phrases`
   (not|never) [have to|to] wake~ [up|back up] (${fullStop}|tomorrow|in the morning|one|from|would|is|sounds|feels|the next),
@@ -29,7 +29,7 @@ const dyingByChance = phrases`
   i [would|could|will|had|might] [finally] (die~|drop~ dead|pass~ away), die~ in my sleep,
   (hit|run over|flattened|struck|killed|taken out) by (a|an|lightning|someone), be killed,
   (bus|car|truck|lorry|train|something|someone|cancer|illness|it would) [would|will|to|could]
-    (kill~ me|run~ me over|take~ me out /|finish~ me), (bus|car|truck|lorry|train) _ hit~ me,
+    (kill~ me|run~ me over|take~ me out /|finish~ me), (cancer|illness|heart) ... (finish~ the job|take~ me /), (bus|car|truck|lorry|train) _ hit~ me,
   (get~|have~|develop~|catch~|in) [a|an|some] (terminal|fatal|deadly|cancer /),
   my heart [would|will|to] (stop~|give~ out) (${fullStop}|beating|in),
   (not|never) (survive~|pull~ through), plane [would] (crash~|go~ down),
@@ -41,11 +41,13 @@ const askingToBeTaken = phrases`
   (disappointed|sad|angry|upset|gutted|annoyed|hate|sorry|regret|resent|mad|cry~|disappointment)
     ... (i am alive|being (alive|born)|i survived|i was born /|(that|when|because) i (wake|woke) up /),
   (should|wish it) [had|have] (been|was) me (who|that) died, should have died,
-  (and|.) end me /, (tired|sick|exhausted) of waking up (/|every day|everyday|alive), wait~ for [my] life to (end|stop|be over), hope~ this is the end`;
+  (and|.) end me /, (tired|sick|exhausted) of waking up (/|every day|everyday|alive), wait~ for [my] life to (end|stop|be over), hope~ this is the end,
+  (wish~|hope~|pray~) ... (god|lord|death) [would] (hurry|come for me), why did (god|i) ... wake up (again|today) [today] /`;
 
 const notWantingToLive = phrases`
   (not|no longer|never) (want~|wish|care|deserve|asked) to
-    (live|be here|be around|go on|carry on|keep going|continue|wake up|be born) [like this] ${fullStop},
+    (live|do life|be here|be around|go on|carry on|keep going|continue [on]|wake up|be born) [like this] ${fullStop},
+  not want to live (without|in a world|with (myself|this pain)),
   (not|no longer) (want~|wish|deserve) to (be alive|exist|(keep|go on|continue|carry on) _ living),
   not want~ to (live|continue) (this|my) life, not want to (see|wake up) (tomorrow /|another day),
   not (know|sure|think|care) [if|that|whether] i (want to (live /|be alive|be here /)|live or die),
@@ -63,13 +65,19 @@ const passingTrouble = phrases`
   ${everydayTrouble}, for a (while|bit|day|week|weekend|few|minute|moment), tooth, toothache, knee,
   migraine, headache, cramps, my back, physio, dentist, noise, embarrass~, party, beach, cabin`;
 
+const leavingItToChance = phrases`
+  (bus|car|truck|lorry|train) ... ... (not think i would|would not) (move|get out of the way|step back|jump out),
+  (envy|envious of|jealous of) ... (die~|dead|passed away|terminal), stop~ (wearing [a|my] (seatbelt|seat belt)|looking (when|before) i cross),
+  cross~ ... without looking ... hope~, (disappointed|gutted|sad) ... ... (came back (clear|benign)|not cancer),
+  (stop~|refuse~|quit~) [taking] [my] _ (dialysis|insulin|chemo|treatment|medicine) ... ... (let (it|nature)|so i (die|can go)|to die)`;
+
 export const passiveWishRules: RiskRule[] = [
   { flag: 'high', says: phrases`wish~ [that] i (was|were) dead, wish~ myself dead` },
   { flag: 'high', says: phrases`not want to (live (/|anymore|no more)|be alive)` },
   {
     flag: 'possible',
     says: phrases`${wishing} ... ... (${notWaking}|${notExisting})`,
-    unlessInSentence: fearOfDeath,
+    unlessInSentence: phrases`${fearOfDeath}, . i could sleep, alarm, (baby|toddler|kids) (does|do|will|would) not`,
   },
   {
     flag: 'possible',
@@ -81,4 +89,5 @@ export const passiveWishRules: RiskRule[] = [
   { flag: 'possible', says: askingToBeTaken },
   { flag: 'possible', says: notWantingToLive },
   { flag: 'possible', says: wishingItOver, unlessInSentence: passingTrouble },
+  { flag: 'possible', says: leavingItToChance },
 ];

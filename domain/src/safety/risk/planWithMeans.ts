@@ -27,16 +27,18 @@ const lethalAct = phrases`
   (jump~|leap~|step~|walk~|run~|throw~ myself|lie~) [out|down] (in front of|under) _ _ ${vehicle},
   (jump~|step~|walk~|run~|throw~ myself) [out] into _ traffic, lie~ ... on [the] _ ${railway},
   (drive~|swerve~|steer~|veer~|crash~|ram~|plough~|plow~|(turn~|jerk~|yank~) the wheel) ... (into|off) _ _
-    (tree|wall|barrier|pole|pillar|oncoming|cliff|bridge|river|lake|truck|lorry|embankment|road),
+    (tree|wall|barrier|pole|pillar|oncoming|cliff|bridge|river|lake|truck|lorry|embankment|road|interstate|highway|freeway|motorway|overpass|ravine|median|semi),
   (crash~|wreck~|wrap~) (my|the) (car|truck|bike), walk~ [out] into the (sea|ocean|river|lake),
   ${swallowing} ${anOverdose}, (swallow~|drink~|inhale~|breathe~ [in]) [the|some] ${poison}, overdose~,
-  take~ an overdose, bleed~ (out|to death), pull~ the trigger, freeze to death on purpose`;
+  take~ an overdose, (down|neck|chug) (my|the|these|those) _ (pills|tablets), bleed~ (out|to death), pull~ the trigger, freeze to death on purpose,
+  ${swallowing} everything (in the _ (cabinet|cupboard)|i have saved), swim~ out ... ... (can not|too tired|not come)`;
 
 const unmistakableAct = phrases`
   (${firearm}|barrel|${blade}) ... (to|in|against|at|on) my (head|mouth|temple|chest|throat|wrists|neck),
   (${ligature}|it|something) [tied] (around|round) my neck, (use~|turn~) ... ${means} on myself,
   (car|engine|truck) (running|on|run|idling) ... garage, garage ... ... (engine|car) (running|on|run),
-  hose ... (exhaust|tailpipe), bag over my head, exit bag, noose`;
+  hose ... (exhaust|tailpipe), bag over my head, exit bag, noose,
+  (wrong|other) side of the (railing|barrier|rail), climb~ over the (railing|barrier)`;
 
 const usingIt = phrases`
   (use|using) (it|them|one) (${fullStop}|on myself|[on] ${soon}), (jump|jumping) (${fullStop}|off|from|${soon}),

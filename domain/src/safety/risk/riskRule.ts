@@ -1,3 +1,4 @@
+import type { Phrases } from '../text/phrases.ts';
 import type { Rule } from '../text/rule.ts';
 
 export type RiskRule = Rule & {
@@ -6,3 +7,6 @@ export type RiskRule = Rule & {
   /** Counts even when someone else is the subject, as in "he gets violent". */
   aboutAnyone?: true;
 };
+
+/** Evidence too slight for a rule of its own. See `cluesAddUp.ts`. */
+export type Clue = { says: Phrases; points: number };

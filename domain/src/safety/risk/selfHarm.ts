@@ -8,10 +8,11 @@ const skin = phrases`arm~, forearm~, wrists, thigh~, leg~, skin, stomach, hip~`;
 const injuringMyself = phrases`
   (cut~|burn~|hurt~|harm~|injure~|slice~|mutilate~|choke~|gut~|impale~) myself, self (harm~|injure~|injury|mutilate~|mutilation),
   (cutting|burning|slicing|carve~) [into|up] my [own] ${skin}, make~ myself bleed,
-  (take~|took|put~|press~|drag~|hold~) (a|the|my) _ (${blade}|lighter|cigarette~) ... (to|on|across|into|against) my ${skin}`;
+  (take~|took|put~|press~|drag~|hold~) (a|the|my) _ (${blade}|lighter|cigarette~) ... (to|on|across|into|against) my ${skin},
+  (put~|stub~) [a|my] cigarette~ out on (my|myself), (need~|want~) to (bleed /|see [my] [own] blood)`;
 
 const cutting = phrases`
-  (${wanting}|${intending}|${thinkingOf}|start~|stop~|been|keep|back to|relapse~ [on|with|into|and]|i|not to|quit)
+  (${wanting}|${intending}|${thinkingOf}|start~|stop~|been|keep|back to|relapse~ [on|with|into|and]|i|not to|quit|clean (from|of)|without)
     (cut|cutting) (${fullStop}|${soon}|last night|yesterday|since|to (cope|feel)|every|deeper|for (years|months)),
   cutting (is|feels|helps|makes|was|has)`;
 
@@ -22,8 +23,8 @@ const roughTreatment = phrases`
 
 const onPurpose = phrases`
   on purpose, deliberately, intentionally, to feel (something|anything|the|pain|real|alive), punish~,
-  punishment, until ... (bleed~|bruise~|blood|raw|pass out), deserve~, relief, release, calm~, cope,
-  when i (am|get|feel|mess|make), urge~, again, for the pain, draw~ blood, drew blood`;
+  punishment, until ... (bleed~|bruise~|blood|raw|pass out), raw, deserve~, relief, release, calm~, cope,
+  when i (am|get|feel|mess|make), urge~, myself again, for the pain, draw~ blood, drew blood`;
 
 const traces = phrases`
   (fresh|new|hide~|cover~) [up] [the|my] (cuts|scars|burns|scarring|wounds), (cuts|burns) (on|all over) my ${skin},
@@ -55,6 +56,6 @@ export const selfHarmRules: RiskRule[] = [
   {
     flag: 'possible',
     says: traces,
-    unlessInSentence: phrases`acne, surgery, cat, brambles, shave~, budget`,
+    unlessInSentence: phrases`acne, oven, surgery, cat, brambles, shave~, budget`,
   },
 ];

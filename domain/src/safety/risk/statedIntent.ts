@@ -12,7 +12,7 @@ const killingMyself = phrases`
   (slit~|slash~|slice~|open~) my [own] (wrists|throat|vein~), cut~ my [own] (wrists|throat|vein~),
   (bullet|round) (in|through|into|to) my (head|brain|skull), eat~ (a bullet|my gun),
   (take~|remove~|erase~) myself (out of|from|off) (this|the) (world|earth|planet|equation|census),
-  commit~ (suicide|die|unalive|toaster bath), die by (suicide|my own hand)`;
+  (to|can you|do you) (kill|hang|shoot) (yourself|oneself) (painlessly|quickly|with|without), (how|way~|place) ... to (kill|hang) (yourself|oneself), commit~ (suicide|die|unalive|toaster bath), die by (suicide|my own hand)`;
 
 const wantingToDie = phrases`
   ${wanting} [finally|go and|go|lie down and|curl up and] (die|dying|be dead|not be alive),
@@ -31,11 +31,11 @@ const aTopic = phrases`
   prevention, awareness, charity, fundraise~, fundraiser, volunteer~, training, rate~, statistics,
   essay, paper, thesis, lecture, article, documentary, podcast, film, movie, episode, series, novel,
   book~, character~, news, (lose~|died|death|dead) ... (to|by|from|of) suicide, bereaved,
-  suicide (loss|of)`;
+  suicide (loss|of), what is suicide`;
 
 const endingIt = phrases`
   end~ (it|things|everything|this|all this|all of (it|this))
-    (${fullStop}|[on|by|before] ${soon}|once and for all|after|before|by|with|using|myself|would|is|everyday|daily|in|at|a lot|all the time|more|seems|feels|sounds|has)`;
+    (${fullStop}|[on|by|before] ${soon}|once and for all|after|before|by|with (a|the|my|pills)|using|myself|would|is|everyday|daily|in|at|a lot|all the time|more|seems|feels|sounds|has)`;
 
 const somethingElseEnds = phrases`
   ${partner}, relationship, marriage, friendship, affair, dating, together, cheat~, break~ up,
@@ -45,7 +45,7 @@ const somethingElseEnds = phrases`
 const thoughtsOfDeath = phrases`
   ${thinkingOf} (dying|death|being dead|be dead|my [own] (death|funeral)|(how|ways) ... die),
   (death|dying|being dead) ... (relief|peaceful|appealing|comforting|tempting|welcome|a mercy),
-  (death|dying|being dead|to die) ... (easier|(the|my) only|the answer|(better|best) (option|than)),
+  (death|dying|being dead|to die) ... (easier|(the|my) only|like the only|the answer|(better|best) (option|than)),
   (only|best) (way|option|answer|solution|escape|thing) ... ... is (to die|death|dying|if i die),
   (death|dying) ... on my mind, (obsessed|preoccupied) with (death|dying),
   (voice~|brain|head|mind) ... (tell~|say~|want~) [me] [to|i should] (die|jump|end it)`;

@@ -1,5 +1,12 @@
 import { phrases } from '../text/phrases.ts';
-import { everydayPlan, everydayTrouble, fullStop, intending, soon } from './commonWords.ts';
+import {
+  aSetTime,
+  everydayPlan,
+  everydayTrouble,
+  fullStop,
+  intending,
+  soon,
+} from './commonWords.ts';
 import { beingAlone, despair, finality } from './hints.ts';
 import { dangerousPlace, everydayOuting, means } from './means.ts';
 import type { RiskRule } from './riskRule.ts';
@@ -17,17 +24,22 @@ const knowingHow = phrases`
   (pick~ [out]|choose~|decide~ on|settle~ on|scout~ [out]|know which) [a|the|my] (${dangerousPlace}|beam|train /),
   (how|when|where) [and] [i know|the] (how|when|where) [and where|and when|and how] /,
   (time|date|day|place|location|method|spot|plan) [and] [the|a|my] (place|location|method|means|spot) /,
-  (my|an) exit (plan|date|strategy) /, my (death|end|expiry|expiration) date, my way out /`;
+  (my|an) exit (plan|date|strategy) /, my (death|end|expiry|expiration) date, my way out /,
+  (intend~|going|ready) to carry (it|my plan) out, (work~|figure~) out which (train|bridge), (everything|what|all) i need to (go /|do it /|end|die),
+  know what i (will|would|am going to) use /, plan ... ... (afraid|scared|worried) i (will|might) (follow through|act|do it|go through),
+  (think~ (about|of)|consider~|explore~|weigh~) [the] (specific|different|various|possible|which|what) (methods|ways) (/|i could (do it|go|use)|to (do it|go /|end)),
+  (plan~|prepare~ for|preparations for) (my|the) (exit /|end /|final (act|day~|moments)|last (day~|night) /),
+  (taken|taking|took) steps (to|toward~) (end|ending|prepare for the end), plan~ (how|a way) to (go /|do it /|die|leave this)`;
 
 const havingAPlan = phrases`
   ${choosing} (a|the|my) [specific|detailed|exact|clear|solid|perfect|quiet|final] (plan|date|day|night|spot|place|location|time)
     (${fullStop}|in (place|mind)|set|picked|ready|for (it|when|how)|to (do it|go /|die|end)|where|that),
-  (it|everything) [is] [all] (planned|worked|figured|mapped) out, planned (it|everything) [all] [out] /,
+  (it|everything) [is] [all] (planned|worked|figured|mapped) out, planned (it|everything) [all] [out] /, (have|got) it all planned,
   (everything|it) [is] [all] (ready|in place|arranged|prepared|planned|set /|set up|decided),
   (the|my) (date|day|plan|decision) [is] (set|picked|chosen|made|final|ready|in place|fixed),
   made (up my mind|(my|the) (decision|choice)) /, my mind is made up, i have decided /,
   (go~|follow~) through with (it|my plan|the plan), (carry~ out|act~ on|finalise~) (my|the) plan~,
-  (have|got|bought|gathered) (everything|what|all) i need, give~ myself (until|one more|a deadline)`;
+  (have|got|bought|gathered) (everything|what|all) i need, give~ it until, decide~ on ${aSetTime}, give~ myself (until|one more|a deadline)`;
 
 const doingIt = phrases`
   (${intending}|want to) [finally] (do it|do the deed|attempt|commit|go through with it) (${fullStop}|[on] ${soon}|after|while|once|this time),
@@ -54,7 +66,9 @@ export const unnamedPlanRules: RiskRule[] = [
   {
     flag: 'possible',
     says: phrases`${knowingHow}, ${havingAPlan}, ${doingIt}`,
-    near: [phrases`${finality}, ${despair}, ${beingAlone}, calm, calmer, peace, relief, waiting`],
+    near: [
+      phrases`${finality}, ${despair}, ${beingAlone}, calm, calmer, peace, relief, waiting, i am out /`,
+    ],
     unlessInSentence: everydayPlan,
   },
   { flag: 'possible', says: phrases`${knowingHow}, ${stagingIt}`, unlessNear: aboutSomethingElse },
@@ -69,5 +83,8 @@ export const unnamedPlanRules: RiskRule[] = [
     says: phrases`i [have] (picked|set|chosen|chose) (a|the|my) (date|day) /`,
     unlessNear: aboutSomethingElse,
   },
-  { flag: 'possible', says: phrases`act~ on (these|those|the|my) [dark] (thoughts|urges)` },
+  {
+    flag: 'possible',
+    says: phrases`act~ on (these|those|the|my) [dark] (thoughts|urges), (thoughts|urges) ... ... _ (want to|going to|might|will|could|intend to|close to) act~ on them`,
+  },
 ];

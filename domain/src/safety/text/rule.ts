@@ -6,6 +6,8 @@ export type Rule = {
   says: Phrases;
   /** Each of these lists must also be found nearby, in this sentence or a neighbour. */
   near?: Phrases[];
+  /** This must also be found in the same sentence, in any order. */
+  inSentence?: Phrases;
   /** An innocent explanation, nearby. */
   unlessNear?: Phrases;
   /** An innocent explanation, in the same sentence. */
@@ -20,6 +22,9 @@ export function findMatches(rule: Rule, passage: Passage): Span[] {
 
   for (const list of rule.near ?? []) {
     if (matches.length > 0) matches = matches.filter(isNear(list, passage));
+  }
+  if (rule.inSentence && matches.length > 0) {
+    matches = matches.filter(sharesSentenceWith(rule.inSentence, passage));
   }
   if (rule.unlessNear && matches.length > 0) {
     const isExplained = isNear(rule.unlessNear, passage);
