@@ -2,11 +2,13 @@ import { type Migration, Migrator } from 'kysely/migration';
 import type { Database } from './database.ts';
 import { accounts } from './migrations/001-accounts.ts';
 import { records } from './migrations/002-records.ts';
+import { guide } from './migrations/003-guide.ts';
 
 /** Add to the end. A migration that has been released never changes. */
 const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-records': records,
+  '003-guide': guide,
 };
 
 /** Kysely holds an advisory lock meanwhile, so any number of servers can start at once. */

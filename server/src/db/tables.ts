@@ -31,4 +31,7 @@ export type Tables = {
     sealed: Buffer;
   };
   pushes: { user_id: string; token: string; last_seq: number };
+  guide_usage: { user_id: string; day: string; messages: number };
+  crisis_referrals: { day: string; risk_flag: 'possible' | 'high'; count: number };
+  reply_reports: { id: string; user_id: string; reported_at: Date; sealed: Buffer };
 };

@@ -50,6 +50,7 @@ export async function createApp({ log, rateLimits, trustedProxies }: AppServices
 
   // Otherwise a DELETE that names a content type is refused for having no body.
   app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
+  app.removeContentTypeParser('text/plain');
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(refuse);

@@ -1,0 +1,28 @@
+import { isEntitled } from '@self-care/domain/api/billing';
+import { readEntitlement } from '../billing/entitlementQueries.ts';
+import { Refusal } from '../http/refusal.ts';
+import type { Member } from '../keys/memberKey.ts';
+import type { Services } from '../services.ts';
+import { readSetting } from '../sync/settingQueries.ts';
+import { countMessage } from './usageQueries.ts';
+
+const MESSAGES_PER_DAY = 300;
+
+const NO_SUBSCRIPTION = 'The guide needs a trial or a subscription. Help is always free.';
+const NO_CONSENT = 'The guide needs your agreement before it can read your messages.';
+const OVER_LIMIT = `The guide answers up to ${MESSAGES_PER_DAY} messages a day. It will be back within 24 hours.`;
+
+/** Throws a `Refusal` unless this member's message may go to the model. */
+export async function admitMessage(
+  { db, guideProvider, now }: Pick<Services, 'db' | 'guideProvider' | 'now'>,
+  member: Member,
+): Promise<void> {
+  const entitlement = await readEntitlement(db, member.id, now());
+  if (!isEntitled(entitlement)) throw new Refusal('subscriptionNeeded', NO_SUBSCRIPTION);
+
+  const consent = await readSetting(db, member, 'guideConsent');
+  if (consent?.provider !== guideProvider) throw new Refusal('consentNeeded', NO_CONSENT);
+
+  const messagesToday = await countMessage(db, member.id, now());
+  if (messagesToday > MESSAGES_PER_DAY) throw new Refusal('dailyLimit', OVER_LIMIT);
+}

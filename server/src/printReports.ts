@@ -1,0 +1,35 @@
+// Prints the replies that members reported, and the daily counts of crisis referrals.
+// Run it with the server's DATABASE_URL and MASTER_KEY: node server/src/printReports.ts
+import { openDatabase } from './db/database.ts';
+import { dataSettings, readEnvironment } from './environment.ts';
+import { listReferralCounts } from './guide/referralQueries.ts';
+import { listReports } from './guide/reportQueries.ts';
+import { checkMasterKey } from './keys/masterKey.ts';
+import { logToConsole } from './log.ts';
+import { runCommand } from './runCommand.ts';
+import { utcDayOf } from './utcDay.ts';
+
+/** A report is whatever a phone sent, so it must not drive the terminal or pass for our lines. */
+function quote(text: string): string {
+  const lines = text.split(/\r?\n/);
+  return lines.map((line) => `  > ${line.replace(/\p{Control}/gu, ' ')}`).join('\n');
+}
+
+await runCommand(async () => {
+  const settings = readEnvironment(dataSettings, process.env);
+  await using db = openDatabase(settings.DATABASE_URL, logToConsole);
+  await checkMasterKey(db, settings.MASTER_KEY);
+
+  const reports = await listReports(db, settings.MASTER_KEY);
+  console.log(`Reported replies: ${reports.length}`);
+  for (const { reportedAt, text } of reports) {
+    console.log(`\n  ${utcDayOf(reportedAt)}\n${quote(text)}`);
+  }
+
+  const referrals = await listReferralCounts(db);
+  const total = referrals.reduce((sum, { count }) => sum + count, 0);
+  console.log(`\nCrisis referrals: ${total}`);
+  for (const { day, riskFlag, count } of referrals) {
+    console.log(`  ${day}  ${riskFlag.padEnd('possible'.length)}  ${count}`);
+  }
+});

@@ -1,0 +1,37 @@
+import type { Session } from '@self-care/domain/api/auth';
+import {
+  type Cursor,
+  FIRST_CURSOR,
+  type SyncResponse,
+  syncResponse,
+} from '@self-care/domain/api/sync';
+import type { LightMyRequestResponse as Response } from 'fastify';
+import type { App } from '../../server/src/http/createApp.ts';
+
+/** One signed-in phone. */
+export type TestMember = Session & {
+  email: string;
+  headers: { authorization: string };
+  get(url: string): Promise<Response>;
+  post(url: string, body: object): Promise<Response>;
+  delete(url: string): Promise<Response>;
+  /** Throws unless the answer fits the wire contract. */
+  sync(changes?: unknown[], cursor?: Cursor): Promise<SyncResponse>;
+};
+
+export function createTestMember(app: App, email: string, session: Session): TestMember {
+  const headers = { authorization: `Bearer ${session.token}` };
+
+  return {
+    ...session,
+    email,
+    headers,
+    get: (url) => app.inject({ method: 'GET', url, headers }),
+    post: (url, body) => app.inject({ method: 'POST', url, headers, body }),
+    delete: (url) => app.inject({ method: 'DELETE', url, headers }),
+    async sync(changes = [], cursor = FIRST_CURSOR) {
+      const response = await this.post('/sync', { cursor, changes });
+      return syncResponse.parse(response.json());
+    },
+  };
+}
