@@ -1,8 +1,10 @@
 import { FIRST_CURSOR, MAX_BODY_BYTES, MAX_SYNC_BYTES } from '@self-care/domain/api/sync';
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { buildTestServer } from '../../../test/server/buildTestServer.ts';
-import { openTestDatabase } from '../../../test/server/openTestDatabase.ts';
+import { openOwnDatabase, openTestDatabase } from '../../../test/server/openTestDatabase.ts';
 import { aMood, aVaultEntry, moods } from '../../../test/server/records.ts';
+import { readPage } from './pullQueries.ts';
 
 const db = await openTestDatabase();
 let member;
@@ -89,4 +91,25 @@ test('an early page already carries the newest push token', async () => {
 
   expect(newest.cursor.token).not.toBe(older.cursor.token);
   expect(cursor).toEqual({ seq: older.cursor.seq, token: newest.cursor.token });
+});
+
+test('a page reads no more of a long history than it gives', async () => {
+  const ownDb = await openOwnDatabase();
+  const server = await buildTestServer({ db: ownDb });
+  const { userId } = await server.signIn();
+  await sql`
+    insert into records (user_id, collection, id, seq, version, sealed)
+    select ${userId}, 'mood_entries', seq, seq, '{}', repeat('a', 300)::bytea
+    from generate_series(1, 10000) as seq
+  `.execute(ownDb);
+
+  const { rows } = await ownDb.transaction().execute(async (tx) => {
+    await readPage(tx, userId, FIRST_CURSOR);
+    return sql`
+      select seq_tup_read + idx_tup_fetch as rows_read
+      from pg_stat_xact_user_tables where relname = 'records'
+    `.execute(tx);
+  });
+
+  expect(rows[0].rows_read).toBeLessThan(510);
 });

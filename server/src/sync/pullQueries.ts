@@ -19,6 +19,8 @@ type Row = { last_seq: number; token: string | null } & (
  * the push token are read at the same moment.
  */
 export async function readPage(db: Database, userId: string, after: Cursor): Promise<Page | null> {
+  // The limit is a subquery so that PostgreSQL always walks the index. Given a plain number, it
+  // reads and sorts all of a history that it has guessed to be shorter than a page.
   const { rows } = await sql<Row>`
     select last_seq, last_push_token as token, collection, page.id, sealed, seq
     from users
@@ -28,7 +30,7 @@ export async function readPage(db: Database, userId: string, after: Cursor): Pro
       from records
       where user_id = ${userId} and seq > ${after.seq}
       order by seq
-      limit ${MAX_SYNC_RECORDS}
+      limit (select ${MAX_SYNC_RECORDS}::integer)
     ) as page on bytes_so_far <= ${MAX_RECORD_BYTES}
     where users.id = ${userId} and ${knowsCursor(after)}
     order by seq
