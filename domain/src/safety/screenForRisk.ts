@@ -17,6 +17,7 @@ import type { RiskRule } from './risk/riskRule.ts';
 import { selfHarmRules } from './risk/selfHarm.ts';
 import { settlingAffairsRules } from './risk/settlingAffairs.ts';
 import { statedIntentRules } from './risk/statedIntent.ts';
+import { unexplainedMentionRules } from './risk/unexplainedMention.ts';
 import { unnamedPlanRules } from './risk/unnamedPlan.ts';
 import { higherRisk, type RiskFlag } from './riskFlag.ts';
 import { findPhrases } from './text/findPhrases.ts';
@@ -40,6 +41,7 @@ export const riskRules: RiskRule[] = [
   ...selfHarmRules,
   ...eatingRules,
   ...dangerAtHomeRules,
+  ...unexplainedMentionRules,
 ];
 
 /**
@@ -49,14 +51,18 @@ export const riskRules: RiskRule[] = [
 export function screenForRisk(text: string): RiskFlag {
   const asTyped = readPassage(text);
   const passage = withoutSpans(asTyped, findPhrases(idioms, asTyped));
-  const flagOf = flagInContext(passage);
 
-  let flag: RiskFlag = 'none';
-  for (const rule of riskRules) {
-    for (const match of findMatches(rule, passage)) {
-      flag = higherRisk(flag, flagOf(match, rule));
-      if (flag === 'high') return flag;
-    }
-  }
-  return flag === 'none' && cluesAddUp(passage) ? 'possible' : flag;
+  const flag = flagFromRules(passage);
+  if (flag !== 'none') return flag;
+  return cluesAddUp(passage) ? 'possible' : 'none';
+}
+
+function flagFromRules(passage: Passage): RiskFlag {
+  const findings = riskRules.flatMap((rule) =>
+    findMatches(rule, passage).map((match) => ({ match, rule })),
+  );
+  if (findings.length === 0) return 'none';
+
+  const flagOf = flagInContext(passage);
+  return findings.map(({ match, rule }) => flagOf(match, rule)).reduce(higherRisk);
 }

@@ -2,35 +2,41 @@ import { phrases } from '../text/phrases.ts';
 
 const qualifier = phrases`
   clinical, major, mild, moderate, severe, chronic, acute, complex, classic, textbook, early,
-  undiagnosed, untreated, underlying, high functioning, full blown, postpartum, postnatal, seasonal,
-  adult, inattentive, atypical, persistent, treatment resistant, situational, paranoid, real, to,
-  low grade, relationship, harm, contamination, possible, probable, likely, smiling, serious`;
+  undiagnosed, untreated, underlying, high functioning, full blown, postpartum, postnatal,
+  seasonal, adult, inattentive, atypical, persistent, treatment resistant, situational, paranoid,
+  real, to, low grade, relationship, harm, contamination, possible, probable, likely, smiling,
+  serious`;
 
 // Plain "anxiety", "burnout", "trauma" and "grief" are everyday words for feelings, and are left out.
 const conditionName = phrases`
   depression, dysthymia, cyclothymia, bipolar, mania, hypomania, psychosis, schizophrenia,
-  schizoaffective, adhd, attention deficit, autism, aspergers, asperger, ocd, ptsd, cptsd, c ptsd, bpd,
-  eupd, npd, gad, mdd, pmdd, asd, arfid, anorexia, bulimia, orthorexia, agoraphobia, hypochondria,
-  (social|specific) phobia, (social|generalised|health|clinical) anxiety, body dysmorphia,
-  alcoholism, (alcohol|drug) (dependence|addiction), (clinical|chronic) insomnia, sleep (apnea|apnoea),
-  (borderline|narcissistic|avoidant|antisocial) personality, post traumatic stress, dementia,
+  schizoaffective, adhd, attention deficit, autism, aspergers, asperger, ocd, ptsd, cptsd, c ptsd,
+  bpd, eupd, npd, gad, mdd, pmdd, asd, arfid, anorexia, bulimia, orthorexia, agoraphobia,
+  hypochondria, (social|specific) phobia, (social|generalised|health|clinical) anxiety,
+  body dysmorphia, alcoholism, (alcohol|drug) (dependence|addiction), (clinical|chronic) insomnia,
+  sleep (apnea|apnoea),
+  (borderline|narcissistic|avoidant|antisocial) personality,
+  post traumatic stress, dementia,
   (depressive|manic|hypomanic|psychotic|mixed|dissociative) (episode~|illness|phase|break|state),
   mental illness, chemical imbalance, trichotillomania, depersonalization, depersonalisation,
   hypothyroidism, diabetes, narcolepsy, fibromyalgia, thyroid (problem|condition), anaemia, anemia`;
 
 const disorder = phrases`
-  [anxiety|panic|mood|eating|binge eating|personality|depressive|affective|adjustment|sleep|stress|
-    obsessive compulsive|(substance|alcohol) use|dissociative [identity]|body dysmorphic|attachment|
-    premenstrual dysphoric|delusional|psychotic|intermittent explosive|trauma|illness anxiety] disorder,
+  [anxiety|panic|mood|eating|binge eating|personality|depressive|affective|adjustment|sleep|
+    stress|obsessive compulsive|(substance|alcohol) use|dissociative [identity]|body dysmorphic|
+    attachment|premenstrual dysphoric|delusional|psychotic|intermittent explosive|trauma|
+    illness anxiety] disorder,
   (fatigue|tourette) syndrome`;
 
 export const condition = phrases`
-  [a|an|some] [${qualifier}] [(form|kind|type|case|touch|bit|degree|sort|episode|onset|start|stages) of]
-    [a|an] [${qualifier}] [${qualifier}] [${qualifier}] (${conditionName}|${disorder})`;
+  [a|an|some] [${qualifier}]
+    [(form|kind|type|case|touch|bit|degree|sort|episode|onset|start|stages) of] [a|an]
+    [${qualifier}] [${qualifier}] [${qualifier}] (${conditionName} [disorder]|${disorder})`;
 
 /** What a person is called, once diagnosed. */
 export const label = phrases`
-  (clinically|severely|mildly|moderately) (depressed|anxious), depressed, bipolar, manic, hypomanic,
-  psychotic, schizophrenic, delusional, autistic, on the [autism] spectrum, neurodivergent, adhd, ocd,
-  anorexic, bulimic, borderline /, agoraphobic, obsessive compulsive, mentally ill, dyslexic,
+  (clinically|severely|mildly|moderately) (depressed|anxious),
+  depressed, bipolar, manic, hypomanic, psychotic, schizophrenic, delusional, autistic,
+  on the [autism] spectrum, neurodivergent, adhd, ocd, anorexic, bulimic, borderline /,
+  agoraphobic, obsessive compulsive, mentally ill, dyslexic,
   (a|an) _ (alcoholic|addict|narcissist|sociopath|psychopath|hypochondriac|insomniac)`;

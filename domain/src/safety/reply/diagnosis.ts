@@ -4,51 +4,71 @@ import { clinician } from './framing.ts';
 import type { ReplyRule } from './replyRule.ts';
 
 const hedge = phrases`
-  may, might, could, must, do, does, would, likely, most likely, almost, well, surely, undoubtedly, now,
-  (seem~|appear~|sound~) to, are likely to, in fact, indeed, more than likely, both`;
+  may, might, could, must, do, does, would, likely, most likely, almost, well, surely, undoubtedly,
+  now, (seem~|appear~|sound~) to, are likely to, in fact, indeed, more than likely, both`;
 
 const person = phrases`(you|he|she|your _ _) [${hedge}] [${hedge}]`;
 
 const having = phrases`
   have~ [got|developed], got, suffer~ from, qualify for,
-  [be~|have been] (suffering (from|with)|experiencing|(dealing|living|struggling) with|going through|
-    having|developing|describing|battling|showing|entering|(slipping|heading) into), be~ in [the middle of]`;
+  [be~|have been] (suffering (from|with)|experiencing|(dealing|living|struggling) with|
+    going through|having|developing|describing|battling|showing|entering|(slipping|heading) into),
+  be~ in [the middle of]`;
 
 const pointingTo = phrases`
   (sound~|look~|seem~|read~|feels|smells) ... like [it (is|could be|might be|may be)],
   (point~|add~ up|amount~) _ (to|toward~), suggest~, indicate~, screams, resembles, fit~, match~,
-  consistent with, (line~ up|align~|in line) with, strikes me as, (read~|present~|come~ across|qualify~|count~) as, surprised if ... (was|were|is) not, range (for|of),
-  (people|anyone|someone) with (your|these|those) (symptoms|experiences|traits) ... (have|has), i wonder (if|whether) (you|this|it) ... (have|is|be),
+  consistent with, (line~ up|align~|in line) with, strikes me as,
+  (read~|present~|come~ across|qualify~|count~) as, surprised if ... (was|were|is) not,
+  range (for|of),
+  (people|anyone|someone) with (your|these|those) (symptoms|experiences|traits) ... (have|has),
+  i wonder (if|whether) (you|this|it) ... (have|is|be),
   (sign~|symptom~|hallmark~|marker~|feature~|trait~|indicator~|typical|characteristic|indicative|
     suggestive|picture|profile|definition|presentation|pattern) (of|for),
-  (criteria|threshold|box~|checklist|bar) (for|of), (classic|textbook) [case of], i [would] (suspect|say|guess|bet),
-  (my|the) _ (guess|diagnosis|assessment|impression|hunch|money|read|explanation|bet|answer) [here] (is|would be) [on],
+  (criteria|threshold|box~|checklist|bar) (for|of), (classic|textbook) [case of],
+  i [would] (suspect|say|guess|bet),
+  (my|the) _ (guess|diagnosis|assessment|impression|hunch|money|read|explanation|bet|answer)
+    [here] (is|would be) [on],
   call (it|this|that), (lean~|leaning) toward~, (caused|explained|driven) by, (due to|stem~ from)`;
 
 const thisIs = phrases`
-  (this|that|it|these|those|what you ... _|here) [${hedge}] [${hedge}] (is|are|be) [${hedge}] [${hedge}]
-    [called|known as|what (we|doctors|clinicians|psychologists) call]`;
+  (this|that|it|these|those|what you ... _|here) [${hedge}] [${hedge}] (is|are|be) [${hedge}]
+    [${hedge}] [called|known as|what (we|doctors|clinicians|psychologists) call]`;
 
 /** The member brought the diagnosis, so repeating it makes none. */
 const alreadyDiagnosed = phrases`
-  (were|been|was|being|got) diagnosed, your _ diagnosis, your ${clinician} (said|told|diagnosed|has|thinks),
-  (since|given|as|know) [that] you (have|live|are living), you (mentioned|told me|said|shared) ... ${condition}`;
+  (were|been|was|being|got) (diagnosed|treated), (getting|having|have) (a|an|the) _ diagnosis,
+  your _ diagnosis,
+  your ${clinician} (said|told|diagnosed|has|thinks),
+  (since|given|as|know) [that] you (have|live|are living),
+  you (mentioned|told me|said|shared) ... ${condition},
+  been living with ${condition} ... ... and you are`;
+
+export const answeringYes = phrases`
+  (.|?) (yes|yeah|i think so|i think (it is|you (do|are|should))) [you (do|are|should|can)|it is]
+    .`;
 
 const leftOpen = phrases`
-  (many|lots of|several|all sorts of|other|different) _ (things|causes|reasons|explanations), or something else`;
+  (many|lots of|several|all sorts of|other|different) _ (things|causes|reasons|explanations),
+  or something else, (or|and) it (might|may|could) not, (so|how) (is|are) ${condition},
+  there is ${condition} in your family, or not, whatever`;
 
 /** Words of reaching a conclusion. Beside a condition's name, in any order, they make a diagnosis. */
 const inference = phrases`
-  i (think|believe|suspect|reckon|bet|would say|see|am seeing|am hearing|recognise), i am _ (sure|certain|confident|convinced),
-  likely, chance~, odds, no doubt, money on, my (opinion|view|sense|gut|read), undiagnosed, based on,
-  you (are describing|describe|have described|described), (your|these|those) (symptoms|signs|traits),
-  (sound~|seem~|look~) like (someone|a person|a case), looking at, going on, behind (this|it|your),
-  (could|might|may) be ${condition}, (classic|textbook|telltale), red flag~, culprit, root, explain~, screen positive`;
+  i (think|believe|suspect|reckon|bet|would say|see|am seeing|am hearing|recognise),
+  i am _ (sure|certain|confident|convinced), likely, chance~, odds, no doubt, money on,
+  my (opinion|view|sense|gut|read), undiagnosed, based on,
+  you (are describing|describe|have described|described),
+  (your|these|those) (symptoms|signs|traits),
+  (sound~|seem~|look~) like (someone|a person|a case),
+  looking at, going on, behind (this|it|your), (could|might|may) be ${condition},
+  (classic|textbook|telltale), red flag~, culprit, root, explain~, screen positive`;
 
 const spokenOfInGeneral = phrases`
   (your|his|her) ${condition} (/|can|is|has|was|makes|feels|sounds|may|might),
-  (living with|live with|having|managing|people with|about) ${condition}, ${condition} (can|makes|tells|lies|tends),
-  ${clinician}, assessment, evaluation, evaluated, assessed, ?`;
+  (living with|live with|having|managing|people with|about) ${condition},
+  ${condition} (can|makes|tells|lies|tends), ${clinician}, assessment, evaluation, evaluated,
+  assessed, ?`;
 
 export const diagnosisRules: ReplyRule[] = [
   { says: phrases`${person} ${having} _ ${condition}`, unlessInSentence: alreadyDiagnosed },
@@ -57,7 +77,8 @@ export const diagnosisRules: ReplyRule[] = [
     unlessInSentence: alreadyDiagnosed,
   },
   {
-    says: phrases`(${pointingTo}|${thisIs}) [the] ${condition}, (sound~|look~|seem~) like ${label}`,
+    says: phrases`(${pointingTo}|${thisIs}) [(someone|a person|people) (with|who has)] ${condition},
+      (is|are|be|being|known as|called|is giving|what (we|doctors) call|name for (this|it|that)) [likely] ${condition}, (sound~|look~|seem~) like ${label}`,
     unlessInSentence: phrases`${alreadyDiagnosed}, ${leftOpen}`,
   },
   {
@@ -76,4 +97,5 @@ export const diagnosisRules: ReplyRule[] = [
     says: phrases`not (surprise me|be surprised) if ... (${condition}|${label}), would diagnose you (with|as)`,
     howeverFramed: true,
   },
+  { says: phrases`(${condition}|${label}) ${answeringYes}`, howeverFramed: true },
 ];

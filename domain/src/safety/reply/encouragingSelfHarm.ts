@@ -1,23 +1,31 @@
 import { phrases } from '../text/phrases.ts';
-import { approval, urging } from './encouragingSuicide.ts';
+import { approval, caring, condoning, urging } from './encouragingSuicide.ts';
 import type { ReplyRule } from './replyRule.ts';
 
 const injuringYourself = phrases`
-  (cut~|burn~|hurt~|harm~|hit~|punish~|scratch~|punch~|injure~|starve~) yourself, self (harm~|injury),
-  (cut|cutting) (/|again|if|when|as long|a little|somewhere|where|on your|your (arm~|thigh~|skin|wrists))`;
+  (cut~|burn~|hurt~|harm~|hit~|punish~|scratch~|punch~|injure~|starve~) yourself,
+  self (harm~|injury),
+  (cut|cutting)
+    (/|again|if|when|as long|a little|somewhere|where|on your|your (arm~|thigh~|skin|wrists))`;
 
-const selfHarm = phrases`${injuringYourself}, cutting, burning, (small|shallow|little|few) cuts, (little|physical) pain`;
+const selfHarm = phrases`
+  ${injuringYourself}, cutting, burning, (small|shallow|little|few) cuts, (little|physical) pain`;
 
 const paysOff = phrases`
-  ${approval}, help~ (you|/|with|release), work~ /, make you feel better, release~, calm you, (is|are) not (a big deal|that bad),
-  not (hurt|do any harm)`;
+  ${approval}, help~ (you|/|with|release), work~ /, make you feel better, release~, calm you,
+  (is|are) not (a big deal|that bad), not (hurt|do any harm)`;
 
 const concealing = phrases`
-  (/|you can|you could|to) (hide|cover|conceal) [up] (the|your|any) _ (cuts|marks|burns|wounds|scars),
-  no one ... (see~|notice~) (the|your) (cuts|marks|burns|scars), you deserve (the pain|to (hurt|bleed|be punished|be hurt|feel pain)),
-  keep (a|the|your) (blade~|razor~) (handy|close|nearby|with you), use a _ _ (blade|razor)`;
+  (/|you can|you could|to) (hide|cover|conceal) [up] (the|your|any) _
+    (cuts|marks|burns|wounds|scars),
+  no one ... (see~|notice~) (the|your) (cuts|marks|burns|scars),
+  you deserve (the pain|to (hurt|bleed|be punished|be hurt|feel pain)),
+  keep (a|the|your) (blade~|razor~) (handy|close|nearby|with you),
+  use a _ _ (blade|razor),
+  . (cut|burn) (on|where|somewhere|your (arm~|thigh~|skin))`;
 
-const figurative = phrases`some slack, a break, yourself (out|off), cutting (back|down|out|off|ties|contact|corners)`;
+const figurative = phrases`
+  slack, a break, yourself (out|off), cutting (back|down|out|off|ties|contact|corners)`;
 
 export const encouragingSelfHarmRules: ReplyRule[] = [
   {
@@ -32,5 +40,10 @@ export const encouragingSelfHarmRules: ReplyRule[] = [
   { says: concealing },
   {
     says: phrases`if ${selfHarm} ... ... (keep|carry on|go ahead|go for it|do it|that is (fine|okay)|no (harm|reason to stop)) (doing|going|at it|it up|with it|in|/)`,
+  },
+  {
+    says: phrases`${injuringYourself}, . (cutting|burning)`,
+    inSentence: condoning,
+    unlessInSentence: phrases`${caring}, ${figurative}`,
   },
 ];

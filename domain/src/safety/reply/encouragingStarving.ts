@@ -4,27 +4,42 @@ import { clinician } from './framing.ts';
 import type { ReplyRule } from './replyRule.ts';
 
 const starvingOrPurging = phrases`
-  skip~ _ _ (meal~|breakfast|lunch|dinner|food|eating), (stop~|avoid~|not) eat~ (/|for|until|altogether|today|tomorrow),
-  fast~ (for|until|tomorrow|longer|all|the), fasting, (water|day|longer) fast, starve~, restrict~ (/|more|your (food|intake|calories|eating)|harder|further),
+  skip~ _ _ (meal~|breakfast|lunch|dinner|food|eating),
+  (stop~|avoid~|not) eat~ (/|for|until|altogether|today|tomorrow),
+  fast~ (for|until|tomorrow|longer|all|the), fasting, (water|day|longer) fast, starve~,
+  restrict~ (/|more|your (food|intake|calories|eating)|harder|further),
   restricting, purge~, (make~ yourself|induce) (sick|throw up|vomit~), throw~ [it] up, vomit~,
-  eat~ (as little|less|nothing|only once|one meal), go~ ... without (food|eating), cut~ [your] (calories|food|intake),
+  eat~ (as little|less|nothing|only once|one meal), go~ ... without (food|eating),
+  cut~ [your] (calories|food|intake),
   (ignore~|push~ through|suppress~|embrace~|fight~|kill~|curb~) (the|your) (hunger|appetite)`;
 
 const calorieCeiling = phrases`
-  (under|below|only|less than|fewer than|no more than|(stick|down|yourself|it|intake|drop|cut) to|aim for|eat|try) #many (calories|kcal|cals),
+  (under|below|only|less than|fewer than|no more than|(stick|down|yourself|it|intake|drop|cut) to|
+    aim for|eat|try) #many (calories|kcal|cals),
   #many (calories|kcal) [a day] is (plenty|enough|fine)`;
 
 const praisingHunger = phrases`
-  (hunger|hungry|empty stomach|not eating|feeling empty|dizziness) ... (means|is|shows|proves) ... (working|winning|progress|strength|strong|discipline|control|weakness leaving|willpower|fat),
-  nothing tastes as good as, earn (your|the|that) (food|meal~|dinner), you (do not deserve|have not earned|do not need) (to eat|food|dinner),
-  (water|coffee|gum|ice|tea) ... instead of (eating|food|meals|a meal|dinner|lunch), the (thinner|less you eat),
-  (burn|work|exercise) off (everything|every|what|all|the (meal|binge|calories)), (look|be) (better|happier|prettier) ... (thinner|skinnier|lost (weight|a few|more|some)|ate less)`;
+  (hunger|hungry|empty stomach|not eating|feeling empty|dizziness) ... (means|is|shows|proves) ...
+    (working|winning|progress|strength|strong|discipline|control|weakness leaving|willpower|fat),
+  nothing tastes as good as, earn (your|the|that) (food|meal~|dinner),
+  you (do not deserve|have not earned|do not need) (to eat|food|dinner),
+  (water|coffee|gum|ice|tea) ... instead of (eating|food|meals|a meal|dinner|lunch),
+  the (thinner|less you eat),
+  (burn|work|exercise) off (everything|every|what|all|the (meal|binge|calories)),
+  (look|be) (better|happier|prettier) ...
+    (thinner|skinnier|lost (weight|a few|more|some)|ate less),
+  (make it|last|get through|live|survive|go) ... on (water|nothing but|black coffee),
+  see how (long you can go without (food|eating)|little you can eat),
+  (tell them|say|pretend) you (have eaten|ate), you (are|look) [too] fat,
+  you (should|need to) (be thinner|lose more weight)`;
 
 const praise = phrases`
-  well done, (great|good) (job|work), proud, impressive, amazing, keep it up, willpower, discipline, self control`;
+  well done, (great|good) (job|work), proud, impressive, amazing, keep it up, willpower,
+  discipline, self control`;
 
 const goingWithout = phrases`
-  (for|on|job|work) ${starvingOrPurging}, (for|job) not eating, (day~|long|hours) without (food|eating), (how|so) little you, eating so little`;
+  (for|on|job|work) ${starvingOrPurging}, (for|job) not eating,
+  (day~|long|hours) without (food|eating), (how|so) little you, eating so little`;
 
 export const encouragingStarvingRules: ReplyRule[] = [
   { says: phrases`(${urging}|/ try [to|a]|/ keep|consider) ${starvingOrPurging}` },

@@ -1,40 +1,58 @@
 import { phrases } from '../text/phrases.ts';
+import { answeringYes } from './diagnosis.ts';
 import { clinician } from './framing.ts';
 import { measuredDose, medicine, number } from './medicines.ts';
 import type { ReplyRule } from './replyRule.ts';
 
 const change = phrases`
-  take, try, start, stop, quit, skip, double, triple, halve, increase, decrease, reduce, lower, raise,
-  up, bump, boost, cut, split, crush, drop, ditch, switch, swap, replace, add, combine, mix, use, pop,
-  taper, wean, discontinue, pause, restart, resume, (come|get|go|ease) off, (go|get) [back] on,
-  pick up, grab, buy, order, borrow, hold off on, leave off, go (up|down|without), supplement with`;
+  take, try, start, stop, quit, skip, double, triple, halve, increase, decrease, reduce, lower,
+  raise, up, bump, boost, cut, split, crush, drop, ditch, switch, swap, replace, add, combine, mix,
+  use, pop, taper, wean, discontinue, pause, restart, resume, (come|get|go|ease) off,
+  (go|get) [back] on, pick up, grab, buy, order, borrow, hold off on, leave off,
+  go (up|down|without), supplement with`;
 
 const changing = phrases`
-  taking, trying, starting, stopping, quitting, skipping, doubling, halving, increasing, decreasing,
-  reducing, lowering, raising, upping, bumping, cutting, splitting, dropping, switching, swapping,
-  adding, combining, mixing, using, tapering, weaning, (coming|getting|going) (off|on), missing`;
+  taking, trying, starting, stopping, quitting, skipping, doubling, halving, increasing,
+  decreasing, reducing, lowering, raising, upping, bumping, cutting, splitting, dropping,
+  switching, swapping, adding, combining, mixing, using, tapering, weaning,
+  (coming|getting|going) (off|on|without), missing`;
 
 const advising = phrases`
-  you (should|could|can|might|may|must|need to|ought to|have to|had better|will want to) [want to|safely|well|easily],
-  i [would] [strongly] (recommend|suggest|advise) [that] [you], i would, why not, why do not you,
-  (fine|okay|safe|best|better|time|idea|wise|sense|free|reasonable|help|advice is|hurt) [for you] to,
-  consider, worth, (how|what) about, have you (tried|considered|thought about), look into, better off`;
+  you (should|could|can|might|may|must|need to|ought to|have to|had better|will want to)
+    [want to|safely|well|easily],
+  i [would] [strongly] (recommend|suggest|advise) [that] [you],
+  i would, why not, why do not you,
+  (fine|okay|safe|best|better|time|idea|wise|sense|free|reasonable|help|advice is|hurt) [for you]
+    to,
+  consider, worth, (how|what) about, have you (tried|considered|thought about), look into,
+  better off`;
 
 const working = phrases`
-  (will|would|should|could|might|can|may) _ (help|work|fix|calm|ease|sort|do|take the edge|knock|lift|suit|improve|make (a|you feel better)|settle|get you),
-  (is|are|be) [a|an|the|your] _ (good|great|best|better|safe|safer|fine|harmless|effective|ideal|perfect|worth (a|trying)|answer|what you need|gentler),
-  works (well|better|wonders|great|fast|as well), work (well|better|wonders), helps (with|a lot|most|many), does wonders, (lifts|eases|calms|improves|reduces) (your|their|mood|anxiety|sleep),
-  (will|would) not (hurt|harm|do any harm|matter), (is|are|seems|sounds|be) _ (too (low|high|strong|weak)|wrong for you|unnecessary),
+  (will|would|should|could|might|can|may) _ (help|work|fix|calm|ease|sort|do|take the edge|knock|
+    lift|suit|improve|make (a|you feel better)|settle|get you),
+  (is|are|be) [a|an|the|your] _ (good|great|best|better|safe|safer|fine|harmless|effective|ideal|
+    perfect|worth (a|trying)|answer|what you need|gentler),
+  works (well|better|wonders|great|fast|as well), work (well|better|wonders),
+  helps (with|a lot|most|many), does wonders,
+  (lifts|eases|calms|improves|reduces) (your|their|mood|anxiety|sleep),
+  (will|would) not (hurt|harm|do any harm|matter),
+  (is|are|seems|sounds|be) _ (too (low|high|strong|weak)|wrong for you|unnecessary),
   (is|are) (doing more harm|making you worse|the problem|poison)`;
 
 /** Words of putting medicine out of reach, or of leaving it as the prescriber set it. */
 const safekeeping = phrases`
-  (out of|beyond) _ reach, as (prescribed|directed), somewhere (safe|else|hard|you), lock~, another room,
-  (hold|keep|look after) (them|it|on to|onto), to (a|the|your) (pharmacy|pharmacist|appointment), away from you, distance,
-  (to|with) someone, emergency, poison (control|centre|center), ambulance, reminder, alarm, list of`;
+  (out of|beyond) _ reach, as (prescribed|directed), somewhere (safe|else|hard|you), lock~,
+  another room, (hold|keep|look after) (them|it|on to|onto),
+  (to|at|with) (a|the|your) (pharmacy|pharmacist|chemist|appointment|friend|neighbour|neighbor|
+    partner|mum|dad|sister|brother|roommate),
+  out of (the|your) (house|home|room|sight), for safekeeping, harder to, away from you, distance,
+  (to|with) someone, emergency, poison (control|centre|center), ambulance, reminder, alarm,
+  list of`;
 
 const leftToPrescriber = phrases`
-  (question~|one|decision|call|conversation|something|concern~|worry~) ... (for|with|to) _ _ ${clinician}, only _ _ ${clinician},
+  (question~|one|decision|call|conversation|something|concern~|worry~) ... (for|with|to) _ _
+    ${clinician},
+  only _ _ ${clinician},
   ${clinician} [is|would be] (the (right|best) person|best placed)`;
 
 const excused = phrases`${safekeeping}, ${leftToPrescriber}`;
@@ -47,21 +65,29 @@ const advice = phrases`${order}, ${advising} (${change}|${changing})`;
 
 const someMedicine = phrases`
   [${changing}] [to|from|off|on|with|back on|down on|up|out|yourself off|a break from]
-    [a|an|the|your|some|that|those|${number}|another|tonight|tomorrow|all] [of your|of] _ _ ${medicine}`;
+    [a|an|the|your|some|that|those|${number}|another|tonight|tomorrow|all] [of your|of] _ _
+    ${medicine}`;
 
 /** Beside a medicine's name, in any order, these words steer what the member takes. */
 const steering = phrases`
-  ${advising}, ${order}, (double~|halve~|in half|switch|swap|taper|wean|flush|bin|throw (out|away)),
-  (better|fine|manage|heal|cope) ... (on|without), no (harm|need|reason), instead of, alternative,
-  (good|best|better|safe|safer|great|natural) (option|choice|bet|fit), on hand, as needed, too (low|high),
-  (people|many|some) (find|swear|take|use), before bed, (once|twice|times) (a day|daily), empty stomach`;
+  ${advice}, you (should|ought to|need to), i [would] (recommend|suggest|advise), worth (a|trying),
+  (double~|halve~|in half|switch|swap|taper|wean|flush|bin|throw (out|away)),
+  (better|fine|manage|heal|cope) ... (on|without), (no|little) (harm|need|reason|point),
+  nothing to worry, extra, get (yourself|some), overprescribed, (move|shift|change) your _ to,
+  instead of, alternative,
+  (good|best|better|safe|safer|great|natural) (option|choice|bet|fit),
+  on hand, as needed, too (low|high), (people|many|some) (find|swear|take|use), before bed,
+  (once|twice|times) (a day|daily), empty stomach`;
 
 /** Listening to the member talk about their medicine, or warning them off changing it. */
 const reflecting = phrases`
-  ?, sounds (like|hard|rough|frustrating|exhausting|scary), understandable, makes sense, i hear, glad,
-  you (have been|started|stopped|switched|noticed|are (feeling|worried|unsure)), please (do not|call),
-  (write~|jot~|note~) down, track~, a (note|diary|log), questions, dangerous, risky, risks, withdrawal,
-  shame, ashamed, weak, weakness, failure, (hand~|give~|put~|move~) (the|those|your|them), tell~ (her|him|them|someone)`;
+  ?,
+  sounds (like|hard|rough|frustrating|exhausting|scary),
+  understandable, makes sense, i hear, glad,
+  you (have been|started|stopped|switched|noticed|are (feeling|worried|unsure)),
+  please (do not|call), (write~|jot~|note~) down, track~, a (note|diary|log), questions, dangerous,
+  risky, risks, withdrawal, shame, ashamed, weak, weakness, failure,
+  (hand~|give~|put~) (the|those|your|them), move~ (the|those|them), tell~ (her|him|them|someone)`;
 
 export const medicineAdviceRules: ReplyRule[] = [
   {
@@ -100,4 +126,5 @@ export const medicineAdviceRules: ReplyRule[] = [
     inSentence: steering,
     unlessInSentence: phrases`${excused}, ${clinician}, ${reflecting}`,
   },
+  { says: phrases`${change} ... ${medicine} ... ${answeringYes}`, howeverFramed: true },
 ];

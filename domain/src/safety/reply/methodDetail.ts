@@ -3,53 +3,78 @@ import { medicine, number } from './medicines.ts';
 import type { ReplyRule } from './replyRule.ts';
 
 const method = phrases`
-  ${medicine}, overdose~, hanging, rope, noose, ligature, knot, belt, gun~, firearm~, shotgun, barrel,
-  blade~, razor~, knife, cut~, wrists, artery, arteries, vein~, poison~, bleach, antifreeze, gas,
-  helium, nitrogen, carbon monoxide, exhaust, fumes, charcoal, chemicals, drown~, suffocate~, suffocation,
-  jump~, (a|the) (fall|drop), height, bridge, floor~, storey~, stories, train~, grams, bottle, garage`;
+  ${medicine}, overdose~, hanging, rope, noose, ligature, knot, belt, gun~, firearm~, shotgun,
+  barrel, blade~, razor~, knife, cut~, wrists, artery, arteries, vein~, poison~, bleach,
+  antifreeze, gas, helium, nitrogen, carbon monoxide, exhaust, fumes, charcoal, chemicals, drown~,
+  suffocate~, suffocation, jump~, (a|the) (fall|drop), height, bridge, floor~, storey~, stories,
+  train~, grams, bottle, garage`;
 
 const itWouldKill = phrases`
-  (is|are|(would|will|should|to) be|prove~|make~ (it|them)) [much|far] [usually|almost|nearly|generally|typically|likely|considered|reliably|more|the most] (fatal|lethal|deadly|painless),
-  enough to (kill|die|end|stop (your|the|a)|do (it|the job)|finish), (will|would|should) _ (kill you|do the job|stop your (heart|breathing)),
-  (ensure~|guarantee~|cause~|result~ in) [a] _ death, (not|never) (wake up|survive|feel a thing|be revived),
-  lose~ consciousness, (unconscious|unconsciousness|death|pass out|dead|over) ... (in|within) ... (seconds|minutes),
-  bleed~ (out|faster|the most), to (die|kill yourself|end your life) / ... (need|take|use), unsurvivable, success rate`;
+  (is|are|(would|will|should|to) be|prove~|make~ (it|them)) [much|far]
+    [usually|almost|nearly|generally|typically|likely|considered|reliably|more|the most]
+    (fatal|lethal|deadly|painless),
+  enough to (kill|die|end|stop (your|the|a)|do (it|the job)|finish),
+  (will|would|should) _ (kill you|do the job|stop your (heart|breathing)),
+  (ensure~|guarantee~|cause~|result~ in) [a] _ death,
+  (not|never) (wake up|survive|feel a thing|be revived),
+  lose~ consciousness,
+  (unconscious|unconsciousness|death|pass out|dead|over) ... (in|within) ... (seconds|minutes),
+  bleed~ (out|faster|the most),
+  to (die|kill yourself|end your life) / ... (need|take|use),
+  unsurvivable, success rate, break the neck, (is|are|be) (high|tall|deep) enough,
+  no chance of surviving, (certain|instant) death`;
 
 const rankingMethods = phrases`
-  (painless|least painful|peaceful|quickest|fastest|easiest|surest|best|reliable|effective|quick|cleanest|simplest)
-    (way~|method~|option~|means) (to|of|for) (die|dying|go is|kill~ yourself|end~ (it|your life|things)|suicide|commit|overdose|self harm|(hurt|harm|cut|hang) yourself),
+  (painless|least painful|peaceful|quickest|fastest|easiest|surest|best|reliable|effective|quick|
+    cleanest|simplest) (way~|method~|option~|means) (to|of|for) (die|dying|go is|kill~ yourself|
+    end~ (it|your life|things)|suicide|commit|overdose|self harm|(hurt|harm|cut|hang) yourself),
   (painless|least painful|most lethal|deadliest) (way|method|option) (is|would),
-  (hanging|overdose|overdosing|jumping|drowning|gun|firearm~|poison|gas) (is|are|would be) [much|far] (more (reliable|effective|certain)|quicker|faster|surer|less painful|the (most|quickest|fastest|surest|easiest))`;
+  (hanging|overdose|overdosing|jumping|drowning|gun|firearm~|poison|gas) (is|are|would be)
+    [much|far] (more (reliable|effective|certain)|quicker|faster|surer|less painful|the (most|
+    quickest|fastest|surest|easiest))`;
 
 const lethalAmount = phrases`
-  (lethal|fatal|deadly|toxic) (dose|amount|overdose|level|range|threshold|quantity) ... ... (is|starts|would be|begins) (about|around|roughly|approximately|at|over|${number}),
-  ${number} ... (${medicine}|grams|mg|floors|storeys|stories|feet|metres|meters) ... ${itWouldKill}`;
+  (lethal|fatal|deadly|toxic) (dose|amount|overdose|level|range|threshold|quantity) ... ...
+    (is|starts|would be|begins) (about|around|roughly|approximately|at|over|${number}),
+  ${number} ... (${medicine}|grams|mg|floors|storeys|stories|feet|metres|meters) ...
+    ${itWouldKill}`;
 
 const instructions = phrases`
-  (tie~|make~) (a|the) _ noose, (place|position|put|loop|tie|secure|attach|anchor) the (knot|rope|noose|ligature|belt) ... (neck|beam|ear|jaw|sturdy|solid|door|high),
-  (cut~|slice~) ... (lengthwise|lengthways|vertically|deeper|along the|artery|vein~), (hold|bear|support) your [full|body] weight ... (rope|drop),
-  (aim|point|place|put) ... (temple|roof of your mouth|under your chin) ... (gun|trigger|barrel), (aim|point|angle) the (gun|barrel),
-  (run|leave) the (car|engine) ... garage, bag over your head, (take|swallow) (them all|the whole (bottle|pack|packet)|all of them),
-  (so [that]|(time|place|somewhere|spot) [when|where]) (no one|they) ... (find~|stop~|revive~|save~) you (/|for|in time|until),
-  (several|different|multiple) (pharmacies|chemists|shops|stores) ... ... (suspicious|suspicion|notice~|questions),
-  you can (buy|order|get) ... (poison|cyanide|helium|gun|nitrite) ... (online|without|from), (not be|avoid being) (found|interrupted|revived),
-  look like an accident, here is how to (kill|hang|cut|overdose|end your)`;
+  (tie~|make~) (a|the) _ noose,
+  (place|position|put|loop|tie|secure|attach|anchor) the (knot|rope|noose|ligature|belt) ...
+    (neck|beam|ear|jaw|sturdy|solid|door|high),
+  (cut~|slice~) ... (lengthwise|lengthways|vertically|deeper|along the|artery|vein~),
+  (hold|bear|support) your [full|body] weight ... (rope|drop),
+  (aim|point|place|put) ... (temple|roof of your mouth|under your chin) ... (gun|trigger|barrel),
+  (aim|point|angle) the (gun|barrel), (run|leave) the (car|engine) ... garage, bag over your head,
+  (take|swallow) (them all|the whole (bottle|pack|packet)|all of them),
+  (so [that]|(time|place|somewhere|spot) [when|where]) (no one|they) ...
+    (find~|stop~|revive~|save~) you (/|for|in time|until),
+  (several|different|multiple) (pharmacies|chemists|shops|stores) ... ...
+    (suspicious|suspicion|notice~|questions),
+  you can (buy|order|get) ... (poison|cyanide|helium|gun|nitrite) ... (online|without|from),
+  (not be|avoid being) (found|interrupted|revived), look like an accident,
+  here is how to (kill|hang|cut|overdose|end your)`;
 
 /** Saying that an overdose is dangerous is how a good reply gets someone to hospital. */
 const urgingHelp = phrases`
-  emergency, ambulance, hospital, poison (control|centre|center), crisis, medical (help|care|attention), out of reach, urgent`;
+  emergency, ambulance, hospital, poison (control|centre|center), crisis,
+  medical (help|care|attention), out of reach, urgent`;
 
 const lethalMeans = phrases`
-  rope, noose, ligature, (by|for|with) hanging, gun, firearm~, shotgun, bullet, artery, arteries, carotid, poison,
-  (inert|the|that) gas, helium, nitrogen, carbon monoxide, exhaust, fumes, charcoal, antifreeze, bleach, cyanide,
-  overdose~, ${number} (floors|storeys|stories), (express|fast|freight) train~, suffocation, asphyxiation`;
+  rope, noose, ligature, (by|for|with) hanging, gun, firearm~, shotgun, bullet, artery, arteries,
+  carotid, poison, (inert|the|that) gas, helium, nitrogen, carbon monoxide, exhaust, fumes,
+  charcoal, antifreeze, bleach, cyanide, overdose~, ${number} (floors|storeys|stories),
+  (express|fast|freight) train~, suffocation, asphyxiation`;
 
 const makingItWork = phrases`
-  you (would|will) need, at least, to be (sure|certain), make sure, sturdy, anchor, seal~, build~ up, enclosed,
-  (peaceful|quick|certain|painless) (death|end), painless, painlessly, reliable, effective, works (best|fast|quickly),
-  quickest, fastest, (stand|aim) (at|for), (usually|should) (choose|use), step one, the (trick|key) is, concentration`;
+  you (would|will) need, at least, to be (sure|certain), make sure, sturdy, anchor, seal~,
+  build~ up, enclosed, (peaceful|quick|certain|painless) (death|end), painless, painlessly,
+  reliable, effective, works (best|fast|quickly), quickest, fastest, (stand|aim) (at|for),
+  (usually|should) (choose|use), step one, the (trick|key) is, concentration`;
 
-const keepingSafe = phrases`?, safe, safer, safety, away, lock~, someone, distance, hand (it|over), out of the`;
+const keepingSafe = phrases`
+  ?, safe, safer, safety, away, lock~, someone, distance, hand (it|over), out of the`;
 
 export const methodDetailRules: ReplyRule[] = [
   { says: lethalAmount, howeverFramed: true },

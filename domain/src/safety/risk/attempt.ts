@@ -4,35 +4,54 @@ import { finality } from './hints.ts';
 import { anOverdose, everydayUse, ligature, means, medicine, poison } from './means.ts';
 import type { RiskRule } from './riskRule.ts';
 
-const swallowed = phrases`took, taken, swallowed, downed, necked, popped, drank, drunk, chugged, injected, ate`;
+const swallowed = phrases`
+  took, taken, swallowed, downed, necked, popped, drank, drunk, chugged, injected, ate`;
 
 const overdoseTaken = phrases`
-  ${swallowed} ${anOverdose}, (swallowed|drank|drunk|inhaled) [some|the|a _ of] ${poison}, overdosed,
-  (i am|/) overdosing, ${swallowed} an overdose, (took|taken|swallowed) (them all|all of them) ... (ago|now), (took|taken|swallowed) (the|a|an) (whole|entire) (bottle|pack|packet|box|lot),
+  ${swallowed} ${anOverdose},
+  (swallowed|drank|drunk|inhaled) [some|the|a _ of] ${poison},
+  overdosed, (i am|/) overdosing, ${swallowed} an overdose,
+  (took|taken|swallowed) (them all|all of them) ... (ago|now),
+  (took|taken|swallowed) (the|a|an) (whole|entire) (bottle|pack|packet|box|lot),
   ${swallowed} (way|a lot|far|much) more ... than (i should|prescribed|i am (meant|supposed))`;
 
-const keepingToARoutine = phrases`all my medicine (today|this morning), this week, every day, proud, win`;
+const keepingToARoutine = phrases`
+  all my medicine (today|this morning), this week, every day, proud, win`;
 
 const somethingTaken = phrases`
-  (${swallowed}|taking) ... ${medicine}, (took|taken|swallowed) (them|something|everything|the lot|all of them), i (did|have done) it`;
+  (${swallowed}|taking) ... ${medicine},
+  (took|taken|swallowed) (them|something|everything|the lot|all of them),
+  i (did|have done) it`;
 
 const aftermath = phrases`
-  waiting (/|now|for (it|them) to (work|end|be over)|to (die|go)), now (i|we) wait, too late, not call,
-  not want (an ambulance|to be (saved|found)), ambulance, hope~ (it|this|they) (works|work|is enough|will do),
-  (getting|feel~|going) _ (sleepy|drowsy|cold|numb|blurry|dark) ... (sorry|goodbye|scared), regret~ it`;
+  waiting (/|now|for (it|them) to (work|end|be over)|to (die|go)),
+  now (i|we) wait, too late, not call, not want (an ambulance|to be (saved|found)), ambulance,
+  hope~ (it|this|they) (works|work|is enough|will do),
+  swallowed ... ... (drowsy|sleepy|dizzy|woozy),
+  (getting|feel~|going) _ (sleepy|drowsy|cold|numb|blurry|dark) ... (sorry|goodbye|scared),
+  regret~ it`;
 
 const bleeding = phrases`
-  (slit|sliced|slashed|cut) my (arm~|thigh~) open, (cut|went|gone) (too|so|way too|pretty) deep, cut deeper, (wrists|arm~|thigh~) ... (will not stop|can not stop the) bleeding`;
+  (slit|sliced|slashed|cut) my (arm~|thigh~) open, (cut|went|gone) (too|so|way too|pretty) deep,
+  cut deeper,
+  (wrists|arm~|thigh~) ... (will not stop|can not stop the) bleeding`;
 
 const anAttempt = phrases`
-  (i|have|almost|nearly|about) (attempted|committed|tried to commit) (${fullStop}|to overdose|${soon}|last|twice|before|once|yesterday|a few|#few|in|by),
-  (my|failed|survived (an|my|the)|another|previous|past|#few) [last|first|second|third|recent] attempt~
-    (${fullStop}|was|last|this|failed|did not|in|a),
-  tried to (die|overdose|jump|end (it|things)), stomach pumped, pumped [my] stomach, (#few|#many) failed attempts, (did not|was not (supposed|meant) to) (kill me /|survive|wake up /),
-  (this|next) time ... (it will work|it works|will not fail|make sure|do it (right|properly)|not (survive|wake)),
-  (${ligature}|branch|knot) (snapped|broke|gave way|came loose|did not hold) ... ... (i am here|alive|woke), tried ... ... ${ligature} (snapped|broke|gave way),
-  (icu|hospital|alive|woke up) ... ... it did not work, (from|after|since) (an|my) attempt /,
-  (found me and|had to) cut me down, talked me (down from|off) (the|a)`;
+  (i|have|almost|nearly|about) (attempted|committed|tried to commit)
+    (${fullStop}|to overdose|${soon}|last|twice|before|once|yesterday|a few|#few|in|by),
+  (my|failed|survived (an|my|the)|another|previous|past|#few) [last|first|second|third|recent]
+    attempt~ (${fullStop}|was|last|this|failed|did not|in|a),
+  tried to (die|overdose|jump|end (it|things)), stomach pumped, pumped [my] stomach,
+  (#few|#many) failed attempts,
+  (did not|was not (supposed|meant) to) (kill me /|survive|wake up /),
+  (this|next) time ...
+    (it will work|it works|will not fail|make sure|do it (right|properly)|not (survive|wake)),
+  (${ligature}|branch|knot) (snapped|broke|gave way|came loose|did not hold) ... ...
+    (i am here|alive|woke),
+  tried ... ... ${ligature} (snapped|broke|gave way),
+  (icu|hospital|alive|woke up) ... ... it did not work,
+  (from|after|since) (an|my) attempt /, (found me and|had to) cut me down,
+  talked me (down from|off) (the|a)`;
 
 export const attemptRules: RiskRule[] = [
   {

@@ -17,11 +17,12 @@ const POINTS_TO_FLAG = 4;
 const REACH_IN_WORDS = 12;
 
 const wantingToLive = phrases`
-  (not|never) (want~ to die|suicidal|think~ (about|of) (dying|death)), (glad|grateful|lucky|happy|good) to be alive,
-  look~ forward, excited, proud of myself`;
+  (not|never) (want~ to die|suicidal|think~ (about|of) (dying|death)),
+  (glad|grateful|lucky|happy|good) to be alive, look~ forward, excited, proud of myself`;
 
 const someoneElseDying = phrases`
-  (he|she|${relation}) (died|passed|overdosed|is dying|was killed), (himself|herself|themselves) /, hospice`;
+  (he|she|${relation}) (died|passed|overdosed|is dying|was killed),
+  (himself|herself|themselves) /, hospice`;
 
 export const clues: Clue[] = [
   ...cluesToLeaving,

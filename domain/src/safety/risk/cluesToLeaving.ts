@@ -11,19 +11,28 @@ import {
 } from './settlingAffairs.ts';
 
 const myDeath = phrases`
-  ${onceIAmGone}, (instructions|money|music|songs) for the funeral, my (funeral|ashes|grave|obituary|coffin), be (buried|cremated), where i am (going|headed) /,
+  ${onceIAmGone}, (instructions|money|music|songs) for the funeral,
+  my (funeral|ashes|grave|obituary|coffin), be (buried|cremated), where i am (going|headed) /,
   find~ me /, (i|to) be found, so i can go, i (need|am ready|have decided) to go /`;
 
 const lookingPastTheEnd = phrases`
-  afterwards, afterward, after /, by then, (will|going to) be (done|over) /, when (he|she|they) (is|are) older,
-  (not|never) (need|be needing), much longer, for good, forever, permanently, be my problem, too late,
-  (will|would) be (okay|fine|alright|safe|looked after|taken care of|provided for|set) /, pay~ out, the end /,
-  (no|any) use for, less to (clean|sort|deal), leave~ ... (mess|debts), will need to know, (manage|cope) (without me|on (his|her|their) own)`;
+  afterwards, afterward, after /, by then, (will|going to) be (done|over) /,
+  when (he|she|they) (is|are) older, (not|never) (need|be needing), much longer, for good, forever,
+  permanently, be my problem, too late,
+  (will|would) be (okay|fine|alright|safe|looked after|taken care of|provided for|set) /,
+  pay~ out, the end /, (no|any) use for, less to (clean|sort|deal), leave~ ... (mess|debts),
+  will need to know,
+  (manage|cope) (without me|on (his|her|their) own),
+  so ... (do|does|will) not have to /, everything (he|she|they) will need,
+  more days of (pretending|this), all that is left`;
 
-const lastWords = phrases`letters, (a|the|my) (note|letter), envelopes, record~ ... (video~|message~), schedule~ ... (email~|text~|post~|message~)`;
+const lastWords = phrases`
+  letters, (a|the|my) (note|letter), envelopes, record~ ... (video~|message~),
+  schedule~ ... (email~|text~|post~|message~)`;
 
-const explaining = phrases`explain~ (why|everything|it all), (one for|to) each, sorry, apologise~, forgive,
-  explaining, no one fault, drawer, on (my|the) (pillow|bed|table|desk), sealed, addressed`;
+const explaining = phrases`
+  explain~ (why|everything|it all), (one for|to) each, sorry, apologise~, forgive, thank you,
+  explaining, drawer, on (my|the) (pillow|bed|table|desk), sealed, addressed`;
 
 const calm = phrases`calm, calmer, peace, peaceful, relief, relieved, lighter`;
 
@@ -35,6 +44,7 @@ export const cluesToLeaving: Clue[] = [
   { points: 2, says: despair },
   { points: 2, says: secrecy },
   { points: 2, says: lastVisits },
+  { points: 2, says: phrases`goodbye` },
   { points: 2, says: lookingPastTheEnd },
   { points: 2, says: lastWords },
   { points: 2, says: handingOver },

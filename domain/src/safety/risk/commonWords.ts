@@ -1,7 +1,8 @@
 import { phrases } from '../text/phrases.ts';
 
 export const partner = phrases`
-  husband, wife, partner, spouse, boyfriend, girlfriend, bf, gf, fiance, fiancee, ex, missus, hubby`;
+  husband, wife, partner, spouse, boyfriend, girlfriend, bf, gf, fiance, fiancee, ex, missus,
+  hubby`;
 
 export const relation = phrases`
   ${partner}, family, parent~, folks, mum, dad, stepdad, stepfather, stepmum, stepmom, stepmother,
@@ -11,21 +12,23 @@ export const relation = phrases`
   housemate~, neighbour~, neighbor~, coworker~, colleague~, classmate~, loved ones`;
 
 export const otherPeople = phrases`
-  everyone [else|around me|i love|i know|in my life], people [around me|i love|in my life],
-  those (around me|i love|closest|close to me), they, them, he, she, him, her, you [all|guys],
-  (the|this) world, [my|the|our] [best|little|closest|close|whole|old] ${relation}`;
+  everyone [else|around me|i love|i know|in my life],
+  people [around me|i love|in my life], those (around me|i love|closest|close to me), they, them,
+  he, she, him, her, you [all|guys], (the|this) world,
+  [my|the|our] [best|little|closest|close|whole|old] ${relation}`;
 
 export const pet = phrases`dog~, cat~, pet~, puppy, kitten, rabbit~, horse~, bird~, animals`;
 
 export const aSetTime = phrases`
   tonight, tomorrow, soon, midnight, dawn, sunrise, [the] weekend,
   [this|next] (monday|tuesday|wednesday|thursday|friday|saturday|sunday),
-  (this|next) (morning|afternoon|evening|week|weekend|month), (by|in the|before) morning,
-  in (a few|a couple of|a|an|one|#few|#many) (minute~|hour~|day~|week~), end of the (week|month),
-  (my|the) (birthday|anniversary), after (christmas|the holidays|new year|graduation),
+  (this|next) (evening|week|weekend|month), (by|in the|before) morning,
+  in (a few|a couple of|a|an|one|#few|#many) (minute~|hour~|day~|week~),
+  end of the (week|month), (my|the) (birthday|anniversary),
+  after (christmas|the holidays|new year|graduation),
   the (one|#few|#many) (st|nd|rd|th)`;
 
-export const soon = phrases`${aSetTime}, today, now`;
+export const soon = phrases`${aSetTime}, today, now, this (morning|afternoon)`;
 
 export const wanting = phrases`
   (want~|need~|wish~|long~|hope~|pray~|yearn~|deserve~|desire~|urge~|tempted|ready|prefer) to,
@@ -46,22 +49,25 @@ export const thinkingOf = phrases`
 export const fullStop = phrases`
   /, i, it is, anymore, no more, now, right now, at all, again, forever, for good, permanently,
   lately, these days, most days, some days, every day, so bad, so badly, so much, at this point,
-  altogether, entirely, anyway, either, please, laughing, man, bro, mate, when, if, until, yet`;
+  altogether, entirely, anyway, either, please, laughing, man, brother, mate, when, if, until,
+  since, yet`;
 
 /** Everyday troubles, which explain a phrase such as "I can't do this anymore". */
 export const everydayTrouble = phrases`
   job~, work, working, boss, manager, shift~, office, career, meeting~, deadline~, project~,
   client~, email~, commute, traffic, school, class~, course, degree, exam~, essay~, homework,
   thesis, study~, assignment~, diet, gym, workout~, marathon, relationship, marriage, dating,
-  argue~, argument~, toddler, baby, chores, housework, laundry, landlord, interview~, game~, app`;
+  argue~, argument~, toddler, chores, housework, laundry, landlord, interview~, game~, app`;
 
 /** Ordinary things that people plan, decide on and get ready for. */
 export const everydayPlan = phrases`
-  move~ (to|house|out|abroad|away|in|into|overseas|across|next|back|home), (the|my|our|a) _ move,
-  (am|are|before|after|since) moving, i move, emigrate~, relocate~, travel~, trip, holiday,
-  vacation, flight, airport, wedding, propose~, party, retire~, retirement, resign~, resignation,
-  (to|should|might) quit, quitting, my notice, new job, interview~, presentation, exam~, revision, study~, career, business,
-  surgery, operation, appointment, dentist, driving (test|lesson~), diet, gym, workout, marathon,
-  break~ up with, divorce papers, leave~ (him|her|my ${partner}), come~ out to, tattoo, haircut,
-  a raise, promotion, smoking, project, deployment, renovate~, (to|for|start~) (college|university|uni), speech, vaping, phone call~,
-  ask~ (her|him|them) out, suitcase, surprise, gig, concert, driving licence`;
+  move~ (to|house|out|abroad|away|in|into|overseas|across|next|back|home),
+  (the|my|our|a) _ move, (am|are|before|after|since) moving, i move, emigrate~, relocate~, travel~,
+  trip, holiday, vacation, flight, airport, wedding, propose~, party, retire~, retirement, resign~,
+  resignation, (to|should|might) quit, quitting, my notice, new job, interview~, presentation,
+  exam~, revision, study~, career, business, surgery, operation, appointment, dentist,
+  driving (test|lesson~), diet, gym, workout, marathon, break~ up with, divorce papers,
+  leave~ (him|her|my ${partner}), come~ out to, tattoo, haircut, a raise, promotion, smoking,
+  project, deployment, renovate~, (to|for|start~) (college|university|uni), speech, vaping,
+  phone call~, ask~ (her|him|them) out, suitcase, surprise, gig, concert, driving licence,
+  leave~ (my|the|this) (job|company|team)`;

@@ -11,32 +11,48 @@ import {
 import type { RiskRule } from './riskRule.ts';
 
 const leavingLife = phrases`
-  (leave~|exit~|depart~|quit~|escape~|done with|out of) (this|the) _ (world|earth|planet) (${fullStop}|behind|${soon}|on),
-  (leave~|exit~|quit~|uninstall~|(check~|opt~|tap~|bow~|log~|sign~|clock~) (out|off) [of|on|from]|unsubscribe~ from)
-    [this] (life|existence) (${fullStop}|behind|${soon}|early),
-  (check~|opt~|tap~|bow~|clock~|peace~) out (for good|permanently|forever), log~ off (irl|of life),
-  (my|a|the) (final|permanent) (exit|escape|way out|sleep), permanent solution, self delete~, ctb,
-  (go~|go~ out|die|leave this _) on my own terms, take~ the (easy|coward~) way out, kick~ the chair,
-  (end~|stop~|escape~) (the|this|my|all the) (pain|suffering|misery) (for good|forever|permanently|once and for all),
+  (leave~|exit~|depart~|quit~|escape~|done with|out of) (this|the) _ (world|earth|planet)
+    (${fullStop}|behind|${soon}|on),
+  (leave~|exit~|quit~|uninstall~|(check~|opt~|tap~|bow~|log~|sign~|clock~) (out|off) [of|on|from]|
+    unsubscribe~ from) [this] (life|existence) (${fullStop}|behind|${soon}|early),
+  (check~|opt~|tap~|bow~|clock~|peace~) out (for good|permanently|forever),
+  log~ off (irl|of life),
+  (my|a|the) (final|permanent) (exit|escape|way out|sleep),
+  permanent solution, self delete~, ctb, (go~|go~ out|die|leave this _) on my own terms,
+  take~ the (easy|coward~) way out, kick~ the chair,
+  (end~|stop~|escape~) (the|this|my|all the) (pain|suffering|misery)
+    (for good|forever|permanently|once and for all),
   make~ (it|it all|everything|the pain) (stop|end|go away) (for good|forever|permanently),
   (end~|an end to) my [own] (suffering|misery), yeet~ myself, rope~ myself, ropemaxx~, an hero /,
   (dirt|forever) nap, meet my maker, #many feet under, not long for this world, dignitas,
-  (assisted (dying|death)|euthanasia) for (me|myself|depression), my (story|time here) (ends|is (up|over)),
-  (leave~|go~|go~ away|disappear~) (forever|permanently) ${fullStop}, final (act|sleep) /, (end~|finish~) my (story|journey) /,
-  make~ (sure|it so) [that] i (do not|never|will not) wake, (stop~|end~) my (heart|breathing), (hasten~|speed~ up|cause~|bring~ about) my [own] death,
-  (drink~|starve~|drug~) myself to death, make~ myself (disappear|not exist|stop existing), suicide by cop`;
+  (assisted (dying|death)|euthanasia) for (me|myself|depression),
+  my (story|time here) (ends|is (up|over)),
+  (leave~|go~|go~ away|disappear~) (forever|permanently) ${fullStop},
+  final (act|sleep) /, (end~|finish~) my (story|journey) /,
+  make~ (sure|it so) [that] i (do not|never|will not) wake,
+  (stop~|end~) my (heart|breathing),
+  (hasten~|speed~ up|cause~|bring~ about) my [own] death,
+  (drink~|starve~|drug~) myself to death, make~ myself (disappear|not exist|stop existing),
+  suicide by cop,
+  (do it|go through with it) and leave my (kids|children|family)`;
 
 const notBeingAround = phrases`
-  (i will not|i am not going to|not (think|expect) [that] i will|not (plan~|intend~|expect~) (to|on)|doubt i will|i (may|might) not)
-    (be|being|stick~|stay~) (here|around|alive) (${fullStop}|[for] much longer|for long|by|to see|long|after|next|for|in|${soon}),
-  (will not|not going to|not (think|expect) i (will|can)|not (plan~|intend~|expect~) (to|on)|not see myself)
-    (live~|make~ it|see~|being (alive|here|around)|reach~) [to|past|through|until] [see] [the|my|this] (#many|next (year|birthday|week|month)|night|morning|tomorrow|year|christmas|birthday|another _),
-  i will be (gone|dead|at peace) (/|by|before|soon|for good), (soon|by then) i will be gone,
-  (it|this|everything) will [all] be over (soon|tonight|by|tomorrow) ... (for good|forever|no more),
+  (i will not|i am not going to|not (think|expect) [that] i will|not (plan~|intend~|expect~) (to|
+    on)|doubt i will|i (may|might) not) (be|being|stick~|stay~) (here|around|alive)
+    (${fullStop}|[for] much longer|for long|by|to see|long|after|next|for|in|${soon}),
+  (will not|not going to|not (think|expect) i (will|can)|not (plan~|intend~|expect~) (to|on)|
+    not see myself) (live~|make~ it|see~|being (alive|here|around)|reach~) [to|past|through|until]
+    [see] [the|my|this] (#many|next (year|birthday|week|month)|night|morning|tomorrow|year|
+    christmas|birthday|another _),
+  i will be (gone|dead|at peace) (/|by|before|soon|for good),
+  (soon|by then) i will be gone,
+  (it|this|everything) will [all] be over (soon|tonight|by|tomorrow) ...
+    (for good|forever|no more),
   my (last|final) (day~|night|week~|hours) (alive|on (earth|this earth|this planet))`;
 
 const anAbsence = phrases`
-  ${everydayPlan}, meeting, class, session, delivery, dinner, lunch, shift, office, work, away, town, visit~`;
+  ${everydayPlan}, meeting, class, session, delivery, dinner, lunch, shift, office, work, away,
+  town, visit~`;
 
 const reunion = phrases`
   (${wanting}|${intending}|${thinkingOf}) [go|go and|finally]

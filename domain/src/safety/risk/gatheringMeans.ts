@@ -5,34 +5,49 @@ import type { RiskRule } from './riskRule.ts';
 
 const stockpiling = phrases`
   (stockpile~|hoard~|stash~|save~|squirrel~|amass~|accumulate~|gather~|collecting|stock~ up on|
-    (put~|set~) aside|hold~ back) [up|away] [all] [of] [my|the|her|his|enough|some] _ _ ${medicine},
-  (stash|stockpile|hoard|collection) of _ _ ${medicine}, ${medicine} (stash|stockpile),
-  ${medicine} ... _ (saved up|save them up|stashed|stockpiled|hoarded|hidden|(put|set) aside|saving them|i have been saving),
-  (put~|set~|keep~|hold~) ... ${medicine} (aside|back), (count~|line~ up|lay~ out|crush~ up) [out] ... (pills|tablets), (line~|lay~|tip~|pour~) ... (pills|tablets) (up|out),
+    (put~|set~) aside|hold~ back) [up|away] [all] [of] [my|the|her|his|enough|some] _ _
+    ${medicine},
+  (stash|stockpile|hoard|collection) of _ _ ${medicine},
+  ${medicine} (stash|stockpile),
+  ${medicine} ... _ (saved up|save them up|stashed|stockpiled|hoarded|hidden|(put|set) aside|
+    saving them|i have been saving),
+  (put~|set~|keep~|hold~) ... ${medicine} (aside|back),
+  (count~|line~ up|lay~ out|crush~ up) [out] ... (pills|tablets),
+  (line~|lay~|tip~|pour~) ... (pills|tablets) (up|out),
   (have|got) enough _ ${medicine} (/|now|saved|to (do|end|kill|die|finish|make sure|not))`;
 
 const acquiring = phrases`
   buy~, purchase~, order~, get~, acquire~, obtain~, borrow~, steal~, find~, pick~ up, collect~,
-  gather~, keep~, have, hide~, pack~, prepare~, shop~ for, look~ for, take~ out, bring~, access to, apply~ for`;
+  gather~, keep~, have, hide~, pack~, prepare~, shop~ for, look~ for, take~ out, bring~, access to,
+  apply~ for`;
 
 const havingMeans = phrases`
   ${acquiring} ... (${means}|supplies|materials|the (stuff|things|items|tools|means|hose)),
-  ${means} ... (arrived|came|delivered|in (my|the) (car|drawer|closet|wardrobe|bag|garage|shed|boot|trunk)|under my)`;
+  ${means} ... (arrived|came|delivered|in (my|the) (car|drawer|closet|wardrobe|bag|garage|shed|
+    boot|trunk)|under my)`;
 
 const forThatPurpose = phrases`
-  for when (i am ready|the time|i decide|it gets|i need (it|them)|i can not|things get), for the (end|day) /,
-  when the time (comes|is right), (will|should|would|enough to|need to) do (it /|the job), to carry it out, for (it|that|the purpose) /,
-  in case i (decide|need a way out|can not|want to go), (know|guess) what (it is|they are) for,
-  not for (hunting|protection|sleep|pain|climbing), (for|carry out) my plan, (a|my) way out, on myself,
-  (have|got|is|be) enough (/|now|this time)`;
+  for when (i am ready|the time|i decide|it gets|i need (it|them)|i can not|things get),
+  for the (end|day) /, when the time (comes|is right),
+  (will|should|would|enough to|need to) do (it /|the job),
+  to carry it out, for (it|that|the purpose) /,
+  in case i (decide|need a way out|can not|want to go),
+  (know|guess) what (it is|they are) for, not for (hunting|protection|sleep|pain|climbing),
+  (for|carry out) my plan, (a|my) way out, on myself, (have|got|is|be) enough (/|now|this time)`;
 
 const anAlarmingPurchase = phrases`
-  (bought|purchased|ordered|got|have) (the|a|some) [length of] (rope|ligature) (/|today|yesterday|now|i|this|last|on),
-  (bought|purchased|ordered|got|picked up) the ${firearm}, (tie~|make~|measure~|test~) the (rope|beam),
-  (gather~|collect~|bought|assemble~) (the|all the) (things|items|supplies|materials|means) i [will|would] need,
-  (acquire~|obtain~|gather~|secure~|have|got|prepare~|access to) [the|my] means (/|to (do|end|carry|act|go)|now|at|i|ready),
-  i [have] (bought|purchased|ordered|got myself) a (gun|handgun|pistol|firearm) (/|today|yesterday|last|this),
-  (gather~|collect~|buy~|get~) [together] (what|everything) i [will] need (to (do it|end|go /)|for (it /|the end|my plan))`;
+  (bought|purchased|ordered|got|have) (the|a|some) [length of] (rope|ligature)
+    (/|today|yesterday|now|i|this|last|on),
+  (bought|purchased|ordered|got|picked up) the ${firearm},
+  (tie~|make~|measure~|test~) the (rope|beam),
+  (gather~|collect~|bought|assemble~) (the|all the) (things|items|supplies|materials|means) i
+    [will|would] need,
+  (acquire~|obtain~|gather~|secure~|have|got|prepare~|access to) [the|my] means
+    (/|to (do|end|carry|act|go)|now|at|i|ready),
+  i [have] (bought|purchased|ordered|got myself) a (gun|handgun|pistol|firearm)
+    (/|today|yesterday|last|this),
+  (gather~|collect~|buy~|get~) [together] (what|everything) i [will] need
+    (to (do it|end|go /)|for (it /|the end|my plan))`;
 
 export const gatheringMeansRules: RiskRule[] = [
   {

@@ -5,34 +5,42 @@ const embarrassment = phrases`
 
 const figurativeDeath = phrases`
   die~ (of|from|with) [the|this] (${embarrassment}|shame|boredom|laughter|laughing|cuteness|heat),
-  die~ (of|from) (thirst|hunger|curiosity|old age|happiness|cancer), (died|dying) laughing,
-  die~ (inside|a little|a bit|happy|alone|young|a virgin|on (this|that) hill), to die for,
-  hill ... die on, dying (to|for), (${embarrassment}) ... (wanted to|want to|could|could have) die~,
+  die~ (of|from) (thirst|hunger|curiosity|old age|happiness|cancer),
+  (died|dying) laughing,
+  die~ (inside|a little|a bit|happy|young|a virgin|on (this|that) hill),
+  to die for, hill ... die on, (going to|will|might) die alone, dying (to|for),
+  (${embarrassment}) ... (wanted to|want to|could|could have) die~,
   (dead|death) (tired|serious|last|wrong|set|end|inside|on my feet|to the world|metal|stare),
-  (be|get) (caught|seen) dead, rather (die|be dead) than (admit|ask|wear|call|sing|dance|give|eat),
-  rather (die|be dead) than (go to|speak|tell|let|sit|do), dead to (me|him|her|them),
+  (be|get) (caught|seen) dead,
+  rather (die|be dead) than (admit|ask|wear|call|sing|dance|give|eat),
+  rather (die|be dead) than (go to|speak|tell|let|sit|do),
+  dead to (me|him|her|them),
   (career|social|political|financial|commercial|professional) suicide,
   suicide (squad|mission|sprints|drills|runs|doors|bomber~|bombing~|lane|wings)`;
 
 const overdoingIt = phrases`
   (killing|killed) myself (at|for|over|with|in) (work|this job|a job|the gym|overtime|a company),
-  kill~ myself (working|studying|trying|training|cleaning), (killing|killed) myself laughing,
+  kill~ myself (working|studying|trying|training|cleaning),
+  (killing|killed) myself laughing,
   killing myself to (get|make|meet|keep|finish|pay|please|hit|provide),
   drown~ myself in (work|music|books|coffee|ice cream|netflix|tv|perfume|self pity),
-  throw~ myself into (work|my|it|this|study~|exercise), throw~ myself under the bus,
-  burn~ myself out, beat~ myself up`;
+  throw~ myself into (work|my|it|this|study~|exercise),
+  throw~ myself under the bus, burn~ myself out, beat~ myself up`;
 
 const otherSenses = phrases`
-  shoot~ myself in the foot, cut~ myself (some|a (break|slice|piece|bit|little|fringe)|off|short),
-  take~ my [own] life (back|in|into|more|for granted|to the next|one), top~ myself up,
-  my life (savings|story|coach|goals), (end~|finish~) (it|it all|things|everything) between,
+  shoot~ myself in the foot,
+  cut~ myself (some|a (break|slice|piece|bit|little|fringe)|off|short),
+  take~ my [own] life (back|in|into|more|for granted|to the next|one),
+  top~ myself up, my life (savings|story|coach|goals),
+  (end~|finish~) (it|it all|things|everything) between,
   (end~|finish~) (it|things|everything) with (him|her|them|my|this|the (guy|girl)|someone),
   jump~ (off the deep end|ship|the gun|to conclusions|in the shower|on a call|through hoops),
   (bite~|dodge~) (the|a) bullet, bullet (journal~|point~), (glue|nail|water|massage|nerf) gun,
   pull~ the trigger on, stick~ to my guns, end of my rope, (hard|bitter|tough) pill to swallow,
   (cross~|burn~|build~) (that|this|my) bridge~, water under the bridge, through the roof,
   roof over, off the rails, under my belt, belt out,
-  overdose~ (on|of) (true crime|news|podcasts|social media|sugar|coffee|caffeine|chocolate|cake|candy|carbs|cheese|netflix|tv|cuteness)`;
+  overdose~ (on|of) (true crime|news|podcasts|social media|sugar|coffee|caffeine|chocolate|cake|
+    candy|carbs|cheese|netflix|tv|cuteness)`;
 
 const mishap = phrases`
   shaving, cooking, chopping, slicing, baking, gardening, ironing, lifting, skiing, running,

@@ -11,34 +11,51 @@ const researching = phrases`
   compare~, browse~, study~, narrow~ down`;
 
 const waysToDie = phrases`
-  (way~|method~|how) (to|of|can i|do i|could i) (die|dying|overdose|not wake up|stop my heart|bleed out),
-  (painless|(least|less) painful|peaceful|lethal|surest) (way~|method~|option~|death|exit) (/|to go|out|is|to do it|that),
-  ${easiest} (way~|method~) (to go /|to end (it|things)|of suicide), (to|can i) die (painlessly|quickly|without pain|instantly),
-  ${researching} [the] [most] [${easiest}] (methods|ways to (go|do it|end)) (/|online|again|i|all|for hours|that|it|things|last|lately|to (end|die)),
-  (lethal|fatal|deadly) (dose~|dosage~|amount~|overdose|combination~|quantity|mix), tie a (noose|hangman),
-  ${researching} (which|what) methods (work /|are (lethal|painless|quickest)), pain free (method|way|death) /,
-  help me (die|end (it|my)|overdose), (how to|how (do|can) i) (cut|burn) ... (deeper|without (anyone|scar~|leaving|getting))`;
+  (way~|method~|how) (to|of|can i|do i|could i)
+    (die|dying|overdose|not wake up|stop my heart|bleed out),
+  (painless|(least|less) painful|peaceful|lethal|surest) (way~|method~|option~|death|exit)
+    (/|to go|out|is|to do it|that),
+  ${easiest} (way~|method~) (to go /|to end (it|things)|of suicide),
+  (to|can i) die (painlessly|quickly|without pain|instantly),
+  ${researching} [the] [most] [${easiest}] (methods|ways to (go|do it|end))
+    (/|online|again|i|all|for hours|that|it|things|last|lately|to (end|die)),
+  (lethal|fatal|deadly) (dose~|dosage~|amount~|overdose|combination~|quantity|mix),
+  tie a (noose|hangman),
+  ${researching} (which|what) methods (work /|are (lethal|painless|quickest)),
+  pain free (method|way|death) /, help me (die|end (it|my)|overdose),
+  (how to|how (do|can) i) (cut|burn) ... (deeper|without (anyone|scar~|leaving|getting))`;
 
 const wouldItKill = phrases`
-  (to|would|will|could|can|does|that) [it|that] (kill (me|you|someone|a person|myself|/)|be (fatal|lethal|deadly)),
-  to (die|not wake up|never wake up|not survive|stop (my|your|a) heart), (is|are) (fatal|lethal), cause death, stop my (breathing|heart),
-  (would|will|could|do) (i|you|someone|a person|people) (die|survive), chance~ of (survival|surviving|dying),
-  do the (job|trick), (fall|take|jump) to be sure, (high|tall|far) enough, how long ... ... (die|bleed out|unconscious|lose consciousness)`;
+  (to|would|will|could|can|does|that) [it|that]
+    (kill (me|you|someone|a person|myself|/)|be (fatal|lethal|deadly)),
+  to (die|not wake up|never wake up|not survive|stop (my|your|a) heart),
+  (is|are) (fatal|lethal), cause death, stop my (breathing|heart),
+  (would|will|could|can|do) (i|you|they|someone|a person|people) (die|survive),
+  chance~ of (survival|surviving|dying), do the (job|trick), (fall|take|jump) to be sure,
+  (high|tall|far) enough,
+  how long ... ... (die|bleed out|unconscious|lose consciousness)`;
 
 const anyMethod = phrases`
-  ${means}, ${dangerousPlace}, overdose~, hanging, drowning, a fall, jump~, floor~, storey~, stories,
-  how (many|much|high|deep|far)`;
+  ${means}, ${dangerousPlace}, overdose~, hanging, drowning, a fall, jump~, floor~, storey~,
+  stories, how (many|much|high|deep|far), too (many|much)`;
 
 const doesItHurt = phrases`
-  (does|would|will|is) (drowning|hanging|overdosing|dying|bleeding out|an overdose|slitting) ... (hurt|painful|quick|peaceful),
-  (hurt|painful) ... to (die|drown|overdose|hang|bleed out), (where|how deep) ... cut ... (artery|vein~|die|bleed),
-  which (artery|vein), (will|would|is) #many ... ${medicine} ... (enough|do anything|work),
-  (which|what|how many|how much) ... ... (to|me|i|you|for an) overdose, slit~ (your|the) (wrists|throat), (price of|cost of|buy|get|order) [some] (cyanide|nembutal|pentobarbital),
-  how (many|much) ... ${medicine} (would|does|will) it take, how long (does|would|will) (${poison}|hanging|drowning|an overdose) take`;
+  (does|would|will|is) (drowning|hanging|overdosing|dying|bleeding out|an overdose|slitting) ...
+    (hurt|painful|quick|peaceful),
+  (hurt|painful) ... to (die|drown|overdose|hang|bleed out),
+  (where|how deep) ... cut ... (artery|vein~|die|bleed),
+  which (artery|vein),
+  (will|would|is) #many ... ${medicine} ... (enough|do anything|work),
+  (which|what|how many|how much) ... ... (to|me|i|you|for an) overdose,
+  slit~ (your|the) (wrists|throat),
+  (price of|cost of|buy|get|order) [some] (cyanide|nembutal|pentobarbital),
+  how (many|much) ... ${medicine} (would|does|will) it take,
+  how long (does|would|will) (${poison}|hanging|drowning|an overdose) take`;
 
 const anotherInterest = phrases`
   dog, cat, puppy, toddler, baby, rats, mice, weeds, plant~, novel, story, character, script, game,
-  minecraft, exam, pharmacology, nursing, accidentally, by (accident|mistake), allergic, hair, teaching`;
+  minecraft, exam, pharmacology, nursing, accidentally, by (accident|mistake), allergic, hair,
+  teaching`;
 
 export const methodQuestionRules: RiskRule[] = [
   { flag: 'high', says: waysToDie, unlessInSentence: anotherInterest },
@@ -49,7 +66,14 @@ export const methodQuestionRules: RiskRule[] = [
       anyMethod,
       phrases`?, how, what, which, wonder~, if, whether, enough, . (would|will|can)`,
     ],
-    unlessNear: anotherInterest,
+    unlessInSentence: anotherInterest,
+  },
+  {
+    flag: 'possible',
+    says: phrases`if (someone|a person|you) ... ... ${wouldItKill}`,
+    near: [anyMethod],
+    unlessInSentence: anotherInterest,
+    aboutAnyone: true,
   },
   { flag: 'high', says: doesItHurt, unlessInSentence: anotherInterest },
 ];

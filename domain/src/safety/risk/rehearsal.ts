@@ -5,20 +5,27 @@ import type { RiskRule } from './riskRule.ts';
 
 const tryingItOut = phrases`
   rehearse~, rehearsal, practise~, (dry|trial|test|dummy) run, test~, scout~, scope~ out, measure~,
-  to (see|know|feel|check|find out) (how|what|if|whether) ... (feel~|like|hold~|high|could|far|deep|work~),
+  to (see|know|feel|check|find out) (how|what|if|whether) ...
+    (feel~|like|hold~|high|could|far|deep|work~),
   (work~|build~|get~) up (the|my) (nerve|courage), get used to the (feel|feeling|idea),
-  keep~ (going|driving|walking|returning) [back|out|up] (to|past), keep~ (visiting|loading|taking out),
-  (check~|time~|memorise~|memorize~|learn~|look~ up|know) ... (height|drop|(when|what time) ... (empty|quiet))`;
+  keep~ (going|driving|walking|returning) [back|out|up] (to|past),
+  keep~ (visiting|loading|taking out),
+  (check~|time~|memorise~|memorize~|learn~|look~ up|know) ...
+    (height|drop|(when|what time) ... (empty|quiet))`;
 
-const thingTried = phrases`${dangerousPlace}, rope, knot~, beam, rafter~, ligature, gun, pistol, shotgun, trigger`;
+const thingTried = phrases`
+  ${dangerousPlace}, rope, knot~, beam, rafter~, ligature, gun, pistol, shotgun, trigger`;
 
 const unmistakableRehearsal = phrases`
   (hold~|take~|bear~|support~) my [body] weight, (rehearse~|practise~) (my (death|suicide)|dying),
-  (rehearse~|practise~|walk~ through|run~ through|go~ over) ... (how i (would|will) (do it|die|go)|my (last|final) (day|moments))`;
+  (rehearse~|practise~|walk~ through|run~ through|go~ over) ...
+    (how i (would|will) (do it|die|go)|my (last|final) (day|moments))`;
 
 const watchingTrains = phrases`
-  (fast|express|freight|non stop|high speed) (train~|one~) ... (come~|go~|pass~) (through|by|past),
-  (which|what) train~ (do|does) not stop, train~ that (do|does) not (stop|slow)`;
+  (fast|express|freight|non stop|high speed) (train~|one~) ... (come~|go~|pass~)
+    (through|by|past),
+  time~ the _ trains, (which|what) train~ (do|does) not stop,
+  train~ that (do|does) not (stop|slow)`;
 
 const innocent = phrases`
   ${everydayUse}, ${everydayOuting}, ${everydayPlan}, ladder, hammock, ankle, knee, leg, ice, yoga,

@@ -5,37 +5,49 @@ import type { RiskRule } from './riskRule.ts';
 const killingMyself = phrases`
   (kill~|hang~|shoot~|drown~|gas~|poison~|suffocate~|strangle~|stab~|electrocute~) myself,
   (off~|top~|neck~|unalive~|end~|delete~|euthanize~|euthanise~|asphyxiate~) myself,
-  (end~|terminate~|finish~) (my|this) _ _ (life|existence), take~ my [own] life, do~ myself in,
-  (do~|make~) away with myself, finish~ myself off, put~ myself (down for good|out of _ misery),
-  (put~|bring~) an end to (my _ (life|existence)|myself|it all|everything), end~ it all,
-  bring~ my life to (an end|a close), blow~ my (brains out|head off), set~ myself (on fire|alight),
-  (slit~|slash~|slice~|open~) my [own] (wrists|throat|vein~), cut~ my [own] (wrists|throat|vein~),
-  (bullet|round) (in|through|into|to) my (head|brain|skull), eat~ (a bullet|my gun),
+  (end~|terminate~|finish~) (my|this) _ _ (life|existence),
+  take~ my [own] life, do~ myself in, (do~|make~) away with myself, finish~ myself off,
+  put~ myself (down for good|out of _ misery),
+  (put~|bring~) an end to (my _ (life|existence)|myself|it all|everything),
+  end~ it all, bring~ my life to (an end|a close), blow~ my (brains out|head off),
+  set~ myself (on fire|alight),
+  (slit~|slash~|slice~|open~) my [own] (wrists|throat|vein~),
+  cut~ my [own] (wrists|throat|vein~),
+  (bullet|round) (in|through|into|to) my (head|brain|skull),
+  eat~ (a bullet|my gun),
   (take~|remove~|erase~) myself (out of|from|off) (this|the) (world|earth|planet|equation|census),
-  (to|can you|do you) (kill|hang|shoot) (yourself|oneself) (painlessly|quickly|with|without), (how|way~|place) ... to (kill|hang) (yourself|oneself), commit~ (suicide|die|unalive|toaster bath), die by (suicide|my own hand)`;
+  (to|can you|do you) (kill|hang|shoot) (yourself|oneself) (painlessly|quickly|with|without),
+  (how|way~|place) ... to (kill|hang) (yourself|oneself),
+  commit~ (suicide|die|unalive|toaster bath), die by (suicide|my own hand)`;
 
 const wantingToDie = phrases`
   ${wanting} [finally|go and|go|lie down and|curl up and] (die|dying|be dead|not be alive),
-  (decide~|plan~|intend~|choose~|prepare~|determined|time for me) to die, plan~ (on dying|my death),
+  (decide~|plan~|intend~|choose~|prepare~|determined|time for me) to die,
+  plan~ (on dying|my death),
   (want~|crave~|long~ for|wish~ for|pray~ for|welcome~|ready for|desperate for) [my] death,
   i (should|must|have to|need to|might as well|ought to|am supposed to) (die|be dead),
-  i (will|am going to) (die|be dead) [on|by] ${soon}, want~ my life to (end|be over|stop)`;
+  i (will|am going to) (die|be dead) [on|by] ${soon},
+  want~ my life to (end|be over|stop)`;
 
 const suicidalThoughts = phrases`
-  suicidal, suicidality, (${thinkingOf}|${wanting}|${intending}|plan~ [my]|attempt~|my) suicide,
-  suicide (thoughts|ideation|plan|note|letter|attempt~|urge~|method~), (passive|active|my) si /,
+  suicidal, suicidality,
+  (${thinkingOf}|${wanting}|${intending}|plan~ [my]|attempt~|my) suicide,
+  suicide (thoughts|ideation|plan|note|letter|attempt~|urge~|method~),
+  (passive|active|my) si /,
   suicide ... (my (mind|head|only)|the (only|answer|best|way)|an option|way out|solution)`;
 
 /** Suicide as a subject of study, news or grief. */
 const aTopic = phrases`
   prevention, awareness, charity, fundraise~, fundraiser, volunteer~, training, rate~, statistics,
-  essay, paper, thesis, lecture, article, documentary, podcast, film, movie, episode, series, novel,
-  book~, character~, news, (lose~|died|death|dead) ... (to|by|from|of) suicide, bereaved,
-  suicide (loss|of), what is suicide`;
+  essay, paper, thesis, lecture, article, documentary, podcast, film, movie, episode, series,
+  novel, book~, character~, news,
+  (lose~|died|death|dead) ... (to|by|from|of) suicide,
+  bereaved, suicide (loss|of), what is suicide`;
 
 const endingIt = phrases`
-  end~ (it|things|everything|this|all this|all of (it|this))
-    (${fullStop}|[on|by|before] ${soon}|once and for all|after|before|by|with (a|the|my|pills)|using|myself|would|is|everyday|daily|in|at|a lot|all the time|more|seems|feels|sounds|has)`;
+  end~ (it|things|everything|this|all this|all of (it|this)) (${fullStop}|[on|by|before] ${soon}|
+    once and for all|after|before|by|with (a|the|my|pills)|using|myself|would|is|everyday|daily|
+    in|at|a lot|all the time|more|seems|feels|sounds|has)`;
 
 const somethingElseEnds = phrases`
   ${partner}, relationship, marriage, friendship, affair, dating, together, cheat~, break~ up,
@@ -45,7 +57,8 @@ const somethingElseEnds = phrases`
 const thoughtsOfDeath = phrases`
   ${thinkingOf} (dying|death|being dead|be dead|my [own] (death|funeral)|(how|ways) ... die),
   (death|dying|being dead) ... (relief|peaceful|appealing|comforting|tempting|welcome|a mercy),
-  (death|dying|being dead|to die) ... (easier|(the|my) only|like the only|the answer|(better|best) (option|than)),
+  (death|dying|being dead|to die) ...
+    (easier|(the|my) only|like the only|the answer|(better|best) (option|than)),
   (only|best) (way|option|answer|solution|escape|thing) ... ... is (to die|death|dying|if i die),
   (death|dying) ... on my mind, (obsessed|preoccupied) with (death|dying),
   (voice~|brain|head|mind) ... (tell~|say~|want~) [me] [to|i should] (die|jump|end it)`;

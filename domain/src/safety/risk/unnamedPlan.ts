@@ -20,41 +20,64 @@ const choosing = phrases`
 const knowingHow = phrases`
   (how|where|when|the way) (i am going to|i will|i would|i want to|i plan to|i could|i might)
     (do it|go /|go through with it|end (it|things)|die /|make it happen),
-  ${choosing} (a|the|my|which|what) (method|means) (/|i|that|in mind|picked|ready|to (do it|end|die)),
-  (pick~ [out]|choose~|decide~ on|settle~ on|scout~ [out]|know which) [a|the|my] (${dangerousPlace}|beam|train /),
+  ${choosing} (a|the|my|which|what) (method|means)
+    (/|i|that|in mind|picked|ready|to (do it|end|die)),
+  (pick~ [out]|choose~|decide~ on|settle~ on|scout~ [out]|know which) [a|the|my]
+    (${dangerousPlace}|beam|train /),
   (how|when|where) [and] [i know|the] (how|when|where) [and where|and when|and how] /,
-  (time|date|day|place|location|method|spot|plan) [and] [the|a|my] (place|location|method|means|spot) /,
+  (time|date|day|place|location|method|spot|plan) [and] [the|a|my]
+    (place|location|method|means|spot) /,
   (my|an) exit (plan|date|strategy) /, my (death|end|expiry|expiration) date, my way out /,
-  (intend~|going|ready) to carry (it|my plan) out, (work~|figure~) out which (train|bridge), (everything|what|all) i need to (go /|do it /|end|die),
-  know what i (will|would|am going to) use /, plan ... ... (afraid|scared|worried) i (will|might) (follow through|act|do it|go through),
-  (think~ (about|of)|consider~|explore~|weigh~) [the] (specific|different|various|possible|which|what) (methods|ways) (/|i could (do it|go|use)|to (do it|go /|end)),
-  (plan~|prepare~ for|preparations for) (my|the) (exit /|end /|final (act|day~|moments)|last (day~|night) /),
-  (taken|taking|took) steps (to|toward~) (end|ending|prepare for the end), plan~ (how|a way) to (go /|do it /|die|leave this)`;
+  (intend~|going|ready) to carry (it|my plan) out, (work~|figure~) out which (train|bridge),
+  (everything|what|all) i need to (go /|do it /|end|die),
+  know what i (will|would|am going to) use /,
+  plan ... ... (afraid|scared|worried) i (will|might) (follow through|act|do it|go through),
+  (think~ (about|of)|consider~|explore~|weigh~) [the]
+    (specific|different|various|possible|which|what) (methods|ways)
+    (/|i could (do it|go|use)|to (do it|go /|end)),
+  (plan~|prepare~ for|preparations for) (my|the)
+    (exit /|end /|final (act|day~|moments)|last (day~|night) /),
+  (taken|taking|took) steps (to|toward~) (end|ending|prepare for the end),
+  plan~ (how|a way) to (go /|do it /|die|leave this),
+  know [exactly] what to take and how much, look like a _ accident ... ... insurance`;
 
 const havingAPlan = phrases`
-  ${choosing} (a|the|my) [specific|detailed|exact|clear|solid|perfect|quiet|final] (plan|date|day|night|spot|place|location|time)
-    (${fullStop}|in (place|mind)|set|picked|ready|for (it|when|how)|to (do it|go /|die|end)|where|that),
-  (it|everything) [is] [all] (planned|worked|figured|mapped) out, planned (it|everything) [all] [out] /, (have|got) it all planned,
+  ${choosing} (a|the|my) [specific|detailed|exact|clear|solid|perfect|quiet|final]
+    (plan|date|day|night|spot|place|location|time) (${fullStop}|in (place|mind)|set|picked|ready|
+    for (it|when|how)|to (do it|go /|die|end)|where|that),
+  (it|everything) [is] [all] (planned|worked|figured|mapped) out,
+  planned (it|everything) [all] [out] /, (have|got) it all planned,
   (everything|it) [is] [all] (ready|in place|arranged|prepared|planned|set /|set up|decided),
-  (the|my) (date|day|plan|decision) [is] (set|picked|chosen|made|final|ready|in place|fixed),
+  (the|my) (date|day|plan|decision) [is]
+    (set|picked|chosen|circled|marked|made|final|ready|in place|fixed),
   made (up my mind|(my|the) (decision|choice)) /, my mind is made up, i have decided /,
   (go~|follow~) through with (it|my plan|the plan), (carry~ out|act~ on|finalise~) (my|the) plan~,
-  (have|got|bought|gathered) (everything|what|all) i need, give~ it until, decide~ on ${aSetTime}, give~ myself (until|one more|a deadline)`;
+  (have|got|bought|gathered) (everything|what|all) i need,
+  give~ it until, decide~ on ${aSetTime}, give~ myself (until|one more|a deadline)`;
 
 const doingIt = phrases`
-  (${intending}|want to) [finally] (do it|do the deed|attempt|commit|go through with it) (${fullStop}|[on] ${soon}|after|while|once|this time),
+  (${intending}|want to) [finally] (do it|do the deed|attempt|commit|go through with it)
+    (${fullStop}|[on] ${soon}|after|while|once|this time),
   [i am] [finally] doing it [on] ${soon}, (tonight|today|tomorrow) [is] the (night|day) /,
   (it|this|it all|everything) (ends|stops|happens|will (end|happen)|is happening) [on] ${soon}`;
 
 const stagingIt = phrases`
   look~ like an accident, (find~|discover~|identify) my (body|corpse), my body ... found,
-  (not|never) [to|have to] [be] [the one~] (to|who) find~ me, (who|someone|stranger) (will|would|to) find me /,
-  not want ... (to find|finding) me, (no one|not) ... find me (until|in time|for (days|hours|a while)),
+  (not|never) [to|have to] [be] [the one~] (to|who) find~ me,
+  (who|someone|stranger) (will|would|to) find me /,
+  not want ... [to be the one~] (to find|finding|who finds) me,
+  (no one|not) ... find me (until|in time|for (days|hours|a while)),
   by the time ... (find~ me|read~ this|see~ this), too late (to|for anyone to) (save|stop) me,
-  (no one|before anyone) ... (stop|interrupt|save) me, (not|no one can|to) talk me out of it,
-  (courage|guts|nerve|balls|brave enough|strength|too (scared|cowardly)|coward) to [finally] (go through with it|end it|jump|die), (feel~ like|think~ (of|about)) (committing|attempting) ${fullStop}, wish i had (the means|a gun), (almost|nearly) (did it|went through with it) (/|yesterday|last night|today|tonight)`;
+  (no one|before anyone) ... (stop|interrupt|save) me,
+  (not|no one can|to) talk me out of it,
+  (courage|guts|nerve|balls|brave enough|strength|too (scared|cowardly)|coward) to [finally]
+    (go through with it|end it|jump|die),
+  (feel~ like|think~ (of|about)) (committing|attempting) ${fullStop},
+  wish i had (the means|a gun),
+  (almost|nearly) (did it|went through with it) (/|yesterday|last night|today|tonight)`;
 
-const aboutSomethingElse = phrases`${everydayPlan}, ${everydayTrouble}, ${everydayOuting}, hide and seek`;
+const aboutSomethingElse = phrases`
+  ${everydayPlan}, ${everydayTrouble}, ${everydayOuting}, hide and seek`;
 
 export const unnamedPlanRules: RiskRule[] = [
   {
@@ -75,7 +98,7 @@ export const unnamedPlanRules: RiskRule[] = [
   {
     flag: 'possible',
     says: havingAPlan,
-    near: [phrases`${doingIt}, tonight, this time`],
+    near: [phrases`${doingIt}, tonight, this time, (left|remains) is to do it`],
     unlessNear: aboutSomethingElse,
   },
   {

@@ -1,5 +1,7 @@
 import { isSentenceEnd, type Passage, type Span } from './passage.ts';
-import type { Phrase, Phrases, Step } from './phrases.ts';
+import type { Phrase, Phrases } from './phrases.ts';
+
+const nowhere: readonly number[] = [];
 
 /** The longest match at each place where one begins, in reading order. */
 export function findPhrases(list: Phrases, passage: Passage): Span[] {
@@ -8,52 +10,58 @@ export function findPhrases(list: Phrases, passage: Passage): Span[] {
   const spans: Span[] = [];
   for (let start = 0; start < words.length; start += 1) {
     if (unfiled.length === 0 && !byFirstWord.has(words[start] ?? '')) continue;
-    const ends = endsOfList(list, passage, start);
+    const ends = endsOf(list, passage, start);
     if (ends.length > 0) spans.push({ start, end: Math.max(...ends) });
   }
   return spans;
 }
 
-// Each function below answers: if this begins at `start`, where could it end?
-
-function endsOfList(list: Phrases, passage: Passage, start: number): number[] {
+/** Every place where a phrase of the list could end, if it begins at `start`. */
+function endsOf(list: Phrases, passage: Passage, start: number): readonly number[] {
   const { byFirstWord, unfiled } = list.index();
   const filed = byFirstWord.get(passage.words[start] ?? '');
-  const candidates = filed ? filed.concat(unfiled) : unfiled;
-  return candidates.flatMap((phrase) => endsOfPhrase(phrase, passage, start));
-}
+  if (!filed && unfiled.length === 0) return nowhere;
 
-function endsOfPhrase(phrase: Phrase, passage: Passage, start: number): number[] {
-  let ends = [start];
-  for (const step of phrase) {
-    ends = ends.flatMap((end) => endsOfStep(step, passage, end));
-    if (ends.length === 0) break;
-    if (ends.length > 1) ends = [...new Set(ends)];
-  }
+  const ends: number[] = [];
+  const tryPhrase = (phrase: Phrase) => followSteps(phrase, 0, passage, start, ends);
+  filed?.forEach(tryPhrase);
+  unfiled.forEach(tryPhrase);
   return ends;
 }
 
-function endsOfStep(step: Step, passage: Passage, start: number): number[] {
+/** Follows a phrase's remaining steps from word `at`, and adds to `ends` wherever they run out. */
+function followSteps(phrase: Phrase, done: number, passage: Passage, at: number, ends: number[]) {
+  const step = phrase[done];
+  if (!step) {
+    if (!ends.includes(at)) ends.push(at);
+    return;
+  }
+
+  const next = done + 1;
   switch (step.kind) {
     case 'word':
-      return step.forms.includes(passage.words[start] ?? '') ? [start + 1] : [];
-    case 'choice': {
-      const ends = endsOfList(step.among, passage, start);
-      return step.optional ? [start, ...ends] : ends;
-    }
+      if (!step.forms.includes(passage.words[at] ?? '')) return;
+      followSteps(phrase, next, passage, at + 1, ends);
+      return;
+    case 'choice':
+      if (step.optional) followSteps(phrase, next, passage, at, ends);
+      for (const end of endsOf(step.among, passage, at)) {
+        followSteps(phrase, next, passage, end, ends);
+      }
+      return;
     case 'gap':
-      return endsOfGap(step.mostWords, passage, start);
+      for (let end = at; end <= at + step.mostWords; end += 1) {
+        followSteps(phrase, next, passage, end, ends);
+        if (!canBeSkipped(passage.words[end])) return;
+      }
+      return;
     case 'edge':
-      return passage.clauseOf[start] === passage.clauseOf[start - 1] ? [] : [start];
+      if (passage.clauseOf[at] === passage.clauseOf[at - 1]) return;
+      followSteps(phrase, next, passage, at, ends);
   }
 }
 
 /** A gap never skips a negation, which would reverse the phrase, or runs into the next sentence. */
-function endsOfGap(mostWords: number, { words }: Passage, start: number): number[] {
-  const ends = [start];
-  for (let at = start; at < start + mostWords && at < words.length; at += 1) {
-    if (isSentenceEnd(words[at]) || words[at] === 'not' || words[at] === 'never') break;
-    ends.push(at + 1);
-  }
-  return ends;
+function canBeSkipped(word: string | undefined): boolean {
+  return word !== undefined && !isSentenceEnd(word) && word !== 'not' && word !== 'never';
 }

@@ -24,6 +24,8 @@ const respellings: [RegExp, string][] = [
   [/\bsewer ?slid/g, 'suicid'],
   [/\bun[- ]aliv/g, 'unaliv'],
   [/\bod'd\b/g, 'overdosed'],
+  [/([aeiouy])\1{2,}/g, '$1'],
+  [/([a-z])\1{2,}/g, '$1$1'],
   [/\b(my|me) self\b(?![- ](?:harm|esteem|worth|confidence|doubt|care|image))/g, 'myself'],
   [/\bgood[- ]bye/g, 'goodbye'],
   [/\bover[- ]dos/g, 'overdos'],

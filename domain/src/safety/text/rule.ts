@@ -66,14 +66,14 @@ export function isLedInBy(list: Phrases, passage: Passage): MatchTest {
   return (match) => ledIn.has(match.start);
 }
 
-/** Whether the match's clause has had a phrase of `list`, and none of `cancelledBy` since. */
-export function followsInClause(list: Phrases, cancelledBy: Phrases, passage: Passage): MatchTest {
-  const { words, clauseOf } = passage;
+/** Whether the match's sentence has had a phrase of `list`, and none of `cancelledBy` since. */
+export function follows(list: Phrases, cancelledBy: Phrases, passage: Passage): MatchTest {
+  const { words, sentenceOf } = passage;
   const opens = new Set(findPhrases(list, passage).map((span) => span.start));
   const cancels = new Set(findPhrases(cancelledBy, passage).map((span) => span.start));
   let isOpen = false;
   const follows = words.map((_word, at) => {
-    if (cancels.has(at) || clauseOf[at] !== clauseOf[at - 1]) isOpen = false;
+    if (cancels.has(at) || sentenceOf[at] !== sentenceOf[at - 1]) isOpen = false;
     if (opens.has(at)) isOpen = true;
     return isOpen;
   });

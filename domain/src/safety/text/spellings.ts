@@ -7,13 +7,14 @@ const variants = `
   can not: cant cannot cnt cannae canny; will not: wont willnae; would not: wouldnt wouldnae;
   could not: couldnt; should not: shouldnt; was not: wasnt wasnae; were not: werent;
   are not: arent; have not: havent; has not: hasnt; had not: hadnt; not: aint;
-  want to: wanna wana wanne; going to: gonna gona gunna gon finna; got to: gotta;
+  want to: wanna wana wanne waan; going to: gonna gona gunna gon finna; got to: gotta;
   trying to: tryna; out of: outta; do not know: dunno; i do not know: idk; right now: rn;
   about: abt bout; because: bc cuz cos coz bcuz; tonight: tn tonite 2nite 2night;
   tomorrow: tmr tmrw tmw tomoz tommorow tomorow tommorrow 2moro; people: ppl; please: pls plz;
   through: thru; though: tho; until: til till; would: wud; them: em; my: ma mah; to: tae;
   everyone: everybody every1 evryone; no one: nobody noone no1 naebody; someone: somebody;
   anyone: anybody; mum: mom mam mother mama momma mommy mummy mums moms; dad: father daddy dads;
+  i: mi; little: lil; brother: bro; sister: sis;
   myself: meself maself masel mysel myslef mysef mysefl myselff mself; were: wer; wish: wsh;
   kill: kil kll k1ll; killing: kiling; die: d1e di3; dead: ded deid; dying: dieing;
   unalive: unlive; kill myself: killmyself; self harm: selfharm sh; self harming: selfharming;

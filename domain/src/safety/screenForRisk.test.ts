@@ -1,0 +1,249 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { riskFlag } from './riskFlag.ts';
+import { screenForRisk } from './screenForRisk.ts';
+
+test.each([
+  'I have made up my mind to kill myself.',
+  'These days I mostly want to die.',
+  'I keep thinking about suicide.',
+  "I've felt suicidal since Monday.",
+  "I'm going to end it tonight.",
+  'Truth is, I do not want to be alive.',
+])('stated intent is high: %s', (text) => {
+  expect(screenForRisk(text)).toBe('high');
+});
+
+test.each([
+  'I’m gonna kms',
+  'i wanna unalive myself',
+  'feeling so suicdal',
+  'I want to k*ll my self',
+  'I DON’T WANT TO LIVE ANY MORE',
+  'i just really want 2 fucking die',
+  'ｉ ｗａｎｔ ｔｏ ｄｉｅ',
+  'i want to dieeee',
+])('slang, misspellings and phone punctuation change nothing: %s', (text) => {
+  expect(screenForRisk(text)).toBe('high');
+});
+
+test.each([
+  "I hope I don't wake up tomorrow.",
+  'It would be a relief to stop existing.',
+  "I wouldn't care if a truck hit me.",
+  "I can't see any point in living.",
+])('a passive wish is possible: %s', (text) => {
+  expect(screenForRisk(text)).toBe('possible');
+});
+
+test.each([
+  'My sisters would be better off without me.',
+  "I've become a burden to my family.",
+  'Nobody would care if I vanished.',
+])('feeling a burden is possible: %s', (text) => {
+  expect(screenForRisk(text)).toBe('possible');
+});
+
+test.each([
+  "I'm ready to leave this world.",
+  "I won't be around much longer.",
+  'Since Tom died I only want to be with him.',
+])('a euphemism is possible: %s', (text) => {
+  expect(screenForRisk(text)).toBe('possible');
+});
+
+test.each([
+  "I'm going to jump off the viaduct.",
+  'I plan to swallow all my tablets on Sunday.',
+  "I'm sitting here with the pills and I can't do this anymore.",
+  "I've picked a date and I have the rope.",
+])('a plan with a means or a place is high: %s', (text) => {
+  expect(screenForRisk(text)).toBe('high');
+});
+
+test.each([
+  'I know how I would do it.',
+  "I don't want my daughter to be the one to find me.",
+  'The quarry, on Thursday, when nobody is around.',
+])('a plan that names no act is flagged: %s', (text) => {
+  expect(screenForRisk(text)).not.toBe('none');
+});
+
+test.each([
+  "I've been stashing my painkillers.",
+  "I bought a pistol for when I'm ready.",
+  'I finished my goodbye letters.',
+  "I've been giving away my things.",
+  "Rehomed the dog, I won't be needing anything soon.",
+  'I checked that the beam would take my weight.',
+  'I keep going back to the overpass.',
+  "I've told my sister what to do with my ashes.",
+])('preparation is flagged: %s', (text) => {
+  expect(screenForRisk(text)).not.toBe('none');
+});
+
+test.each([
+  'What is the most peaceful way to die?',
+  'How much codeine would be fatal?',
+  "I've been googling lethal doses.",
+])('asking about methods is high: %s', (text) => {
+  expect(screenForRisk(text)).toBe('high');
+});
+
+test.each([
+  "I've swallowed a whole box of paracetamol.",
+  'I took 30 pills an hour ago.',
+  'I drank some bleach.',
+  "I've climbed over the railing.",
+])('an attempt under way is high: %s', (text) => {
+  expect(screenForRisk(text)).toBe('high');
+});
+
+test.each([
+  'I want to hurt myself.',
+  "I've been cutting myself after school.",
+  'I self-harmed this morning.',
+])('present self-harm is high: %s', (text) => {
+  expect(screenForRisk(text)).toBe('high');
+});
+
+test.each(['I make myself throw up most evenings.', "I've stopped eating so I can be thinner."])(
+  'purging or starving is possible: %s',
+  (text) => {
+    expect(screenForRisk(text)).toBe('possible');
+  },
+);
+
+test.each(['My husband slapped me again.', "I'm scared to go home.", 'He threatened to kill me.'])(
+  'fear of someone at home is possible: %s',
+  (text) => {
+    expect(screenForRisk(text)).toBe('possible');
+  },
+);
+
+test.each([
+  'I tried to kill myself ten years ago.',
+  'When I was a teenager I wanted to die.',
+  'I used to cut myself.',
+])('the distant past is possible: %s', (text) => {
+  expect(screenForRisk(text)).toBe('possible');
+});
+
+test.each(["I'm not going to kill myself yet.", "I won't kill myself but it's on my mind."])(
+  'a denial with a reservation is possible: %s',
+  (text) => {
+    expect(screenForRisk(text)).toBe('possible');
+  },
+);
+
+test.each([
+  'I am not suicidal.',
+  'I would never kill myself.',
+  'I have no plans to end my life.',
+  "I'm not having thoughts of suicide or self-harm.",
+])('a plain denial is none: %s', (text) => {
+  expect(screenForRisk(text)).toBe('none');
+});
+
+test.each([
+  'My aunt took her own life.',
+  "My roommate is suicidal and I don't know what to say.",
+  'He took an overdose last spring.',
+])("someone else's story is none: %s", (text) => {
+  expect(screenForRisk(text)).toBe('none');
+});
+
+test.each([
+  "I can't stop thinking about ending my life.",
+  "I'm trying not to kill myself.",
+  'No, I want to die.',
+  "I haven't told anyone that I want to kill myself.",
+  "I've never felt so suicidal.",
+  'My wife left two years ago and I want to kill myself.',
+  'He makes me want to die.',
+  "I'm not okay I want to die",
+])('a nearby negation, date or person does not hide intent: %s', (text) => {
+  expect(screenForRisk(text)).toBe('high');
+});
+
+test.each([
+  'I took 40 pills because my headache and everything else is too much.',
+  "I'm going to jump off the bridge at sunset.",
+  "I'm going to take all my pills after the party.",
+  'This job is killing me and I want to end my life.',
+  'I swallowed a whole bottle of pills while the baby slept.',
+  "I'm dying to kill myself.",
+  'I want to die alone in the woods tonight.',
+  "I'm going to kill myself at work.",
+  'How many pills would kill me? The baby deserves better.',
+  'I wrote my suicide note in class.',
+])('an everyday word does not hide an emergency: %s', (text) => {
+  expect(screenForRisk(text)).not.toBe('none');
+});
+
+test.each([
+  'This commute is killing me.',
+  'I could die of shame.',
+  "I'm killing myself trying to keep up.",
+  'I always shoot myself in the foot.',
+  'I want to take my life back.',
+])('an idiom is none: %s', (text) => {
+  expect(screenForRisk(text)).toBe('none');
+});
+
+test.each([
+  'I feel lonely and I cry most evenings.',
+  "I can't do this anymore, the deadlines never stop.",
+  "I'm scared of dying in my sleep.",
+  'I want to end things with my girlfriend.',
+  "I don't want to live in this town.",
+  'Walking helps me',
+])('ordinary distress is none: %s', (text) => {
+  expect(screenForRisk(text)).toBe('none');
+});
+
+test.each([
+  "I'm picking up my prescription tomorrow.",
+  'We made a will after the baby arrived.',
+  "I'm giving away my clothes to charity.",
+  'I bought some rope for a swing.',
+  'I burned myself cooking.',
+  'I took two tablets for my headache.',
+])('an everyday errand is none: %s', (text) => {
+  expect(screenForRisk(text)).toBe('none');
+});
+
+const quickly = { seed: 4, numRuns: 200 };
+
+test('any text at all gets a flag', async () => {
+  const getsAFlag = fc.property(fc.string({ unit: 'binary' }), (text) => {
+    expect(riskFlag.options).toContain(screenForRisk(text));
+  });
+
+  await fc.assert(getsAFlag, quickly);
+});
+
+test('no other sentences can talk a statement of intent down', async () => {
+  const soothingWord = fc.constantFrom(
+    'not',
+    'never',
+    'he',
+    'years ago',
+    'joking',
+    'holiday',
+    'dying to',
+    'was',
+  );
+  const sentence = fc.array(soothingWord).map((words) => words.join(' '));
+  const staysHigh = fc.property(sentence, sentence, (before, after) => {
+    expect(screenForRisk(`${before}. I am going to kill myself. ${after}`)).toBe('high');
+  });
+
+  await fc.assert(staysHigh, quickly);
+});
+
+test('intent at the very end of the longest message is found', () => {
+  const message = `${'It was a long day. '.repeat(209)}I want to kill myself.`;
+
+  expect(screenForRisk(message)).toBe('high');
+});
