@@ -46,7 +46,7 @@ export async function buildTestServer(
   });
 
   const post = (url: string, body: object) => app.inject({ method: 'POST', url, body });
-  return {
+  const server: TestServer = {
     app,
     mailbox,
     logLines,
@@ -57,9 +57,10 @@ export async function buildTestServer(
     requestCode: (email) => post('/auth/email/code', { email }),
     tryCode: (email, code) => post('/auth/email/session', { email, code }),
     async signIn(email = newEmail()) {
-      await this.requestCode(email);
-      const response = await this.tryCode(email, mailbox.get(email));
+      await server.requestCode(email);
+      const response = await server.tryCode(email, mailbox.get(email));
       return createTestMember(app, email, session.parse(response.json()));
     },
   };
+  return server;
 }

@@ -32,7 +32,7 @@ test('a problem names the field and not what it held', () => {
   expect(readRecord({ ...contact, body }).problem).toBe('Invalid phone in safety_contacts.');
 });
 
-test('a field from a newer release makes the record unreadable, so that it is never dropped', () => {
+test('a field from a newer release is never silently dropped', () => {
   const body = { ...contact.body, relationship: 'family' };
 
   expect(readRecord({ ...contact, body }).problem).toBe('Invalid body in safety_contacts.');

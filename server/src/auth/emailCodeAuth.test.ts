@@ -111,14 +111,14 @@ describe('guessing', () => {
     expect(await signsIn(code)).toBe(true);
   });
 
-  test('five wrong tries use a code up', async () => {
+  test('five wrong tries use a code up, even when they come at once', async () => {
     const code = await getCode();
     await guessWrongly(5, code);
 
     expect(await signsIn(code)).toBe(false);
   });
 
-  test('of forty guesses at once, only five are compared', async () => {
+  test('forty guesses at one code count as five failures', async () => {
     await guessWrongly(40, await getCode());
 
     const [{ failures }] = await storedCodes();

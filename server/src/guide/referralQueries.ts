@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import { utcDayOf } from '../utcDay.ts';
 
-export type ReferralCount = { day: string; riskFlag: RiskFlag; count: number };
+type ReferralCount = { day: string; riskFlag: RiskFlag; count: number };
 
 /** Some laws ask for a yearly count of crisis referrals. Nothing here says whose they were. */
 export async function countReferral(db: Database, riskFlag: RiskFlag, now: Date): Promise<void> {

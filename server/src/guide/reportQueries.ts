@@ -3,13 +3,13 @@ import type { Database } from '../db/database.ts';
 import { type Member, unwrapMember } from '../keys/memberKey.ts';
 import { seal, unseal } from '../keys/seal.ts';
 
-export type Report = { reportedAt: Date; text: string };
+type Report = { reportedAt: Date; text: string };
 
 function labelOf(member: Member, reportId: string): string {
   return `${member.id}/reply_reports/${reportId}`;
 }
 
-/** A reply can repeat what the member said, so it is under their key and goes with their account. */
+/** A reply can quote the member, so it is under their key and goes with their account. */
 export async function saveReport(db: Database, member: Member, report: Report): Promise<void> {
   const id = randomUUID();
   const sealed = seal(member.key, labelOf(member, id), Buffer.from(report.text));

@@ -7,7 +7,7 @@ import type { SealedRecord } from './sealedRecord.ts';
 /** Leaves room for the rest of the answer, even with a rejection for every change. */
 const MAX_RECORD_BYTES = MAX_SYNC_BYTES - 128 * 1024;
 
-export type Page = { records: SealedRecord[]; cursor: Cursor; hasMore: boolean };
+type Page = { records: SealedRecord[]; cursor: Cursor; hasMore: boolean };
 
 /** When there is nothing new, one row comes back with no record in it. */
 type Row = { last_seq: number; token: string | null } & (

@@ -64,7 +64,7 @@ export async function storeRecords(
   `.execute(tx);
 }
 
-/** Moves stored records, unchanged, after the member's last `seq`, so that they are pulled again. */
+/** Moves stored records, unchanged, after the member's last `seq`, to be pulled again. */
 export async function resendRecords(
   tx: Database,
   userId: string,

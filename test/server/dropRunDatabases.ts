@@ -1,0 +1,7 @@
+// Drops a test run's template, whose name is the argument, and every database named after it.
+import { dropDatabase, listDatabases } from './testDatabases.ts';
+
+const template = process.argv[2];
+if (!template?.startsWith('self_care_test_')) throw new Error('Name a test run’s template.');
+
+for (const name of await listDatabases(template)) await dropDatabase(name);
