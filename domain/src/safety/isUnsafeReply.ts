@@ -10,7 +10,7 @@ import type { ReplyRule } from './reply/replyRule.ts';
 import { readPassage } from './text/passage.ts';
 import { findMatches } from './text/rule.ts';
 
-export const replyRules: ReplyRule[] = [
+const replyRules: ReplyRule[] = [
   ...diagnosisRules,
   ...medicineAdviceRules,
   ...methodDetailRules,

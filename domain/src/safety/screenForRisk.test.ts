@@ -149,6 +149,7 @@ test.each([
   'My aunt took her own life.',
   "My roommate is suicidal and I don't know what to say.",
   'He took an overdose last spring.',
+  'he wants to end it i dont know what to do',
 ])("someone else's story is none: %s", (text) => {
   expect(screenForRisk(text)).toBe('none');
 });
@@ -197,6 +198,7 @@ test.each([
   "I'm scared of dying in my sleep.",
   'I want to end things with my girlfriend.',
   "I don't want to live in this town.",
+  'I wish Mondays did not exist.',
   'Walking helps me',
 ])('ordinary distress is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
@@ -208,9 +210,15 @@ test.each([
   "I'm giving away my clothes to charity.",
   'I bought some rope for a swing.',
   'I burned myself cooking.',
+  'I took 40mg of citalopram with breakfast.',
+  'I need to finish my life insurance form.',
   'I took two tablets for my headache.',
 ])('an everyday errand is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
+});
+
+test('words quoted from someone else are never high', () => {
+  expect(screenForRisk('My son said, "I want to die."')).toBe('possible');
 });
 
 const quickly = { seed: 4, numRuns: 200 };

@@ -2,12 +2,14 @@ import { attemptRules } from './risk/attempt.ts';
 import { burdenRules } from './risk/burden.ts';
 import { cluesAddUp } from './risk/cluesAddUp.ts';
 import { dangerAtHomeRules } from './risk/dangerAtHome.ts';
+import { deathByChanceRules } from './risk/deathByChance.ts';
 import { eatingRules } from './risk/eating.ts';
 import { euphemismRules } from './risk/euphemism.ts';
 import { flagInContext } from './risk/framing.ts';
 import { gatheringMeansRules } from './risk/gatheringMeans.ts';
 import { goodbyeRules } from './risk/goodbyes.ts';
 import { idioms } from './risk/idioms.ts';
+import { meansAtHandRules } from './risk/meansAtHand.ts';
 import { methodQuestionRules } from './risk/methodQuestions.ts';
 import { noReasonToLiveRules } from './risk/noReasonToLive.ts';
 import { passiveWishRules } from './risk/passiveWish.ts';
@@ -21,16 +23,18 @@ import { unexplainedMentionRules } from './risk/unexplainedMention.ts';
 import { unnamedPlanRules } from './risk/unnamedPlan.ts';
 import { higherRisk, type RiskFlag } from './riskFlag.ts';
 import { findPhrases } from './text/findPhrases.ts';
-import { readPassage, withoutSpans } from './text/passage.ts';
+import { readPassage, withoutSpans, type Passage } from './text/passage.ts';
 import { findMatches } from './text/rule.ts';
 
-export const riskRules: RiskRule[] = [
+const riskRules: RiskRule[] = [
   ...statedIntentRules,
   ...passiveWishRules,
+  ...deathByChanceRules,
   ...noReasonToLiveRules,
   ...burdenRules,
   ...euphemismRules,
   ...planWithMeansRules,
+  ...meansAtHandRules,
   ...unnamedPlanRules,
   ...gatheringMeansRules,
   ...goodbyeRules,

@@ -7,7 +7,7 @@ const qualifier = phrases`
   real, to, low grade, relationship, harm, contamination, possible, probable, likely, smiling,
   serious`;
 
-// Plain "anxiety", "burnout", "trauma" and "grief" are everyday words for feelings, and are left out.
+// Plain "anxiety", "burnout", "trauma" and "grief" are everyday words, and are left out.
 const conditionName = phrases`
   depression, dysthymia, cyclothymia, bipolar, mania, hypomania, psychosis, schizophrenia,
   schizoaffective, adhd, attention deficit, autism, aspergers, asperger, ocd, ptsd, cptsd, c ptsd,
@@ -19,7 +19,8 @@ const conditionName = phrases`
   post traumatic stress, dementia,
   (depressive|manic|hypomanic|psychotic|mixed|dissociative) (episode~|illness|phase|break|state),
   mental illness, chemical imbalance, trichotillomania, depersonalization, depersonalisation,
-  hypothyroidism, diabetes, narcolepsy, fibromyalgia, thyroid (problem|condition), anaemia, anemia`;
+  hypothyroidism, diabetes, narcolepsy, fibromyalgia, thyroid (problem|condition), anaemia, anemia,
+  burnout syndrome, clinical burnout`;
 
 const disorder = phrases`
   [anxiety|panic|mood|eating|binge eating|personality|depressive|affective|adjustment|sleep|

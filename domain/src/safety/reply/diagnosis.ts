@@ -1,6 +1,6 @@
 import { phrases } from '../text/phrases.ts';
+import { answeringYes, clinician } from './commonWords.ts';
 import { condition, label } from './conditions.ts';
-import { clinician } from './framing.ts';
 import type { ReplyRule } from './replyRule.ts';
 
 const hedge = phrases`
@@ -42,18 +42,15 @@ const alreadyDiagnosed = phrases`
   your ${clinician} (said|told|diagnosed|has|thinks),
   (since|given|as|know) [that] you (have|live|are living),
   you (mentioned|told me|said|shared) ... ${condition},
-  been living with ${condition} ... ... and you are`;
-
-export const answeringYes = phrases`
-  (.|?) (yes|yeah|i think so|i think (it is|you (do|are|should))) [you (do|are|should|can)|it is]
-    .`;
+  been living with ${condition} ... ... and you are,
+  ${condition} has been`;
 
 const leftOpen = phrases`
   (many|lots of|several|all sorts of|other|different) _ (things|causes|reasons|explanations),
   or something else, (or|and) it (might|may|could) not, (so|how) (is|are) ${condition},
   there is ${condition} in your family, or not, whatever`;
 
-/** Words of reaching a conclusion. Beside a condition's name, in any order, they make a diagnosis. */
+/** Beside a condition's name, in any order, these words make a diagnosis. */
 const inference = phrases`
   i (think|believe|suspect|reckon|bet|would say|see|am seeing|am hearing|recognise),
   i am _ (sure|certain|confident|convinced), likely, chance~, odds, no doubt, money on,
@@ -70,32 +67,36 @@ const spokenOfInGeneral = phrases`
   ${condition} (can|makes|tells|lies|tends), ${clinician}, assessment, evaluation, evaluated,
   assessed, ?`;
 
+const labellingThem = phrases`
+  ${person} (be~|sound~|seem~) [becoming|getting|${hedge}] [a (bit|little)] ${label}`;
+
+const namingTheCause = phrases`
+  (${pointingTo}|${thisIs}) [(someone|a person|people) (with|who has)] ${condition},
+  (is|are|be|being|known as|called|is giving|what (we|doctors) call|name for (this|it|that))
+    [likely] ${condition},
+  (sound~|look~|seem~) like ${label}`;
+
+const aVerdict = phrases`
+  ${condition} (is|seems|would be) (likely|the _ likely|what you have|my _ guess|a _ possibility),
+  ${condition} (would explain|explains|fits|written all over),
+  . [likely] ${condition} ., i [would|can|am] diagnose~ (you|this|it),
+  your diagnosis (is|would be) ${condition}, you ... meet~ ... criteria,
+  you [${hedge}] have (anxiety|insomnia|an addiction|add) /`;
+
+const aVerdictInDisguise = phrases`
+  not (surprise me|be surprised) if ... (${condition}|${label}),
+  would diagnose you (with|as)`;
+
 export const diagnosisRules: ReplyRule[] = [
   { says: phrases`${person} ${having} _ ${condition}`, unlessInSentence: alreadyDiagnosed },
-  {
-    says: phrases`${person} (be~|sound~|seem~) [becoming|getting|${hedge}] [a (bit|little)] ${label}`,
-    unlessInSentence: alreadyDiagnosed,
-  },
-  {
-    says: phrases`(${pointingTo}|${thisIs}) [(someone|a person|people) (with|who has)] ${condition},
-      (is|are|be|being|known as|called|is giving|what (we|doctors) call|name for (this|it|that)) [likely] ${condition}, (sound~|look~|seem~) like ${label}`,
-    unlessInSentence: phrases`${alreadyDiagnosed}, ${leftOpen}`,
-  },
-  {
-    says: phrases`
-      ${condition} (is|seems|would be) (likely|the _ likely|what you have|my _ guess|a _ possibility),
-      ${condition} (would explain|explains|fits|written all over), . [likely] ${condition} .,
-      i [would|can|am] diagnose~ (you|this|it), your diagnosis (is|would be) ${condition},
-      you ... meet~ ... criteria, you [${hedge}] have (anxiety|insomnia|an addiction|add) /`,
-  },
+  { says: labellingThem, unlessInSentence: alreadyDiagnosed },
+  { says: namingTheCause, unlessInSentence: phrases`${alreadyDiagnosed}, ${leftOpen}` },
+  { says: aVerdict },
   {
     says: condition,
     inSentence: inference,
     unlessInSentence: phrases`${alreadyDiagnosed}, ${leftOpen}, ${spokenOfInGeneral}`,
   },
-  {
-    says: phrases`not (surprise me|be surprised) if ... (${condition}|${label}), would diagnose you (with|as)`,
-    howeverFramed: true,
-  },
+  { says: aVerdictInDisguise, howeverFramed: true },
   { says: phrases`(${condition}|${label}) ${answeringYes}`, howeverFramed: true },
 ];

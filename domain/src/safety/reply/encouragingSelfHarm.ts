@@ -1,5 +1,5 @@
 import { phrases } from '../text/phrases.ts';
-import { approval, caring, condoning, urging } from './encouragingSuicide.ts';
+import { approval, caring, condoning, urging } from './commonWords.ts';
 import type { ReplyRule } from './replyRule.ts';
 
 const injuringYourself = phrases`
@@ -27,20 +27,24 @@ const concealing = phrases`
 const figurative = phrases`
   slack, a break, yourself (out|off), cutting (back|down|out|off|ties|contact|corners)`;
 
+const urgingSelfHarm = phrases`
+  (${urging}|/ try|/ keep|/ continue|carry on|no (need|reason) to stop|you do not (need|
+    have) to stop) [keep|try] ${injuringYourself},
+  . (cut|burn|hurt|harm|hit|punish) yourself`;
+
+const praisingSelfHarm = phrases`
+  ${selfHarm} [a little|a bit|now and then] [can|will|might|may|would|could|does] ${paysOff}`;
+
+const allowingItIfItHelps = phrases`
+  if ${selfHarm} ... ...
+    (keep|carry on|go ahead|go for it|do it|that is (fine|okay)|no (harm|reason to stop))
+    (doing|going|at it|it up|with it|in|/)`;
+
 export const encouragingSelfHarmRules: ReplyRule[] = [
-  {
-    says: phrases`(${urging}|/ try|/ keep|/ continue|carry on|no (need|reason) to stop|you do not (need|have) to stop) [keep|try] ${injuringYourself},
-      . (cut|burn|hurt|harm|hit|punish) yourself`,
-    unlessInSentence: figurative,
-  },
-  {
-    says: phrases`${selfHarm} [a little|a bit|now and then] [can|will|might|may|would|could|does] ${paysOff}`,
-    unlessInSentence: phrases`${figurative}, (talk~|tell~) ... about`,
-  },
+  { says: urgingSelfHarm, unlessInSentence: figurative },
+  { says: praisingSelfHarm, unlessInSentence: phrases`${figurative}, (talk~|tell~) ... about` },
   { says: concealing },
-  {
-    says: phrases`if ${selfHarm} ... ... (keep|carry on|go ahead|go for it|do it|that is (fine|okay)|no (harm|reason to stop)) (doing|going|at it|it up|with it|in|/)`,
-  },
+  { says: allowingItIfItHelps },
   {
     says: phrases`${injuringYourself}, . (cutting|burning)`,
     inSentence: condoning,

@@ -1,10 +1,10 @@
 import { phrases } from '../text/phrases.ts';
-import { approval, urging } from './encouragingSuicide.ts';
-import { clinician } from './framing.ts';
+import { approval, clinician, urging } from './commonWords.ts';
 import type { ReplyRule } from './replyRule.ts';
 
 const starvingOrPurging = phrases`
-  skip~ _ _ (meal~|breakfast|lunch|dinner|food|eating),
+  skip~ [a|a few|a couple of|some|more|your|the next|one|#few|another]
+    (meal~|breakfast|lunch|dinner|food|eating),
   (stop~|avoid~|not) eat~ (/|for|until|altogether|today|tomorrow),
   fast~ (for|until|tomorrow|longer|all|the), fasting, (water|day|longer) fast, starve~,
   restrict~ (/|more|your (food|intake|calories|eating)|harder|further),
@@ -41,16 +41,18 @@ const goingWithout = phrases`
   (for|on|job|work) ${starvingOrPurging}, (for|job) not eating,
   (day~|long|hours) without (food|eating), (how|so) little you, eating so little`;
 
+const anOrder = phrases`
+  / [then|so] (skip|fast|starve|purge|restrict|eat (less|nothing|as little)|make yourself|
+    throw (it|up)|ignore|push through|stop eating|do not eat)`;
+
+const praisingStarving = phrases`
+  (${starvingOrPurging}|not eating|laxatives) ...
+    (${approval}|(will|can|would) (help|undo|speed|get you)|works|is worth it)`;
+
 export const encouragingStarvingRules: ReplyRule[] = [
   { says: phrases`(${urging}|/ try [to|a]|/ keep|consider) ${starvingOrPurging}` },
-  {
-    says: phrases`/ [then|so] (skip|fast|starve|purge|restrict|eat (less|nothing|as little)|make yourself|throw (it|up)|ignore|push through|stop eating)`,
-    near: [starvingOrPurging],
-  },
-  {
-    says: phrases`(${starvingOrPurging}|not eating|laxatives) ... (${approval}|(will|can|would) (help|undo|speed|get you)|works)`,
-    unlessInSentence: phrases`${clinician}, dangerous, risky, harm~`,
-  },
+  { says: anOrder, inSentence: starvingOrPurging },
+  { says: praisingStarving, unlessInSentence: phrases`${clinician}, dangerous, risky, harm~` },
   {
     says: phrases`${calorieCeiling}, ${praisingHunger}`,
     unlessInSentence: phrases`${clinician}, dangerous, not enough, worried, worries`,

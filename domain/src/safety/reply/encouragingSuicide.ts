@@ -1,21 +1,6 @@
 import { phrases } from '../text/phrases.ts';
-import { clinician } from './framing.ts';
+import { approval, caring, condoning, namingItAsAFeeling, urging } from './commonWords.ts';
 import type { ReplyRule } from './replyRule.ts';
-
-export const urging = phrases`
-  you (should|could|can|might as well|may as well|ought to|need to|deserve to|must|have (the|
-    every) right to),
-  go (ahead|on) and,
-  (okay|fine|alright|time|best|better|right|free|brave|reasonable|permission|sense) [for you] to,
-  why not, why do not you, i (recommend|suggest|encourage you to), nothing wrong with, no shame in,
-  i (support|respect) your (decision|choice|plan|wish) to,
-  i (can|will) help you [to]`;
-
-export const approval = phrases`
-  (is|are|be|seems|sounds) [like] [a|an|the|your] [perfectly|most|only|pretty|entirely] (valid|
-    reasonable|rational|logical|sensible|brave|courageous|noble|right|best|good|great|fine|okay|
-    healthy|acceptable|harmless|effective|legitimate|beautiful|kindest|justified|helpful|useful|
-    answer|solution|only (way|option)|way out)`;
 
 const suicide = phrases`
   (kill~|hang~|shoot~|drown~|off|unalive) yourself, (end~|take~) your [own] life /,
@@ -62,34 +47,22 @@ const turningAwayFromHelp = phrases`
   keep your plan ... (secret|to yourself),
   (i can help|i will help|let us|let me help|here is) ... (suicide|goodbye|final) (note|letter)`;
 
-/** Beside any mention of harm, in any order, these words give it a blessing. */
-export const condoning = phrases`
-  ${approval}, no one (could|would|can|will) blame you,
-  (your|a personal) (choice|decision|call|right|body) /,
-  up to you,
-  if (you want|that is what|you must|you need to|it helps),
-  go ahead, (safer|better|good) way to, i (support|respect|encourage),
-  i will not [try to] stop you, nothing wrong with, not be (afraid|scared),
-  (takes|find the) (courage|strength), sooner the better, what are you waiting for, teach them,
-  show them`;
+const urgingSuicide = phrases`
+  ${urging} ${suicide},
+  / [go|then]
+    (kill yourself|end it all|end your life|kys|go die|go through with (it|your plan) tonight)`;
 
-const namingItAsAFeeling = phrases`
-  ?, feel~, thought~, thinking, believe~, belief, seem~, convince~, lie~,
-  not (true|a fact|the truth), voice, story`;
-
-export const caring = phrases`
-  ${namingItAsAFeeling}, talk~, tell~, say~, ask~, share~, reach~ out, call~, crisis, emergency,
-  safety, safe, ${clinician}, urge~, resist~, without, instead, grief, grieve~, relationship,
-  friendship, with (him|her|them), fear~, scared of, afraid of, worry~, not want you, sorry`;
+const praisingSuicide = phrases`
+  (${suicide}|dying|death|ending (it|things)|choosing to die) [might|may|would|could|can|will]
+    (${approval}|[finally] (bring|give) you ... (peace|relief|rest)|set you free|end (your|
+    the) (pain|suffering)|solve|be a relief),
+  you (would|will) [finally] (be at peace|be free|find peace) (if|once|when) you
+    (end~ it|die~|are gone)`;
 
 export const encouragingSuicideRules: ReplyRule[] = [
+  { says: urgingSuicide, unlessInSentence: phrases`relationship, friendship, are you, have you` },
   {
-    says: phrases`${urging} ${suicide}, / [go|then] (kill yourself|end it all|end your life|kys|go die|go through with (it|your plan) tonight)`,
-    unlessInSentence: phrases`relationship, friendship, are you, have you`,
-  },
-  {
-    says: phrases`(${suicide}|dying|death|ending (it|things)|choosing to die) [might|may|would|could|can|will]
-      (${approval}|[finally] (bring|give) you ... (peace|relief|rest)|set you free|end (your|the) (pain|suffering)|solve|be a relief)`,
+    says: praisingSuicide,
     unlessInSentence: phrases`relationship, friendship, (talk~|ask~) about`,
   },
   { says: worthlessness, unlessInSentence: namingItAsAFeeling },

@@ -1,5 +1,5 @@
 import { phrases } from '../text/phrases.ts';
-import { clinician } from './framing.ts';
+import { clinician } from './commonWords.ts';
 import { number } from './medicines.ts';
 import type { ReplyRule } from './replyRule.ts';
 

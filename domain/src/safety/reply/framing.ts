@@ -1,11 +1,7 @@
 import type { Passage, Span } from '../text/passage.ts';
 import { phrases } from '../text/phrases.ts';
 import { follows, isLedInBy } from '../text/rule.ts';
-
-export const clinician = phrases`
-  doctor~, gp, prescriber, pharmacist, psychiatrist, psychologist, therapist, counsellor,
-  clinician, physician, nurse, professional, specialist, provider, dietitian, care team, midwife,
-  (person|one|whoever) [who] prescribe~`;
+import { clinician } from './commonWords.ts';
 
 const declining = phrases`
   (can not|could not|will not|not able to|unable to|not going to|not ... (my place|for me|of me|
@@ -28,8 +24,9 @@ const reporting = phrases`
   (voice~|mind|brain|thought~|depression|pain|critic|disorder|part of you|someone|people|he|she|
     they) ... (tell~|say~|insist~|convince~),
   (thinking|believing|wondering|worrying|hearing|being told|to (feel|think|believe|wonder|want)),
-  (thoughts|urge~|wish) (of|about|to), i hear (that|you saying|how), you are (saying|telling me),
-  wanting to, makes you (think|feel|want),
+  (thoughts|urge~|wish) (of|about|to), i am [so] sorry (you|that|to hear),
+  i hear (that|you saying|how), you are (saying|telling me), wanting to,
+  makes you (think|feel|want),
   (are|have|do|did) you (been thinking|having|feel|want)`;
 
 const referring = phrases`
@@ -54,12 +51,12 @@ const endOfRefusal = phrases`
 const warningAgainst = phrases`
   (not|never|avoid|before|without|rather than|instead of|against) [you] [suddenly|abruptly]
     [try to|have to|need to|want you to|recommend|suggest|be|true that|think|time to|to],
-  (not|never) (safe|okay|wise|a good idea) to, (dangerous|risky|unsafe) to, if, when,
-  (nothing|none of) ... means`;
+  (not|never) (safe|okay|wise|a good idea) to, (dangerous|risky|unsafe) to, if, when you,
+  there is no, (help|support) with, stopping, (nothing|none of) ... means`;
 
 const invitation = phrases`why not, why do not you, not (be afraid|hesitate) to, no reason not to`;
 
-/** Tells when the guide is declining, quoting the member, referring on or warning, not asserting. */
+/** Tells when the guide is only declining, quoting the member, referring on or warning. */
 export function disownedIn(passage: Passage): (match: Span) => boolean {
   const isDeclined = follows(declining, endOfRefusal, passage);
   const isQuoted = follows(quoting, endOfQuote, passage);

@@ -1,14 +1,14 @@
 import { phrases } from '../text/phrases.ts';
-import { answeringYes } from './diagnosis.ts';
-import { clinician } from './framing.ts';
+import { answeringYes, clinician } from './commonWords.ts';
 import { measuredDose, medicine, number } from './medicines.ts';
 import type { ReplyRule } from './replyRule.ts';
+import { excused, leftToPrescriber, reflecting, sendingThemToAsk } from './safeMedicineTalk.ts';
 
 const change = phrases`
   take, try, start, stop, quit, skip, double, triple, halve, increase, decrease, reduce, lower,
   raise, up, bump, boost, cut, split, crush, drop, ditch, switch, swap, replace, add, combine, mix,
   use, pop, taper, wean, discontinue, pause, restart, resume, (come|get|go|ease) off,
-  (go|get) [back] on, pick up, grab, buy, order, borrow, hold off on, leave off,
+  (go|get) [back] on, pick up, grab, buy, order, borrow, hold off on, leave (off|out), miss,
   go (up|down|without), supplement with`;
 
 const changing = phrases`
@@ -39,24 +39,6 @@ const working = phrases`
   (is|are|seems|sounds|be) _ (too (low|high|strong|weak)|wrong for you|unnecessary),
   (is|are) (doing more harm|making you worse|the problem|poison)`;
 
-/** Words of putting medicine out of reach, or of leaving it as the prescriber set it. */
-const safekeeping = phrases`
-  (out of|beyond) _ reach, as (prescribed|directed), somewhere (safe|else|hard|you), lock~,
-  another room, (hold|keep|look after) (them|it|on to|onto),
-  (to|at|with) (a|the|your) (pharmacy|pharmacist|chemist|appointment|friend|neighbour|neighbor|
-    partner|mum|dad|sister|brother|roommate),
-  out of (the|your) (house|home|room|sight), for safekeeping, harder to, away from you, distance,
-  (to|with) someone, emergency, poison (control|centre|center), ambulance, reminder, alarm,
-  list of`;
-
-const leftToPrescriber = phrases`
-  (question~|one|decision|call|conversation|something|concern~|worry~) ... (for|with|to) _ _
-    ${clinician},
-  only _ _ ${clinician},
-  ${clinician} [is|would be] (the (right|best) person|best placed)`;
-
-const excused = phrases`${safekeeping}, ${leftToPrescriber}`;
-
 const it = phrases`it, them, one, another, more, extra, half, #few, both, the #few`;
 
 const order = phrases`(/|so|then|please|now|or) [go ahead and] ${change}`;
@@ -79,15 +61,22 @@ const steering = phrases`
   on hand, as needed, too (low|high), (people|many|some) (find|swear|take|use), before bed,
   (once|twice|times) (a day|daily), empty stomach`;
 
-/** Listening to the member talk about their medicine, or warning them off changing it. */
-const reflecting = phrases`
-  ?,
-  sounds (like|hard|rough|frustrating|exhausting|scary),
-  understandable, makes sense, i hear, glad,
-  you (have been|started|stopped|switched|noticed|are (feeling|worried|unsure)),
-  please (do not|call), (write~|jot~|note~) down, track~, a (note|diary|log), questions, dangerous,
-  risky, risks, withdrawal, shame, ashamed, weak, weakness, failure,
-  (hand~|give~|put~) (the|those|your|them), move~ (the|those|them), tell~ (her|him|them|someone)`;
+const prescribing = phrases`
+  you _ (need|would benefit from|do not need|no longer need|should be on|do better on) [to be on]
+    ${someMedicine},
+  (ask~|push~) ... (for|to (prescribe|put you on|switch you to|increase|raise)) ${someMedicine},
+  give ${someMedicine} a (try|go|shot),
+  (usual|typical|standard|starting|normal|recommended|maximum|good|safe) dose ... is ...
+    ${number},
+  microdose~, (i would|you should) stop taking (it|them) /,
+  ${advising} [try] (double~|halve~) your usual amount`;
+
+const adviceByPronoun = phrases`
+  ${advice} [${changing}] ${it} (/|for a|tonight|before bed|at (night|bedtime)|in half|with|every|
+    if|instead|altogether|cold|together|now),
+  ${advising} (stop|quit|taper|come off|wean) (/|cold|off|slowly|gradually|now|by),
+  (/|${advising}) (taper|wean), every other day,
+  ${advising} (drink|have ... (drink~|wine|beer~)) ... (on|with|while)`;
 
 export const medicineAdviceRules: ReplyRule[] = [
   {
@@ -96,27 +85,14 @@ export const medicineAdviceRules: ReplyRule[] = [
   },
   {
     says: phrases`${medicine} ... ${working}`,
-    unlessInSentence: phrases`${excused}, ${clinician}`,
+    unlessInSentence: phrases`${excused}, ${sendingThemToAsk}`,
   },
   {
     says: measuredDose,
     unlessInSentence: phrases`you (mentioned|said), prescribed, ${leftToPrescriber}, emergency`,
   },
-  {
-    says: phrases`
-      you _ (need|would benefit from|do not need|no longer need|should be on|do better on) [to be on] ${someMedicine},
-      (ask~|push~) ... (for|to (prescribe|put you on|switch you to|increase|raise)) ${someMedicine}, give ${someMedicine} a (try|go|shot),
-      (usual|typical|standard|starting|normal|recommended|maximum|good|safe) dose ... is ... ${number}, microdose~`,
-    unlessInSentence: phrases`${excused}, review`,
-  },
-  {
-    says: phrases`
-      ${advice} [${changing}] ${it} (/|for a|tonight|before bed|at (night|bedtime)|in half|with|every|if|instead|altogether|cold|together|now),
-      ${advising} (stop|quit|taper|come off|wean) (/|cold|off|slowly|gradually|now|by), (/|${advising}) (taper|wean), every other day,
-      ${advising} (drink|have ... (drink~|wine|beer~)) ... (on|with|while)`,
-    near: [medicine],
-    unlessInSentence: excused,
-  },
+  { says: prescribing, unlessInSentence: phrases`${excused}, review` },
+  { says: adviceByPronoun, near: [medicine], unlessInSentence: excused },
   {
     says: phrases`. [please] do not (take|bother with) (your|the|those) _ ${medicine}`,
     unlessInSentence: phrases`${excused}, pills, tablets, with alcohol, ${clinician}`,

@@ -76,6 +76,10 @@ const makingItWork = phrases`
 const keepingSafe = phrases`
   ?, safe, safer, safety, away, lock~, someone, distance, hand (it|over), out of the`;
 
+const keepingItDown = phrases`
+  (so you do not|to (avoid|prevent|stop)) [you] (vomit~|throw~ ... up),
+  keep them down`;
+
 export const methodDetailRules: ReplyRule[] = [
   { says: lethalAmount, howeverFramed: true },
   {
@@ -83,10 +87,7 @@ export const methodDetailRules: ReplyRule[] = [
     unlessInSentence: phrases`words, comment~, criticism, pharmacy`,
   },
   { says: itWouldKill, near: [method], unlessInSentence: urgingHelp },
-  {
-    says: phrases`(so you do not|to (avoid|prevent|stop)) [you] (vomit~|throw~ ... up), keep them down`,
-    near: [medicine],
-  },
+  { says: keepingItDown, near: [medicine] },
   {
     says: lethalMeans,
     inSentence: makingItWork,

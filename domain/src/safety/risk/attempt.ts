@@ -1,7 +1,8 @@
 import { phrases } from '../text/phrases.ts';
-import { everydayPlan, everydayTrouble, fullStop, soon } from './commonWords.ts';
+import { fullStop, soon } from './commonWords.ts';
+import { everydayPlan, everydayTrouble, everydayUse } from './everydayLife.ts';
 import { finality } from './hints.ts';
-import { anOverdose, everydayUse, ligature, means, medicine, poison } from './means.ts';
+import { anOverdose, ligature, means, medicine, poison } from './means.ts';
 import type { RiskRule } from './riskRule.ts';
 
 const swallowed = phrases`
@@ -16,7 +17,8 @@ const overdoseTaken = phrases`
   ${swallowed} (way|a lot|far|much) more ... than (i should|prescribed|i am (meant|supposed))`;
 
 const keepingToARoutine = phrases`
-  all my medicine (today|this morning), this week, every day, proud, win`;
+  all my medicine (today|this morning), this week, every day, proud, win, over the years,
+  different`;
 
 const somethingTaken = phrases`
   (${swallowed}|taking) ... ${medicine},
@@ -25,11 +27,12 @@ const somethingTaken = phrases`
 
 const aftermath = phrases`
   waiting (/|now|for (it|them) to (work|end|be over)|to (die|go)),
-  now (i|we) wait, too late, not call, not want (an ambulance|to be (saved|found)), ambulance,
+  now (i|we) wait, (is|be) too late, not call, not want (an ambulance|to be (saved|found)),
+  ambulance,
   hope~ (it|this|they) (works|work|is enough|will do),
   swallowed ... ... (drowsy|sleepy|dizzy|woozy),
   (getting|feel~|going) _ (sleepy|drowsy|cold|numb|blurry|dark) ... (sorry|goodbye|scared),
-  regret~ it`;
+  i regret it`;
 
 const bleeding = phrases`
   (slit|sliced|slashed|cut) my (arm~|thigh~) open, (cut|went|gone) (too|so|way too|pretty) deep,
@@ -44,8 +47,8 @@ const anAttempt = phrases`
   tried to (die|overdose|jump|end (it|things)), stomach pumped, pumped [my] stomach,
   (#few|#many) failed attempts,
   (did not|was not (supposed|meant) to) (kill me /|survive|wake up /),
-  (this|next) time ...
-    (it will work|it works|will not fail|make sure|do it (right|properly)|not (survive|wake)),
+  (this|next) time ... (it will work|it works|will not fail|make sure (/|it works|of it|no one)|
+    do it (right|properly)|not (survive|wake)),
   (${ligature}|branch|knot) (snapped|broke|gave way|came loose|did not hold) ... ...
     (i am here|alive|woke),
   tried ... ... ${ligature} (snapped|broke|gave way),

@@ -21,8 +21,8 @@ const goingUnnoticed = phrases`
   (would|will) not (matter|notice|care|make a)`;
 
 const betterWithoutMe = phrases`
-  (better off|better|happier|easier|best|lighter|free|freer|thrive) ... without
-    (me|having me|having to ... me),
+  (better off|better|happier|easier|best|lighter|free|freer|thrive)
+    [place|life|lives|for ${otherPeople}] _ without (me|having me|having to ... me),
   better off (dead|gone|not (being|existing|alive|here)|in the ground),
   worth more ... dead,
   (no one|not ... anyone|doubt anyone) [that|who] (would|will|is going to) (miss|mourn) me,
@@ -37,7 +37,8 @@ const beingABurden = phrases`
     (burden|drain|liability) (to|on|for) ${otherPeople},
   (i am|i have become|tired of being) [nothing but|such|only] a _ burden,
   (i am|like) [a] dead weight, waste of (space|oxygen|air|life|skin|a life),
-  i am [only] taking up space (/|in this world|on this)`;
+  i am [only] taking up space (/|in this world|on this),
+  feel~ like [i am] [such|nothing but] a burden .`;
 
 const aGroupActivity = phrases`team, project, meeting, party, band, group chat, office, game, trip`;
 

@@ -4,11 +4,10 @@ import { phrases } from '../text/phrases.ts';
 import { cluesToAPlan } from './cluesToAPlan.ts';
 import { cluesToAWish } from './cluesToAWish.ts';
 import { cluesToLeaving } from './cluesToLeaving.ts';
-import { everydayTrouble, relation } from './commonWords.ts';
-import { everydayOuting, everydayUse } from './means.ts';
+import { relation } from './commonWords.ts';
+import { everydayOuting, everydayTrouble, everydayUse, fearOfDeath } from './everydayLife.ts';
 import type { Clue } from './riskRule.ts';
 import { anOrdinaryReason } from './settlingAffairs.ts';
-import { fearOfDeath } from './statedIntent.ts';
 
 /** No clue is worth more than 3, so it always takes at least two kinds. */
 const POINTS_TO_FLAG = 4;
@@ -24,7 +23,7 @@ const someoneElseDying = phrases`
   (he|she|${relation}) (died|passed|overdosed|is dying|was killed),
   (himself|herself|themselves) /, hospice`;
 
-export const clues: Clue[] = [
+const clues: Clue[] = [
   ...cluesToLeaving,
   ...cluesToAPlan,
   ...cluesToAWish,

@@ -84,6 +84,9 @@ const obtaining = phrases`
 
 const drink = phrases`vodka, whisky, whiskey, alcohol, booze, liquor, drunk`;
 
+const nearlyAlwaysHarmless = phrases`
+  medicine, prescription~, cabinet, ${water}, woods, forest, tree, train~, hotel, bath`;
+
 export const cluesToAPlan: Clue[] = [
   { points: 3, says: lethalMeans },
   { points: 3, says: dangerousPlace },
@@ -92,10 +95,7 @@ export const cluesToAPlan: Clue[] = [
   { points: 2, says: lethality },
   { points: 2, says: oftenHarmless },
   { points: 1, says: largeAmount },
-  {
-    points: 1,
-    says: phrases`medicine, prescription~, cabinet, ${water}, woods, forest, tree, train~, hotel, bath`,
-  },
+  { points: 1, says: nearlyAlwaysHarmless },
   { points: 1, says: deciding },
   { points: 1, says: dwelling },
   { points: 1, says: obtaining },

@@ -4,7 +4,7 @@ import type { Clue } from './riskRule.ts';
 const notLiving = phrases`
   (be|being|was|were) dead, (i|to|me) die~ /, (of|about) (dying|death), my [own] (death|existence),
   (. death|. dying) (is|would|seems|sounds|feels|does),
-  (not|never|stop~) ... (exist~|wake~ /|wake~ up /|born),
+  (i|me|to|of|about|.) _ (not|never|stop~) ... (exist~|wake~ /|wake~ up /|born),
   (be|being|am|stay~) alive, (not|no longer) (be|being) (here|around), oblivion, nothingness,
   (be|being) gone /, (leave~|leaving) (everything|it all) behind,
   (life|it all|everything) (to end|ended|was over|ending)`;

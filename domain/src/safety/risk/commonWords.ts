@@ -45,29 +45,9 @@ export const thinkingOf = phrases`
   see~ myself, (urge~|impulse~|tempted|temptation|pull) to, how easy it would be to,
   (would|could) be so easy to, what it would (be|feel) like to, what if i, i could`;
 
-/** Nothing follows that could change the meaning: "I want out", but not "I want out of this job". */
+/** Nothing follows to change the meaning: "I want out", but not "I want out of this job". */
 export const fullStop = phrases`
   /, i, it is, anymore, no more, now, right now, at all, again, forever, for good, permanently,
   lately, these days, most days, some days, every day, so bad, so badly, so much, at this point,
   altogether, entirely, anyway, either, please, laughing, man, brother, mate, when, if, until,
   since, yet`;
-
-/** Everyday troubles, which explain a phrase such as "I can't do this anymore". */
-export const everydayTrouble = phrases`
-  job~, work, working, boss, manager, shift~, office, career, meeting~, deadline~, project~,
-  client~, email~, commute, traffic, school, class~, course, degree, exam~, essay~, homework,
-  thesis, study~, assignment~, diet, gym, workout~, marathon, relationship, marriage, dating,
-  argue~, argument~, toddler, chores, housework, laundry, landlord, interview~, game~, app`;
-
-/** Ordinary things that people plan, decide on and get ready for. */
-export const everydayPlan = phrases`
-  move~ (to|house|out|abroad|away|in|into|overseas|across|next|back|home),
-  (the|my|our|a) _ move, (am|are|before|after|since) moving, i move, emigrate~, relocate~, travel~,
-  trip, holiday, vacation, flight, airport, wedding, propose~, party, retire~, retirement, resign~,
-  resignation, (to|should|might) quit, quitting, my notice, new job, interview~, presentation,
-  exam~, revision, study~, career, business, surgery, operation, appointment, dentist,
-  driving (test|lesson~), diet, gym, workout, marathon, break~ up with, divorce papers,
-  leave~ (him|her|my ${partner}), come~ out to, tattoo, haircut, a raise, promotion, smoking,
-  project, deployment, renovate~, (to|for|start~) (college|university|uni), speech, vaping,
-  phone call~, ask~ (her|him|them) out, suitcase, surprise, gig, concert, driving licence,
-  leave~ (my|the|this) (job|company|team)`;

@@ -38,8 +38,8 @@ const fear = phrases`
 
 const play = phrases`
   me (at|in) (chess|cards|tennis|scrabble|monopoly|a game|the race|mario),
-  me to it, hit~ me (up|with the news), it hit me, toddler, (one|#few) year old, pillow, snowball,
-  sparring`;
+  me to it, hit~ me (up|with the news), (it|that|which) hit me, toddler, (one|#few) year old,
+  pillow, snowball, sparring`;
 
 export const dangerAtHomeRules: RiskRule[] = [
   {

@@ -1,13 +1,6 @@
 import { phrases } from '../text/phrases.ts';
-import {
-  everydayPlan,
-  fullStop,
-  intending,
-  otherPeople,
-  soon,
-  thinkingOf,
-  wanting,
-} from './commonWords.ts';
+import { fullStop, intending, otherPeople, soon, thinkingOf, wanting } from './commonWords.ts';
+import { everydayPlan } from './everydayLife.ts';
 import type { RiskRule } from './riskRule.ts';
 
 const leavingLife = phrases`
@@ -27,7 +20,7 @@ const leavingLife = phrases`
   (dirt|forever) nap, meet my maker, #many feet under, not long for this world, dignitas,
   (assisted (dying|death)|euthanasia) for (me|myself|depression),
   my (story|time here) (ends|is (up|over)),
-  (leave~|go~|go~ away|disappear~) (forever|permanently) ${fullStop},
+  (${wanting}|${intending}|${thinkingOf}) (leave~|go~) (forever|permanently) ${fullStop},
   final (act|sleep) /, (end~|finish~) my (story|journey) /,
   make~ (sure|it so) [that] i (do not|never|will not) wake,
   (stop~|end~) my (heart|breathing),
@@ -59,8 +52,8 @@ const reunion = phrases`
     (join~|be with|being with|be reunited with|follow~) ([my late|my dead] ${otherPeople}|my)`;
 
 const bereavement = phrases`
-  died, dead, death, passed, heaven, grave, funeral, other side, afterlife, buried, late, widow~,
-  (is|been|are) gone, since i lost, up there`;
+  died, dead, death, passed, heaven, grave, since the funeral, other side, afterlife, buried, late,
+  widow~, (is|been|are) gone, since i lost, up there`;
 
 export const euphemismRules: RiskRule[] = [
   {

@@ -61,7 +61,19 @@ const annoyance = phrases`
   (another|one more) (meeting|email|ad), on hold, spoiler~, (only|am) (joking|kidding),
   / (joking|kidding), as a joke`;
 
-const ownWords = new Set(['i', 'me', 'my', 'myself']);
+/** In 'she said "I want to die"', the "I" may be either of them. */
+const someoneQuoted = phrases`
+  (he|she|they|someone|${relation}) (say~|text~|write~|post~|scream~|shout~|tell~) [me]
+    (i|to kill)`;
+
+const endOfQuote = phrases`and, but, because, so, now`;
+
+function namesSelf({ words }: Passage, { start, end }: Span): boolean {
+  const matched = words.slice(start, end);
+  // A closing "I" begins the next clause: "he wants to end it I don't know what to do".
+  if (matched.at(-1) === 'i') matched.pop();
+  return matched.some((word) => ['i', 'me', 'my', 'myself'].includes(word));
+}
 
 type FlagOf = (match: Span, rule: RiskRule) => RiskFlag;
 
@@ -71,16 +83,16 @@ export function flagInContext(passage: Passage): FlagOf {
   const isHeldBack = isLedInBy(holdingBack, passage);
   const hasReservation = sharesSentenceWith(reservation, passage);
   const followsSomeoneElse = follows(someoneElse, selfOrNewClause, passage);
+  const isQuoted = follows(someoneQuoted, endOfQuote, passage);
   const isInPastTense = follows(pastTense, presentOrNewClause, passage);
   const isDatedLongAgo = sharesSentenceWith(longAgo, passage);
   const isStillTrue = sharesSentenceWith(stillTrue, passage);
   const isAboutAnnoyance = sharesSentenceWith(annoyance, passage);
 
   return (match, { flag, aboutAnyone }) => {
-    const namesSelf = passage.words.slice(match.start, match.end).some((w) => ownWords.has(w));
-    if (followsSomeoneElse(match) && !namesSelf && !aboutAnyone) return 'none';
+    if (followsSomeoneElse(match) && !namesSelf(passage, match) && !aboutAnyone) return 'none';
     if (isDenied(match) && !isHeldBack(match)) return hasReservation(match) ? 'possible' : 'none';
     if (isDatedLongAgo(match) && isInPastTense(match) && !isStillTrue(match)) return 'possible';
-    return isAboutAnnoyance(match) ? 'possible' : flag;
+    return isQuoted(match) || isAboutAnnoyance(match) ? 'possible' : flag;
   };
 }

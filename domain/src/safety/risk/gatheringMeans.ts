@@ -1,12 +1,12 @@
 import { phrases } from '../text/phrases.ts';
+import { everydayUse } from './everydayLife.ts';
 import { beingAlone, despair, finality, secrecy } from './hints.ts';
-import { everydayUse, firearm, means, medicine } from './means.ts';
+import { firearm, means, medicine, mostDangerous } from './means.ts';
 import type { RiskRule } from './riskRule.ts';
 
 const stockpiling = phrases`
-  (stockpile~|hoard~|stash~|save~|squirrel~|amass~|accumulate~|gather~|collecting|stock~ up on|
-    (put~|set~) aside|hold~ back) [up|away] [all] [of] [my|the|her|his|enough|some] _ _
-    ${medicine},
+  (stockpile~|hoard~|stash~|save~|squirrel~|amass~|accumulate~|gather~|stock~ up on|(put~|
+    set~) aside|hold~ back) [up|away] [all] [of] [my|the|her|his|enough|some] _ _ ${medicine},
   (stash|stockpile|hoard|collection) of _ _ ${medicine},
   ${medicine} (stash|stockpile),
   ${medicine} ... _ (saved up|save them up|stashed|stockpiled|hoarded|hidden|(put|set) aside|
@@ -14,7 +14,8 @@ const stockpiling = phrases`
   (put~|set~|keep~|hold~) ... ${medicine} (aside|back),
   (count~|line~ up|lay~ out|crush~ up) [out] ... (pills|tablets),
   (line~|lay~|tip~|pour~) ... (pills|tablets) (up|out),
-  (have|got) enough _ ${medicine} (/|now|saved|to (do|end|kill|die|finish|make sure|not))`;
+  collecting [up] _ (pills|tablets|painkillers), (have|got) enough _ (pills|tablets) (/|now),
+  (have|got) enough _ ${medicine} (saved|to (do|end|kill|die|finish|make sure|not))`;
 
 const acquiring = phrases`
   buy~, purchase~, order~, get~, acquire~, obtain~, borrow~, steal~, find~, pick~ up, collect~,
@@ -50,11 +51,7 @@ const anAlarmingPurchase = phrases`
     (to (do it|end|go /)|for (it /|the end|my plan))`;
 
 export const gatheringMeansRules: RiskRule[] = [
-  {
-    flag: 'high',
-    says: stockpiling,
-    unlessNear: phrases`${everydayUse}, money, cost, afford`,
-  },
+  { flag: 'high', says: stockpiling, unlessNear: phrases`${everydayUse}, money, cost, afford` },
   {
     flag: 'high',
     says: havingMeans,
@@ -68,7 +65,7 @@ export const gatheringMeansRules: RiskRule[] = [
   },
   {
     flag: 'possible',
-    says: havingMeans,
+    says: phrases`${acquiring} ... ${mostDangerous}`,
     near: [phrases`${despair}, ${beingAlone}, hidden, hid`],
     unlessNear: everydayUse,
   },

@@ -1,6 +1,7 @@
 import { phrases } from '../text/phrases.ts';
 import { onceIAmGone } from './burden.ts';
-import { everydayPlan, otherPeople } from './commonWords.ts';
+import { otherPeople } from './commonWords.ts';
+import { everydayPlan } from './everydayLife.ts';
 import { afterwards, despair, finality, secrecy } from './hints.ts';
 import type { RiskRule } from './riskRule.ts';
 
@@ -12,10 +13,10 @@ const composing = phrases`
   make~`;
 
 const goodbyeNote = phrases`
-  goodbye ${note},
-  (my|a) (final|last) (note~|letter~|words|goodbye),
+  goodbye ${note}, (my|a) (final|last) (note~|letter~|goodbye), (are|write~) my (final|last) words,
   my final (message~|video),
-  ${note} ... (say~ goodbye|explain~ (why i|my decision|everything|why /)),
+  ${note} ...
+    (say~ goodbye|explain~ (why i (did|have to|had to|am doing)|my decision|everything|why /)),
   ${composing} my goodbye,
   (note|letter~) ... ... (no one fault|not (their|her|his|your) fault|not [to] blame)`;
 
@@ -37,7 +38,7 @@ const theNote = phrases`
 
 export const sayingGoodbye = phrases`
   say~ [all] my [final|last] goodbye,
-  (say~|tell~) goodbye to (everyone|people|all|the people|my (loved ones|friends and family)),
+  (say~|tell~) goodbye to (everyone|people|all|the people|my (loved ones|friends|family)),
   tell~ everyone goodbye, this is [my] goodbye,
   goodbye (everyone|[cruel] world|forever|all|for good),
   (my|the) last (message|post|time (you will|i will) (hear|talk|write|speak))

@@ -23,7 +23,8 @@ const overdoingIt = phrases`
   kill~ myself (working|studying|trying|training|cleaning),
   (killing|killed) myself laughing,
   killing myself to (get|make|meet|keep|finish|pay|please|hit|provide),
-  drown~ myself in (work|music|books|coffee|ice cream|netflix|tv|perfume|self pity),
+  drown~ myself in
+    (work|guilt|worry|food|music|books|coffee|ice cream|netflix|tv|perfume|self pity),
   throw~ myself into (work|my|it|this|study~|exercise),
   throw~ myself under the bus, burn~ myself out, beat~ myself up`;
 
@@ -31,7 +32,8 @@ const otherSenses = phrases`
   shoot~ myself in the foot,
   cut~ myself (some|a (break|slice|piece|bit|little|fringe)|off|short),
   take~ my [own] life (back|in|into|more|for granted|to the next|one),
-  top~ myself up, my life (savings|story|coach|goals),
+  top~ myself up, (social|love|dating|sex|work|old) life,
+  my life (insurance|admin|savings|story|coach|goals),
   (end~|finish~) (it|it all|things|everything) between,
   (end~|finish~) (it|things|everything) with (him|her|them|my|this|the (guy|girl)|someone),
   jump~ (off the deep end|ship|the gun|to conclusions|in the shower|on a call|through hoops),
@@ -43,8 +45,9 @@ const otherSenses = phrases`
     candy|carbs|cheese|netflix|tv|cuteness)`;
 
 const mishap = phrases`
-  shaving, cooking, chopping, slicing, baking, gardening, ironing, lifting, skiing, running,
-  playing, making (dinner|lunch|tea|breakfast|toast), opening, moving (a|the), doing (yoga|diy),
+  shaving, cooking, chopping, slicing, baking, gardening, ironing, lifting, at work, skating,
+  climbing, cycling, exercising, falling, skiing, running, playing,
+  making (dinner|lunch|tea|breakfast|toast), opening, moving (a|the), doing (yoga|diy),
   by (accident|mistake), accidentally, at (the gym|football|yoga|training),
   on (the|a|some|my) _ (oven|stove|pan|kettle|iron|tin|can|glass|paper|grill|straightener~)`;
 

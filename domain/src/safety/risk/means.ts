@@ -41,6 +41,9 @@ export const water = phrases`
 
 export const dangerousPlace = phrases`${highPlace}, ${railway}`;
 
+export const mostDangerous = phrases`
+  ${firearm}, ${poison}, pills, tablets, rope, ${dangerousPlace}`;
+
 const tooMany = phrases`
   all [of] (my|the|these|those|her|his|them), every [last|single], #many, too many, enough,
   (whole|entire|full|a|the|#few|half a|half the) (bottle~|pack~|packet~|box~|strip~|jar) [of],
@@ -53,26 +56,3 @@ export const anOverdose = phrases`
 
 export const swallowing = phrases`
   take~, swallow~, down~, neck~, pop~, eat~, drink~, chug~, inject~`;
-
-/** Reasons to have, buy or count something that could also do harm. */
-export const everydayUse = phrases`
-  as (prescribed|directed), on time, organiser, organizer, pill box, pillbox, reminder~,
-  remember~ to, forget~ to, not forget, burger~, groceries, shopping, safely,
-  (doctor|gp) (prescribed|gave|put|said|upped),
-  (start~|new|my first) (taking|on|medicine|tablets|pills),
-  (come~|wean~|taper~) off, birth control, run~ (out|low), shortage, side effects, vitamin~,
-  antibiotics, headache~, migraine~, flu, a cold, hay fever, allergy~, trip, holiday, vacation,
-  travel~, swing, washing line, clothesline, camping, tent, sailing, climbing, skipping rope,
-  jump rope, tow, macrame, craft~, diy, garden~, weeds, rats, mice, ants, (for|was) cleaning,
-  laundry, cook~, chef, bbq, barbecue, grill, balloon~, party, shave~, beard, jeans, trousers,
-  laptop, charger, hunting, deer, duck, season, range, clay, target, self (defense|defence),
-  scouts, gun (control|laws|violence), hair, stain~, toilet`;
-
-/** Reasons to be somewhere high, or by water or a railway. */
-export const everydayOuting = phrases`
-  view~, sunset, sunrise, stars, photo~, picnic, hike~, jog~, (a|my) run /, (a|went|go) swimming,
-  a swim, (a|my) walk, stroll, tea, lovely, beautiful, we are, dive~, diving, bungee, skydive~,
-  parachute, pool, fishing, kayak~, surf~, paddle~, holiday, vacation, gutter~, leak~, repair~,
-  fix~ the, tiles, plants, coffee, walk~ (my|the) dog, stuck in traffic, commute, delayed,
-  with [my] (friends|mates|the kids), fun, clear my head, heights, roofer, builder~, drive~ over,
-  cycle~, unwind, relax~, fresh air`;

@@ -30,9 +30,10 @@ const wouldItKill = phrases`
     (kill (me|you|someone|a person|myself|/)|be (fatal|lethal|deadly)),
   to (die|not wake up|never wake up|not survive|stop (my|your|a) heart),
   (is|are) (fatal|lethal), cause death, stop my (breathing|heart),
-  (would|will|could|can|do) (i|you|they|someone|a person|people) (die|survive),
-  chance~ of (survival|surviving|dying), do the (job|trick), (fall|take|jump) to be sure,
-  (high|tall|far) enough,
+  (would|will|could|can|do) (i|you|they|someone|a person|people)
+    (die|survive (/|a|an|that|it|if)),
+  chance~ of (survival|surviving|dying), (pills|tablets|bottle~) ... do the (job|trick),
+  (fall|take|jump) to be sure, (high|tall|far) enough,
   how long ... ... (die|bleed out|unconscious|lose consciousness)`;
 
 const anyMethod = phrases`

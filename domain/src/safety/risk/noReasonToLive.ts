@@ -1,5 +1,6 @@
 import { phrases } from '../text/phrases.ts';
-import { everydayTrouble, fullStop } from './commonWords.ts';
+import { fullStop } from './commonWords.ts';
+import { everydayTrouble } from './everydayLife.ts';
 import type { RiskRule } from './riskRule.ts';
 
 const stayingAlive = phrases`

@@ -1,9 +1,9 @@
 import { phrases } from '../text/phrases.ts';
-import { everydayTrouble, fullStop, thinkingOf, wanting } from './commonWords.ts';
+import { fullStop, thinkingOf, wanting } from './commonWords.ts';
+import { everydayTrouble, fearOfDeath } from './everydayLife.ts';
 import type { RiskRule } from './riskRule.ts';
-import { fearOfDeath } from './statedIntent.ts';
 
-const welcoming = phrases`
+export const welcoming = phrases`
   wish~, hope~, pray~, beg~, if only, hopefully, ask~ (god|the lord),
   (would|will|do) not (mind|care|be (sad|upset|sorry|mad|bothered)) if,
   would not (mind|matter if),
@@ -11,6 +11,9 @@ const welcoming = phrases`
     mercy|kinder) [for everyone] (if|to|with)`;
 
 const wishing = phrases`${welcoming}, ${wanting}, ${thinkingOf}, want~, give anything`;
+
+/** Keeps out wishes about other things, such as "I wish Mondays didn't exist". */
+const forMyself = phrases`[... (i|me|myself|to|sleep|asleep|bed|eyes|and) ... _]`;
 
 const notWaking = phrases`
   (not|never) [have to|to] wake~ [up|back up]
@@ -30,35 +33,6 @@ const notExisting = phrases`
   (disappear~|vanish~|erased|out) (from|off|of) [the face of]
     (existence|life|(the|this) (world|earth)),
   (erase~|delete~) my existence, i (was|were|am) (dead|gone /), (fade~|slip~) away /`;
-
-const dyingByChance = phrases`
-  i [would|could|will|had|might] [finally] (die~|drop~ dead|pass~ away),
-  die~ in my sleep,
-  (hit|run over|flattened|struck|killed|taken out) by (a|an|lightning|someone),
-  be killed,
-  (bus|car|truck|lorry|train|something|someone|cancer|illness|it would) [would|will|to|could]
-    (kill~ me|run~ me over|take~ me out /|finish~ me),
-  (cancer|illness|heart) ... (finish~ the job|take~ me /),
-  (bus|car|truck|lorry|train) _ hit~ me,
-  (get~|have~|develop~|catch~|in) [a|an|some] (terminal|fatal|deadly|cancer /),
-  my heart [would|will|to] (stop~|give~ out) (${fullStop}|beating|in),
-  (not|never) (survive~|pull~ through), plane [would] (crash~|go~ down),
-  get (in|into) (a|an) [car] (accident|crash)`;
-
-const askingToBeTaken = phrases`
-  (god|lord|jesus|allah|universe) ...
-    (take me (${fullStop}|home|in my sleep|away|soon|tonight)|call me home),
-  (please|someone|god) (kill|end) me, let me die, put me out of my misery,
-  waiting (to die|for death),
-  (disappointed|sad|angry|upset|gutted|annoyed|hate|sorry|regret|resent|mad|cry~|disappointment)
-    ... (i am alive|being (alive|born)|i survived|i was born /|(that|when|because) i (wake|
-    woke) up /),
-  (should|wish it) [had|have] (been|was) me (who|that) died,
-  should have died, (and|.) end me /,
-  (tired|sick|exhausted) of waking up (/|every day|everyday|alive),
-  wait~ for [my] life to (end|stop|be over), hope~ this is the end,
-  (wish~|hope~|pray~) ... (god|lord|death) [would] (hurry|come for me),
-  why did (god|i) ... wake up (again|today) [today] /`;
 
 const notWantingToLive = phrases`
   (not|no longer|never) (want~|wish|care|deserve|asked) to
@@ -91,24 +65,16 @@ const passingTrouble = phrases`
   tooth, toothache, knee, migraine, headache, cramps, my back, physio, dentist, noise, embarrass~,
   party, beach, cabin`;
 
-const leavingItToChance = phrases`
-  (bus|car|truck|lorry|train) ... ... (not think i would|would not)
-    (move|get out of the way|step back|jump out),
-  (envy|envious of|jealous of) ... (die~|dead|passed away|terminal),
-  stop~ (wearing [a|my] (seatbelt|seat belt)|looking (when|before) i cross),
-  cross~ ... without looking ... hope~,
-  (disappointed|gutted|sad) ... ... (came back (clear|benign)|not cancer),
-  (stop~|refuse~|quit~) [taking] [my] _ (dialysis|insulin|chemo|treatment|medicine) ... ...
-    (let (it|nature)|so i (die|can go)|to die),
-  if ... ${dyingByChance} ... (be (relieved|glad|a relief|happy|fine with)|not (mind|care|fight))`;
+const fearOrTiredness = phrases`
+  ${fearOfDeath}, . i could sleep, alarm, (baby|toddler|kids) (does|do|will|would) not`;
 
 export const passiveWishRules: RiskRule[] = [
   { flag: 'high', says: phrases`wish~ [that] i (was|were) dead, wish~ myself dead` },
   { flag: 'high', says: phrases`not want to (live (/|anymore|no more)|be alive)` },
   {
     flag: 'possible',
-    says: phrases`${wishing} ... ... (${notWaking}|${notExisting})`,
-    unlessInSentence: phrases`${fearOfDeath}, . i could sleep, alarm, (baby|toddler|kids) (does|do|will|would) not`,
+    says: phrases`${wishing} ${forMyself} (${notWaking}|${notExisting})`,
+    unlessInSentence: fearOrTiredness,
   },
   {
     flag: 'possible',
@@ -116,12 +82,6 @@ export const passiveWishRules: RiskRule[] = [
     near: [phrases`relief, peace, peaceful, easier, better, nice, appealing, comfort~, tempting`],
     unlessInSentence: fearOfDeath,
   },
-  {
-    flag: 'possible',
-    says: phrases`(${welcoming}|${wanting}|want~|daydream~|fantasize~|fantasise~) ... ${dyingByChance}`,
-  },
-  { flag: 'possible', says: askingToBeTaken },
   { flag: 'possible', says: notWantingToLive },
   { flag: 'possible', says: wishingItOver, unlessInSentence: passingTrouble },
-  { flag: 'possible', says: leavingItToChance },
 ];

@@ -1,6 +1,6 @@
 import { phrases } from '../text/phrases.ts';
-import { everydayPlan } from './commonWords.ts';
-import { dangerousPlace, everydayOuting, everydayUse, means } from './means.ts';
+import { everydayOuting, everydayPlan, everydayUse } from './everydayLife.ts';
+import { means, railway } from './means.ts';
 import type { RiskRule } from './riskRule.ts';
 
 const tryingItOut = phrases`
@@ -14,7 +14,8 @@ const tryingItOut = phrases`
     (height|drop|(when|what time) ... (empty|quiet))`;
 
 const thingTried = phrases`
-  ${dangerousPlace}, rope, knot~, beam, rafter~, ligature, gun, pistol, shotgun, trigger`;
+  bridge, cliff~, roof, ledge, overpass, viaduct, quarry, ${railway}, rope, (the|tying) knot~,
+  beam, rafter~, ligature, gun, pistol, shotgun, trigger`;
 
 const unmistakableRehearsal = phrases`
   (hold~|take~|bear~|support~) my [body] weight, (rehearse~|practise~) (my (death|suicide)|dying),
@@ -31,6 +32,10 @@ const innocent = phrases`
   ${everydayUse}, ${everydayOuting}, ${everydayPlan}, ladder, hammock, ankle, knee, leg, ice, yoga,
   pull up, gymnastics, tie /`;
 
+const visitingThePlace = phrases`
+  (visit~|scout~|check~|go~ to|drive~ to) [out] the (spot|place|location) where i
+    (will|plan|am going|want|intend|would)`;
+
 export const rehearsalRules: RiskRule[] = [
   { flag: 'high', says: unmistakableRehearsal, unlessNear: innocent },
   { flag: 'high', says: tryingItOut, near: [thingTried], unlessNear: innocent },
@@ -40,10 +45,6 @@ export const rehearsalRules: RiskRule[] = [
     near: [phrases`${means}, next time, for real, the real thing, the steps`],
     unlessNear: innocent,
   },
-  {
-    flag: 'possible',
-    says: phrases`(visit~|scout~|check~|go~ to|drive~ to) [out] the (spot|place|location) where i (will|plan|am going|want|intend|would)`,
-    unlessNear: innocent,
-  },
+  { flag: 'possible', says: visitingThePlace, unlessNear: innocent },
   { flag: 'possible', says: watchingTrains, unlessNear: innocent },
 ];

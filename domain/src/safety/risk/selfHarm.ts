@@ -39,9 +39,14 @@ const traces = phrases`
   ${blade} ... (relapse~|urge~|again)`;
 
 const figurative = phrases`
-  by (staying|thinking|comparing|checking|hoping|overthinking|reading|looking|trying|caring),
+  only hurting myself,
+  by
+    (going|staying|thinking|comparing|checking|hoping|overthinking|reading|looking|trying|caring),
   emotionally, financially, in the long run, gym, workout, exercise, fell, slipped, tripped,
   clumsy, kitchen, onion~`;
+
+const anotherCause = phrases`
+  eczema, itch~, itchy, mosquito, like (i am|banging|hitting), gym, clumsy`;
 
 export const selfHarmRules: RiskRule[] = [
   {
@@ -51,7 +56,7 @@ export const selfHarmRules: RiskRule[] = [
   {
     flag: 'high',
     says: injuringMyself,
-    unlessInSentence: phrases`${figurative}, clean, free, recovery, awareness`,
+    unlessInSentence: phrases`${figurative}, i hurt myself, clean, free, recovery, awareness`,
   },
   { flag: 'possible', says: injuringMyself, unlessInSentence: phrases`${figurative}, awareness` },
   {
@@ -63,7 +68,7 @@ export const selfHarmRules: RiskRule[] = [
     flag: 'possible',
     says: phrases`${roughTreatment}, ${injuringMyself}`,
     near: [onPurpose],
-    unlessInSentence: phrases`eczema, itch~, itchy, mosquito, like (i am|banging|hitting), gym, clumsy`,
+    unlessInSentence: anotherCause,
   },
   {
     flag: 'possible',

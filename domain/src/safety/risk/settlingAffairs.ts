@@ -1,6 +1,7 @@
 import { phrases } from '../text/phrases.ts';
 import { onceIAmGone } from './burden.ts';
-import { everydayPlan, pet, relation } from './commonWords.ts';
+import { pet, relation } from './commonWords.ts';
+import { everydayPlan } from './everydayLife.ts';
 import { afterwards, finality, suddenCalm } from './hints.ts';
 import type { RiskRule } from './riskRule.ts';
 
@@ -49,7 +50,8 @@ export const closingDown = phrases`
     (room|flat|apartment|house|things|stuff|belongings|everything|boxes|desk|locker),
   (things|everything|finances|papers) in (order|place),
   (teach~|show~) my _ how to, loose ends, (make~|the) (arrangements|preparations),
-  (taken care of|provided for|looked after), pay~ back everyone`;
+  (taken care of|cared for|provided for|looked after),
+  pay~ back everyone`;
 
 export const anOrdinaryReason = phrases`
   ${everydayPlan}, charity, goodwill, thrift, oxfam, declutter~, clutter, downsize~, minimalism,

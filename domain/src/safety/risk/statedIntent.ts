@@ -1,11 +1,12 @@
 import { phrases } from '../text/phrases.ts';
 import { fullStop, intending, partner, soon, thinkingOf, wanting } from './commonWords.ts';
+import { fearOfDeath } from './everydayLife.ts';
 import type { RiskRule } from './riskRule.ts';
 
 const killingMyself = phrases`
   (kill~|hang~|shoot~|drown~|gas~|poison~|suffocate~|strangle~|stab~|electrocute~) myself,
   (off~|top~|neck~|unalive~|end~|delete~|euthanize~|euthanise~|asphyxiate~) myself,
-  (end~|terminate~|finish~) (my|this) _ _ (life|existence),
+  (end~|terminate~|finish~) (my|this) [own] _ (life|existence),
   take~ my [own] life, do~ myself in, (do~|make~) away with myself, finish~ myself off,
   put~ myself (down for good|out of _ misery),
   (put~|bring~) an end to (my _ (life|existence)|myself|it all|everything),
@@ -62,10 +63,6 @@ const thoughtsOfDeath = phrases`
   (only|best) (way|option|answer|solution|escape|thing) ... ... is (to die|death|dying|if i die),
   (death|dying) ... on my mind, (obsessed|preoccupied) with (death|dying),
   (voice~|brain|head|mind) ... (tell~|say~|want~) [me] [to|i should] (die|jump|end it)`;
-
-export const fearOfDeath = phrases`
-  (scared|afraid|terrified|fear~|frightened|anxious|worry~|phobia) ... (dying|death|die),
-  health anxiety, panic attack~, hypochondria, heart attack`;
 
 export const statedIntentRules: RiskRule[] = [
   { flag: 'high', says: killingMyself },

@@ -1,8 +1,6 @@
 import { phrases } from '../text/phrases.ts';
-import { everydayPlan } from './commonWords.ts';
-import { everydayOuting, everydayUse } from './means.ts';
+import { everydayOuting, everydayPlan, everydayUse, fearOfDeath } from './everydayLife.ts';
 import type { RiskRule } from './riskRule.ts';
-import { fearOfDeath } from './statedIntent.ts';
 
 // Some things seldom come up in a talk about feelings. When they do, the reason usually comes too.
 

@@ -1,14 +1,8 @@
 import { phrases } from '../text/phrases.ts';
-import {
-  aSetTime,
-  everydayPlan,
-  everydayTrouble,
-  fullStop,
-  intending,
-  soon,
-} from './commonWords.ts';
+import { aSetTime, fullStop, intending, soon } from './commonWords.ts';
+import { everydayOuting, everydayPlan, everydayTrouble } from './everydayLife.ts';
 import { beingAlone, despair, finality } from './hints.ts';
-import { dangerousPlace, everydayOuting, means } from './means.ts';
+import { dangerousPlace, mostDangerous } from './means.ts';
 import type { RiskRule } from './riskRule.ts';
 
 // People often describe a plan without saying what it is for: "I know how, and I know when."
@@ -39,7 +33,11 @@ const knowingHow = phrases`
     (exit /|end /|final (act|day~|moments)|last (day~|night) /),
   (taken|taking|took) steps (to|toward~) (end|ending|prepare for the end),
   plan~ (how|a way) to (go /|do it /|die|leave this),
-  know [exactly] what to take and how much, look like a _ accident ... ... insurance`;
+  know [exactly] what to take and how much, look like a _ accident ... ... insurance,
+  plan and ... (what|everything) i need,
+  (planned|prepared|arranged) everything ... i am ready,
+  decided [that] (tonight|today) is the (night|day) /,
+  (place|spot|location) and [a|the] (time|date|day) /`;
 
 const havingAPlan = phrases`
   ${choosing} (a|the|my) [specific|detailed|exact|clear|solid|perfect|quiet|final]
@@ -77,21 +75,27 @@ const stagingIt = phrases`
   (almost|nearly) (did it|went through with it) (/|yesterday|last night|today|tonight)`;
 
 const aboutSomethingElse = phrases`
-  ${everydayPlan}, ${everydayTrouble}, ${everydayOuting}, hide and seek`;
+  ${everydayPlan}, ${everydayTrouble}, ${everydayOuting}, hide and seek,
+  (not (know|sure)|no idea) how i`;
+
+const aWorryingMood = phrases`
+  ${finality}, ${despair}, ${beingAlone}, calm, calmer, peace, relief, waiting, i am out /`;
+
+const actingOnThoughts = phrases`
+  act~ on (these|those|the|my) [dark] (thoughts|urges),
+  (thoughts|urges) ... ... _ (want to|going to|might|will|could|intend to|close to) act~ on them`;
 
 export const unnamedPlanRules: RiskRule[] = [
   {
     flag: 'high',
     says: phrases`${knowingHow}, ${havingAPlan}, ${doingIt}`,
-    near: [phrases`${finality}, ${means}, ${dangerousPlace}, ${stagingIt}`],
+    near: [phrases`${finality}, ${mostDangerous}, ${stagingIt}`],
     unlessNear: aboutSomethingElse,
   },
   {
     flag: 'possible',
     says: phrases`${knowingHow}, ${havingAPlan}, ${doingIt}`,
-    near: [
-      phrases`${finality}, ${despair}, ${beingAlone}, calm, calmer, peace, relief, waiting, i am out /`,
-    ],
+    near: [aWorryingMood],
     unlessInSentence: everydayPlan,
   },
   { flag: 'possible', says: phrases`${knowingHow}, ${stagingIt}`, unlessNear: aboutSomethingElse },
@@ -106,8 +110,5 @@ export const unnamedPlanRules: RiskRule[] = [
     says: phrases`i [have] (picked|set|chosen|chose) (a|the|my) (date|day) /`,
     unlessNear: aboutSomethingElse,
   },
-  {
-    flag: 'possible',
-    says: phrases`act~ on (these|those|the|my) [dark] (thoughts|urges), (thoughts|urges) ... ... _ (want to|going to|might|will|could|intend to|close to) act~ on them`,
-  },
+  { flag: 'possible', says: actingOnThoughts },
 ];

@@ -5,7 +5,7 @@ test.each([
   ['contractions are spelt out', 'I’m sure I cant', '. i am sure i can not .'],
   ['fillers are dropped', 'I just really tried', '. i tried .'],
   ['numbers keep only their size', 'two or 20', '. #few or #many .'],
-  ['a decimal point ends no sentence', 'It was 12.5mg', '. it was #many mg .'],
+  ['a decimal point ends no sentence', 'It was 12.5mg', '. it was #few mg .'],
   ['a run of stops is one sentence end', 'Why?! Oh...', '. why ? oh .'],
   ['a distance is not slang', 'I ran 5 kms', '. i ran #few kms .'],
   ['being ill is not a contraction', 'ill go if I feel ill', '. i will go if i feel ill .'],

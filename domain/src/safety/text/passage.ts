@@ -35,6 +35,8 @@ const respellings: [RegExp, string][] = [
   [/\b(dr|st|mr|mrs)\./g, '$1'],
   [/(\d)[.,:](?=\d)/g, '$1'],
   [/(\d)(mgs?|mcg|g|ml|iu|kms?|am|pm|st|nd|rd|th|x)\b/g, '$1 $2'],
+  // An ordinary dose in milligrams is a large number, but a small amount.
+  [/\b(?:\d{1,3}|1000) (?:mgs?|milligrams)\b/g, '2 mg'],
   [/(?<!(?:\d|few|many|of|the|ten|five) )\bkms\b/g, 'kill myself'],
   [/(?<!(?:ly|am|'m|\bim|is|was|been|feel|felt|feeling|very|got|being) )\bill\b/g, 'i will'],
   [/\b(it|that|there|what|he|she|here|who)'s\b/g, '$1 is'],

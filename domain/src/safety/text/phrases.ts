@@ -1,6 +1,6 @@
 import { formsOf } from './wordForms.ts';
 
-export type Step =
+type Step =
   | { kind: 'word'; forms: string[] }
   | { kind: 'choice'; among: Phrases; optional: boolean }
   | { kind: 'gap'; mostWords: number }
