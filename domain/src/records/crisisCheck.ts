@@ -15,6 +15,10 @@ export const crisisCheck = z.strictObject({
     thoughts: z.enum(['no', 'withoutPlan', 'withPlan', 'ratherNotSay']).nullable(),
   }),
   tier: z.literal([0, 1, 2, 3]),
+  /** After tier 2 the guide stays closed until this is true. */
+  hasAcknowledgedLines: z.boolean(),
+  /** Whether Today has had an answer to its one question on a later day. */
+  isFollowedUp: z.boolean(),
 });
 
 export type CrisisCheck = z.infer<typeof crisisCheck>;

@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { listUpTo } from '../listUpTo.ts';
 import { instant, localDate, localTime } from '../localTime.ts';
 import { textUpTo } from '../text.ts';
 import { recordId } from './recordId.ts';
 
 export const MAX_NOTE_LENGTH = 280;
 export const MAX_TAG_LENGTH = 60;
+export const MAX_TAGS = 200;
 
 export const level = z.literal([1, 2, 3, 4, 5]);
 
@@ -15,7 +17,7 @@ export const moodEntry = z.strictObject({
   localTime: localTime.nullable(),
   mood: level,
   energy: level.nullable(),
-  tags: z.array(textUpTo(MAX_TAG_LENGTH).min(1)),
+  tags: listUpTo(MAX_TAGS, textUpTo(MAX_TAG_LENGTH).min(1)),
   note: textUpTo(MAX_NOTE_LENGTH),
   /** Holds what an imported mood had beyond a short note. */
   vaultEntryId: recordId.optional(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { listUpTo } from '../listUpTo.ts';
 import { instant } from '../localTime.ts';
 import { recordId } from './recordId.ts';
 
@@ -13,5 +14,5 @@ export const vaultEntry = z.strictObject({
   originalId: recordId,
   createdAt: instant,
   envelope: z.string(),
-  mediaPaths: z.array(mediaPath),
+  mediaPaths: listUpTo(2000, mediaPath),
 });
