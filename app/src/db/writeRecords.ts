@@ -1,0 +1,87 @@
+import type { BodyOf, CollectionName } from '@self-care/domain/records/collections';
+import { conflictCopyId } from '@self-care/domain/sync/derivedId';
+import { compareVersions, type Version } from '@self-care/domain/sync/version';
+import type { Transaction } from './database';
+import { findVersion } from './readRecords';
+
+/** The record as an editor last saw it. */
+export type Opened = { id: string; version: Version };
+
+/** What an editor holds for a record that it has not saved yet. */
+export function unsaved(id: string): Opened {
+  return { id, version: {} };
+}
+
+/** Changes the collection's table alone. Features use `saveRecord`, which also queues the change. */
+export function writeBody(
+  tx: Transaction,
+  collection: CollectionName,
+  id: string,
+  body: unknown,
+): Promise<void> {
+  if (body === null) return tx.run(`DELETE FROM ${collection} WHERE id = ?`, [id]);
+  return tx.run(
+    `INSERT INTO ${collection} (id, body) VALUES (?, ?)
+     ON CONFLICT (id) DO UPDATE SET body = excluded.body`,
+    [id, JSON.stringify(body)],
+  );
+}
+
+export async function saveRecord<Name extends CollectionName>(
+  tx: Transaction,
+  collection: Name,
+  id: string,
+  body: BodyOf<Name> | null,
+): Promise<Opened> {
+  await writeBody(tx, collection, id, body);
+  await tx.run('UPDATE device SET saves = saves + 1');
+  const [row] = await tx.all<{ version: string }>(
+    `INSERT INTO sync_records (collection, record_id, version, sync_state)
+     VALUES (?, ?, (SELECT json_object(id, saves) FROM device), 'local')
+     ON CONFLICT DO UPDATE
+       SET version = json_patch(version, excluded.version), sync_state = 'local', problem = NULL
+     RETURNING version`,
+    [collection, id],
+  );
+  if (!row) throw new Error('The save returned no version.');
+  return { id, version: JSON.parse(row.version) as Version };
+}
+
+export async function deleteRecord(
+  tx: Transaction,
+  collection: CollectionName,
+  id: string,
+): Promise<void> {
+  await saveRecord(tx, collection, id, null);
+}
+
+/**
+ * Saves from an open editor. If a change was pulled underneath it, the text goes to a copy.
+ * An editor that stays open passes the result to its next save.
+ */
+export async function saveEdit<Name extends CollectionName>(
+  tx: Transaction,
+  collection: Name,
+  opened: Opened,
+  body: BodyOf<Name>,
+): Promise<Opened> {
+  const current = await findVersion(tx, collection, opened.id);
+  if (current === null || compareVersions(current, opened.version) === 'same') {
+    return saveRecord(tx, collection, opened.id, body);
+  }
+  // Where sync already moved this editor's text to a conflict copy, this is that same copy.
+  const copy = { id: conflictCopyId(opened.id, opened.version), version: opened.version };
+  return saveEdit(tx, collection, copy, body);
+}
+
+export function retryRecord(
+  tx: Transaction,
+  collection: CollectionName,
+  id: string,
+): Promise<void> {
+  return tx.run(
+    `UPDATE sync_records SET sync_state = 'local', problem = NULL
+     WHERE collection = ? AND record_id = ? AND sync_state = 'failed'`,
+    [collection, id],
+  );
+}

@@ -1,0 +1,22 @@
+import { AppState } from 'react-native';
+
+const TICK_MS = 20_000;
+
+export type Clock = {
+  now(): Date;
+  /** Fires often enough for a screen to keep up with the minute. */
+  onTick(listener: () => void): () => void;
+};
+
+export const clock: Clock = {
+  now: () => new Date(),
+  onTick(listener) {
+    const timer = setInterval(listener, TICK_MS);
+    // Timers sleep in the background, so hours may have passed when the app returns.
+    const returning = AppState.addEventListener('change', listener);
+    return () => {
+      clearInterval(timer);
+      returning.remove();
+    };
+  },
+};

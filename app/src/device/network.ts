@@ -1,0 +1,26 @@
+import { addEventListener, configure } from '@react-native-community/netinfo';
+
+export type Network = { isOnline(): boolean; onChange(listener: () => void): () => void };
+
+export function createNetwork(): Network {
+  // By default the library tests the connection by calling Google.
+  configure({ reachabilityShouldRun: () => false });
+
+  const listeners = new Set<() => void>();
+  let isOnline = true;
+
+  addEventListener(({ isConnected }) => {
+    const wasOnline = isOnline;
+    // Null means unknown, and then it is worth trying.
+    isOnline = isConnected !== false;
+    if (isOnline !== wasOnline) for (const listener of listeners) listener();
+  });
+
+  return {
+    isOnline: () => isOnline,
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import {
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+} from 'expo-secure-store';
+
+/** Names hold letters, digits, dots, hyphens and underscores. Values stay under 2 KB. */
+export type SecureStore = {
+  read(name: string): Promise<string | null>;
+  write(name: string, value: string): Promise<void>;
+  remove(name: string): Promise<void>;
+};
+
+const options = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
+export const secureStore: SecureStore = {
+  read: (name) => getItemAsync(name, options),
+  write: (name, value) => setItemAsync(name, value, options),
+  remove: (name) => deleteItemAsync(name, options),
+};

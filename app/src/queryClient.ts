@@ -1,0 +1,25 @@
+import { QueryClient } from '@tanstack/react-query';
+import { explain } from './memberError';
+import { showToast } from './ui/toast';
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // By default both would pause while offline, though they only touch this phone.
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      // A form that shows its own error replaces this handler.
+      mutations: {
+        networkMode: 'always',
+        gcTime: 0,
+        onError: (error) => showToast(explain(error)),
+      },
+    },
+  });
+}
+
+/** Marks every read as stale. The screen in view reads again, and the others when next shown. */
+export async function refreshReads(queryClient: QueryClient): Promise<void> {
+  // Without the cancel, a commit during a first read would leave the old data showing.
+  await queryClient.cancelQueries();
+  await queryClient.invalidateQueries();
+}

@@ -1,0 +1,76 @@
+import { FIRST_CURSOR, type SyncPage } from '@self-care/domain/api/sync';
+import { compareVersions } from '@self-care/domain/sync/version';
+import type { Api } from '../api/api';
+import { postSync } from '../api/syncApi';
+import type { Database, Transaction } from '../db/database';
+import { findVersion } from '../db/readRecords';
+import { hasCaughtUp, listQueue, markFailed, queueEverything, syncCursor } from './syncStorage';
+import { type Batch, type Failure, takeBatch } from './takeBatch';
+import { applyNewlyReadable, applyOrKeepRaw } from './unreadableRecords';
+
+export type SyncOutcome = { pushed: number; failed: number };
+
+function rejectedOf(batch: Batch, page: SyncPage): Failure[] {
+  return page.rejections.flatMap(({ index, message }) => {
+    const record = batch.changes[index];
+    return record ? [{ record, problem: message }] : [];
+  });
+}
+
+async function failUnlessEdited(tx: Transaction, { record, problem }: Failure): Promise<void> {
+  const current = await findVersion(tx, record.collection, record.id);
+  const isUnchanged = current !== null && compareVersions(current, record.version) === 'same';
+  if (isUnchanged) await markFailed(tx, record, problem);
+}
+
+/** Says whether the page left anything new to push. */
+async function applyPage(tx: Transaction, page: SyncPage, failures: Failure[]): Promise<boolean> {
+  let hasQueued = false;
+  for (const failure of failures) await failUnlessEdited(tx, failure);
+  for (const raw of page.records) {
+    if ((await applyOrKeepRaw(tx, raw)) === 'queued') hasQueued = true;
+  }
+  await syncCursor.write(tx, page.cursor);
+  if (!page.hasMore) await hasCaughtUp.write(tx, true);
+  return hasQueued;
+}
+
+/** The server was restored from a backup, so it may lack anything that this phone holds. */
+async function startOver(tx: Transaction): Promise<void> {
+  await queueEverything(tx);
+  await syncCursor.write(tx, FIRST_CURSOR);
+}
+
+/** Sends each queued record once and pulls to the end. Says whether another pass is needed. */
+async function runPass(db: Database, api: Api, outcome: SyncOutcome): Promise<boolean> {
+  const queue = await listQueue(db);
+  let needsAnotherPass = false;
+  let hasMore = true;
+
+  while (hasMore || queue.length > 0) {
+    const batch = await takeBatch(db, queue);
+    const cursor = (await syncCursor.read(db)) ?? FIRST_CURSOR;
+    const page = await postSync(api, { cursor, changes: batch.changes });
+    if (page.status === 'unknownCursor') {
+      await db.transaction(startOver, 'background');
+      return true;
+    }
+
+    const failures = [...batch.unsendable, ...rejectedOf(batch, page)];
+    const hasQueued = await db.transaction((tx) => applyPage(tx, page, failures), 'background');
+    outcome.pushed += batch.changes.length - page.rejections.length;
+    outcome.failed += failures.length;
+    needsAnotherPass ||= hasQueued;
+    hasMore = page.hasMore;
+  }
+  return needsAnotherPass;
+}
+
+export async function runSync(db: Database, api: Api): Promise<SyncOutcome> {
+  const outcome = { pushed: 0, failed: 0 };
+  await applyNewlyReadable(db);
+
+  let needsPass = true;
+  while (needsPass) needsPass = await runPass(db, api, outcome);
+  return outcome;
+}

@@ -1,0 +1,66 @@
+import type { Cursor } from '@self-care/domain/api/sync';
+import { type CollectionName, collectionNames } from '@self-care/domain/records/collections';
+import type { SyncRecord } from '@self-care/domain/sync/readRecord';
+import type { Reader, Transaction } from '../db/database';
+import { phoneState } from '../db/phoneState';
+import { writeBody } from '../db/writeRecords';
+
+export type RecordKey = { collection: CollectionName; id: string };
+
+export const syncCursor = phoneState<Cursor>('syncCursor');
+/** Set once a pull has reached the end. Until then, a missing record may only be on its way. */
+export const hasCaughtUp = phoneState<boolean>('hasCaughtUp');
+
+export async function listQueue(db: Reader): Promise<RecordKey[]> {
+  // SQLite uses the partial index only where the query repeats its condition.
+  const keys = await db.all<RecordKey>(
+    `SELECT collection, record_id AS id FROM sync_records
+     WHERE sync_state <> 'synced' AND sync_state = 'local'`,
+  );
+  return collectionNames.flatMap((name) => keys.filter((key) => key.collection === name));
+}
+
+export async function findSyncRecord(
+  db: Reader,
+  { collection, id }: RecordKey,
+): Promise<SyncRecord | null> {
+  const [row] = await db.all<{ version: string; body: string | null }>(
+    `SELECT version, body FROM sync_records LEFT JOIN ${collection} ON id = record_id
+     WHERE collection = ? AND record_id = ?`,
+    [collection, id],
+  );
+  if (!row) return null;
+  return {
+    collection,
+    id,
+    version: JSON.parse(row.version) as SyncRecord['version'],
+    body: JSON.parse(row.body ?? 'null') as SyncRecord['body'],
+  };
+}
+
+/** Stores a record under the version that it already has. */
+export async function putRecord(
+  tx: Transaction,
+  { collection, id, version, body }: SyncRecord,
+  state: 'local' | 'synced',
+): Promise<void> {
+  await writeBody(tx, collection, id, body);
+  await tx.run('REPLACE INTO sync_records VALUES (?, ?, ?, ?, NULL)', [
+    collection,
+    id,
+    JSON.stringify(version),
+    state,
+  ]);
+}
+
+export function markFailed(tx: Transaction, key: RecordKey, problem: string): Promise<void> {
+  return tx.run(
+    `UPDATE sync_records SET sync_state = 'failed', problem = ?
+     WHERE collection = ? AND record_id = ?`,
+    [problem, key.collection, key.id],
+  );
+}
+
+export function queueEverything(tx: Transaction): Promise<void> {
+  return tx.run(`UPDATE sync_records SET sync_state = 'local', problem = NULL`);
+}

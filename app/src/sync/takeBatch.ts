@@ -1,0 +1,37 @@
+import { MAX_BODY_BYTES, MAX_SYNC_RECORDS } from '@self-care/domain/api/sync';
+import type { SyncRecord } from '@self-care/domain/sync/readRecord';
+import type { Reader } from '../db/database';
+import { findSyncRecord, type RecordKey } from './syncStorage';
+import { hasUnreadableVersion } from './unreadableRecords';
+
+/** One more record of the largest size still fits in a request after this. */
+const FULL_BATCH_BYTES = 1024 * 1024;
+const TOO_LARGE = 'This is over the 1 MB limit, so it stays on this phone. Shorten it to sync it.';
+const NEEDS_UPDATE = 'Another phone changed this with a newer app. Update this app to sync it.';
+
+export type Failure = { record: SyncRecord; problem: string };
+export type Batch = { changes: SyncRecord[]; unsendable: Failure[] };
+
+/** Takes one request's worth off the front of the queue. */
+export async function takeBatch(db: Reader, queue: RecordKey[]): Promise<Batch> {
+  const batch: Batch = { changes: [], unsendable: [] };
+  const encoder = new TextEncoder();
+  let batchBytes = 0;
+
+  while (batch.changes.length < MAX_SYNC_RECORDS && batchBytes < FULL_BATCH_BYTES) {
+    const key = queue.shift();
+    const record = key && (await findSyncRecord(db, key));
+    if (!record) break;
+
+    const bytes = encoder.encode(JSON.stringify(record)).length;
+    if (bytes > MAX_BODY_BYTES) {
+      batch.unsendable.push({ record, problem: TOO_LARGE });
+    } else if (await hasUnreadableVersion(db, record)) {
+      batch.unsendable.push({ record, problem: NEEDS_UPDATE });
+    } else {
+      batch.changes.push(record);
+      batchBytes += bytes;
+    }
+  }
+  return batch;
+}

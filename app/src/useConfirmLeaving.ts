@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useServices } from './services';
+
+/** Asks before a form with unsaved changes closes. Returns a way out that does not ask. */
+export function useConfirmLeaving(hasChanges: boolean): () => void {
+  const { dialogs } = useServices();
+  const navigation = useNavigation();
+  const isFinished = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const mayLeave =
+      isFinished.current ||
+      (await dialogs.confirm({
+        title: 'Leave without saving?',
+        message: 'Your changes here will be lost.',
+        action: 'Leave',
+        isDestructive: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isFinished.current = true;
+    navigation.goBack();
+  };
+}
