@@ -1,0 +1,71 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useColors } from './theme';
+import { radius } from './tokens';
+import { Touchable } from './Touchable';
+
+type Props = {
+  label: string;
+  onPress(): void;
+  /** A screen has one filled button. A link has no padding, so it lines up with text. */
+  variant?: 'filled' | 'outlined' | 'link';
+  tone?: 'primary' | 'care' | 'textMuted';
+  icon?: LucideIcon;
+  /** For a screen reader, where several buttons share a label. */
+  fullName?: string;
+  isBusy?: boolean;
+  disabled?: boolean;
+};
+
+export function Button(props: Props) {
+  const {
+    label,
+    onPress,
+    variant = 'filled',
+    tone = 'primary',
+    icon,
+    fullName,
+    isBusy,
+    disabled,
+  } = props;
+  const colors = useColors();
+  const ink = variant === 'filled' ? 'onFill' : tone;
+
+  return (
+    <Touchable
+      aria-label={fullName ?? label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      onPress={onPress}
+      style={[
+        styles.button,
+        styles[variant],
+        { borderColor: colors[tone] },
+        variant === 'filled' && { backgroundColor: colors[tone] },
+      ]}
+    >
+      {isBusy && <ActivityIndicator color={colors[ink]} aria-hidden />}
+      {icon && !isBusy && <Icon icon={icon} color={ink} size={20} />}
+      <Text variant="label" color={ink} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    maxWidth: '100%',
+    paddingVertical: 8,
+    borderRadius: radius.round,
+  },
+  filled: { minHeight: 56, paddingHorizontal: 24 },
+  outlined: { borderWidth: 1.5, paddingHorizontal: 16 },
+  link: { minWidth: 48 },
+});

@@ -1,0 +1,42 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useColors } from './theme';
+import { radius } from './tokens';
+import { Touchable } from './Touchable';
+
+type Props = { label: string; isChecked: boolean; onChange(isChecked: boolean): void };
+
+export function Checkbox({ label, isChecked, onChange }: Props) {
+  const colors = useColors();
+  const look = isChecked
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { backgroundColor: colors.surface, borderColor: colors.outline };
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      style={styles.row}
+    >
+      <View style={[styles.box, look]}>
+        {isChecked && <Icon icon={Check} color="onFill" size={20} />}
+      </View>
+      <Text>{label}</Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12, paddingVertical: 10 },
+  box: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: radius.badge,
+  },
+});

@@ -1,0 +1,79 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { useColors } from './theme';
+import { GUTTER } from './tokens';
+import { Touchable } from './Touchable';
+
+export function List({ children }: { children: ReactNode }) {
+  return (
+    <Card style={styles.list}>
+      <View style={styles.hidesFirstDivider}>{children}</View>
+    </Card>
+  );
+}
+
+type Props = {
+  title: string;
+  detail?: string;
+  icon?: LucideIcon;
+  tone?: 'primary' | 'care';
+  onPress?(): void;
+  /** Takes the chevron's place. */
+  trailing?: ReactNode;
+  /** For a screen reader, where the visible words alone would not say what a tap does. */
+  fullName?: string;
+};
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  tone = 'primary',
+  onPress,
+  trailing,
+  fullName,
+}: Props) {
+  const look = [styles.row, { borderColor: useColors().hairline }];
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={tone} />}
+      <Stack gap={0} fills>
+        <Text>{title}</Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      {trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={look}>{content}</View>;
+  return (
+    <Touchable aria-label={fullName} onPress={onPress} style={look}>
+      {content}
+      {trailing === undefined && <Icon icon={ChevronRight} color="textMuted" size={20} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: 0 },
+  hidesFirstDivider: { marginTop: -1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    minHeight: 64,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+  },
+});

@@ -1,0 +1,106 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Rings } from './Rings';
+import { Row, Stack } from './Stack';
+import { useColors } from './theme';
+import { Title } from './Title';
+import { GUTTER } from './tokens';
+
+export type PageProps = {
+  /** The two ends of the pinned header. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  title?: string;
+  hint?: string;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** For a child that scrolls itself, such as a list. It then sets its own title and gutters. */
+  isBare?: boolean;
+  hasRings?: boolean;
+  isAboveTabs?: boolean;
+  children?: ReactNode;
+};
+
+function BareBody({ footer, children }: PageProps) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={styles.fill}>{children}</View>
+      {footer && (
+        <Stack gap={8} style={styles.footer}>
+          {footer}
+        </Stack>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Keeps the cursor clear of both the keyboard and the footer that rides on it. */
+function ScrollingBody({ title, hint, footer, children }: PageProps) {
+  const { background } = useColors();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + 32}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+      >
+        {title !== undefined && <Title text={title} hint={hint} />}
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <Stack
+            gap={8}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, { backgroundColor: background }]}
+          >
+            {footer}
+          </Stack>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+/** A screen's frame: safe areas, header, scrolling and the keyboard. It needs no navigator. */
+export function Page({ leading, trailing, isBare, hasRings, isAboveTabs, ...body }: PageProps) {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = isAboveTabs ? 0 : insets.bottom;
+  const look = { backgroundColor: useColors().background, paddingTop: insets.top, paddingBottom };
+
+  return (
+    <View style={[styles.page, look]}>
+      {hasRings && <Rings size={440} color="glow" style={styles.rings} />}
+      <Row gap={8} spreads style={styles.header}>
+        <Row gap={0} style={styles.leading}>
+          {leading}
+        </Row>
+        <View style={styles.trailing}>{trailing}</View>
+      </Row>
+      {isBare ? <BareBody {...body} /> : <ScrollingBody {...body} />}
+    </View>
+  );
+}
+
+/** The padding that a list in a bare page gives its own content. */
+export const listPadding = { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 32 };
+
+const styles = StyleSheet.create({
+  page: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  rings: { position: 'absolute', top: -190, left: -190 },
+  header: { minHeight: 64, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  leading: { flex: 1, minWidth: 36 },
+  trailing: { flexShrink: 1 },
+  content: { ...listPadding, flexGrow: 1, gap: 24 },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: 12 },
+});

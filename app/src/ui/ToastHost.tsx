@@ -1,0 +1,67 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { useColors } from './theme';
+import { hideToast, type ToastAction } from './toast';
+import { duration, GUTTER, MIN_TARGET, radius } from './tokens';
+import { Touchable } from './Touchable';
+
+const CLEAR_OF_TABS = 88;
+
+type NoteProps = ToastConfigParams<{ action?: ToastAction }>;
+
+function Note({ text1, isVisible, props: { action } }: NoteProps) {
+  const colors = useColors();
+  // The library only slides a toast away, which would leave its button to a screen reader.
+  if (!isVisible) return null;
+
+  return (
+    <Row spreads style={[styles.note, { backgroundColor: colors.text }]}>
+      <Text variant="label" color="background" style={styles.message}>
+        {text1}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        >
+          <Text variant="label" color="background" style={styles.underlined}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const config = { note: (params: NoteProps) => <Note {...params} /> };
+
+/** Toasts sit at the bottom, since the help button is at the top. */
+export function ToastHost() {
+  return (
+    <Toast
+      config={config}
+      type="note"
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + CLEAR_OF_TABS}
+      animationConfig={{ type: 'timing', duration: duration.fade }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    alignSelf: 'stretch',
+    marginHorizontal: GUTTER,
+    paddingHorizontal: GUTTER,
+    borderRadius: radius.field,
+  },
+  message: { paddingVertical: 16 },
+  action: { minWidth: MIN_TARGET, alignItems: 'flex-end', justifyContent: 'center' },
+  underlined: { textDecorationLine: 'underline' },
+});

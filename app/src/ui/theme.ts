@@ -1,0 +1,20 @@
+import { createContext, use } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { type Colors, darkColors, lightColors } from './tokens';
+
+const LARGE_TEXT_SCALE = 1.4;
+
+export const IsDarkContext = createContext(false);
+
+export function useIsDark(): boolean {
+  return use(IsDarkContext);
+}
+
+export function useColors(): Colors {
+  return useIsDark() ? darkColors : lightColors;
+}
+
+/** True where text is so large that things side by side should stack instead. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
+}
