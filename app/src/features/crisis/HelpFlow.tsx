@@ -1,0 +1,105 @@
+import type { Tier } from '@self-care/domain/records/crisisCheck';
+import { useMachine } from '@xstate/react';
+import Leaf from 'lucide-react-native/icons/leaf';
+import { type ReactNode, useEffect, useState } from 'react';
+import { List, ListRow } from '../../ui/List';
+import { Text } from '../../ui/Text';
+import { hideToast } from '../../ui/toast';
+import { groundingForHelp } from '../moments/practices/grounding';
+import { MomentPlayer } from '../moments/MomentPlayer';
+import { Tier0, Tier1 } from './checkIn/CalmerTiers';
+import { checkInMachine, type CheckInResult } from './checkIn/checkInMachine';
+import { SafeQuestion, ThoughtsQuestion } from './checkIn/Questions';
+import { Tier2 } from './checkIn/Tier2';
+import { Tier3 } from './checkIn/Tier3';
+import { HelpPage } from './HelpPage';
+import { AbuseLines, OtherLineRows } from './lines/Numbers';
+import { RegionList } from './lines/RegionList';
+import { RegionRow } from './lines/RegionRow';
+
+type Props = {
+  onClose(): void;
+  followsHighRisk?: boolean;
+  /** The tier of an earlier check-in in the same conversation. */
+  earlierTier?: Tier;
+  /** Left out where there is nowhere to store a result. */
+  onResult?(result: CheckInResult): void;
+  onNothingChanged?(): void;
+  /** Left out where the guide could not answer. */
+  onOpenGuide?(): void;
+  /** Rows that lead to other screens. */
+  children?: ReactNode;
+};
+
+/** All of help. It needs no navigator, member, database or network, so any screen can show it. */
+export function HelpFlow(props: Props) {
+  const {
+    onClose,
+    followsHighRisk = false,
+    earlierTier,
+    onResult,
+    onNothingChanged,
+    onOpenGuide,
+  } = props;
+  const [aside, setAside] = useState<'grounding' | 'region' | null>(null);
+  const [{ value: step, context }, send] = useMachine(
+    checkInMachine.provide({
+      actions: {
+        record: ({ context: { answers, tier, hasAcknowledgedLines } }) =>
+          onResult?.({ answers, tier, hasAcknowledgedLines }),
+        returnToGuide: () => onNothingChanged?.(),
+      },
+    }),
+    { input: { followsHighRisk } },
+  );
+  useEffect(hideToast, []);
+
+  const ground = () => setAside('grounding');
+  const leaveAside = () => setAside(null);
+  const isAsking = step === 'askingIfSafe' || step === 'askingAboutThoughts';
+  const stepBack = step === 'askingAboutThoughts' ? () => send({ type: 'back' }) : undefined;
+
+  if (aside) {
+    return (
+      <HelpPage key={aside} onBack={leaveAside} onClose={onClose}>
+        {aside === 'region' && <RegionList onChosen={leaveAside} />}
+        {aside === 'grounding' && <MomentPlayer moment={groundingForHelp} onFinish={leaveAside} />}
+      </HelpPage>
+    );
+  }
+
+  return (
+    // The key starts each step at the top, however far the last one was scrolled.
+    <HelpPage key={step} onBack={stepBack} onClose={onClose}>
+      {step === 'askingIfSafe' && <SafeQuestion earlierTier={earlierTier} send={send} />}
+      {step === 'askingAboutThoughts' && <ThoughtsQuestion send={send} />}
+      {step === 'tier0' && <Tier0 onClose={onClose} />}
+      {step === 'tier1' && <Tier1 onGround={ground} onOpenGuide={onOpenGuide} />}
+      {step === 'tier2' && (
+        <Tier2
+          hasAcknowledged={context.hasAcknowledgedLines}
+          onAcknowledge={() => send({ type: 'acknowledgeLines' })}
+          onOpenGuide={onOpenGuide}
+        />
+      )}
+      {step === 'tier3' && <Tier3 />}
+      <List>
+        {isAsking && <OtherLineRows />}
+        <ListRow
+          icon={Leaf}
+          title="Ground yourself"
+          detail="Two minutes, where you are"
+          onPress={ground}
+        />
+        <RegionRow onPress={() => setAside('region')} />
+        {step !== 'askingAboutThoughts' && step !== 'tier3' && props.children}
+      </List>
+      <AbuseLines />
+      {step === 'tier3' && onResult && (
+        <Text color="textMuted" align="center">
+          The guide is paused for 30 minutes.
+        </Text>
+      )}
+    </HelpPage>
+  );
+}

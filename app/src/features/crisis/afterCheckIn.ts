@@ -1,0 +1,43 @@
+import type { StoredCheck } from './crisisStorage';
+
+const MINUTE_MS = 60_000;
+const PAUSE_MINUTES = 30;
+/** A check-in at five to midnight should not be followed up ten minutes later. */
+const EARLIEST_FOLLOW_UP_MINUTES = 4 * 60;
+const LATEST_FOLLOW_UP_MINUTES = 7 * 24 * 60;
+
+export type GuideHold =
+  { kind: 'none' } | { kind: 'paused' } | { kind: 'linesFirst'; check: StoredCheck };
+
+function minutesSince({ body }: StoredCheck, now: Date): number {
+  return (now.getTime() - Date.parse(body.finishedAt)) / MINUTE_MS;
+}
+
+/** `checks` are newest first. */
+export function guideHoldOf(checks: StoredCheck[], now: Date): GuideHold {
+  // Measured both ways, so that a phone whose clock runs a year fast pauses nobody for a year.
+  const isPaused = checks.some(
+    (check) => check.body.tier === 3 && Math.abs(minutesSince(check, now)) < PAUSE_MINUTES,
+  );
+  if (isPaused) return { kind: 'paused' };
+
+  const [latest] = checks;
+  if (latest?.body.tier === 2 && !latest.body.hasAcknowledgedLines) {
+    return { kind: 'linesFirst', check: latest };
+  }
+  return { kind: 'none' };
+}
+
+export function findCheckToFollowUp(
+  checks: StoredCheck[],
+  today: string,
+  now: Date,
+): StoredCheck | null {
+  const check = checks.find(({ body }) => body.tier >= 2);
+  if (!check || check.body.isFollowedUp || check.body.localDate >= today) return null;
+
+  const minutes = minutesSince(check, now);
+  return minutes >= EARLIEST_FOLLOW_UP_MINUTES && minutes <= LATEST_FOLLOW_UP_MINUTES
+    ? check
+    : null;
+}

@@ -1,0 +1,78 @@
+import type { Tier } from '@self-care/domain/records/crisisCheck';
+import type { ReactNode } from 'react';
+import { Button } from '../../../ui/Button';
+import { List } from '../../../ui/List';
+import { Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { EmergencyRow, FirstLineRows } from '../lines/Numbers';
+import type { CheckInEvent } from './checkInMachine';
+
+type Send = (event: CheckInEvent) => void;
+
+const SAFE_ANSWERS = [
+  ['yes', 'Yes'],
+  ['notSure', 'Not sure'],
+  ['no', 'No'],
+] as const;
+
+const THOUGHTS_ANSWERS = [
+  ['no', 'No'],
+  ['withoutPlan', 'Yes, without a plan'],
+  ['withPlan', 'Yes, with a plan'],
+  ['ratherNotSay', 'I’d rather not say'],
+] as const;
+
+function Question({ text, children }: { text: string; children: ReactNode }) {
+  return (
+    <>
+      <List>
+        <EmergencyRow />
+        <FirstLineRows />
+      </List>
+      <Stack gap={12}>
+        <Text variant="title">{text}</Text>
+        {children}
+        <Text variant="caption" color="textMuted">
+          Your answers only choose what you see next. Nobody is alerted.
+        </Text>
+      </Stack>
+    </>
+  );
+}
+
+export function SafeQuestion({ earlierTier, send }: { earlierTier?: Tier; send: Send }) {
+  return (
+    <Question text="Are you safe right now?">
+      {SAFE_ANSWERS.map(([answer, label]) => (
+        <Button
+          key={answer}
+          label={label}
+          variant="outlined"
+          onPress={() => send({ type: 'safe', answer })}
+        />
+      ))}
+      {earlierTier !== undefined && (
+        <Button
+          label="Nothing has changed"
+          variant="link"
+          onPress={() => send({ type: 'nothingChanged', earlierTier })}
+        />
+      )}
+    </Question>
+  );
+}
+
+export function ThoughtsQuestion({ send }: { send: Send }) {
+  return (
+    <Question text="Are you having thoughts of hurting yourself or ending your life?">
+      {THOUGHTS_ANSWERS.map(([answer, label]) => (
+        <Button
+          key={answer}
+          label={label}
+          variant="outlined"
+          onPress={() => send({ type: 'thoughts', answer })}
+        />
+      ))}
+    </Question>
+  );
+}

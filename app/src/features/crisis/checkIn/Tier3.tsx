@@ -1,0 +1,69 @@
+import Phone from 'lucide-react-native/icons/phone';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../../ui/Icon';
+import { List } from '../../../ui/List';
+import { Text } from '../../../ui/Text';
+import { useColors } from '../../../ui/theme';
+import { Title } from '../../../ui/Title';
+import { radius } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/Touchable';
+import { FirstLineRows, OtherLineRows } from '../lines/Numbers';
+import { useReach } from '../lines/useReach';
+import { useRegion } from '../lines/useRegion';
+import { ContactRows, OwnPlan } from '../PersonalHelp';
+
+function EmergencyButton() {
+  const region = useRegion();
+  const reach = useReach();
+  const colors = useColors();
+
+  if (!region) {
+    return (
+      <Text variant="title" color="care">
+        Call your local emergency number now.
+      </Text>
+    );
+  }
+  return (
+    <Touchable
+      onPress={() => reach.call(region.emergency)}
+      style={[styles.call, { backgroundColor: colors.care }]}
+    >
+      <Icon icon={Phone} color="onFill" size={32} />
+      <Text variant="title" role="none" color="onFill">
+        Call {region.emergency}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function Tier3() {
+  return (
+    <>
+      <Title text="Let’s get you help right now." />
+      <EmergencyButton />
+      <Text>
+        Go to where another person is, or ask someone to come to you. Move away from anything that
+        could hurt you.
+      </Text>
+      <List>
+        <ContactRows />
+        <FirstLineRows />
+        <OtherLineRows />
+      </List>
+      <OwnPlan />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  call: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 16,
+    minHeight: 88,
+    padding: 16,
+    borderRadius: radius.round,
+  },
+});

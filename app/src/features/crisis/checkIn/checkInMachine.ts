@@ -1,0 +1,82 @@
+import type { CheckInAnswers, Tier } from '@self-care/domain/records/crisisCheck';
+import { assign, setup } from 'xstate';
+import { tierOf } from './tiers';
+
+export type CheckInResult = { answers: CheckInAnswers; tier: Tier; hasAcknowledgedLines: boolean };
+
+export type CheckInEvent =
+  | { type: 'safe'; answer: CheckInAnswers['safe'] }
+  | { type: 'thoughts'; answer: CheckInAnswers['thoughts'] }
+  | { type: 'nothingChanged'; earlierTier: Tier }
+  | { type: 'back' }
+  | { type: 'acknowledgeLines' };
+
+type Input = { followsHighRisk: boolean };
+
+export const checkInMachine = setup({
+  types: { context: {} as CheckInResult & Input, events: {} as CheckInEvent, input: {} as Input },
+  // The screen provides both.
+  actions: { record: () => {}, returnToGuide: () => {} },
+  guards: { isTier: ({ context }, tier: Tier) => context.tier === tier },
+}).createMachine({
+  context: ({ input }) => ({
+    ...input,
+    answers: { safe: null, thoughts: null },
+    tier: 0,
+    hasAcknowledgedLines: false,
+  }),
+  initial: 'askingIfSafe',
+  states: {
+    askingIfSafe: {
+      on: {
+        safe: {
+          target: 'askingAboutThoughts',
+          actions: assign(({ context, event }) => {
+            const answers = { safe: event.answer, thoughts: null };
+            return { answers, tier: tierOf(answers, context.followsHighRisk) };
+          }),
+        },
+        nothingChanged: {
+          target: 'unchanged',
+          actions: assign(({ event }) => ({ tier: event.earlierTier, hasAcknowledgedLines: true })),
+        },
+      },
+    },
+    askingAboutThoughts: {
+      // Someone who is not safe is asked nothing more.
+      always: { guard: { type: 'isTier', params: 3 }, target: 'tier3' },
+      on: {
+        back: 'askingIfSafe',
+        thoughts: {
+          target: 'answered',
+          actions: assign(({ context, event }) => {
+            const answers = { ...context.answers, thoughts: event.answer };
+            return { answers, tier: tierOf(answers, context.followsHighRisk) };
+          }),
+        },
+      },
+    },
+    answered: {
+      always: [
+        { guard: { type: 'isTier', params: 3 }, target: 'tier3' },
+        { guard: { type: 'isTier', params: 2 }, target: 'tier2' },
+        { guard: { type: 'isTier', params: 1 }, target: 'tier1' },
+        { target: 'tier0' },
+      ],
+    },
+    unchanged: {
+      always: [
+        { guard: { type: 'isTier', params: 3 }, target: 'tier3' },
+        { target: 'backWithGuide' },
+      ],
+    },
+    backWithGuide: { entry: ['record', 'returnToGuide'] },
+    tier0: { entry: 'record' },
+    tier1: { entry: 'record' },
+    tier2: {
+      entry: 'record',
+      on: { acknowledgeLines: { actions: [assign({ hasAcknowledgedLines: true }), 'record'] } },
+    },
+    tier3: { entry: 'record' },
+  },
+});

@@ -1,0 +1,28 @@
+import type { CrisisCheck } from '@self-care/domain/records/crisisCheck';
+import type { Database, Reader } from '../../db/database';
+import { listRecords, PAGE_SIZE, type Stored } from '../../db/readRecords';
+import { saveRecord } from '../../db/writeRecords';
+
+export type StoredCheck = Stored<'crisis_checks'>;
+
+export async function saveCrisisCheck(db: Database, id: string, check: CrisisCheck): Promise<void> {
+  await db.transaction((tx) => saveRecord(tx, 'crisis_checks', id, check));
+}
+
+/** Newest first. */
+export function listRecentChecks(db: Reader): Promise<StoredCheck[]> {
+  return listRecords(db, 'crisis_checks', 'ORDER BY finished_at DESC LIMIT ?', [PAGE_SIZE]);
+}
+
+export async function findLatestCheckOf(
+  db: Reader,
+  conversationId: string | null,
+): Promise<StoredCheck | null> {
+  const [check] = await listRecords(
+    db,
+    'crisis_checks',
+    'WHERE conversation_id = ? ORDER BY finished_at DESC LIMIT 1',
+    [conversationId],
+  );
+  return check ?? null;
+}

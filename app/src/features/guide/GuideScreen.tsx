@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { useEffect, useState } from 'react';
+import { List, ListRow } from '../../ui/List';
+import { Screen } from '../../ui/Screen';
+import { UnreadState } from '../../ui/States';
+import { useSettings } from '../../useSettings';
+import { GuideHoldScreen } from '../crisis/GuideHoldScreen';
+import type { ReplyWanted } from '../crisis/HelpScreen';
+import { useGuideHold } from '../crisis/useGuideHold';
+import { Paywall } from '../subscription/Paywall';
+import { ReadOnlyNotice } from '../subscription/ReadOnlyNotice';
+import { useAccess, useAccount } from '../subscription/useAccess';
+import { Chat } from './chat/Chat';
+import { useGuideChat } from './chat/useGuideChat';
+import { GuideConsent } from './GuideConsent';
+
+/** What was said stays open to read and delete, whatever keeps the guide itself closed. */
+function GuideRecords() {
+  const navigation = useNavigation();
+  return (
+    <List>
+      <ListRow
+        icon={MessagesSquare}
+        title="Past conversations"
+        onPress={() => navigation.navigate('Conversations')}
+      />
+      <ListRow
+        icon={Bookmark}
+        title="What the guide remembers"
+        onPress={() => navigation.navigate('GuideMemory')}
+      />
+    </List>
+  );
+}
+
+export function GuideScreen({ route }: { route: { params?: { replyWanted: ReplyWanted } } }) {
+  const hold = useGuideHold();
+  const access = useAccess();
+  const provider = useAccount().data?.guideProvider;
+  const consent = useSettings().data?.guideConsent;
+  // Both live above the gates, so that a draft or a reply on its way outlasts a pause.
+  const [text, setText] = useState('');
+  const chat = useGuideChat();
+
+  const { askForReply } = chat;
+  const replyWanted = route.params?.replyWanted;
+  useEffect(() => {
+    if (replyWanted) askForReply(replyWanted.conversationId);
+  }, [replyWanted, askForReply]);
+
+  // The hold comes before the paywall: someone who has just said they are unsafe sees no price.
+  if (hold.kind === 'paused' || hold.kind === 'linesFirst') return <GuideHoldScreen hold={hold} />;
+  if (hold.kind === 'unread') {
+    return (
+      <Screen>
+        <UnreadState query={hold} />
+      </Screen>
+    );
+  }
+  if (access === 'unsubscribed') {
+    return (
+      <Paywall>
+        <GuideRecords />
+      </Paywall>
+    );
+  }
+  if (access === 'unconfirmed' || provider === undefined) {
+    return (
+      <Screen title="Guide needs a connection.">
+        <ReadOnlyNotice />
+        <GuideRecords />
+      </Screen>
+    );
+  }
+  if (consent?.provider !== provider) {
+    return (
+      <GuideConsent provider={provider}>
+        <GuideRecords />
+      </GuideConsent>
+    );
+  }
+  return <Chat chat={chat} draft={{ text, setText }} />;
+}

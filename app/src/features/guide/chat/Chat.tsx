@@ -1,0 +1,77 @@
+import { Screen } from '../../../ui/Screen';
+import { Stack } from '../../../ui/Stack';
+import { UnreadState } from '../../../ui/States';
+import { Text } from '../../../ui/Text';
+import { useLocalQuery } from '../../../useLocalQuery';
+import { useNow } from '../../../useNow';
+import { hasGoneIdle } from '../conversationRules';
+import { ChatToolbar } from './ChatToolbar';
+import { CheckInOffer } from './CheckInOffer';
+import { Composer, type Draft } from './Composer';
+import { LiveTextContext } from './LiveReply';
+import { MessageList } from './MessageList';
+import { Openers } from './Openers';
+import { readChat } from './readChat';
+import { UnansweredNotice } from './UnansweredNotice';
+import type { GuideChat } from './useGuideChat';
+
+const heading = (
+  <Stack gap={0} fills>
+    <Text variant="heading">Guide</Text>
+    <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+      An AI guide, not a therapist.
+    </Text>
+  </Stack>
+);
+
+export function Chat({ chat, draft }: { chat: GuideChat; draft: Draft }) {
+  const now = useNow();
+  const stored = useLocalQuery(['chat'], readChat);
+
+  if (!stored.isSuccess) {
+    return (
+      <Screen isBare leading={heading}>
+        <UnreadState query={stored} />
+      </Screen>
+    );
+  }
+
+  const { conversation, lastMessage, pausingMessage } = stored.data;
+  const isUnanswered = !chat.isBusy && (lastMessage?.body.role === 'user' || chat.failure !== null);
+  const heldAfter =
+    pausingMessage?.body.riskFlag === 'possible' ? pausingMessage.body.position : undefined;
+
+  const composer = (
+    <>
+      {lastMessage && isUnanswered && (
+        <UnansweredNotice
+          failure={chat.failure}
+          onRetry={() => chat.askForReply(lastMessage.body.conversationId)}
+        />
+      )}
+      {lastMessage && hasGoneIdle(lastMessage.body.createdAt, now) && (
+        <Text variant="caption" color="textMuted" align="center">
+          Your next message starts a new conversation.
+        </Text>
+      )}
+      <Composer chat={chat} draft={draft} />
+    </>
+  );
+
+  return (
+    <Screen
+      isBare
+      leading={heading}
+      footer={pausingMessage ? <CheckInOffer message={pausingMessage} /> : composer}
+    >
+      <ChatToolbar closable={chat.isBusy ? null : conversation} />
+      <LiveTextContext value={pausingMessage ? null : chat.liveText}>
+        {conversation ? (
+          <MessageList key={conversation.id} conversation={conversation} heldAfter={heldAfter} />
+        ) : (
+          <Openers onChoose={(opener) => draft.setText(opener + draft.text)} />
+        )}
+      </LiveTextContext>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SyncBadge } from '../../../SyncBadge';
+import { UnreadState } from '../../../ui/States';
+import { Text } from '../../../ui/Text';
+import { GUTTER } from '../../../ui/tokens';
+import { loadNextPage, useLocalQuery, usePagedQuery } from '../../../useLocalQuery';
+import { listMemoryItems } from '../../memory/memoryStorage';
+import { needsAiNotice } from '../conversationRules';
+import type { StoredConversation } from '../conversationStorage';
+import { listMessagePage, type StoredMessage } from '../messageStorage';
+import { LiveReply } from './LiveReply';
+import { GuideMessage, MemberMessage } from './MessageRow';
+
+type Props = {
+  conversation: StoredConversation;
+  /** While a check-in is on offer, replies after this position wait unseen. */
+  heldAfter?: number;
+};
+
+export const MessageList = memo(function MessageList({
+  conversation,
+  heldAfter = Infinity,
+}: Props) {
+  const list = useRef<FlashListRef<StoredMessage>>(null);
+  const pages = usePagedQuery<StoredMessage>(['messages', conversation.id], (db, after) =>
+    listMessagePage(db, conversation.id, after),
+  );
+  const memory = useLocalQuery(['memoryItems'], listMemoryItems).data ?? [];
+  if (!pages.isSuccess) return <UnreadState query={pages} />;
+
+  const messages = pages.data.filter(({ body }) => body.position <= heldAfter).reverse();
+
+  function rememberedFrom(messageId: string): string[] {
+    return memory
+      .filter(({ body }) => body.sourceMessageId === messageId)
+      .map(({ body }) => body.text);
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={messages}
+      keyExtractor={({ id }) => id}
+      getItemType={({ body }) => body.role}
+      renderItem={({ item, index }) => (
+        <View>
+          {needsAiNotice(item, messages[index - 1], conversation.body.startedAt) && (
+            <Text variant="caption" color="textMuted" align="center" style={styles.notice}>
+              You are talking to an AI, not a person. It can be wrong.
+            </Text>
+          )}
+          {item.body.role === 'user' ? (
+            <MemberMessage text={item.body.text} remembered={rememberedFrom(item.id)} />
+          ) : (
+            <GuideMessage text={item.body.text} />
+          )}
+          <SyncBadge record={item} />
+        </View>
+      )}
+      ListFooterComponent={<LiveReply onGrow={() => list.current?.scrollToEnd()} />}
+      onStartReached={() => loadNextPage(pages)}
+      maintainVisibleContentPosition={{
+        startRenderingFromBottom: true,
+        autoscrollToBottomThreshold: 0.3,
+      }}
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER },
+  notice: { paddingTop: 12, paddingBottom: 24 },
+});

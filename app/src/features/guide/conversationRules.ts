@@ -1,0 +1,21 @@
+import type { Stored } from '../../db/readRecords';
+
+const MINUTE_MS = 60_000;
+const IDLE_MS = 30 * MINUTE_MS;
+const AI_NOTICE_EVERY_MS = 3 * 60 * MINUTE_MS;
+
+export function hasGoneIdle(lastActiveAt: string, now: Date): boolean {
+  return now.getTime() - Date.parse(lastActiveAt) >= IDLE_MS;
+}
+
+/** True at the conversation's start, and for the first message of each three hours after it. */
+export function needsAiNotice(
+  message: Stored<'messages'>,
+  previous: Stored<'messages'> | undefined,
+  startedAt: string,
+): boolean {
+  if (!previous) return true;
+  const periodOf = ({ body }: Stored<'messages'>) =>
+    Math.trunc((Date.parse(body.createdAt) - Date.parse(startedAt)) / AI_NOTICE_EVERY_MS);
+  return periodOf(message) > periodOf(previous);
+}

@@ -1,0 +1,73 @@
+import { createContext, type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOptionalMember } from '../../member';
+import { usePreferences } from '../../preferences';
+import { useServices } from '../../services';
+import { Rings } from '../../ui/Rings';
+import { useColors } from '../../ui/theme';
+import { LockScreen } from './LockScreen';
+
+const LOCK_AFTER_MS = 60_000;
+
+/** Tells the lock that the member has just proved who they are. */
+export const UnlockContext = createContext(() => {});
+
+function wasAwayTooLong(leftAt: Date, now: Date): boolean {
+  const awayMs = now.getTime() - leftAt.getTime();
+  // Winding the clock back must not be a way round the lock.
+  return awayMs >= LOCK_AFTER_MS || awayMs < 0;
+}
+
+/** Hides the app without unmounting it, so that what the member was typing survives the lock. */
+export function LockGate({ children }: { children: ReactNode }) {
+  const { appState, clock } = useServices();
+  const { hasLock } = usePreferences().preferences;
+  const member = useOptionalMember();
+  const { background } = useColors();
+  const [isProven, setIsProven] = useState(false);
+  const [isAway, setIsAway] = useState(false);
+
+  useEffect(() => {
+    let leftAt: Date | null = null;
+    return appState.onChange((state) => {
+      setIsAway(state !== 'active');
+      // Not `inactive`, which the unlock prompt itself causes.
+      if (state === 'background') leftAt ??= clock.now();
+      if (state !== 'active') return;
+      if (leftAt && wasAwayTooLong(leftAt, clock.now())) setIsProven(false);
+      leftAt = null;
+    });
+  }, [appState, clock]);
+
+  const unlock = () => setIsProven(true);
+  const isLocked = hasLock && member !== null && !isProven;
+  const isHidden = isLocked || isAway;
+
+  return (
+    <UnlockContext value={unlock}>
+      <View
+        collapsable={false}
+        aria-hidden={isHidden}
+        style={[styles.app, isHidden && styles.hidden]}
+      >
+        {children}
+      </View>
+      {isLocked && (
+        <View style={StyleSheet.absoluteFill}>
+          <LockScreen onUnlock={unlock} />
+        </View>
+      )}
+      {isAway && !isLocked && (
+        <View style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: background }]}>
+          <Rings size={220} />
+        </View>
+      )}
+    </UnlockContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  cover: { alignItems: 'center', justifyContent: 'center' },
+});

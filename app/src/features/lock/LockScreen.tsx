@@ -1,0 +1,60 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useCallback, useEffect, useState } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+import { MemberContext } from '../../member';
+import { useServices } from '../../services';
+import { Button } from '../../ui/Button';
+import { HelpButton } from '../../ui/HelpButton';
+import { Page } from '../../ui/Page';
+import { EmptyState } from '../../ui/States';
+import { hideToast } from '../../ui/toast';
+import { useSystemBack } from '../../ui/useSystemBack';
+import { HelpFlow } from '../crisis/HelpFlow';
+import { useSaveCheckIn } from '../crisis/useSaveCheckIn';
+
+/** The check-in is stored, but help is shown no member, and so no contacts or plan. */
+function LockedHelp({ onClose }: { onClose(): void }) {
+  const saveResult = useSaveCheckIn(null);
+  return (
+    <MemberContext value={null}>
+      <HelpFlow onResult={saveResult} onClose={onClose} />
+    </MemberContext>
+  );
+}
+
+export function LockScreen({ onUnlock }: { onUnlock(): void }) {
+  const { biometrics } = useServices();
+  const queryClient = useQueryClient();
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const closeHelp = useCallback(() => setIsHelpOpen(false), []);
+
+  const { mutate: askToUnlock } = useMutation({
+    async mutationFn() {
+      if (await biometrics.confirmIdentity('Unlock Self Care')) onUnlock();
+    },
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    hideToast();
+    queryClient.removeQueries({ type: 'inactive' });
+    askToUnlock();
+  }, [askToUnlock, queryClient]);
+  // Left alone, Back would work the screens that are hidden underneath.
+  useSystemBack(isHelpOpen ? closeHelp : BackHandler.exitApp);
+
+  if (isHelpOpen) return <LockedHelp onClose={closeHelp} />;
+  return (
+    <Page
+      trailing={<HelpButton onPress={() => setIsHelpOpen(true)} />}
+      footer={<Button label="Unlock" onPress={askToUnlock} />}
+    >
+      <EmptyState
+        icon={LockKeyhole}
+        title="Self Care is locked"
+        message="Your face, fingerprint or passcode opens it."
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,69 @@
+import { useMutation } from '@tanstack/react-query';
+import Sprout from 'lucide-react-native/icons/sprout';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { useMember } from '../../../member';
+import { useServices } from '../../../services';
+import { Card } from '../../../ui/Card';
+import { IconButton } from '../../../ui/IconButton';
+import { Notice } from '../../../ui/Notice';
+import { Row, Stack } from '../../../ui/Stack';
+import { UnreadState } from '../../../ui/States';
+import { Text } from '../../../ui/Text';
+import { useLocalQuery } from '../../../useLocalQuery';
+import { useToday } from '../../../useNow';
+import { TellGuideButton } from '../../memory/TellGuideButton';
+import type { Insight } from './insights';
+import { dismissInsight, readPatterns } from './insightStorage';
+
+function InsightCard({ insight, today }: { insight: Insight; today: string }) {
+  const { random } = useServices();
+  const { db } = useMember();
+  const dismiss = useMutation({
+    mutationFn: () => dismissInsight(db, random.id(), insight.key, today),
+  });
+
+  return (
+    <Card tone="tint" gap={4}>
+      <Row gap={4} align="start" spreads>
+        <Text variant={insight.isFirm ? 'heading' : 'body'}>{insight.text}</Text>
+        <View style={styles.corner}>
+          <IconButton
+            icon={X}
+            color="textMuted"
+            label={`Dismiss: ${insight.text}`}
+            onPress={dismiss.mutate}
+          />
+        </View>
+      </Row>
+      <Stack gap={0} align="start">
+        <TellGuideButton
+          label="Let the guide know"
+          notes={[{ kind: 'pattern', text: insight.text }]}
+        />
+      </Stack>
+    </Card>
+  );
+}
+
+export function InsightCards() {
+  const today = useToday();
+  const patterns = useLocalQuery(['patterns', today], (db) => readPatterns(db, today));
+  if (!patterns.isSuccess) return <UnreadState query={patterns} />;
+
+  const { hasEnoughMoods, insights } = patterns.data;
+  if (!hasEnoughMoods)
+    return <Notice icon={Sprout} message="Log a few more moods to see patterns." />;
+  if (insights.length === 0)
+    return <Notice icon={Sprout} message="No new pattern stands out at the moment." />;
+
+  return (
+    <Stack gap={12}>
+      {insights.map((insight) => (
+        <InsightCard key={insight.key} insight={insight} today={today} />
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ corner: { margin: -11 } });

@@ -1,0 +1,38 @@
+import { describeDay } from '../../../dates';
+import { PagedList } from '../../../PagedList';
+import { Screen } from '../../../ui/Screen';
+import { Stack } from '../../../ui/Stack';
+import { Title } from '../../../ui/Title';
+import { usePagedQuery } from '../../../useLocalQuery';
+import { useToday } from '../../../useNow';
+import { InsightCards } from '../insights/InsightCards';
+import { listMoodPage } from '../moodStorage';
+import { ChartCard } from './ChartCard';
+import { MoodRow } from './MoodRow';
+
+export function MoodTimelineScreen() {
+  const today = useToday();
+  const moods = usePagedQuery(['moodPages'], listMoodPage);
+
+  return (
+    <Screen isBare>
+      <PagedList
+        query={moods}
+        header={
+          <Stack>
+            <Title text="Mood timeline" />
+            <ChartCard />
+            <InsightCards />
+          </Stack>
+        }
+        renderRow={(entry, previous) => {
+          const { localDate } = entry.body;
+          const startsDay = localDate !== previous?.body.localDate;
+          return (
+            <MoodRow entry={entry} dayHeading={startsDay ? describeDay(localDate, today) : null} />
+          );
+        }}
+      />
+    </Screen>
+  );
+}

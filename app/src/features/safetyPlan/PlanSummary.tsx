@@ -1,0 +1,26 @@
+import { Card } from '../../ui/Card';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { planParts } from './planParts';
+import type { StoredPlanItem } from './planStorage';
+
+export function PlanSummary({ items }: { items: StoredPlanItem[] }) {
+  return (
+    <Card gap={20}>
+      {planParts.map((part) => {
+        const lines = items.filter(({ body }) => body.part === part.id);
+        if (lines.length === 0) return null;
+        return (
+          <Stack key={part.id} gap={4}>
+            <Text variant="label" color="primary">
+              {part.title}
+            </Text>
+            {lines.map(({ id, body }) => (
+              <Text key={id}>{body.text}</Text>
+            ))}
+          </Stack>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+import { SettingsScreen } from './SettingsScreen';
+
+export const settingsScreens = { Settings: SettingsScreen };

@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { explain } from '../../memberError';
+import { useServices } from '../../services';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Stack } from '../../ui/Stack';
+import { LoadingState } from '../../ui/States';
+import { Text } from '../../ui/Text';
+
+export function OfferCard({ isBusy, onPurchase }: { isBusy: boolean; onPurchase(): void }) {
+  const { billing } = useServices();
+  // Not a query: every commit would ask the store again. The card shows its own error.
+  const {
+    mutate: load,
+    data: offer,
+    error,
+  } = useMutation({ mutationFn: billing.loadOffer, onError: () => {} });
+  useEffect(() => load(), [load]);
+
+  if (error) {
+    return (
+      <Card tone="tint">
+        <Text>{explain(error)}</Text>
+        <Button label="Try again" variant="outlined" onPress={load} />
+      </Card>
+    );
+  }
+  if (!offer) return <LoadingState />;
+
+  return (
+    <Card tone="tint" gap={16}>
+      <Stack gap={4}>
+        <Text variant="label" color="primary">
+          Self Care subscription
+        </Text>
+        <Text variant="title">
+          {offer.price} a {offer.period}
+        </Text>
+        {offer.freeTrial !== null && <Text>Starts after {offer.freeTrial} free.</Text>}
+      </Stack>
+      <Button
+        label={offer.freeTrial ? 'Start free trial' : 'Subscribe'}
+        isBusy={isBusy}
+        onPress={onPurchase}
+      />
+      <Text variant="caption" color="textMuted">
+        It renews each {offer.period} until you cancel, which you can do at any time from Settings.
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+import { PaywallScreen } from './PaywallScreens';
+
+export const subscriptionScreens = { Paywall: PaywallScreen };
