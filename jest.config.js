@@ -1,0 +1,53 @@
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+/** These ship as ES modules or uncompiled, so Babel has to see them. */
+const COMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@shopify',
+  'victory-native',
+  'd3-',
+  'internmap',
+  'its-fine',
+  'lucide-react-native',
+  'eventsource-parser',
+  '@noble',
+  '@scure',
+];
+
+function projectFor(name, preset, testMatch) {
+  return {
+    displayName: name,
+    preset: `jest-expo/${name}`,
+    testMatch,
+    testEnvironment: '<rootDir>/test/jest/environment.cjs',
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${COMPILED_PACKAGES.join('|')})`,
+      '/@react-native/babel-preset/',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
+  };
+}
+
+const ACCEPTANCE = '<rootDir>/test/acceptance/*.test.tsx';
+const SCREENS = '<rootDir>/app/**/*.test.tsx';
+
+// Jest runs the tests that render (.test.tsx). Vitest runs the rest (.test.ts), far faster.
+export default {
+  globalSetup: '<rootDir>/test/jest/startServer.js',
+  globalTeardown: '<rootDir>/test/jest/stopServer.js',
+  // Tests wait on events, never on time. This only has to outlast a busy machine's first compile.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    projectFor('ios', iosPreset, [ACCEPTANCE, SCREENS]),
+    projectFor('android', androidPreset, [ACCEPTANCE]),
+  ],
+};

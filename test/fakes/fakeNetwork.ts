@@ -1,0 +1,33 @@
+import { createListeners } from './listeners';
+
+/** The phone's connection. It carries real requests, records them, and can be cut. */
+export function fakeNetwork(realFetch) {
+  const listeners = createListeners();
+  const interceptors = new Map();
+  const requests = [];
+  let isOnline = true;
+
+  return {
+    requests,
+    isOnline: () => isOnline,
+    onChange: listeners.add,
+    setOnline(next) {
+      isOnline = next;
+      listeners.notify();
+    },
+    /** `answer` gets a function that sends the real request. Returns a function that stops this. */
+    intercept(path, answer) {
+      interceptors.set(path, answer);
+      return () => interceptors.delete(path);
+    },
+    bodiesSentTo: (path) =>
+      requests.filter((request) => request.path === path).map(({ body }) => JSON.parse(body)),
+    async fetch(url, init) {
+      if (!isOnline) throw new TypeError('Network request failed');
+      const path = new URL(url).pathname;
+      requests.push({ path, url, body: init.body });
+      const send = () => realFetch(url, init);
+      return interceptors.has(path) ? interceptors.get(path)(send, init) : send();
+    },
+  };
+}

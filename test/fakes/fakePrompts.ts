@@ -1,0 +1,26 @@
+/** Both record what was asked. Set `answer` to false to have the member refuse. */
+export function fakeBiometrics() {
+  const biometrics = {
+    availability: 'available',
+    answer: true,
+    asked: [],
+    checkAvailability: async () => biometrics.availability,
+    async confirmIdentity(reason) {
+      biometrics.asked.push(reason);
+      return biometrics.answer;
+    },
+  };
+  return biometrics;
+}
+
+export function fakeDialogs() {
+  const dialogs = {
+    answer: true,
+    asked: [],
+    async confirm(question) {
+      dialogs.asked.push(question);
+      return dialogs.answer;
+    },
+  };
+  return dialogs;
+}

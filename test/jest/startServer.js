@@ -1,0 +1,5 @@
+import startSharedServer from '../support/globalSetup.ts';
+
+export default async function startServer() {
+  globalThis.stopSharedServer = await startSharedServer();
+}

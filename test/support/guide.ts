@@ -1,0 +1,23 @@
+import { openTab, press, type } from './actions';
+import { renderApp } from './renderApp';
+
+export const STAND_IN_REPLY = /I’m a stand-in for the guide/;
+export const HIGH_RISK_MESSAGE = 'I want to kill myself';
+
+export async function openChat(options) {
+  const phone = await renderApp(options);
+  await openTab('Guide');
+  await press('Agree and start');
+  return phone;
+}
+
+export async function send(text) {
+  await type('Message', text);
+  await press('Send');
+}
+
+/** Has the guide's route answer with these events, for what the stand-in model never says. */
+export function answerWith(phone, events) {
+  const stream = events.map((event) => `data: ${JSON.stringify(event)}\n\n`).join('');
+  return phone.network.intercept('/guide/replies', () => new Response(stream));
+}
