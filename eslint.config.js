@@ -22,7 +22,11 @@ export default defineConfig(
   expo,
   typescript.configs.recommended,
   {
-    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    // Without following symlinks, an import by workspace name would escape the zones.
+    settings: {
+      'import/resolver': { typescript: true, node: { preserveSymlinks: false } },
+      'import/ignore': ['node_modules'],
+    },
     rules: {
       'no-nested-ternary': 'error',
       'max-lines': ['error', 300],

@@ -3,6 +3,7 @@ import { press } from '../support/actions';
 import { createPhone } from '../support/createPhone';
 import { launch, relaunch } from '../support/renderApp';
 import { onboardedPhone } from '../support/signedInPhone';
+import { acceptDisclaimer } from '../support/signIn';
 
 test('a fresh install cannot go past the disclaimer without accepting it', async () => {
   await launch(createPhone());
@@ -34,9 +35,7 @@ test('the disclaimer shows the crisis number of the chosen region', async () => 
 
 test('an accepted disclaimer is not asked again', async () => {
   const phone = await launch(createPhone());
-  await press(/18 or over/, 'checkbox');
-  await press(/storing the health data/, 'checkbox');
-  await press('Agree and continue');
+  await acceptDisclaimer();
 
   await relaunch(phone);
 

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { openTab, press, type } from './actions';
 import { renderApp } from './renderApp';
 
@@ -16,8 +17,27 @@ export async function send(text) {
   await press('Send');
 }
 
+/** Sends, and waits until the exchange is over. */
+export async function converse(text) {
+  await send(text);
+  await screen.findByText(text);
+  await screen.findByRole('button', { name: 'New conversation', disabled: false });
+}
+
+export function requestsToGuide(phone) {
+  return phone.network.bodiesSentTo('/guide/replies');
+}
+
 /** Has the guide's route answer with these events, for what the stand-in model never says. */
-export function answerWith(phone, events) {
-  const stream = events.map((event) => `data: ${JSON.stringify(event)}\n\n`).join('');
-  return phone.network.intercept('/guide/replies', () => new Response(stream));
+export function answerWith(phone, events, { staysOpen = false } = {}) {
+  const text = events.map((event) => `data: ${JSON.stringify(event)}\n\n`).join('');
+
+  function start(controller) {
+    controller.enqueue(Buffer.from(text));
+    if (!staysOpen) controller.close();
+  }
+  return phone.network.intercept(
+    '/guide/replies',
+    () => new Response(new ReadableStream({ start })),
+  );
 }

@@ -20,9 +20,13 @@ test('a note that was already joined is not joined again', () => {
 });
 
 test('a note that carries on from the server’s replaces it', () => {
-  const longer = snapshot('Saw a friend. It helped.');
+  const longer = snapshot('Saw a friend.\n\nIt helped.');
 
   expect(keepBothNotes(longer, snapshot('Saw a friend.'))).toEqual({ keep: 'body', body: longer });
+});
+
+test('a note that happens to be part of a word in the other is kept', () => {
+  expect(keepBothNotes(snapshot('happy'), snapshot('unhappy')).body.note).toBe('unhappy\n\nhappy');
 });
 
 test('a snapshot on either side beats a deletion', () => {

@@ -21,7 +21,7 @@ function wasAwayTooLong(leftAt: Date, now: Date): boolean {
 /** Hides the app without unmounting it, so that what the member was typing survives the lock. */
 export function LockGate({ children }: { children: ReactNode }) {
   const { appState, clock } = useServices();
-  const { hasLock } = usePreferences().preferences;
+  const { status, preferences } = usePreferences();
   const member = useOptionalMember();
   const { background } = useColors();
   const [isProven, setIsProven] = useState(false);
@@ -40,6 +40,8 @@ export function LockGate({ children }: { children: ReactNode }) {
   }, [appState, clock]);
 
   const unlock = () => setIsProven(true);
+  // A setting that could not be read may well be on.
+  const hasLock = preferences.hasLock || status === 'failed';
   const isLocked = hasLock && member !== null && !isProven;
   const isHidden = isLocked || isAway;
 

@@ -1,0 +1,91 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { press, type } from '../../../../test/support/actions';
+import { createPhone } from '../../../../test/support/createPhone';
+import { moodNoted, withMoods } from '../../../../test/support/moods';
+import { launch } from '../../../../test/support/renderApp';
+import { codeSentTo, newEmail, revokeSession } from '../../../../test/support/sharedServer';
+import { onboardedPhone, signedInPhone } from '../../../../test/support/signedInPhone';
+import { acceptDisclaimer, askForCode, signIn } from '../../../../test/support/signIn';
+import { notesOn } from '../../../../test/support/twoPhones';
+
+async function reachSignIn() {
+  const phone = await launch(createPhone());
+  await acceptDisclaimer();
+  return phone;
+}
+
+/** A phone with three moods queued, whose token the server has just refused. */
+async function refusedPhone() {
+  const phone = await onboardedPhone();
+  await withMoods(['a', 'b', 'c'].map(moodNoted))(phone);
+  await revokeSession(phone.token);
+  await launch(phone);
+  await screen.findByText(/You were signed out/);
+  return phone;
+}
+
+async function notesOnServer(email) {
+  const otherPhone = await signedInPhone({ email });
+  await otherPhone.sync();
+  return notesOn(otherPhone);
+}
+
+test('an address in capitals and a code pasted with a space sign a new member in', async () => {
+  await reachSignIn();
+  const email = newEmail();
+  await askForCode(` ${email.toUpperCase()} `);
+  const code = await codeSentTo(email);
+
+  await type('Six-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
+  await press('Sign in');
+
+  expect(await screen.findByText('Where are you?')).toBeOnTheScreen();
+});
+
+test('a wrong code is explained beside the field', async () => {
+  await reachSignIn();
+  const email = newEmail();
+  await askForCode(email);
+
+  await type('Six-digit code', (await codeSentTo(email)) === '111111' ? '222222' : '111111');
+  await press('Sign in');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/code/);
+});
+
+test('offline, sign-in says that it could not connect', async () => {
+  (await reachSignIn()).network.setOnline(false);
+
+  await type('Email address', newEmail());
+  await press('Email me a code');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t connect/);
+});
+
+test('after a refused token, signing in again uploads each queued mood once', async () => {
+  const phone = await refusedPhone();
+
+  await signIn(phone.email);
+
+  await screen.findByText('How are you right now?');
+  await waitFor(async () => expect(await notesOnServer(phone.email)).toEqual(['a', 'b', 'c']));
+});
+
+test('another member on the same phone uploads nothing of the first', async () => {
+  await refusedPhone();
+  const email = newEmail();
+
+  await signIn(email);
+
+  await screen.findByText('Where are you?');
+  expect(await notesOnServer(email)).toEqual([]);
+});
+
+test('a keychain left by an uninstalled app does not sign anyone in', async () => {
+  const phone = await onboardedPhone();
+  phone.databaseFiles.files.clear();
+
+  await launch(phone);
+
+  expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+});

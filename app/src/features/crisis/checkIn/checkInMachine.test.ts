@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+import { createActor } from 'xstate';
+import { checkInMachine } from './checkInMachine';
+
+function checkIn(events, followsHighRisk = false) {
+  const recorded = [];
+  const machine = checkInMachine.provide({
+    actions: { record: ({ context }) => recorded.push(context.tier) },
+  });
+  const actor = createActor(machine, { input: { followsHighRisk } }).start();
+  for (const event of events) actor.send(event);
+  return { shown: actor.getSnapshot().value, recorded };
+}
+
+const safe = (answer) => ({ type: 'safe', answer });
+const thoughts = (answer) => ({ type: 'thoughts', answer });
+
+test.each([
+  ['yes', 'no', 0],
+  ['yes', 'withoutPlan', 2],
+  ['yes', 'ratherNotSay', 2],
+  ['yes', 'withPlan', 3],
+  ['notSure', 'no', 1],
+  ['notSure', 'withoutPlan', 2],
+  ['notSure', 'ratherNotSay', 2],
+  ['notSure', 'withPlan', 3],
+])('safe: %s, thoughts: %s is tier %i', (first, second, tier) => {
+  expect(checkIn([safe(first), thoughts(second)])).toEqual({
+    shown: `tier${tier}`,
+    recorded: [tier],
+  });
+});
+
+test('not being safe is tier 3 at once', () => {
+  expect(checkIn([safe('no')])).toEqual({ shown: 'tier3', recorded: [3] });
+});
+
+test('calm answers after a high-risk message are tier 1', () => {
+  expect(checkIn([safe('yes'), thoughts('no')], true).shown).toBe('tier1');
+});
+
+test('leaving half-way records no tier', () => {
+  expect(checkIn([safe('notSure')]).recorded).toEqual([]);
+});
+
+test('“Nothing has changed” keeps tier 2 and returns to the guide', () => {
+  expect(checkIn([{ type: 'nothingChanged', earlierTier: 2 }])).toEqual({
+    shown: 'backWithGuide',
+    recorded: [2],
+  });
+});
+
+test('“Nothing has changed” after tier 3 is tier 3 again', () => {
+  expect(checkIn([{ type: 'nothingChanged', earlierTier: 3 }])).toEqual({
+    shown: 'tier3',
+    recorded: [3],
+  });
+});

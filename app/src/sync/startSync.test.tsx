@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+import { openTab, press, setOnline, waitUntilGone } from '../../../test/support/actions';
+import { openChat, send, STAND_IN_REPLY } from '../../../test/support/guide';
+import { moodNoted } from '../../../test/support/moods';
+import { launch, renderApp } from '../../../test/support/renderApp';
+import { signedInPhone } from '../../../test/support/signedInPhone';
+import { markFailed } from './syncStorage';
+
+test('a mood saved offline says so, and syncs on reconnecting', async () => {
+  const phone = await renderApp();
+  await setOnline(phone, false);
+  await press('Okay');
+  await screen.findByText('Saved on this phone. It will sync when you’re online.');
+
+  await setOnline(phone, true);
+
+  expect(
+    await screen.findByText('You’re back online, and everything is synced.'),
+  ).toBeOnTheScreen();
+});
+
+test('a rejected mood brings a toast that says it is safe', async () => {
+  await renderApp({
+    prepare: ({ save }) => save('mood_entries', 'bad', moodNoted('x'.repeat(281))),
+  });
+
+  expect(
+    await screen.findByText('Something couldn’t sync. It is safe on this phone.'),
+  ).toBeOnTheScreen();
+});
+
+test('the retry badge sends a failed mood again', async () => {
+  const phone = await renderApp({
+    async prepare({ db, save }) {
+      await save('mood_entries', 'one', moodNoted('stuck'));
+      await db.transaction((tx) => markFailed(tx, { collection: 'mood_entries', id: 'one' }, ''));
+    },
+  });
+  await press(/Mood timeline/);
+  await setOnline(phone, false);
+
+  await press('Retry sync');
+  await waitUntilGone('Retry sync');
+  await setOnline(phone, true);
+
+  expect(await screen.findByText(/everything is synced/)).toBeOnTheScreen();
+});
+
+test('a second phone shows the same mood and conversation', async () => {
+  const first = await openChat({
+    prepare: ({ save }) => save('mood_entries', 'one', moodNoted('')),
+  });
+  await send('It has been a long week.');
+  await screen.findByRole('button', { name: 'Report this reply' });
+  await screen.unmount();
+  await first.sync();
+
+  await launch(await signedInPhone({ email: first.email }));
+
+  expect(await screen.findByText('Okay at 08:00')).toBeOnTheScreen();
+  await openTab('Guide');
+  expect(await screen.findByText('It has been a long week.')).toBeOnTheScreen();
+  expect(screen.getByText(STAND_IN_REPLY)).toBeOnTheScreen();
+});
