@@ -17,16 +17,21 @@ import { createFakeAuth, TEST_SIGN_IN } from './fakes/fakeAuth.ts';
 import { fakeMasterKey as masterKey } from './fakes/fakeMasterKey.ts';
 import { createFakeReceipts } from './fakes/fakeReceipts.ts';
 import { logErrors } from './logErrors.ts';
+import { runPublisher } from './runPublisher.ts';
 
 const devSettings = z.object({
   ...listenSettings.shape,
   ...guideSettings.partial().shape,
   PREVIEW_ORIGIN: webAddress.default('http://localhost:8082'),
+  CONTENT_DIR: z.string().optional(),
 });
 
 await runCommand(async () => {
   const settings = readEnvironment(devSettings, process.env);
-  const db = openDatabase(await prepareDevDatabase(), logErrors);
+  const databaseUrl = await prepareDevDatabase();
+  await runPublisher(databaseUrl, settings.CONTENT_DIR);
+
+  const db = openDatabase(databaseUrl, logErrors);
   const now = (): Date => new Date();
 
   const app = await buildServer({

@@ -2,6 +2,7 @@ import { addAccountRoutes } from './account/accountRoutes.ts';
 import { addSignInRoutes, addSignOutRoutes } from './auth/authRoutes.ts';
 import { requireSession, type SignedInApp } from './auth/requireSession.ts';
 import { addBillingRoutes } from './billing/billingRoutes.ts';
+import { addContentRoutes } from './content/contentRoutes.ts';
 import { addGuideRoutes } from './guide/guideRoutes.ts';
 import { type App, createApp } from './http/createApp.ts';
 import { addHealthRoutes } from './http/healthRoutes.ts';
@@ -25,6 +26,7 @@ export async function buildServer(services: Services): Promise<App> {
     addBillingRoutes(signedIn, services);
     addSyncRoutes(signedIn, db);
     addGuideRoutes(signedIn, services);
+    addContentRoutes(signedIn, services);
   });
   return app;
 }

@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { callServer } from './callServer.ts';
 import { runNode } from './runNode.ts';
 import { startServer } from './startServer.ts';
@@ -6,28 +6,23 @@ import { listDatabases } from './testDatabases.ts';
 
 const email = 'sam@example.com';
 
-async function startForThisTest() {
-  const server = await startServer();
-  onTestFinished(server.stop);
-  return server;
-}
+const { url, stop } = await startServer();
+afterAll(stop);
 
-async function signIn(url) {
+async function signIn() {
   await callServer(`${url}/auth/email/code`, { body: { email } });
   const { code } = await (await callServer(`${url}/test/code?email=${email}`)).json();
   return (await callServer(`${url}/auth/email/session`, { body: { email, code } })).json();
 }
 
 test('two phones can sign in to one account with no pause', async () => {
-  const { url } = await startForThisTest();
-  const first = await signIn(url);
+  const first = await signIn();
 
-  expect(await signIn(url)).toEqual({ userId: first.userId, token: expect.any(String) });
+  expect(await signIn()).toEqual({ userId: first.userId, token: expect.any(String) });
 });
 
 test('a test can set every entitlement', async () => {
-  const { url } = await startForThisTest();
-  const { token } = await signIn(url);
+  const { token } = await signIn();
 
   for (const status of ['trial', 'active', 'expired', 'none']) {
     await callServer(`${url}/test/entitlement`, { body: { email, status } });
@@ -36,8 +31,17 @@ test('a test can set every entitlement', async () => {
   }
 });
 
+test('it serves the real library', async () => {
+  const { token } = await signIn();
+
+  const { modules } = await (await callServer(`${url}/content/catalogue`, { token })).json();
+
+  expect(modules.map(({ id }) => id)).toContain('doing-comes-first');
+});
+
 test('stopping drops the database', async () => {
-  const server = await startForThisTest();
+  const server = await startServer();
+  onTestFinished(server.stop);
   const name = new URL(server.databaseUrl).pathname.slice(1);
   expect(await listDatabases(name)).toEqual([name]);
 

@@ -15,6 +15,8 @@ export type TestMember = Session & {
   get(url: string): Promise<Response>;
   post(url: string, body: object): Promise<Response>;
   delete(url: string): Promise<Response>;
+  /** The test stores read a token as the status to grant. */
+  buy(token: string, store?: string): Promise<Response>;
   /** Throws unless the answer fits the wire contract. */
   sync(changes?: unknown[], cursor?: Cursor): Promise<SyncResponse>;
 };
@@ -29,6 +31,9 @@ export function createTestMember(app: App, email: string, session: Session): Tes
     get: (url) => app.inject({ method: 'GET', url, headers }),
     post: (url, body) => app.inject({ method: 'POST', url, headers, body }),
     delete: (url) => app.inject({ method: 'DELETE', url, headers }),
+    buy(token, store = 'apple') {
+      return this.post('/billing/purchases', { store, token });
+    },
     async sync(changes = [], cursor = FIRST_CURSOR) {
       const response = await this.post('/sync', { cursor, changes });
       return syncResponse.parse(response.json());

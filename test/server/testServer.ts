@@ -1,7 +1,9 @@
 // The child process behind `startServer`. It owns its database, so that it can clean up alone.
 import { once } from 'node:events';
 import { logErrors } from '../../dev/logErrors.ts';
+import { LIBRARY_FOLDER, readLibrary } from '../../scripts/content/readLibrary.ts';
 import { buildServer } from '../../server/src/buildServer.ts';
+import { publishLibrary } from '../../server/src/content/publishLibrary.ts';
 import { openDatabase } from '../../server/src/db/database.ts';
 import { closeGracefully, waitForStopSignal } from '../../server/src/http/closeGracefully.ts';
 import { runCommand } from '../../server/src/runCommand.ts';
@@ -16,6 +18,9 @@ import { createTestServices, type Mailbox, OUT_OF_REACH } from './testServices.t
 
 async function serve(databaseUrl: string, stopped: Promise<unknown>): Promise<void> {
   await using db = openDatabase(databaseUrl, logErrors);
+  // A bad file fails the library's own test. It need not fail every test of the app as well.
+  await publishLibrary(db, readLibrary(LIBRARY_FOLDER).modules);
+
   const mailbox: Mailbox = new Map();
   const sendLimits = { pauseSeconds: 0, perHour: OUT_OF_REACH };
   const services = createTestServices({ db, now: () => new Date(), mailbox, sendLimits });

@@ -34,4 +34,6 @@ export type Tables = {
   guide_usage: { user_id: string; day: string; messages: number };
   crisis_referrals: { day: string; risk_flag: 'possible' | 'high'; count: number };
   reply_reports: { id: string; user_id: string; reported_at: Date; sealed: Buffer };
+  modules: { id: string; json: string };
+  catalogue: { revision: string; json: string };
 };

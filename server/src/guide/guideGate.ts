@@ -1,5 +1,4 @@
-import { isEntitled } from '@self-care/domain/api/billing';
-import { readEntitlement } from '../billing/entitlementQueries.ts';
+import { requireEntitlement } from '../billing/requireEntitlement.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Member } from '../keys/memberKey.ts';
 import type { Services } from '../services.ts';
@@ -8,7 +7,6 @@ import { countMessage } from './usageQueries.ts';
 
 const MESSAGES_PER_DAY = 300;
 
-const NO_SUBSCRIPTION = 'The guide needs a trial or a subscription. Help is always free.';
 const NO_CONSENT = 'The guide needs your agreement before it can read your messages.';
 const OVER_LIMIT = `The guide answers up to ${MESSAGES_PER_DAY} messages a day. It will be back within 24 hours.`;
 
@@ -17,8 +15,7 @@ export async function admitMessage(
   { db, guideProvider, now }: Pick<Services, 'db' | 'guideProvider' | 'now'>,
   member: Member,
 ): Promise<void> {
-  const entitlement = await readEntitlement(db, member.id, now());
-  if (!isEntitled(entitlement)) throw new Refusal('subscriptionNeeded', NO_SUBSCRIPTION);
+  await requireEntitlement({ db, now }, member.id, 'The guide');
 
   const consent = await readSetting(db, member, 'guideConsent');
   if (consent?.provider !== guideProvider) throw new Refusal('consentNeeded', NO_CONSENT);

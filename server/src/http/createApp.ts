@@ -39,6 +39,8 @@ export async function createApp({ log, rateLimits, trustedProxies }: AppServices
     // Fastify's own log holds URLs, IP addresses and error messages.
     logger: false,
     trustProxy: trustedProxies,
+    // A module's id can be this long.
+    routerOptions: { maxParamLength: 120 },
     frameworkErrors: refuse,
     clientErrorHandler: refuseBrokenHttp,
     // A request that reaches a closing server is still served.
