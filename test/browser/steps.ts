@@ -1,3 +1,5 @@
+import { queryOnce } from '../../dev/localPostgres.ts';
+
 export function press(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: typeof name === 'string' }).click();
 }
@@ -24,4 +26,26 @@ export async function onboard(page) {
   await press(page, 'Continue');
   await press(page, 'Finish');
   await press(page, 'Start free trial');
+}
+
+export async function openApp(page) {
+  page.on('dialog', (dialog) => dialog.accept());
+  await page.goto(process.env.PREVIEW_URL);
+  // The first visit waits for Metro, which the test's own time limit covers.
+  await page.getByRole('heading', { name: 'Not for emergencies' }).waitFor({ timeout: 0 });
+}
+
+export async function signUp(page) {
+  await queryOnce(process.env.PREVIEW_DATABASE_URL, 'delete from users');
+  await openApp(page);
+  await acceptDisclaimer(page);
+  await signIn(page);
+  await onboard(page);
+}
+
+export async function logMood(page, mood, tag) {
+  await press(page, mood);
+  await press(page, new RegExp(`Add tags or a note.*${mood}`));
+  await press(page, tag, 'checkbox');
+  await press(page, 'Save mood');
 }

@@ -1,0 +1,26 @@
+import { expect, test } from '@playwright/test';
+import { logMood, press, signUp } from './steps.ts';
+
+test.beforeEach(({ page }) => signUp(page));
+
+test('a newcomer logs moods and reads an insight beside a drawn chart', async ({ page }) => {
+  for (let round = 0; round < 3; round++) {
+    await logMood(page, 'Low', 'work');
+    await logMood(page, 'Good', 'friends');
+  }
+
+  await press(page, /Mood timeline/);
+
+  await expect(page.getByText(/tagged “work” looked harder/)).toBeVisible();
+  await expect(page.locator('canvas')).toBeVisible();
+});
+
+test('a newcomer gets a streamed reply from the guide', async ({ page }) => {
+  await press(page, 'Guide', 'tab');
+  await press(page, 'Agree and start');
+
+  await page.getByRole('textbox', { name: 'Message' }).fill('It has been a long week.');
+  await press(page, 'Send');
+
+  await expect(page.getByText(/stand-in for the guide/).first()).toBeInViewport();
+});
