@@ -1,9 +1,12 @@
 import { type Connection, createDatabase, type Database } from './database';
 import { syncTables } from './migrations/001-sync';
-import { collectionTables } from './migrations/002-collections';
+import { dailyTables } from './migrations/002-daily';
+import { compassTables } from './migrations/003-compass';
+import { journeyTables } from './migrations/004-journey';
+import { vaultTables } from './migrations/005-vault';
 
 /** Append only. A released migration is never edited. */
-const migrations = [syncTables, collectionTables];
+const migrations = [syncTables, dailyTables, compassTables, journeyTables, vaultTables];
 
 async function migrate(db: Database): Promise<void> {
   const [row] = await db.all<{ user_version: number }>('PRAGMA user_version');

@@ -1,21 +1,37 @@
 import { RegionScreen } from '../features/crisis/lines/RegionScreen';
+import { accountScreens } from '../features/account/screens';
+import { compassScreens } from '../features/compass/screens';
 import { guideScreens } from '../features/guide/screens';
+import { journeyScreens } from '../features/journey/screens';
+import { lessonScreens } from '../features/lesson/screens';
+import { libraryScreens } from '../features/library/screens';
 import { memoryScreens } from '../features/memory/screens';
+import { momentScreens } from '../features/moments/screens';
 import { moodScreens } from '../features/mood/screens';
+import { progressScreens } from '../features/progress/screens';
 import { safetyContactScreens } from '../features/safetyContacts/screens';
 import { safetyPlanScreens } from '../features/safetyPlan/screens';
 import { settingsScreens } from '../features/settings/screens';
 import { subscriptionScreens } from '../features/subscription/screens';
+import { vaultScreens } from '../features/vault/screens';
 
 /** Route names and their screens. These open without signing in. */
 export const publicScreens = { Region: RegionScreen };
 
 export const memberScreens = {
+  ...accountScreens,
+  ...compassScreens,
   ...guideScreens,
+  ...journeyScreens,
+  ...lessonScreens,
+  ...libraryScreens,
   ...memoryScreens,
+  ...momentScreens,
   ...moodScreens,
+  ...progressScreens,
   ...safetyContactScreens,
   ...safetyPlanScreens,
   ...settingsScreens,
   ...subscriptionScreens,
+  ...vaultScreens,
 };

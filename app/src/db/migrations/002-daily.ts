@@ -1,5 +1,5 @@
 /** A collection's table holds each body once, as JSON. SQLite derives the columns we query. */
-export const collectionTables = `
+export const dailyTables = `
   CREATE TABLE settings (id TEXT PRIMARY KEY, body TEXT NOT NULL);
 
   CREATE TABLE mood_entries (
@@ -61,43 +61,4 @@ export const collectionTables = `
     body TEXT NOT NULL,
     created_at TEXT AS (body ->> 'createdAt') STORED
   );
-
-  CREATE TABLE compass_values (
-    id TEXT PRIMARY KEY,
-    body TEXT NOT NULL,
-    position INTEGER AS (body ->> 'position') STORED,
-    archived INTEGER AS (body ->> 'archived') STORED
-  );
-
-  CREATE TABLE compass_snapshots (id TEXT PRIMARY KEY, body TEXT NOT NULL);
-
-  CREATE TABLE journey_plans (id TEXT PRIMARY KEY, body TEXT NOT NULL);
-
-  CREATE TABLE lesson_progress (
-    id TEXT PRIMARY KEY,
-    body TEXT NOT NULL,
-    lesson_id TEXT AS (body ->> 'lessonId') STORED,
-    completed_on TEXT AS (body ->> '$.completed.localDate') STORED
-  );
-  CREATE INDEX lesson_progress_by_lesson ON lesson_progress (lesson_id);
-  CREATE INDEX lesson_progress_by_date ON lesson_progress (completed_on);
-
-  CREATE TABLE moment_completions (
-    id TEXT PRIMARY KEY,
-    body TEXT NOT NULL,
-    local_date TEXT AS (body ->> 'localDate') STORED
-  );
-  CREATE INDEX moment_completions_by_date ON moment_completions (local_date);
-
-  CREATE TABLE vault_keys (id TEXT PRIMARY KEY, body TEXT NOT NULL);
-
-  -- The type is inside the envelope, so the phone fills that column in once it has opened it.
-  CREATE TABLE vault_entries (
-    id TEXT PRIMARY KEY,
-    type TEXT,
-    created_at TEXT AS (body ->> 'createdAt') STORED,
-    body TEXT NOT NULL
-  );
-  CREATE INDEX vault_entries_by_time ON vault_entries (created_at, id);
-  CREATE INDEX vault_entries_by_type ON vault_entries (type, created_at, id);
 `;
