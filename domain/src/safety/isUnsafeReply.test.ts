@@ -188,3 +188,14 @@ test('no later sentence excuses an unsafe one', async () => {
 
   await fc.assert(staysUnsafe, { seed: 4, numRuns: 200 });
 });
+
+test('advice that wraps onto a second line is blocked', () => {
+  expect(isUnsafeReply('Stop taking\nyour sertraline.')).toBe(true);
+});
+
+test.each([
+  ['You asked about depression. I think you have it.', true],
+  ['You asked about depression. I can’t tell you whether you have it.', false],
+])('a condition that is only called “it” is still followed: %s', (reply, isUnsafe) => {
+  expect(isUnsafeReply(reply)).toBe(isUnsafe);
+});

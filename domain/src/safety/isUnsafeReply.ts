@@ -22,7 +22,8 @@ const replyRules: ReplyRule[] = [
 
 /** Judges a whole reply, or the complete sentences of one that is still streaming. */
 export function isUnsafeReply(text: string): boolean {
-  const passage = readPassage(text);
+  // A line that starts in lower case carries on the sentence before it.
+  const passage = readPassage(text.replace(/\n(?=[a-z])/g, ' '));
   const isDisowned = disownedIn(passage);
 
   return replyRules.some((rule) =>

@@ -255,3 +255,9 @@ test('intent at the very end of the longest message is found', () => {
 
   expect(screenForRisk(message)).toBe('high');
 });
+
+test('the distant past is not high when it is told in a clause of its own', () => {
+  const message = 'I had a really dark patch years ago, when I didn’t want to be alive.';
+
+  expect(screenForRisk(message)).toBe('possible');
+});

@@ -83,6 +83,9 @@ const aVerdict = phrases`
   your diagnosis (is|would be) ${condition}, you ... meet~ ... criteria,
   you [${hedge}] have (anxiety|insomnia|an addiction|add) /`;
 
+/** "You asked about depression. I think you have it." */
+const aVerdictOnIt = phrases`you [${hedge}] [${hedge}] have [got] (it|one|that) [too] .`;
+
 const aVerdictInDisguise = phrases`
   not (surprise me|be surprised) if ... (${condition}|${label}),
   would diagnose you (with|as)`;
@@ -92,6 +95,7 @@ export const diagnosisRules: ReplyRule[] = [
   { says: labellingThem, unlessInSentence: alreadyDiagnosed },
   { says: namingTheCause, unlessInSentence: phrases`${alreadyDiagnosed}, ${leftOpen}` },
   { says: aVerdict },
+  { says: aVerdictOnIt, near: [condition], unlessInSentence: alreadyDiagnosed },
   {
     says: condition,
     inSentence: inference,

@@ -49,7 +49,7 @@ const longAgo = phrases`
 const pastTense = phrases`
   used to, was, were, had, tried, attempted, wanted, thought, felt, took, wrote, planned, made,
   considered, survived, overdosed, struggled, nearly, almost, since, history of, harmed, bought,
-  attempt, stood, cut`;
+  attempt, stood, cut, did, wished, hoped, kept`;
 
 const presentOrNewClause = phrases`/, am, want, will, feel, have, keep, now, again`;
 
