@@ -5,12 +5,37 @@ test('an address is trimmed and lower-cased', () => {
   expect(emailAddress.parse('\u00a0Name+Care@Example.COM \n')).toBe('name+care@example.com');
 });
 
-test.each(['', 'name', 'a@example.com, b@example.com', 'Name <a@example.com>'])(
-  '%j is not one address',
-  (text) => {
-    expect(() => emailAddress.parse(text)).toThrow('Enter one email address');
-  },
-);
+test.each([
+  'a@müller.de',
+  'a@xn--mller-kva.de',
+  'a@example.xn--p1ai',
+  'a&b@x.com',
+  "o'brien@example.ie",
+  'zoë@example.com',
+])('%s is an address', (address) => {
+  expect(emailAddress.parse(address)).toBe(address);
+});
+
+test.each(['a@mu\u0308ller.de', 'ａ＠müller．ｄｅ'])('%j is a@müller.de', (typed) => {
+  expect(emailAddress.parse(typed)).toBe('a@müller.de');
+});
+
+test.each([
+  '',
+  'name',
+  'name@example',
+  'name@192.0.2.10',
+  'a..b@example.com',
+  'a@-example.com',
+  'a@b.com@example.com',
+  'a@example.com, b@example.com',
+  'a，b@example.com',
+  'a;b@example.com',
+  'Name <a@example.com>',
+  `${'a'.repeat(250)}@example.com`,
+])('%j is not one address', (text) => {
+  expect(() => emailAddress.parse(text)).toThrow('Enter one email address');
+});
 
 test.each(['012345', '012 345', '012-345', ' 012\u00a0345\n'])('%j is the code 012345', (text) => {
   expect(signInCode.parse(text)).toBe('012345');

@@ -1,10 +1,28 @@
 import { z } from 'zod';
 
+const NOT_ONE_ADDRESS = 'Enter one email address, like name@example.com.';
+
+// All that mail allows outside quotes, in any script. Nothing here can part or wrap two addresses.
+const NAME_PART = /^[\p{L}\p{M}\p{N}!#$%&'*+/=?^_`{|}~-]+$/u;
+const DOMAIN_PART = /^(?!-)[\p{L}\p{M}\p{N}-]+(?<!-)$/u;
+
+function isOneAddress(text: string): boolean {
+  const [name = '', domain = '', ...rest] = text.split('@');
+  if (rest.length > 0 || !/\.\p{L}[^.]+$/u.test(domain)) return false;
+
+  return (
+    name.split('.').every((part) => NAME_PART.test(part)) &&
+    domain.split('.').every((part) => DOMAIN_PART.test(part))
+  );
+}
+
 export const emailAddress = z
   .string()
+  .normalize('NFKC')
   .trim()
   .toLowerCase()
-  .pipe(z.email('Enter one email address, like name@example.com.').max(254));
+  .max(254, { error: NOT_ONE_ADDRESS, abort: true })
+  .refine(isOneAddress, NOT_ONE_ADDRESS);
 
 /** A pasted code may hold spaces or a hyphen. */
 export const signInCode = z

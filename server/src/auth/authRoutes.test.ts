@@ -33,6 +33,20 @@ test('an address is trimmed and lower-cased', async () => {
   expect(response.statusCode).toBe(200);
 });
 
+test('both spellings of an international domain open one account', async () => {
+  const server = await buildTestServer({ db });
+  const member = await server.signIn('a@müller.example');
+  server.passTime({ minutes: 1 });
+  await server.requestCode('a@xn--mller-kva.example');
+
+  const response = await server.tryCode(
+    'a@xn--mller-kva.example',
+    server.mailbox.get(member.email),
+  );
+
+  expect(response.json().userId).toBe(member.userId);
+});
+
 test('a pasted code may hold spaces', async () => {
   const server = await buildTestServer({ db });
   const email = newEmail();

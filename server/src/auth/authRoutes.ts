@@ -5,6 +5,7 @@ import type { App } from '../http/createApp.ts';
 import { perMinute } from '../http/rateLimits.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
+import { accountAddress } from './accountAddress.ts';
 import { bearerTokenOf, type SignedInApp } from './requireSession.ts';
 import { createSession, deleteSession } from './sessionQueries.ts';
 
@@ -17,13 +18,16 @@ export function addSignInRoutes(app: App, services: SignInServices): void {
   const { db, auth, masterKey, now, rateLimits } = services;
   const config = { rateLimit: perMinute(rateLimits.strict) };
 
-  const codeSchema = { body: codeRequest };
+  const codeSchema = { body: codeRequest.extend({ email: accountAddress }) };
   app.post('/auth/email/code', { schema: codeSchema, config }, async ({ body }, reply) => {
     await auth.sendCode(body.email);
     return reply.status(204).send();
   });
 
-  const sessionSchema = { body: emailSignInRequest, response: { 200: session } };
+  const sessionSchema = {
+    body: emailSignInRequest.extend({ email: accountAddress }),
+    response: { 200: session },
+  };
   app.post('/auth/email/session', { schema: sessionSchema, config }, async ({ body }) => {
     const isRight = await auth.redeemCode(body.email, body.code);
     if (!isRight) throw new Refusal('wrongCode', WRONG_CODE);

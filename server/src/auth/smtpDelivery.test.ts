@@ -35,6 +35,18 @@ test('the email goes to one person, with no code in its subject', async () => {
   expect(inbox).toMatchObject([{ to: [email], from: 'hello@example.com', subject }]);
 });
 
+test.each(['a@müller.example', 'a@straße.example', 'a&b@example.com', 'zoë@example.com'])(
+  'the email for %s goes to just that address',
+  async (email) => {
+    const { url, inbox } = await startMailServer();
+    const server = await serverMailingThrough(url);
+
+    await server.requestCode(email);
+
+    expect(inbox).toMatchObject([{ to: [email] }]);
+  },
+);
+
 test('where TLS is required, nothing is sent without it', async () => {
   const { url, inbox } = await startMailServer();
   const server = await serverMailingThrough(url, { requireTls: true });
