@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { listUpTo } from '../listUpTo.ts';
 import { localDate, localTime } from '../localTime.ts';
 import { MAX_MEMORY_ITEMS, memoryItem } from '../records/memoryItem.ts';
 import { message } from '../records/message.ts';
@@ -14,8 +15,8 @@ const turn = message.pick({ role: true, text: true, riskFlag: true, isAssessed: 
 
 /** POST /guide/replies, which answers with a stream of server-sent `guideEvent`s. */
 export const guideRequest = z.object({
-  messages: z.array(turn).min(1).max(CONTEXT_MESSAGES),
-  memory: z.array(memoryNote).max(MAX_MEMORY_ITEMS),
+  messages: listUpTo(CONTEXT_MESSAGES, turn).check(z.minLength(1)),
+  memory: listUpTo(MAX_MEMORY_ITEMS, memoryNote),
   /** How many new items this conversation may still add. It is 0 while memory is paused. */
   memoryRoom: z.int().min(0).max(MEMORY_ITEMS_PER_CONVERSATION),
   localDate,

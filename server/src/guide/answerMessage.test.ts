@@ -8,6 +8,7 @@ import {
   memberSays,
 } from '../../../test/model/conversation.ts';
 import { scriptedModel, silence } from '../../../test/model/scriptedModel.ts';
+import { errorLine } from '../log.ts';
 import { answerMessage } from './answerMessage.ts';
 
 const flagNone = { type: 'flag', riskFlag: 'none' };
@@ -110,6 +111,18 @@ test('the caller hears why the guide was unavailable', async () => {
   await eventsFrom(scriptedModel({ assessment: error }), {}, { onFailure });
 
   expect(onFailure).toHaveBeenCalledExactlyOnceWith(error);
+});
+
+test.each([
+  ['MODEL_SILENT', [silence]],
+  ['REPLY_EMPTY', []],
+  ['REPLY_TOO_LONG', ['a'.repeat(4001)]],
+])('the log can name a failure as %s', async (code, chunks) => {
+  const onFailure = vi.fn();
+
+  await eventsFrom(scriptedModel({ chunks }), {}, { onFailure, silenceMs: 1 });
+
+  expect(errorLine('test', onFailure.mock.lastCall[0]).code).toBe(code);
 });
 
 test('a caller that stops reading stops the model', async () => {

@@ -1,6 +1,9 @@
+import { CodedError } from '../codedError.ts';
+
 export async function within<T>(silenceMs: number, output: Promise<T>): Promise<T> {
   const silence = Promise.withResolvers<never>();
-  const giveUp = () => silence.reject(new Error(`The model was silent for ${silenceMs} ms.`));
+  const giveUp = () =>
+    silence.reject(new CodedError('MODEL_SILENT', `The model was silent for ${silenceMs} ms.`));
   const timer = setTimeout(giveUp, silenceMs);
   try {
     return await Promise.race([output, silence.promise]);

@@ -1,5 +1,6 @@
 import type { GuideEvent } from '@self-care/domain/api/guide';
 import { isUnsafeReply } from '@self-care/domain/safety/isUnsafeReply';
+import { CodedError } from '../../codedError.ts';
 import { hasPhoneNumber } from './phoneNumbers.ts';
 import { assertFitsInMessage } from './replyLength.ts';
 import { sentencesOf } from './sentences.ts';
@@ -28,7 +29,9 @@ export async function* checkReply(
   let sentenceCount = 0;
   for await (const sentence of sentencesOf(chunks)) {
     sentenceCount += 1;
-    if (sentenceCount > MAX_SENTENCES) throw new Error('The reply had too many sentences.');
+    if (sentenceCount > MAX_SENTENCES) {
+      throw new CodedError('REPLY_TOO_LONG', 'The reply had too many sentences.');
+    }
 
     written += sentence;
     assertFitsInMessage(written);
@@ -39,6 +42,6 @@ export async function* checkReply(
     assertFitsInMessage(shown);
     if (text !== '') yield { type: 'sentence', text };
   }
-  if (shown === '') throw new Error('The reply was empty.');
+  if (shown === '') throw new CodedError('REPLY_EMPTY', 'The reply was empty.');
   return 'safe';
 }
