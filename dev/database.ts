@@ -1,6 +1,5 @@
 import { userInfo } from 'node:os';
 import { DatabaseError, escapeIdentifier } from 'pg';
-import { openDatabase } from '../server/src/db/database.ts';
 import { migrate } from '../server/src/db/migrate.ts';
 import { devDatabaseUrl, queryOnce, siblingUrl } from './localPostgres.ts';
 import { logErrors } from './logErrors.ts';
@@ -43,8 +42,7 @@ export async function prepareDatabase(url: string): Promise<void> {
   } catch (cause) {
     throw new Error(adviceFor(cause), { cause });
   }
-  await using db = openDatabase(url, logErrors);
-  await migrate(db);
+  await migrate(url, logErrors);
 }
 
 export async function prepareDevDatabase(): Promise<string> {

@@ -7,9 +7,11 @@ import {
   readEnvironment,
   webAddress,
 } from '../server/src/environment.ts';
-import { closeGracefully, waitForStopSignal } from '../server/src/http/closeGracefully.ts';
+import { waitForStopSignal } from '../server/src/http/closeGracefully.ts';
 import { RATE_LIMITS } from '../server/src/http/rateLimits.ts';
 import { runCommand } from '../server/src/runCommand.ts';
+import { serveUntil } from '../server/src/serveUntil.ts';
+import type { Services } from '../server/src/services.ts';
 import { allowPreview } from './allowPreview.ts';
 import { chooseGuide } from './chooseGuide.ts';
 import { prepareDevDatabase } from './database.ts';
@@ -23,6 +25,7 @@ const devSettings = z.object({
   ...listenSettings.shape,
   ...guideSettings.partial().shape,
   PREVIEW_ORIGIN: webAddress.default('http://localhost:8082'),
+  MEDIA_DIR: z.string().default('.data/media'),
   CONTENT_DIR: z.string().optional(),
 });
 
@@ -34,24 +37,25 @@ await runCommand(async () => {
   const db = openDatabase(databaseUrl, logErrors);
   const now = (): Date => new Date();
 
-  const app = await buildServer({
+  const services: Services = {
     db,
     auth: createFakeAuth({ db, masterKey, now }),
     ...chooseGuide(settings),
     receipts: createFakeReceipts(now),
+    mediaDir: settings.MEDIA_DIR,
     masterKey,
     now,
     log: logErrors,
     rateLimits: RATE_LIMITS,
     trustedProxies: [],
-  });
+  };
+  const app = await buildServer(services);
   await allowPreview(app, settings.PREVIEW_ORIGIN);
 
   const stopSignal = waitForStopSignal();
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
   console.log(`Listening on ${url}. Sign in as ${TEST_SIGN_IN.email} with ${TEST_SIGN_IN.code}.`);
 
-  await stopSignal;
-  await closeGracefully(app);
+  await serveUntil(stopSignal, { app, services, databaseUrl });
   await db.destroy();
 });

@@ -7,6 +7,7 @@ import { addGuideRoutes } from './guide/guideRoutes.ts';
 import { type App, createApp } from './http/createApp.ts';
 import { addHealthRoutes } from './http/healthRoutes.ts';
 import { checkMasterKey } from './keys/masterKey.ts';
+import { addMediaRoutes } from './media/mediaRoutes.ts';
 import type { Services } from './services.ts';
 import { addSyncRoutes } from './sync/syncRoutes.ts';
 
@@ -24,9 +25,10 @@ export async function buildServer(services: Services): Promise<App> {
     addSignOutRoutes(signedIn, db);
     addAccountRoutes(signedIn, services);
     addBillingRoutes(signedIn, services);
-    addSyncRoutes(signedIn, db);
+    addSyncRoutes(signedIn, services);
     addGuideRoutes(signedIn, services);
     addContentRoutes(signedIn, services);
+    await addMediaRoutes(signedIn, services);
   });
   return app;
 }

@@ -1,4 +1,5 @@
 import { createSecretKey } from 'node:crypto';
+import { statSync } from 'node:fs';
 import { z } from 'zod';
 import { KEY_BYTES } from './keys/masterKey.ts';
 
@@ -15,6 +16,14 @@ const proxy = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])],
   PROXY_FORMAT,
 );
+
+/** The server never makes it, since a missing one is most likely a volume that is not mounted. */
+const existingFolder = z
+  .string()
+  .refine(
+    (path) => statSync(path, { throwIfNoEntry: false })?.isDirectory(),
+    'must be a folder that exists',
+  );
 
 export const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http(s):// address' });
 
@@ -40,6 +49,7 @@ export const serverSettings = z.object({
   ...dataSettings.shape,
   ...guideSettings.shape,
   ...listenSettings.shape,
+  MEDIA_DIR: existingFolder,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
   SMTP_REQUIRE_TLS: z.stringbool('must be true or false').default(true),
   MAIL_FROM: z.string().includes('@', 'must hold an email address'),

@@ -6,10 +6,11 @@ import { openDatabase } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
 import { readEnvironment, serverSettings } from './environment.ts';
 import { createOpenAiGuideModel } from './guide/openAiGuideModel.ts';
-import { closeGracefully, waitForStopSignal } from './http/closeGracefully.ts';
+import { waitForStopSignal } from './http/closeGracefully.ts';
 import { RATE_LIMITS } from './http/rateLimits.ts';
 import { errorLine, logToConsole as log } from './log.ts';
 import { runCommand } from './runCommand.ts';
+import { serveUntil } from './serveUntil.ts';
 
 // Node's own report of a crash prints the error's message and fields.
 process.on('uncaughtException', (error) => {
@@ -22,15 +23,15 @@ await runCommand(async () => {
   const masterKey = settings.MASTER_KEY;
   const now = (): Date => new Date();
 
+  await migrate(settings.DATABASE_URL, log);
   const db = openDatabase(settings.DATABASE_URL, log);
-  await migrate(db);
 
   const deliverCode = createSmtpDelivery({
     url: settings.SMTP_URL,
     from: settings.MAIL_FROM,
     requireTls: settings.SMTP_REQUIRE_TLS,
   });
-  const app = await buildServer({
+  const services = {
     db,
     auth: createEmailCodeAuth({ db, masterKey, now, deliverCode }),
     guideModel: createOpenAiGuideModel({
@@ -45,13 +46,14 @@ await runCommand(async () => {
     log,
     rateLimits: RATE_LIMITS,
     trustedProxies: settings.TRUSTED_PROXIES,
-  });
+    mediaDir: settings.MEDIA_DIR,
+  };
+  const app = await buildServer(services);
 
   const stopSignal = waitForStopSignal();
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
   log({ event: 'listening', url });
 
-  await stopSignal;
-  await closeGracefully(app);
+  await serveUntil(stopSignal, { app, services, databaseUrl: settings.DATABASE_URL });
   await db.destroy();
 });

@@ -14,6 +14,8 @@ export type Services = {
   /** Who runs the model. A member's consent counts only while it names this provider. */
   guideProvider: string;
   receipts: Receipts;
+  /** A folder that every server shares. */
+  mediaDir: string;
   masterKey: KeyObject;
   now: () => Date;
   log: Log;

@@ -8,13 +8,15 @@ import { buildServer } from '../../server/src/buildServer.ts';
 import type { App } from '../../server/src/http/createApp.ts';
 import type { LogLine } from '../../server/src/log.ts';
 import type { Services } from '../../server/src/services.ts';
+import { temporaryFolder } from './temporaryFolder.ts';
 import { createTestMember, type TestMember } from './testMember.ts';
 import { createTestServices, type Mailbox } from './testServices.ts';
 
-const START_TIME = '2027-01-10T12:00:00.000Z';
+export const START_TIME = '2027-01-10T12:00:00.000Z';
 
 type TestServer = {
   app: App;
+  services: Services;
   mailbox: Mailbox;
   logLines: LogLine[];
   passTime(duration: Duration): void;
@@ -38,8 +40,13 @@ export async function buildTestServer(
   const mailbox: Mailbox = new Map();
   const logLines: LogLine[] = [];
 
-  const services = createTestServices({ db: changes.db, now: () => new Date(time), mailbox });
-  const app = await buildServer({ ...services, log: (line) => logLines.push(line), ...changes });
+  const now = (): Date => new Date(time);
+  const services: Services = {
+    ...createTestServices({ db: changes.db, mediaDir: temporaryFolder(), now, mailbox }),
+    log: (line) => logLines.push(line),
+    ...changes,
+  };
+  const app = await buildServer(services);
   onTestFinished(async () => {
     app.server.closeAllConnections();
     await app.close();
@@ -48,6 +55,7 @@ export async function buildTestServer(
   const post = (url: string, body: object) => app.inject({ method: 'POST', url, body });
   const server: TestServer = {
     app,
+    services,
     mailbox,
     logLines,
     passTime(duration) {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import type { RawRecord } from '@self-care/domain/api/sync';
 import type { MoodEntry } from '@self-care/domain/records/moodEntry';
 
@@ -31,11 +31,19 @@ export function moods(count: number): RawRecord[] {
   return Array.from({ length: count }, () => aMood());
 }
 
-/** Its body, as JSON, is exactly `bodyBytes` long. */
-export function aVaultEntry(bodyBytes: number): RawRecord {
-  const empty = { originalId: randomUUID(), createdAt: SAVED_AT, envelope: '', mediaPaths: [] };
-  const envelope = 'A'.repeat(bodyBytes - JSON.stringify(empty).length);
-  return firstSave('vault_entries', { ...empty, envelope });
+export function aVaultEntry({ envelopeBytes = 100, mediaPaths = [] as string[] } = {}): RawRecord {
+  const envelope = Buffer.alloc(envelopeBytes).toString('base64');
+  const body = { originalId: randomUUID(), createdAt: SAVED_AT, envelope, mediaPaths };
+  return firstSave('vault_entries', body);
+}
+
+export function aMediaPath(userId: string): string {
+  return `users/${userId}/${randomUUID()}/${randomBytes(16).toString('hex')}`;
+}
+
+/** The phone's next save of a record. A body of null is a deletion. */
+export function resaved(record: RawRecord, body: unknown): RawRecord {
+  return { ...record, version: { [PHONE]: (record.version[PHONE] ?? 0) + 1 }, body };
 }
 
 /** A provider of null is a withdrawal. */

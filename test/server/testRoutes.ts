@@ -1,13 +1,15 @@
 import { codeRequest } from '@self-care/domain/api/auth';
 import { entitlement } from '@self-care/domain/api/billing';
+import { z } from 'zod';
 import { findOrCreateUser } from '../../server/src/account/accountQueries.ts';
 import { saveEntitlement } from '../../server/src/billing/entitlementQueries.ts';
 import type { App } from '../../server/src/http/createApp.ts';
 import { Refusal } from '../../server/src/http/refusal.ts';
+import { MAX_STORED_BYTES } from '../../server/src/media/storageLimit.ts';
 import type { Services } from '../../server/src/services.ts';
 import { type Mailbox, subscriptionThatIs } from './testServices.ts';
 
-/** Lets a test in another process read the mail, and play the part of a store. */
+/** Lets a test in another process read the mail, play the part of a store and fill an account. */
 export function addTestRoutes(app: App, { db, masterKey, now }: Services, mailbox: Mailbox): void {
   app.get('/test/code', { schema: { querystring: codeRequest } }, async ({ query }) => {
     const code = mailbox.get(query.email);
@@ -23,6 +25,13 @@ export function addTestRoutes(app: App, { db, masterKey, now }: Services, mailbo
     } else {
       await saveEntitlement(db, userId, subscriptionThatIs(status, now()));
     }
+    return reply.status(204).send();
+  });
+
+  const storageOptions = { schema: { body: codeRequest.extend({ isFull: z.boolean() }) } };
+  app.post('/test/storage', storageOptions, async ({ body: { email, isFull } }, reply) => {
+    const record_bytes = isFull ? MAX_STORED_BYTES : 0;
+    await db.updateTable('users').set({ record_bytes }).where('email', '=', email).execute();
     return reply.status(204).send();
   });
 }

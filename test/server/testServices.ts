@@ -5,7 +5,6 @@ import { logErrors } from '../../dev/logErrors.ts';
 import type { SendLimits } from '../../server/src/auth/codeRules.ts';
 import { createEmailCodeAuth } from '../../server/src/auth/emailCodeAuth.ts';
 import type { Subscription } from '../../server/src/billing/receipts.ts';
-import type { Database } from '../../server/src/db/database.ts';
 import { Refusal } from '../../server/src/http/refusal.ts';
 import type { Services } from '../../server/src/services.ts';
 
@@ -21,10 +20,13 @@ export function subscriptionThatIs(status: string, now: Date): Subscription {
   throw new Refusal('purchaseRefused', 'The store doesn’t know this purchase.');
 }
 
-type Options = { db: Database; now: () => Date; mailbox: Mailbox; sendLimits?: SendLimits };
+type Options = Pick<Services, 'db' | 'mediaDir' | 'now'> & {
+  mailbox: Mailbox;
+  sendLimits?: SendLimits;
+};
 
 /** The real sign-in with its mail kept in memory, and receipts whose token is the status wanted. */
-export function createTestServices({ db, now, mailbox, sendLimits }: Options): Services {
+export function createTestServices({ db, mediaDir, now, mailbox, sendLimits }: Options): Services {
   async function deliverCode(email: string, code: string): Promise<void> {
     mailbox.set(email, code);
   }
@@ -35,6 +37,7 @@ export function createTestServices({ db, now, mailbox, sendLimits }: Options): S
     guideModel: fakeGuideModel,
     guideProvider: 'Test AI',
     receipts: { verify: async ({ token }) => subscriptionThatIs(token, now()) },
+    mediaDir,
     masterKey,
     now,
     log: logErrors,

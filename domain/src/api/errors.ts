@@ -18,5 +18,8 @@ export type ErrorCode =
   | 'purchaseRefused'
   | 'consentNeeded'
   | 'dailyLimit'
+  | 'mediaRefused'
+  | 'storageFull'
+  | 'serverFull'
   | 'unavailable'
   | 'serverError';

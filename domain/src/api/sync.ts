@@ -6,7 +6,9 @@ const MB = 1024 * 1024;
 
 export const MAX_SYNC_RECORDS = 500;
 export const MAX_SYNC_BYTES = 4 * MB;
-/** A record's body, as JSON. It has room for a Vault envelope of 1 MB in base64. */
+/** A Vault entry's envelope, before it is written in base64. */
+export const MAX_ENVELOPE_BYTES = MB;
+/** A record's body, as JSON. It has room for the largest envelope. */
 export const MAX_BODY_BYTES = 1.5 * MB;
 
 /** A record as it travels. Its body is checked separately, by `readRecord`. */
@@ -20,6 +22,7 @@ export const rawRecord = z.object({
 /** `token` names the newest push that the phone has heard of. A restored server won't know it. */
 export const cursor = z.object({ seq: z.int().min(0), token: z.uuid().nullable() });
 
+/** POST /sync, which stores the changes and answers with the page that follows the cursor. */
 export const syncRequest = z.object({
   cursor,
   // Each change is parsed alone, so that one bad record cannot fail the batch.
@@ -36,7 +39,7 @@ const rejection = z.object({
 const syncPage = z.object({
   status: z.literal('ok'),
   rejections: z.array(rejection),
-  /** Files that the pushed records name and the server does not hold. */
+  /** Files that the pushed records name and the server does not hold. The records are stored. */
   missingMedia: z.array(z.string()),
   records: z.array(rawRecord),
   cursor,

@@ -20,6 +20,17 @@ export async function findOrCreateUser(
   return user.id;
 }
 
+/** Holds the lock that a push takes, until the transaction ends. Gives false with no account. */
+export async function lockAccount(tx: Database, userId: string): Promise<boolean> {
+  const user = await tx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return user !== undefined;
+}
+
 export async function readEmail(db: Database, userId: string): Promise<string | null> {
   const user = await db
     .selectFrom('users')

@@ -13,6 +13,8 @@ declare module 'fastify' {
   }
 }
 
+export const ACCOUNT_DELETED = 'This account has been deleted.';
+
 /** A scope of the app on which `requireSession` has been called. */
 export type SignedInApp = App;
 

@@ -13,11 +13,11 @@ const parsers = new TypeOverrides();
 parsers.setTypeParser(types.builtins.INT8, Number);
 parsers.setTypeParser(types.builtins.DATE, String);
 
-export function openDatabase(url: string, log: Log): Database {
+export function openPool(url: string, log: Log, ownParsers?: TypeOverrides): Pool {
   const pool = new Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    types: parsers,
+    types: ownParsers,
   });
 
   // An 'error' event with no listener ends the process. A lost connection always emits one, and
@@ -26,6 +26,10 @@ export function openDatabase(url: string, log: Log): Database {
     connection.on('error', (error) => log(errorLine('database connection', error)));
   });
   pool.on('error', () => {});
+  return pool;
+}
 
+export function openDatabase(url: string, log: Log): Database {
+  const pool = openPool(url, log, parsers);
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }

@@ -10,6 +10,7 @@ export type Tables = {
     wrapped_key: Buffer;
     created_at: Date;
     last_seq: Generated<number>;
+    record_bytes: Generated<number>;
     last_push_token: string | null;
   };
   sessions: { token_hash: Buffer; user_id: string; created_at: Date };
@@ -36,4 +37,12 @@ export type Tables = {
   reply_reports: { id: string; user_id: string; reported_at: Date; sealed: Buffer };
   modules: { id: string; json: string };
   catalogue: { revision: string; json: string };
+  media_files: {
+    path: string;
+    user_id: string | null;
+    bytes: number;
+    is_deleted: Generated<boolean>;
+    unnamed_since: Date | null;
+  };
+  media_names: { user_id: string; entry_id: string; path: string };
 };

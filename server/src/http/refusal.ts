@@ -7,14 +7,17 @@ const statuses: Record<ErrorCode, number> = {
   sessionRefused: 401,
   subscriptionNeeded: 402,
   consentNeeded: 403,
+  mediaRefused: 403,
   notFound: 404,
   accountDeleted: 410,
   tooLarge: 413,
+  storageFull: 413,
   purchaseRefused: 422,
   tooManyRequests: 429,
   dailyLimit: 429,
   serverError: 500,
   unavailable: 503,
+  serverFull: 507,
 };
 
 /** Throw one to end a request. The member reads `message`; only the log hears of a `cause`. */

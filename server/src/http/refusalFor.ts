@@ -3,6 +3,11 @@ import { Refusal } from './refusal.ts';
 
 const MB = 1024 * 1024;
 
+/** From the media volume, from a quota on it, and from PostgreSQL. */
+const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', '53100'];
+const DISK_FULL =
+  'Our server has run out of space. Everything on your phone is safe. Try again later.';
+
 const malformations = new Map([
   ['FST_ERR_BAD_URL', 'The request’s address is not valid.'],
   ['FST_ERR_MAX_PARAM_LENGTH', 'The request’s address is too long.'],
@@ -21,6 +26,8 @@ export function refusalFor(error: unknown, request: FastifyRequest): Refusal {
     const limit = request.routeOptions.bodyLimit / MB;
     return new Refusal('tooLarge', `That is too much to send at once. The limit is ${limit} MB.`);
   }
+
+  if (DISK_FULL_CODES.includes(code)) return new Refusal('serverFull', DISK_FULL, { cause: error });
 
   const malformation = malformations.get(code);
   if (malformation) return new Refusal('invalidRequest', malformation);

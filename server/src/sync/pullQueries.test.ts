@@ -1,4 +1,4 @@
-import { FIRST_CURSOR, MAX_BODY_BYTES, MAX_SYNC_BYTES } from '@self-care/domain/api/sync';
+import { FIRST_CURSOR, MAX_ENVELOPE_BYTES, MAX_SYNC_BYTES } from '@self-care/domain/api/sync';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { buildTestServer } from '../../../test/server/buildTestServer.ts';
@@ -14,8 +14,8 @@ beforeEach(async () => {
   member = await server.signIn();
 });
 
-function vaultEntries(count, bodyBytes) {
-  return Array.from({ length: count }, () => aVaultEntry(bodyBytes));
+function vaultEntries(count, envelopeBytes) {
+  return Array.from({ length: count }, () => aVaultEntry({ envelopeBytes }));
 }
 
 test('a new member pulls an empty page', async () => {
@@ -61,7 +61,7 @@ test('the 501st record comes in the next page', async () => {
 });
 
 test('a small record never jumps ahead of a large one that did not fit', async () => {
-  const [first, second, third] = vaultEntries(3, MAX_BODY_BYTES);
+  const [first, second, third] = vaultEntries(3, MAX_ENVELOPE_BYTES);
   const small = aMood();
   await member.sync([first, second]);
 

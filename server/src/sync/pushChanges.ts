@@ -1,7 +1,10 @@
-import type { Cursor } from '@self-care/domain/api/sync';
+import type { Cursor, Rejection } from '@self-care/domain/api/sync';
 import { compareVersions } from '@self-care/domain/sync/version';
-import type { Database } from '../db/database.ts';
 import type { Member } from '../keys/memberKey.ts';
+import { nameFiles } from '../media/mediaQueries.ts';
+import { STORAGE_FULL } from '../media/storageLimit.ts';
+import type { Services } from '../services.ts';
+import { listOverflow } from './listOverflow.ts';
 import {
   listStoredVersions,
   lockUser,
@@ -12,7 +15,8 @@ import {
 import type { Change } from './readChanges.ts';
 import { pathOf, sealRecord } from './sealedRecord.ts';
 
-type Plan = { toStore: Change[]; toResend: StoredVersion[] };
+type Write = Change & { replacedBytes: number };
+type Plan = { toStore: Write[]; toResend: StoredVersion[] };
 
 /**
  * Only a pull settles a row on the phone, so every change must be answered by a record past the
@@ -25,7 +29,7 @@ function planPush(changes: Change[], storedVersions: StoredVersion[], cursor: Cu
   for (const change of changes) {
     const stored = storedByPath.get(pathOf(change));
     if (!stored || compareVersions(change.version, stored.version) === 'newer') {
-      plan.toStore.push(change);
+      plan.toStore.push({ ...change, replacedBytes: stored?.bytes ?? 0 });
     } else if (stored.seq <= cursor.seq) {
       plan.toResend.push(stored);
     }
@@ -33,14 +37,26 @@ function planPush(changes: Change[], storedVersions: StoredVersion[], cursor: Cu
   return plan;
 }
 
-/** Stores each change that is absent or newer. With an unknown cursor it stores nothing. */
+function isVaultEntry({ collection }: Change): boolean {
+  return collection === 'vault_entries';
+}
+
+/** A full account refuses only these, so its member can still edit, delete and log a mood. */
+function isNewVaultEntry(write: Write): boolean {
+  return isVaultEntry(write) && write.replacedBytes === 0 && !write.isDeletion;
+}
+
+/**
+ * Stores each change that is absent or newer, and gives the ones that it had no room for. With an
+ * unknown cursor it stores nothing.
+ */
 export async function pushChanges(
-  db: Database,
+  { db, now }: Pick<Services, 'db' | 'now'>,
   member: Member,
   cursor: Cursor,
   changes: Change[],
-): Promise<'ok' | 'unknownCursor'> {
-  if (changes.length === 0) return 'ok';
+): Promise<Rejection[] | 'unknownCursor'> {
+  if (changes.length === 0) return [];
 
   return db.transaction().execute(async (tx) => {
     const isCursorKnown = await lockUser(tx, member.id, cursor);
@@ -49,10 +65,15 @@ export async function pushChanges(
     // This cannot share the lock's statement, which sees only what was there before it waited.
     const storedVersions = await listStoredVersions(tx, member.id, changes);
     const { toStore, toResend } = planPush(changes, storedVersions, cursor);
-    const records = toStore.map((change) => ({ ...change, sealed: sealRecord(member, change) }));
+    const overflow = await listOverflow(tx, member.id, toStore.filter(isNewVaultEntry));
+    const records = toStore
+      .filter((change) => !overflow.includes(change))
+      .map((change) => ({ ...change, sealed: sealRecord(member, change) }));
+    const entries = records.filter(isVaultEntry);
 
     if (toResend.length > 0) await resendRecords(tx, member.id, toResend);
     if (records.length > 0) await storeRecords(tx, member.id, records);
-    return 'ok';
+    if (entries.length > 0) await nameFiles(tx, member.id, entries, now());
+    return overflow.map(({ index }) => ({ index, reason: 'storageFull', message: STORAGE_FULL }));
   });
 }

@@ -6,7 +6,7 @@ import type { Database } from '../db/database.ts';
 import { knowsCursor } from './knowsCursor.ts';
 import type { RecordKey, SealedRecord } from './sealedRecord.ts';
 
-export type StoredVersion = RecordKey & { version: Version; seq: number };
+export type StoredVersion = RecordKey & { version: Version; seq: number; bytes: number };
 
 /** The first two arguments of an `unnest`. */
 function keyArrays(keys: RecordKey[]): RawBuilder<unknown> {
@@ -33,10 +33,10 @@ export async function listStoredVersions(
 ): Promise<StoredVersion[]> {
   // The limit keeps this to a look-up for each key. A plain join may read the member's history.
   const { rows } = await sql<StoredVersion>`
-    select collection, id, version, seq
+    select collection, id, version, seq, bytes
     from unnest(${keyArrays(keys)}) as pushed (collection, id),
     lateral (
-      select version, seq from records
+      select version, seq, length(sealed) as bytes from records
       where user_id = ${userId} and collection = pushed.collection and id = pushed.id
       limit 1
     ) as stored
@@ -48,13 +48,15 @@ export async function listStoredVersions(
 export async function storeRecords(
   tx: Database,
   userId: string,
-  records: (SealedRecord & { version: Version })[],
+  records: (SealedRecord & { version: Version; replacedBytes: number })[],
 ): Promise<void> {
   const versions = records.map((record) => JSON.stringify(record.version));
   const seals = records.map((record) => record.sealed);
+  const growths = records.map((record) => record.sealed.length - record.replacedBytes);
+  const addedBytes = growths.reduce((sum, growth) => sum + growth, 0);
 
   await sql`
-    with ${logPush(userId, records.length)}
+    with ${logPush(userId, records.length, addedBytes)}
     insert into records (user_id, collection, id, version, sealed, seq)
     select user_id, collection, id, version, sealed, seq_before + place
     from push, unnest(${keyArrays(records)}, ${versions}::jsonb[], ${seals}::bytea[])
@@ -81,10 +83,12 @@ export async function resendRecords(
 }
 
 /** Takes `count` numbers from the member's counter. They follow `push.seq_before`. */
-function logPush(userId: string, count: number): RawBuilder<unknown> {
+function logPush(userId: string, count: number, addedBytes = 0): RawBuilder<unknown> {
   return sql`
     counter as (
-      update users set last_seq = last_seq + ${count}, last_push_token = ${randomUUID()}
+      update users
+      set last_seq = last_seq + ${count}, last_push_token = ${randomUUID()},
+        record_bytes = record_bytes + ${addedBytes}
       where id = ${userId}
       returning id, last_push_token, last_seq
     ),

@@ -1,8 +1,8 @@
-import { MAX_BODY_BYTES } from '@self-care/domain/api/sync';
+import { MAX_ENVELOPE_BYTES } from '@self-care/domain/api/sync';
 import { beforeEach, expect, test } from 'vitest';
 import { buildTestServer } from '../../../test/server/buildTestServer.ts';
 import { openTestDatabase } from '../../../test/server/openTestDatabase.ts';
-import { aMood, aVaultEntry, PHONE } from '../../../test/server/records.ts';
+import { aMediaPath, aMood, aVaultEntry, PHONE } from '../../../test/server/records.ts';
 
 const db = await openTestDatabase();
 let server;
@@ -80,11 +80,22 @@ test('of one id sent twice, the first is stored and the second rejected', async 
   expect(records).toEqual([first, other]);
 });
 
-test('a body may fill its limit, but not pass it', async () => {
-  const fitting = aVaultEntry(MAX_BODY_BYTES);
+test('an envelope may fill its 1 MB, but not pass it', async () => {
+  const fitting = aVaultEntry({ envelopeBytes: MAX_ENVELOPE_BYTES });
+  const tooLarge = aVaultEntry({ envelopeBytes: MAX_ENVELOPE_BYTES + 1 });
 
-  const { records, rejections } = await member.sync([aVaultEntry(MAX_BODY_BYTES + 1), fitting]);
+  const { records, rejections } = await member.sync([tooLarge, fitting]);
 
   expect(rejections).toMatchObject([{ index: 0, reason: 'tooLarge' }]);
   expect(records.map(({ id }) => id)).toEqual([fitting.id]);
+});
+
+test('a body over its limit is rejected, though its envelope fits', async () => {
+  const mediaPaths = Array(2000).fill(aMediaPath(member.userId));
+
+  const answer = await member.sync([
+    aVaultEntry({ envelopeBytes: MAX_ENVELOPE_BYTES, mediaPaths }),
+  ]);
+
+  expect(answer.rejections).toMatchObject([{ reason: 'tooLarge' }]);
 });

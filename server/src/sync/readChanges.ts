@@ -1,9 +1,22 @@
-import { MAX_BODY_BYTES, rawRecord, type Rejection } from '@self-care/domain/api/sync';
+import {
+  MAX_BODY_BYTES,
+  MAX_ENVELOPE_BYTES,
+  rawRecord,
+  type Rejection,
+} from '@self-care/domain/api/sync';
 import { readRecord } from '@self-care/domain/sync/readRecord';
 import type { Version } from '@self-care/domain/sync/version';
+import { ownerOf } from '../media/mediaVolume.ts';
 import { pathOf, type RecordKey } from './sealedRecord.ts';
 
-export type Change = RecordKey & { version: Version; json: Buffer };
+export type Change = RecordKey & {
+  /** Its place in the request. */
+  index: number;
+  version: Version;
+  json: Buffer;
+  isDeletion: boolean;
+  mediaPaths: string[];
+};
 type Problem = Omit<Rejection, 'index'>;
 
 const TOO_LARGE: Problem = {
@@ -14,8 +27,12 @@ const REPEATED: Problem = {
   reason: 'repeated',
   message: 'This record was sent twice in one request.',
 };
+const NOT_OWN_FILE: Problem = {
+  reason: 'invalid',
+  message: 'This entry names a file of another account.',
+};
 
-function readChange(input: unknown): Change | Problem {
+function readChange(userId: string, input: unknown, index: number): Change | Problem {
   const raw = rawRecord.safeParse(input);
   if (!raw.success) {
     const field = raw.error.issues[0]?.path[0] ?? 'record';
@@ -31,16 +48,25 @@ function readChange(input: unknown): Change | Problem {
   const mayBeTooLarge = json.length > MAX_BODY_BYTES;
   if (mayBeTooLarge && Buffer.byteLength(JSON.stringify(body)) > MAX_BODY_BYTES) return TOO_LARGE;
 
-  return { collection, id, version, json };
+  const entry = body && 'envelope' in body ? body : null;
+  if (entry && Buffer.byteLength(entry.envelope, 'base64') > MAX_ENVELOPE_BYTES) return TOO_LARGE;
+
+  const mediaPaths = entry?.mediaPaths ?? [];
+  if (mediaPaths.some((path) => ownerOf(path) !== userId)) return NOT_OWN_FILE;
+
+  return { index, collection, id, version, json, isDeletion: body === null, mediaPaths };
 }
 
 /** Reads each change alone, so that a bad one blocks no other. */
-export function readChanges(inputs: unknown[]): { changes: Change[]; rejections: Rejection[] } {
+export function readChanges(
+  userId: string,
+  inputs: unknown[],
+): { changes: Change[]; rejections: Rejection[] } {
   const changes = new Map<string, Change>();
   const rejections: Rejection[] = [];
 
   for (const [index, input] of inputs.entries()) {
-    const result = readChange(input);
+    const result = readChange(userId, input, index);
     if ('reason' in result) rejections.push({ index, ...result });
     else if (changes.has(pathOf(result))) rejections.push({ index, ...REPEATED });
     else changes.set(pathOf(result), result);

@@ -1,4 +1,4 @@
-import { FIRST_CURSOR, MAX_BODY_BYTES } from '@self-care/domain/api/sync';
+import { FIRST_CURSOR, MAX_ENVELOPE_BYTES } from '@self-care/domain/api/sync';
 import { beforeEach, expect, test } from 'vitest';
 import { buildTestServer } from '../../../test/server/buildTestServer.ts';
 import { databaseHolds } from '../../../test/server/databaseHolds.ts';
@@ -92,6 +92,24 @@ test('an expired member still syncs', async () => {
   expect((await member.sync([mood])).records).toEqual([mood]);
 });
 
+test('a sync with no Vault entry takes five statements', async () => {
+  let statements = 0;
+  const countingDb = db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      statements += 1;
+      return result;
+    },
+  });
+  const counted = await (await buildTestServer({ db: countingDb })).signIn();
+  statements = 0;
+
+  await counted.sync(moods(3));
+
+  // The session, the lock, the stored versions, the write and the page.
+  expect(statements).toBe(5);
+});
+
 test('501 changes are refused, with the limit named', async () => {
   const response = await post(moods(501));
 
@@ -100,7 +118,7 @@ test('501 changes are refused, with the limit named', async () => {
 });
 
 test('a request over 4 MB is refused, with the limit named', async () => {
-  const response = await post(Array(3).fill(aVaultEntry(MAX_BODY_BYTES)));
+  const response = await post(Array(3).fill(aVaultEntry({ envelopeBytes: MAX_ENVELOPE_BYTES })));
 
   expect(response.statusCode).toBe(413);
   expect(response.json().message).toBe('That is too much to send at once. The limit is 4 MB.');

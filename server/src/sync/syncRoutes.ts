@@ -5,11 +5,14 @@ import {
   type SyncResponse,
 } from '@self-care/domain/api/sync';
 import type { SignedInApp } from '../auth/requireSession.ts';
-import type { Database } from '../db/database.ts';
+import { listMissing } from '../media/mediaVolume.ts';
+import type { Services } from '../services.ts';
 import { readPage } from './pullQueries.ts';
 import { pushChanges } from './pushChanges.ts';
 import { readChanges } from './readChanges.ts';
 import { unsealRecord } from './sealedRecord.ts';
+
+type SyncServices = Pick<Services, 'db' | 'mediaDir' | 'now'>;
 
 const UNKNOWN_CURSOR: SyncResponse = { status: 'unknownCursor' };
 
@@ -20,20 +23,24 @@ function pageJson(page: Omit<SyncPage, 'records'>, recordsAsJson: string[]): str
 }
 
 /** Sync never checks entitlement, so nothing that a member wrote is ever stranded. */
-export function addSyncRoutes(app: SignedInApp, db: Database): void {
+export function addSyncRoutes(app: SignedInApp, services: SyncServices): void {
+  const { db, mediaDir } = services;
   const options = { schema: { body: syncRequest }, bodyLimit: MAX_SYNC_BYTES };
 
   app.post('/sync', options, async ({ member, body }, reply) => {
-    const { changes, rejections } = readChanges(body.changes);
-    const outcome = await pushChanges(db, member, body.cursor, changes);
-    if (outcome === 'unknownCursor') return UNKNOWN_CURSOR;
+    const { changes, rejections: unreadable } = readChanges(member.id, body.changes);
+    const overflow = await pushChanges(services, member, body.cursor, changes);
+    if (overflow === 'unknownCursor') return UNKNOWN_CURSOR;
 
     const page = await readPage(db, member.id, body.cursor);
     if (page === null) return UNKNOWN_CURSOR;
 
     const { cursor, hasMore } = page;
+    const rejections = [...unreadable, ...overflow];
+    const mediaPaths = changes.flatMap((change) => change.mediaPaths);
+    const missingMedia = await listMissing(mediaDir, mediaPaths);
     const records = page.records.map((record) => unsealRecord(member, record));
     reply.type('application/json');
-    return pageJson({ status: 'ok', rejections, missingMedia: [], cursor, hasMore }, records);
+    return pageJson({ status: 'ok', rejections, missingMedia, cursor, hasMore }, records);
   });
 }
