@@ -4,6 +4,7 @@ import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Fraunces_400Regular } from '@expo-google-fonts/fraunces/400Regular';
 import { Fraunces_500Medium } from '@expo-google-fonts/fraunces/500Medium';
 import type { ThemeChoice } from '@self-care/domain/records/setting';
+import { randomUUID } from 'expo-crypto';
 import { loadAsync } from 'expo-font';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -30,6 +31,9 @@ export const appearance: Appearance = {
     NativeAppearance.setColorScheme(choice);
     void setBackgroundColorAsync(background);
   },
-  hideFromAppSwitcher: () =>
-    Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync(1) : preventScreenCaptureAsync(),
+  hideFromAppSwitcher() {
+    if (Platform.OS === 'ios') return enableAppSwitcherProtectionAsync(1);
+    // The library skips a key that it has seen, though Android may have made a new window since.
+    return preventScreenCaptureAsync(randomUUID());
+  },
 };

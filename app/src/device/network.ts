@@ -1,4 +1,5 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import { appState } from './appState';
 
 export type Network = { isOnline(): boolean; onChange(listener: () => void): () => void };
 
@@ -15,6 +16,8 @@ export function createNetwork(): Network {
     isOnline = isConnected !== false;
     if (isOnline !== wasOnline) for (const listener of listeners) listener();
   });
+  // iOS reports nothing that changes in the background, which could leave the app offline for good.
+  appState.onChange((state) => state === 'active' && refresh());
 
   return {
     isOnline: () => isOnline,
