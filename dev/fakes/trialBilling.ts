@@ -8,4 +8,6 @@ export const trialBilling: Billing = {
     return 'purchased';
   },
   restore: async () => {},
+  manage: async () => {},
+  watchPurchases: () => () => {},
 };

@@ -9,9 +9,17 @@ async function removeDatabase(name: string): Promise<void> {
 
 /** For what a browser lacks. Nothing here is encrypted. */
 export const browserStandIns = {
+  appleSignIn: { isAvailable: false, signIn: async () => 'cancelled' },
   biometrics: {
     checkAvailability: async () => 'available',
     confirmIdentity: async (reason) => window.confirm(reason),
+  },
+  crashes: {
+    onUncaught(report) {
+      const listening = new AbortController();
+      window.addEventListener('error', ({ error }) => report(error, false), listening);
+      return () => listening.abort();
+    },
   },
   databaseFiles: {
     exists: async (name) => localStorage.getItem(name) !== null,
@@ -23,6 +31,7 @@ export const browserStandIns = {
     remove: removeDatabase,
   },
   dialogs: { confirm: async ({ title, message }) => window.confirm(`${title}\n\n${message}`) },
+  keepAwake: () => () => {},
   network: {
     isOnline: () => navigator.onLine,
     onChange(listener) {
@@ -35,6 +44,13 @@ export const browserStandIns = {
   preferenceStore: {
     read: async () => localStorage.getItem('preferences'),
     write: async (json) => localStorage.setItem('preferences', json),
+  },
+  reminders: {
+    checkPermission: async () => 'granted',
+    askPermission: async () => 'granted',
+    replaceAll: async (reminders) => localStorage.setItem('reminders', JSON.stringify(reminders)),
+    list: async () => JSON.parse(localStorage.getItem('reminders') ?? '[]'),
+    onTap: () => () => {},
   },
   secureStore: {
     read: async (name) => localStorage.getItem(name),

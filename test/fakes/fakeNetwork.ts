@@ -7,6 +7,11 @@ export function fakeNetwork(realFetch) {
   const requests = [];
   let isOnline = true;
 
+  function findAnswer(path) {
+    const matches = (pattern) => pattern === path || pattern.test?.(path);
+    return interceptors.get([...interceptors.keys()].find(matches));
+  }
+
   return {
     requests,
     isOnline: () => isOnline,
@@ -15,7 +20,10 @@ export function fakeNetwork(realFetch) {
       isOnline = next;
       listeners.notify();
     },
-    /** `answer` gets a function that sends the real request. Returns a function that stops this. */
+    /**
+     * `path` can be a pattern. `answer` gets a function that sends the real request. Returns a
+     * function that stops this.
+     */
     intercept(path, answer) {
       interceptors.set(path, answer);
       return () => interceptors.delete(path);
@@ -25,9 +33,10 @@ export function fakeNetwork(realFetch) {
     async fetch(url, init) {
       if (!isOnline) throw new TypeError('Network request failed');
       const path = new URL(url).pathname;
-      requests.push({ path, url, body: init.body });
+      requests.push({ path, url, method: init.method, body: init.body });
       const send = () => realFetch(url, init);
-      return interceptors.has(path) ? interceptors.get(path)(send, init) : send();
+      const answer = findAnswer(path);
+      return answer ? answer(send, init) : send();
     },
   };
 }

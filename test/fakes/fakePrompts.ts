@@ -24,3 +24,13 @@ export function fakeDialogs() {
   };
   return dialogs;
 }
+
+/** Set `isAvailable`, and `credentialFor` to turn a nonce into a credential. It starts by cancelling. */
+export function fakeAppleSignIn() {
+  const apple = {
+    isAvailable: false,
+    credentialFor: () => 'cancelled',
+    signIn: async (nonce) => apple.credentialFor(nonce),
+  };
+  return apple;
+}

@@ -1,9 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
 import { App } from '../../app/src/App';
+import { fakeViews } from '../fakes/fakeViews';
 import { onboardedPhone } from './signedInPhone';
 
 export async function launch(phone) {
-  await render(<App services={phone} />);
+  await render(<App services={Object.assign(phone, fakeViews)} />);
   await screen.findByRole('button', { name: 'Need help now' });
   return phone;
 }

@@ -1,20 +1,95 @@
-import type { Receipt } from '@self-care/domain/api/billing';
+import Constants from 'expo-constants';
+import {
+  deepLinkToSubscriptions,
+  ErrorCode,
+  getAvailablePurchases,
+  initConnection,
+  type Purchase,
+  purchaseUpdatedListener,
+  restorePurchases,
+} from 'expo-iap';
 import { MemberError } from '../memberError';
+import { appState } from './appState';
+import { errorCodeOf } from './errorCode';
+import { buy, findOffer } from './store/buying';
+import { type Deliver, findUnfinished, handOver, handOverAll } from './store/delivery';
+import type { Offer } from './store/offers';
 
-/** In the store's own words and currency. */
-export type Offer = { price: string; period: string; freeTrial: string | null };
-
-/** Sends a receipt to our server. The store is told that it was delivered only after that. */
-type Deliver = (receipt: Receipt) => Promise<void>;
+type Outcome = 'purchased' | 'pending' | 'cancelled';
 
 export type Billing = {
   loadOffer(): Promise<Offer>;
-  purchase(deliver: Deliver): Promise<'purchased' | 'pending' | 'cancelled'>;
+  /** `purchaseId` is the account's own UUID for purchases, which the store repeats to our server. */
+  purchase(deliver: Deliver, purchaseId: string): Promise<Outcome>;
   restore(deliver: Deliver): Promise<void>;
+  /** Opens the store's page, where the member can cancel. */
+  manage(): Promise<void>;
+  /** Delivers what completes later or was left unfinished: now, and at each return to the app. */
+  watchPurchases(deliver: Deliver): () => void;
 };
 
-function refuse(): Promise<never> {
-  return Promise.reject(new MemberError('This build has no store, so it cannot take a purchase.'));
+function blameStore(error: unknown): never {
+  if (error instanceof MemberError) throw error;
+  throw new MemberError(
+    'The store couldn’t do that. Check your connection and your store account, then try again.',
+  );
 }
 
-export const storeBilling: Billing = { loadOffer: refuse, purchase: refuse, restore: refuse };
+async function restore(deliver: Deliver): Promise<void> {
+  await initConnection().catch(blameStore);
+  await restorePurchases().catch(blameStore);
+  await handOverAll(await getAvailablePurchases().catch(blameStore), deliver);
+}
+
+async function readRefusal(error: unknown, deliver: Deliver): Promise<Outcome> {
+  const code = errorCodeOf(error);
+  if (code === ErrorCode.UserCancelled) return 'cancelled';
+  if (code === ErrorCode.DeferredPayment || code === ErrorCode.Pending) return 'pending';
+  if (code !== ErrorCode.AlreadyOwned) return blameStore(error);
+
+  const [owned] = await getAvailablePurchases().catch(blameStore);
+  return owned ? complete(owned, deliver) : blameStore(error);
+}
+
+async function complete(purchase: Purchase, deliver: Deliver): Promise<Outcome> {
+  await handOver(purchase, deliver);
+  return purchase.purchaseState === 'pending' ? 'pending' : 'purchased';
+}
+
+function watchPurchases(deliver: Deliver): () => void {
+  // What cannot be delivered stays unfinished with the store, and so is tried again.
+  const tryLater = () => undefined;
+  const catchUp = () =>
+    findUnfinished()
+      .then((unfinished) => handOverAll(unfinished, deliver))
+      .catch(tryLater);
+
+  const updates = purchaseUpdatedListener((purchase) =>
+    handOver(purchase, deliver).catch(tryLater),
+  );
+  const stopWatchingApp = appState.onChange((state) => state === 'active' && catchUp());
+  void catchUp();
+
+  return () => {
+    updates.remove();
+    stopWatchingApp();
+  };
+}
+
+export function createStoreBilling(productId: string): Billing {
+  return {
+    loadOffer: () => findOffer(productId).then(({ offer }) => offer, blameStore),
+    purchase: (deliver, purchaseId) =>
+      buy(productId, purchaseId).then(
+        (purchase) => complete(purchase, deliver),
+        (error) => readRefusal(error, deliver),
+      ),
+    restore,
+    manage: () =>
+      deepLinkToSubscriptions({
+        skuAndroid: productId,
+        packageNameAndroid: Constants.expoConfig?.android?.package,
+      }).catch(blameStore),
+    watchPurchases,
+  };
+}

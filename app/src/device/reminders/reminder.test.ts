@@ -1,0 +1,13 @@
+import { expect, test } from 'vitest';
+import { idOf, reminderOf, systemWeekdayOf } from './reminder';
+
+test.each([
+  { opens: 'mood', localTime: '09:00' },
+  { opens: 'compass', localTime: '18:30', isoWeekday: 7 },
+])('a $opens reminder can be read back from its id', (reminder) => {
+  expect(reminderOf(idOf(reminder))).toEqual(reminder);
+});
+
+test('Monday to Sunday become the system’s weekdays, which start on Sunday', () => {
+  expect([1, 2, 3, 4, 5, 6, 7].map(systemWeekdayOf)).toEqual([2, 3, 4, 5, 6, 7, 1]);
+});

@@ -1,0 +1,76 @@
+import {
+  addNotificationResponseReceivedListener,
+  clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  type NotificationResponse,
+  requestPermissionsAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
+import { type Reminder, reminderOf } from './reminder';
+import { createChannel, replaceSchedule } from './schedule';
+
+/** Local notifications only. Nothing here asks for a push token, so no host is ever called. */
+export type Reminders = {
+  checkPermission(): Promise<'granted' | 'canAsk' | 'denied'>;
+  askPermission(): Promise<'granted' | 'denied'>;
+  /** Call it whenever the app opens: Android forgets at a force stop, and misses a new zone. */
+  replaceAll(reminders: Reminder[]): Promise<void>;
+  list(): Promise<Reminder[]>;
+  /** A tap that came while nobody listened, such as the one that opened the app, comes at once. */
+  onTap(listener: (opens: Reminder['opens']) => void): () => void;
+};
+
+/** A member who is in the app needs no reminding, and a banner would cover the help button. */
+const UNSEEN = {
+  shouldShowBanner: false,
+  shouldShowList: false,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
+
+const onTap: Reminders['onTap'] = (listener) => {
+  function handle({ notification }: NotificationResponse): void {
+    clearLastNotificationResponse();
+    listener(reminderOf(notification.request.identifier).opens);
+  }
+
+  const taps = addNotificationResponseReceivedListener(handle);
+  const missed = getLastNotificationResponse();
+  if (missed) handle(missed);
+  return () => taps.remove();
+};
+
+export function createReminders(): Reminders {
+  setNotificationHandler({ handleNotification: async () => UNSEEN });
+  let lastChange = Promise.resolve();
+
+  return {
+    async checkPermission() {
+      const { status, granted, canAskAgain } = await getPermissionsAsync();
+      if (status === 'granted') return 'granted';
+      // Android's status is "denied" even before the first asking.
+      return canAskAgain && !granted ? 'canAsk' : 'denied';
+    },
+    async askPermission() {
+      // Android shows its prompt only to an app that has a channel.
+      await createChannel();
+      const { status } = await requestPermissionsAsync({
+        ios: { allowAlert: true, allowSound: true },
+      });
+      return status === 'granted' ? 'granted' : 'denied';
+    },
+    replaceAll(reminders) {
+      // In turn, or two changes at once would leave a mix of both.
+      const replace = () => replaceSchedule(reminders);
+      lastChange = lastChange.then(replace, replace);
+      return lastChange;
+    },
+    async list() {
+      const scheduled = await getAllScheduledNotificationsAsync();
+      return scheduled.map(({ identifier }) => reminderOf(identifier));
+    },
+    onTap,
+  };
+}
