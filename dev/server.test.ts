@@ -11,7 +11,8 @@ const SHARED_DATABASE = databaseUrlOf(reserveDatabaseName());
 
 function runDevServer({ DATABASE_URL = SHARED_DATABASE, yaml = moduleYaml('rest') } = {}) {
   const CONTENT_DIR = temporaryFolder({ 'cbt/rest.yaml': yaml });
-  return runNode(['dev/server.ts'], { DATABASE_URL, CONTENT_DIR, PORT: '0' });
+  const MEDIA_DIR = temporaryFolder();
+  return runNode(['dev/server.ts'], { DATABASE_URL, CONTENT_DIR, MEDIA_DIR, PORT: '0' });
 }
 
 async function signInTo(server) {

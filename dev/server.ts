@@ -15,6 +15,7 @@ import type { Services } from '../server/src/services.ts';
 import { allowPreview } from './allowPreview.ts';
 import { chooseGuide } from './chooseGuide.ts';
 import { prepareDevDatabase } from './database.ts';
+import { fakeAppleSignIn } from './fakes/fakeAppleSignIn.ts';
 import { createFakeAuth, TEST_SIGN_IN } from './fakes/fakeAuth.ts';
 import { fakeMasterKey as masterKey } from './fakes/fakeMasterKey.ts';
 import { createFakeReceipts } from './fakes/fakeReceipts.ts';
@@ -40,6 +41,7 @@ await runCommand(async () => {
   const services: Services = {
     db,
     auth: createFakeAuth({ db, masterKey, now }),
+    appleSignIn: fakeAppleSignIn,
     ...chooseGuide(settings),
     receipts: createFakeReceipts(now),
     mediaDir: settings.MEDIA_DIR,

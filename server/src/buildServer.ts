@@ -1,8 +1,12 @@
 import { addAccountRoutes } from './account/accountRoutes.ts';
+import { addAppleSignInRoutes } from './auth/apple/appleRoutes.ts';
 import { addSignInRoutes, addSignOutRoutes } from './auth/authRoutes.ts';
 import { requireSession, type SignedInApp } from './auth/requireSession.ts';
 import { addBillingRoutes } from './billing/billingRoutes.ts';
 import { addContentRoutes } from './content/contentRoutes.ts';
+import { addDeletionPageRoutes } from './deletion/deletionPageRoutes.ts';
+import { repeatDeletions } from './deletion/repeatDeletions.ts';
+import { addErrorReportRoutes } from './errorReports/errorReportRoutes.ts';
 import { addGuideRoutes } from './guide/guideRoutes.ts';
 import { type App, createApp } from './http/createApp.ts';
 import { addHealthRoutes } from './http/healthRoutes.ts';
@@ -15,10 +19,14 @@ import { addSyncRoutes } from './sync/syncRoutes.ts';
 export async function buildServer(services: Services): Promise<App> {
   const { db, masterKey } = services;
   await checkMasterKey(db, masterKey);
+  await repeatDeletions(services);
 
   const app = await createApp(services);
   addHealthRoutes(app, db);
   addSignInRoutes(app, services);
+  addAppleSignInRoutes(app, services);
+  addErrorReportRoutes(app, services);
+  await app.register(async (scope: App) => addDeletionPageRoutes(scope, services));
 
   await app.register(async (signedIn: SignedInApp) => {
     requireSession(signedIn, db, masterKey);

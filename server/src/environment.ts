@@ -2,6 +2,7 @@ import { createSecretKey } from 'node:crypto';
 import { statSync } from 'node:fs';
 import { z } from 'zod';
 import { KEY_BYTES } from './keys/masterKey.ts';
+import { storeSettings } from './storeSettings.ts';
 
 const KEY_FORMAT = `must be ${KEY_BYTES} bytes in base64, as from \`openssl rand -base64 32\``;
 const PROXY_FORMAT = 'must list IP addresses, CIDR ranges, loopback or uniquelocal, with commas';
@@ -49,6 +50,7 @@ export const serverSettings = z.object({
   ...dataSettings.shape,
   ...guideSettings.shape,
   ...listenSettings.shape,
+  ...storeSettings.shape,
   MEDIA_DIR: existingFolder,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
   SMTP_REQUIRE_TLS: z.stringbool('must be true or false').default(true),

@@ -6,12 +6,19 @@ import { createTestDatabase, openOwnDatabase } from '../../test/server/openTestD
 import { productionEnvironment } from '../../test/server/productionEnvironment.ts';
 import { LOOPBACK_URL, runNode } from '../../test/server/runNode.ts';
 import { startMailServer } from '../../test/server/startMailServer.ts';
+import { temporaryFolder } from '../../test/server/temporaryFolder.ts';
 
 const MAIN = 'server/src/main.ts';
 const DATABASE_URL = await createTestDatabase();
 
 function runMain(changes = {}) {
-  return runNode([MAIN], { ...productionEnvironment, DATABASE_URL, PORT: '0', ...changes });
+  return runNode([MAIN], {
+    ...productionEnvironment,
+    DATABASE_URL,
+    MEDIA_DIR: temporaryFolder(),
+    PORT: '0',
+    ...changes,
+  });
 }
 
 async function signInOnAnotherServer() {

@@ -1,3 +1,4 @@
+import { createAppleSignIn } from './auth/apple/createAppleSignIn.ts';
 import { createEmailCodeAuth } from './auth/emailCodeAuth.ts';
 import { createSmtpDelivery } from './auth/smtpDelivery.ts';
 import { closedStore } from './billing/receipts.ts';
@@ -34,6 +35,13 @@ await runCommand(async () => {
   const services = {
     db,
     auth: createEmailCodeAuth({ db, masterKey, now, deliverCode }),
+    appleSignIn: createAppleSignIn({
+      bundleId: settings.APPLE_BUNDLE_ID,
+      teamId: settings.APPLE_TEAM_ID,
+      keyId: settings.APPLE_SIGN_IN_KEY_ID,
+      privateKey: settings.APPLE_SIGN_IN_KEY,
+      now,
+    }),
     guideModel: createOpenAiGuideModel({
       baseUrl: settings.GUIDE_BASE_URL,
       apiKey: settings.GUIDE_API_KEY,

@@ -3,6 +3,7 @@ import { buildTestServer } from '../../test/server/buildTestServer.ts';
 import { createTestDatabase, openOwnDatabase } from '../../test/server/openTestDatabase.ts';
 import { productionEnvironment } from '../../test/server/productionEnvironment.ts';
 import { runNode } from '../../test/server/runNode.ts';
+import { countErrorReport } from './errorReports/errorReportQueries.ts';
 import { countReferral } from './guide/referralQueries.ts';
 
 async function reportOnNewDatabase(text) {
@@ -16,10 +17,16 @@ async function reportOnNewDatabase(text) {
   return { db, print: () => runNode(['server/src/printReports.ts'], environment).ended };
 }
 
-test('it prints reports and referral counts, and nobody’s identity', async () => {
+test('it prints reports, referral counts and app errors, and nobody’s identity', async () => {
   const { db, print } = await reportOnNewDatabase('That was cold.\nVery cold.');
   await countReferral(db, 'high', new Date('2027-01-09T23:59Z'));
   await countReferral(db, 'possible', new Date('2027-01-10T00:00Z'));
+  const frames = [
+    { line: 1, column: 20 },
+    { line: 1, column: 300 },
+  ];
+  const report = { code: 'sync', platform: 'ios', appVersion: '1.0.0', frames };
+  await countErrorReport(db, report, new Date('2027-01-10T00:00Z'));
 
   const { stdout } = await print();
 
@@ -33,6 +40,10 @@ test('it prints reports and referral counts, and nobody’s identity', async () 
     'Crisis referrals: 2',
     '  2027-01-09  high      1',
     '  2027-01-10  possible  1',
+    '',
+    'App errors: 1',
+    '  2027-01-10  ios 1.0.0  sync  1',
+    '    1:20 1:300',
   ]);
 });
 

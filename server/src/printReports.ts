@@ -1,7 +1,8 @@
-// Prints the replies that members reported, and the daily counts of crisis referrals.
+// Prints the replies that members reported, and daily counts of crisis referrals and app errors.
 // Run it with the server's DATABASE_URL and MASTER_KEY: node server/src/printReports.ts
 import { openDatabase } from './db/database.ts';
 import { dataSettings, readEnvironment } from './environment.ts';
+import { listErrorReports } from './errorReports/errorReportQueries.ts';
 import { listReferralCounts } from './guide/referralQueries.ts';
 import { listReports } from './guide/reportQueries.ts';
 import { checkMasterKey } from './keys/masterKey.ts';
@@ -13,6 +14,10 @@ import { utcDayOf } from './utcDay.ts';
 function quote(text: string): string {
   const lines = text.split(/\r?\n/);
   return lines.map((line) => `  > ${line.replace(/\p{Control}/gu, ' ')}`).join('\n');
+}
+
+function totalOf(rows: { count: number }[]): number {
+  return rows.reduce((sum, { count }) => sum + count, 0);
 }
 
 await runCommand(async () => {
@@ -27,9 +32,14 @@ await runCommand(async () => {
   }
 
   const referrals = await listReferralCounts(db);
-  const total = referrals.reduce((sum, { count }) => sum + count, 0);
-  console.log(`\nCrisis referrals: ${total}`);
+  console.log(`\nCrisis referrals: ${totalOf(referrals)}`);
   for (const { day, riskFlag, count } of referrals) {
     console.log(`  ${day}  ${riskFlag.padEnd('possible'.length)}  ${count}`);
+  }
+
+  const errors = await listErrorReports(db);
+  console.log(`\nApp errors: ${totalOf(errors)}`);
+  for (const { day, build, code, count, frames } of errors) {
+    console.log(`  ${day}  ${build}  ${code}  ${count}\n    ${frames}`);
   }
 });

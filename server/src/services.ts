@@ -1,4 +1,5 @@
 import type { KeyObject } from 'node:crypto';
+import type { AppleSignIn } from './auth/apple/appleSignIn.ts';
 import type { AuthService } from './auth/authService.ts';
 import type { Receipts } from './billing/receipts.ts';
 import type { Database } from './db/database.ts';
@@ -10,6 +11,7 @@ import type { Log } from './log.ts';
 export type Services = {
   db: Database;
   auth: AuthService;
+  appleSignIn: AppleSignIn;
   guideModel: GuideModel;
   /** Who runs the model. A member's consent counts only while it names this provider. */
   guideProvider: string;

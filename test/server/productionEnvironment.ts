@@ -1,11 +1,14 @@
-import { tmpdir } from 'node:os';
+import { generateKeyPairSync } from 'node:crypto';
 import { fakeMasterKey } from '../../dev/fakes/fakeMasterKey.ts';
+
+const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+const SELF_MADE_KEY = privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
 
 /** Every setting that the server requires. A test replaces each address that it means to use. */
 export const productionEnvironment = {
   DATABASE_URL: 'postgresql://database.invalid/self_care',
   MASTER_KEY: fakeMasterKey.export().toString('base64'),
-  MEDIA_DIR: tmpdir(),
+  MEDIA_DIR: '.',
   SMTP_URL: 'smtp://mail.invalid',
   MAIL_FROM: 'Self Care <hello@example.com>',
   GUIDE_BASE_URL: 'https://model.invalid/v1',
@@ -13,4 +16,8 @@ export const productionEnvironment = {
   GUIDE_MODEL: 'test-model',
   GUIDE_PROVIDER: 'Example AI',
   TRUSTED_PROXIES: 'loopback',
+  APPLE_BUNDLE_ID: 'com.example.selfcare',
+  APPLE_TEAM_ID: 'TEAM',
+  APPLE_SIGN_IN_KEY_ID: 'KEY',
+  APPLE_SIGN_IN_KEY: SELF_MADE_KEY,
 };

@@ -39,6 +39,17 @@ test('it serves the real library', async () => {
   expect(modules.map(({ id }) => id)).toContain('doing-comes-first');
 });
 
+test('Apple’s stand-in takes claims as JSON for an identity token', async () => {
+  const { userId } = await signIn();
+  const { nonce } = await (await fetch(`${url}/auth/apple/nonce`, { method: 'POST' })).json();
+  const identityToken = JSON.stringify({ sub: 'sam', nonce, email, email_verified: true });
+  const body = { identityToken, authorizationCode: 'any' };
+
+  const response = await callServer(`${url}/auth/apple/session`, { body });
+
+  expect(await response.json()).toMatchObject({ userId });
+});
+
 test('stopping drops the database', async () => {
   const server = await startServer();
   onTestFinished(server.stop);

@@ -1,4 +1,5 @@
 import { addHours } from 'date-fns/addHours';
+import { fakeAppleSignIn } from '../../dev/fakes/fakeAppleSignIn.ts';
 import { fakeGuideModel } from '../../dev/fakes/fakeGuideModel.ts';
 import { fakeMasterKey as masterKey } from '../../dev/fakes/fakeMasterKey.ts';
 import { logErrors } from '../../dev/logErrors.ts';
@@ -34,6 +35,7 @@ export function createTestServices({ db, mediaDir, now, mailbox, sendLimits }: O
   return {
     db,
     auth: createEmailCodeAuth({ db, masterKey, now, deliverCode, sendLimits }),
+    appleSignIn: fakeAppleSignIn,
     guideModel: fakeGuideModel,
     guideProvider: 'Test AI',
     receipts: { verify: async ({ token }) => subscriptionThatIs(token, now()) },

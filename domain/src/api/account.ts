@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { entitlement } from './billing.ts';
 
-/** GET /account */
+/**
+ * GET /account. DELETE /account deletes it and answers 204. From then on each of its tokens gets
+ * `accountDeleted` on every route, that one included, and a phone that hears it erases its copy.
+ */
 export const account = z.object({
   email: z.string().nullable(),
   entitlement,

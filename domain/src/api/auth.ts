@@ -33,9 +33,26 @@ export const signInCode = z
 /** POST /auth/email/code, which answers 204 whether or not the address has an account. */
 export const codeRequest = z.object({ email: emailAddress });
 
-/** POST /auth/email/session */
+/** POST /auth/email/session, which answers with a `session` or refuses with `wrongCode`. */
 export const emailSignInRequest = z.object({ email: emailAddress, code: signInCode });
 
+/**
+ * POST /auth/apple/nonce, with no body. Give the nonce to Apple's sheet as it is, unhashed. It works
+ * once, for 10 minutes, so ask for a new one before each try.
+ */
+export const appleNonce = z.object({ nonce: z.string() });
+
+/** POST /auth/apple/session, which answers with a `session` or refuses with `appleRefused`. */
+export const appleCredential = z.object({
+  identityToken: z.string().min(1).max(10_000),
+  authorizationCode: z.string().min(1).max(1000),
+});
+
+/**
+ * Send the token as a Bearer header. DELETE /auth/session signs this phone out, and
+ * DELETE /auth/other-sessions every other. Both answer 204.
+ */
 export const session = z.object({ token: z.string(), userId: z.uuid() });
 
+export type AppleCredential = z.infer<typeof appleCredential>;
 export type Session = z.infer<typeof session>;

@@ -12,6 +12,7 @@ export type ErrorCode =
   | 'notFound'
   | 'tooManyRequests'
   | 'wrongCode'
+  | 'appleRefused'
   | 'sessionRefused'
   | 'accountDeleted'
   | 'subscriptionNeeded'

@@ -1,12 +1,13 @@
 import { type KeyObject, randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import { createWrappedKey } from '../keys/memberKey.ts';
 
-/** Gives the user id for an address that has been proved. */
+/** Gives the user id for an address that has been proved. With none, the user is always new. */
 export async function findOrCreateUser(
   db: Database,
   masterKey: KeyObject,
-  email: string,
+  email: string | null,
   now: Date,
 ): Promise<string> {
   const id = randomUUID();
@@ -18,6 +19,24 @@ export async function findOrCreateUser(
     .returning('id')
     .executeTakeFirstOrThrow();
   return user.id;
+}
+
+export async function findUserId(db: Database, email: string): Promise<string | undefined> {
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return user?.id;
+}
+
+export async function listExistingUserIds(db: Database, userIds: string[]): Promise<string[]> {
+  const users = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', sql<string>`any(${userIds})`)
+    .execute();
+  return users.map(({ id }) => id);
 }
 
 /** Holds the lock that a push takes, until the transaction ends. Gives false with no account. */
@@ -38,4 +57,14 @@ export async function readEmail(db: Database, userId: string): Promise<string | 
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   return user.email;
+}
+
+/** Frees the account's address for a new account. */
+export async function detachAccount(tx: Database, userId: string): Promise<void> {
+  await tx.updateTable('users').set({ email: null }).where('id', '=', userId).execute();
+}
+
+/** Every other row of the member's goes with this one. */
+export async function deleteUser(db: Database, userId: string): Promise<void> {
+  await db.deleteFrom('users').where('id', '=', userId).execute();
 }

@@ -121,6 +121,19 @@ test('signing out ends that phone’s session and no other', async () => {
   expect((await tablet.get('/account')).statusCode).toBe(200);
 });
 
+test('signing out other phones ends every session of that member’s but this one', async () => {
+  const server = await buildTestServer({ db });
+  const [phone, stranger] = [await server.signIn(), await server.signIn()];
+  server.passTime({ minutes: 1 });
+  const tablet = await server.signIn(phone.email);
+
+  await phone.delete('/auth/other-sessions');
+
+  expect((await tablet.get('/account')).statusCode).toBe(401);
+  expect((await phone.get('/account')).statusCode).toBe(200);
+  expect((await stranger.get('/account')).statusCode).toBe(200);
+});
+
 test('signing out works with a content type and no body', async () => {
   const server = await buildTestServer({ db });
   const member = await server.signIn();

@@ -43,6 +43,10 @@ export async function forgetLastSend(db: Database, emailHash: Buffer): Promise<v
     .execute();
 }
 
+export async function deleteCodeState(db: Database, emailHash: Buffer): Promise<void> {
+  await db.deleteFrom('sign_in_codes').where('email_hash', '=', emailHash).execute();
+}
+
 export async function deleteCodesExpiredBefore(db: Database, time: Date): Promise<void> {
   await db.deleteFrom('sign_in_codes').where('expires_at', '<', time).execute();
 }

@@ -1,8 +1,8 @@
-import { createHmac, type KeyObject, randomInt, timingSafeEqual } from 'node:crypto';
+import { type KeyObject, randomInt, timingSafeEqual } from 'node:crypto';
 import type { Database } from '../db/database.ts';
 import { Refusal } from '../http/refusal.ts';
-import { deriveKey } from '../keys/masterKey.ts';
 import type { AuthService, DeliverCode } from './authService.ts';
+import { codeHash } from './codeHash.ts';
 import {
   deleteCodesExpiredBefore,
   forgetLastSend,
@@ -27,12 +27,7 @@ type Options = {
 /** Knows nothing of accounts, so no answer can show whether an address has one. */
 export function createEmailCodeAuth(options: Options): AuthService {
   const { db, masterKey, now, deliverCode, sendLimits = rules.SEND_LIMITS } = options;
-  const hashKey = deriveKey(masterKey, 'sign-in codes');
-
-  // The hash is keyed, since anyone with a database dump could try a million plain ones.
-  function hash(...parts: string[]): Buffer {
-    return createHmac('sha256', hashKey).update(parts.join(' ')).digest();
-  }
+  const hash = (...parts: string[]): Buffer => codeHash(masterKey, ...parts);
 
   function reasonNotToSend(state: rules.CodeState): string | null {
     if (rules.isLockedOut(state, now())) return LOCKED_OUT;

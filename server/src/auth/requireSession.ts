@@ -4,7 +4,7 @@ import type { Database } from '../db/database.ts';
 import type { App } from '../http/createApp.ts';
 import { Refusal } from '../http/refusal.ts';
 import { type Member, unwrapMember } from '../keys/memberKey.ts';
-import { findSessionUser } from './sessionQueries.ts';
+import { findSessionUser, isDeletedToken } from './sessionQueries.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -22,13 +22,19 @@ export function bearerTokenOf({ headers }: FastifyRequest): string {
   return headers.authorization?.match(/^Bearer (\S+)$/i)?.[1] ?? '';
 }
 
+async function refusalOf(db: Database, token: string): Promise<Refusal> {
+  if (await isDeletedToken(db, token)) return new Refusal('accountDeleted', ACCOUNT_DELETED);
+  return new Refusal('sessionRefused', 'Please sign in again.');
+}
+
 export function requireSession(scope: App, db: Database, masterKey: KeyObject): void {
   scope.decorateRequest('member');
 
   // preParsing comes after the rate limit, which onRequest would escape, and before the body.
   scope.addHook('preParsing', async (request) => {
-    const user = await findSessionUser(db, bearerTokenOf(request));
-    if (!user) throw new Refusal('sessionRefused', 'Please sign in again.');
+    const token = bearerTokenOf(request);
+    const user = await findSessionUser(db, token);
+    if (!user) throw await refusalOf(db, token);
     request.member = unwrapMember(masterKey, user.id, user.wrappedKey);
   });
 }

@@ -9,6 +9,7 @@ import { records } from './migrations/002-records.ts';
 import { guide } from './migrations/003-guide.ts';
 import { content } from './migrations/004-content.ts';
 import { media } from './migrations/005-media.ts';
+import { appleDeletionErrors } from './migrations/006-apple-deletion-errors.ts';
 
 /** Add to the end. A migration that has been released never changes. */
 const migrations: Record<string, Migration> = {
@@ -17,6 +18,7 @@ const migrations: Record<string, Migration> = {
   '003-guide': guide,
   '004-content': content,
   '005-media': media,
+  '006-apple-deletion-errors': appleDeletionErrors,
 };
 
 async function migrateJobQueue(databaseUrl: string, log: Log): Promise<void> {

@@ -45,4 +45,8 @@ export type Tables = {
     unnamed_since: Date | null;
   };
   media_names: { user_id: string; entry_id: string; path: string };
+  apple_nonces: { nonce_hash: Buffer; expires_at: Date };
+  apple_ids: { subject: string; user_id: string; sealed_token: string };
+  deleted_sessions: { token_hash: Buffer };
+  error_reports: { day: string; code: string; build: string; frames: string; count: number };
 };

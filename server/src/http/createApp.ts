@@ -4,13 +4,13 @@ import rateLimit from '@fastify/rate-limit';
 import { fastify } from 'fastify';
 import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { errorLine } from '../log.ts';
 import type { Services } from '../services.ts';
 import { compileValidator } from './compileValidator.ts';
 import { perMinute } from './rateLimits.ts';
 import { Refusal } from './refusal.ts';
-import { refusalFor } from './refusalFor.ts';
+import { loggedRefusalFor } from './refusalFor.ts';
 import { refuseBrokenHttp } from './refuseBrokenHttp.ts';
+import { routeOf } from './routeOf.ts';
 
 export type App = FastifyInstance<
   Server,
@@ -22,16 +22,10 @@ export type App = FastifyInstance<
 
 type AppServices = Pick<Services, 'log' | 'rateLimits' | 'trustedProxies'>;
 
-/** The route's pattern, never the URL that was asked for. */
-function routeOf({ method, routeOptions }: FastifyRequest): string {
-  return `${method} ${routeOptions.url ?? '(no route)'}`;
-}
-
 /** A Fastify app with all that routes share: validation, refusals, logging and limits. */
 export async function createApp({ log, rateLimits, trustedProxies }: AppServices): Promise<App> {
   function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-    const { status, body, cause } = refusalFor(error, request);
-    if (cause) log(errorLine(routeOf(request), cause));
+    const { status, body } = loggedRefusalFor(error, request, log);
     reply.status(status).send(body);
   }
 

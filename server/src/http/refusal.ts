@@ -3,6 +3,7 @@ import type { ErrorCode } from '@self-care/domain/api/errors';
 const statuses: Record<ErrorCode, number> = {
   invalidRequest: 400,
   wrongCode: 400,
+  appleRefused: 400,
   // A 401 signs the phone out, so no other refusal may use it.
   sessionRefused: 401,
   subscriptionNeeded: 402,

@@ -1,5 +1,7 @@
 import type { FastifyRequest } from 'fastify';
+import { errorLine, type Log } from '../log.ts';
 import { Refusal } from './refusal.ts';
+import { routeOf } from './routeOf.ts';
 
 const MB = 1024 * 1024;
 
@@ -18,7 +20,7 @@ const malformations = new Map([
 ]);
 
 /** Chooses the answer to any error. An unexpected one gives nothing of itself away. */
-export function refusalFor(error: unknown, request: FastifyRequest): Refusal {
+function refusalFor(error: unknown, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
 
   const code = error instanceof Error && 'code' in error ? String(error.code) : '';
@@ -38,4 +40,10 @@ export function refusalFor(error: unknown, request: FastifyRequest): Refusal {
 
   const apology = 'Something went wrong on our side. Try again in a moment.';
   return new Refusal('serverError', apology, { cause: error });
+}
+
+export function loggedRefusalFor(error: unknown, request: FastifyRequest, log: Log): Refusal {
+  const refusal = refusalFor(error, request);
+  if (refusal.cause) log(errorLine(routeOf(request), refusal.cause));
+  return refusal;
 }
