@@ -18,7 +18,7 @@ import { prepareDevDatabase } from './database.ts';
 import { fakeAppleSignIn } from './fakes/fakeAppleSignIn.ts';
 import { createFakeAuth, TEST_SIGN_IN } from './fakes/fakeAuth.ts';
 import { fakeMasterKey as masterKey } from './fakes/fakeMasterKey.ts';
-import { createFakeReceipts } from './fakes/fakeReceipts.ts';
+import { createFakeStores, sevenDayTrial } from './fakes/fakeStores.ts';
 import { logErrors } from './logErrors.ts';
 import { runPublisher } from './runPublisher.ts';
 
@@ -43,7 +43,7 @@ await runCommand(async () => {
     auth: createFakeAuth({ db, masterKey, now }),
     appleSignIn: fakeAppleSignIn,
     ...chooseGuide(settings),
-    receipts: createFakeReceipts(now),
+    stores: createFakeStores(() => sevenDayTrial(now())),
     mediaDir: settings.MEDIA_DIR,
     masterKey,
     now,

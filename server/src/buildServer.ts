@@ -2,7 +2,7 @@ import { addAccountRoutes } from './account/accountRoutes.ts';
 import { addAppleSignInRoutes } from './auth/apple/appleRoutes.ts';
 import { addSignInRoutes, addSignOutRoutes } from './auth/authRoutes.ts';
 import { requireSession, type SignedInApp } from './auth/requireSession.ts';
-import { addBillingRoutes } from './billing/billingRoutes.ts';
+import { addNotificationRoutes, addPurchaseRoutes } from './billing/billingRoutes.ts';
 import { addContentRoutes } from './content/contentRoutes.ts';
 import { addDeletionPageRoutes } from './deletion/deletionPageRoutes.ts';
 import { repeatDeletions } from './deletion/repeatDeletions.ts';
@@ -25,6 +25,7 @@ export async function buildServer(services: Services): Promise<App> {
   addHealthRoutes(app, db);
   addSignInRoutes(app, services);
   addAppleSignInRoutes(app, services);
+  addNotificationRoutes(app, services);
   addErrorReportRoutes(app, services);
   await app.register(async (scope: App) => addDeletionPageRoutes(scope, services));
 
@@ -32,7 +33,7 @@ export async function buildServer(services: Services): Promise<App> {
     requireSession(signedIn, db, masterKey);
     addSignOutRoutes(signedIn, db);
     addAccountRoutes(signedIn, services);
-    addBillingRoutes(signedIn, services);
+    addPurchaseRoutes(signedIn, services);
     addSyncRoutes(signedIn, services);
     addGuideRoutes(signedIn, services);
     addContentRoutes(signedIn, services);

@@ -20,6 +20,12 @@ test('a key that ends in a newline is the same key', () => {
   expect(MASTER_KEY.equals(read().MASTER_KEY)).toBe(true);
 });
 
+test('a .p8 key written on one line is the same key', () => {
+  const oneLine = productionEnvironment.APP_STORE_KEY.replaceAll('\n', '\\n');
+
+  expect(read({ APP_STORE_KEY: oneLine }).APP_STORE_KEY.equals(read().APP_STORE_KEY)).toBe(true);
+});
+
 test('proxies are listed with commas', () => {
   const { TRUSTED_PROXIES } = read({ TRUSTED_PROXIES: '10.0.0.0/8, ::1,loopback' });
 
@@ -35,6 +41,11 @@ test.each([
   ['MAIL_FROM', 'Self Care'],
   ['GUIDE_BASE_URL', 'model.invalid'],
   ['TRUSTED_PROXIES', 'everyone'],
+  ['MEDIA_DIR', 'not/mounted'],
+  ['APP_STORE_KEY', 'AuthKey_ABC.p8'],
+  ['APP_STORE_APP_ID', 'com.example.selfcare'],
+  ['APP_STORE_ROOTS', 'AppleRootCA-G3.cer'],
+  ['GOOGLE_SERVICE_ACCOUNT', '{"private_key":"secret"'],
   ['PORT', 'eighty'],
   ['PORT', '70000'],
 ])('%s=%s is refused by name, without being quoted', (name, value) => {

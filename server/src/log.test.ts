@@ -9,7 +9,7 @@ const db = await openTestDatabase();
 const SECRET = 'nobody-knows-this';
 
 /** Fails with a real PostgreSQL error that quotes the receipt. */
-const receipts = { verify: ({ token }) => sql`select ${token}::integer`.execute(db) };
+const stores = { apple: { verify: (token) => sql`select ${token}::integer`.execute(db) } };
 
 test('a request is logged by its route, status and time alone', async () => {
   const { app, logLines } = await buildTestServer({ db });
@@ -21,8 +21,8 @@ test('a request is logged by its route, status and time alone', async () => {
   ]);
 });
 
-test('no line holds a member’s text, address, IP or token, even on a 500', async () => {
-  const server = await buildTestServer({ db, receipts });
+test('no line holds a member’s text, address, IP or token, even on a failure', async () => {
+  const server = await buildTestServer({ db, stores });
   const member = await server.signIn();
 
   await member.sync([aMood({ note: SECRET })]);
@@ -31,14 +31,14 @@ test('no line holds a member’s text, address, IP or token, even on a 500', asy
   await member.post('/billing/purchases', { store: 'apple', token: `${SECRET} ${member.email}` });
 
   const log = JSON.stringify(server.logLines);
-  expect(log).toContain('"status":500');
+  expect(log).toContain('"status":503');
   for (const secret of [SECRET, member.email, member.token, member.userId, '127.0.0.1']) {
     expect(log).not.toContain(secret);
   }
 });
 
-test('a 500 is logged with the error’s kind, code and place', async () => {
-  const server = await buildTestServer({ db, receipts });
+test('a failure is logged with the error’s kind, code and place', async () => {
+  const server = await buildTestServer({ db, stores });
   const member = await server.signIn();
 
   await member.post('/billing/purchases', { store: 'apple', token: SECRET });

@@ -1,7 +1,7 @@
 import type { KeyObject } from 'node:crypto';
 import type { AppleSignIn } from './auth/apple/appleSignIn.ts';
 import type { AuthService } from './auth/authService.ts';
-import type { Receipts } from './billing/receipts.ts';
+import type { Store, StoreName } from './billing/store.ts';
 import type { Database } from './db/database.ts';
 import type { GuideModel } from './guide/guideModel.ts';
 import type { RateLimits } from './http/rateLimits.ts';
@@ -15,7 +15,7 @@ export type Services = {
   guideModel: GuideModel;
   /** Who runs the model. A member's consent counts only while it names this provider. */
   guideProvider: string;
-  receipts: Receipts;
+  stores: Record<StoreName, Store>;
   /** A folder that every server shares. */
   mediaDir: string;
   masterKey: KeyObject;

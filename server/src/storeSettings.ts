@@ -1,4 +1,4 @@
-import { createPrivateKey, type KeyObject } from 'node:crypto';
+import { createPrivateKey, type KeyObject, X509Certificate } from 'node:crypto';
 import { z } from 'zod';
 
 /** A setting that is usable only if `read` takes it without throwing. */
@@ -24,6 +24,16 @@ function readAppleKey(text: string): KeyObject {
   return key;
 }
 
+function readCertificates(text: string): Buffer[] {
+  return text.split(',').map((base64) => new X509Certificate(Buffer.from(base64, 'base64')).raw);
+}
+
+function readServiceAccount(text: string): { email: string; key: string } {
+  const file = z.object({ client_email: z.string(), private_key: z.string() });
+  const { client_email, private_key } = file.parse(JSON.parse(text));
+  return { email: client_email, key: private_key };
+}
+
 const appleKey = readWith(readAppleKey, 'must be the text of a .p8 key from Apple');
 
 /** What Apple and Google need to know the app by. */
@@ -32,4 +42,18 @@ export const storeSettings = z.object({
   APPLE_TEAM_ID: z.string(),
   APPLE_SIGN_IN_KEY_ID: z.string(),
   APPLE_SIGN_IN_KEY: appleKey,
+
+  APP_STORE_APP_ID: z
+    .string()
+    .regex(/^\d+$/, 'must be the app’s numeric Apple ID')
+    .transform(Number),
+  APP_STORE_ISSUER_ID: z.string(),
+  APP_STORE_KEY_ID: z.string(),
+  APP_STORE_KEY: appleKey,
+  APP_STORE_ROOTS: readWith(readCertificates, 'must be .cer files in base64, with commas between'),
+
+  GOOGLE_PACKAGE_NAME: z.string(),
+  GOOGLE_SERVICE_ACCOUNT: readWith(readServiceAccount, 'must be the text of a JSON key file'),
+  GOOGLE_PUSH_AUDIENCE: z.string(),
+  GOOGLE_PUSH_ACCOUNT: z.email('must be a service account’s address'),
 });

@@ -1,8 +1,10 @@
-import { generateKeyPairSync } from 'node:crypto';
+import { generateKeyPairSync, X509Certificate } from 'node:crypto';
+import { rootCertificates } from 'node:tls';
 import { fakeMasterKey } from '../../dev/fakes/fakeMasterKey.ts';
 
 const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
 const SELF_MADE_KEY = privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
+const ANY_CERTIFICATE = new X509Certificate(rootCertificates[0]).raw.toString('base64');
 
 /** Every setting that the server requires. A test replaces each address that it means to use. */
 export const productionEnvironment = {
@@ -20,4 +22,13 @@ export const productionEnvironment = {
   APPLE_TEAM_ID: 'TEAM',
   APPLE_SIGN_IN_KEY_ID: 'KEY',
   APPLE_SIGN_IN_KEY: SELF_MADE_KEY,
+  APP_STORE_APP_ID: '1234',
+  APP_STORE_ISSUER_ID: 'issuer',
+  APP_STORE_KEY_ID: 'KEY',
+  APP_STORE_KEY: SELF_MADE_KEY,
+  APP_STORE_ROOTS: ANY_CERTIFICATE,
+  GOOGLE_PACKAGE_NAME: 'com.example.selfcare',
+  GOOGLE_SERVICE_ACCOUNT: JSON.stringify({ client_email: 'play@example.com', private_key: 'none' }),
+  GOOGLE_PUSH_AUDIENCE: 'self-care',
+  GOOGLE_PUSH_ACCOUNT: 'push@example.com',
 };

@@ -1,3 +1,4 @@
+import type { Account } from '@self-care/domain/api/account';
 import type { Session } from '@self-care/domain/api/auth';
 import {
   type Cursor,
@@ -17,6 +18,7 @@ export type TestMember = Session & {
   post(url: string, body: object): Promise<Response>;
   put(url: string, body: string | Buffer): Promise<Response>;
   delete(url: string): Promise<Response>;
+  account(): Promise<Account>;
   /** The test stores read a token as the status to grant. */
   buy(token: string, store?: string): Promise<Response>;
   uploadUrl(path: string, bytes: number): Promise<string>;
@@ -37,6 +39,9 @@ export function createTestMember(app: App, email: string, session: Session): Tes
     post: (url, body) => app.inject({ method: 'POST', url, headers, body }),
     put: (url, body) => app.inject({ method: 'PUT', url, headers, body }),
     delete: (url) => app.inject({ method: 'DELETE', url, headers }),
+    async account() {
+      return (await this.get('/account')).json();
+    },
     buy(token, store = 'apple') {
       return this.post('/billing/purchases', { store, token });
     },

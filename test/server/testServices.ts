@@ -2,11 +2,10 @@ import { addHours } from 'date-fns/addHours';
 import { fakeAppleSignIn } from '../../dev/fakes/fakeAppleSignIn.ts';
 import { fakeGuideModel } from '../../dev/fakes/fakeGuideModel.ts';
 import { fakeMasterKey as masterKey } from '../../dev/fakes/fakeMasterKey.ts';
+import { createFakeStores, type Grant, sevenDayTrial } from '../../dev/fakes/fakeStores.ts';
 import { logErrors } from '../../dev/logErrors.ts';
 import type { SendLimits } from '../../server/src/auth/codeRules.ts';
 import { createEmailCodeAuth } from '../../server/src/auth/emailCodeAuth.ts';
-import type { Subscription } from '../../server/src/billing/receipts.ts';
-import { Refusal } from '../../server/src/http/refusal.ts';
 import type { Services } from '../../server/src/services.ts';
 
 /** The newest code sent to each address. */
@@ -14,11 +13,11 @@ export type Mailbox = Map<string, string>;
 
 export const OUT_OF_REACH = 1_000_000_000;
 
-export function subscriptionThatIs(status: string, now: Date): Subscription {
-  if (status === 'trial') return { status, until: addHours(now, 7 * 24) };
+export function subscriptionThatIs(status: string, now: Date): Grant | null {
+  if (status === 'trial') return sevenDayTrial(now);
   if (status === 'active') return { status, until: addHours(now, 30 * 24) };
   if (status === 'expired') return { status: 'active', until: addHours(now, -24) };
-  throw new Refusal('purchaseRefused', 'The store doesn’t know this purchase.');
+  return null;
 }
 
 type Options = Pick<Services, 'db' | 'mediaDir' | 'now'> & {
@@ -38,7 +37,7 @@ export function createTestServices({ db, mediaDir, now, mailbox, sendLimits }: O
     appleSignIn: fakeAppleSignIn,
     guideModel: fakeGuideModel,
     guideProvider: 'Test AI',
-    receipts: { verify: async ({ token }) => subscriptionThatIs(token, now()) },
+    stores: createFakeStores((token) => subscriptionThatIs(token, now())),
     mediaDir,
     masterKey,
     now,

@@ -8,6 +8,8 @@ import { entitlement } from './billing.ts';
 export const account = z.object({
   email: z.string().nullable(),
   entitlement,
+  /** Give this to each purchase, as Apple's `appAccountToken` or Google's `obfuscatedAccountId`. */
+  purchaseId: z.uuid(),
   /** Who runs the guide's model. The member reads this name before agreeing to use the guide. */
   guideProvider: z.string(),
 });

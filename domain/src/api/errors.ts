@@ -17,6 +17,7 @@ export type ErrorCode =
   | 'accountDeleted'
   | 'subscriptionNeeded'
   | 'purchaseRefused'
+  | 'notificationRefused'
   | 'consentNeeded'
   | 'dailyLimit'
   | 'mediaRefused'

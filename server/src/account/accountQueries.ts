@@ -50,18 +50,22 @@ export async function lockAccount(tx: Database, userId: string): Promise<boolean
   return user !== undefined;
 }
 
-export async function readEmail(db: Database, userId: string): Promise<string | null> {
-  const user = await db
+export function readUser(
+  db: Database,
+  userId: string,
+): Promise<{ id: string; email: string | null; purchaseId: string }> {
+  return db
     .selectFrom('users')
-    .select('email')
+    .select(['id', 'email', 'purchase_id as purchaseId'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  return user.email;
 }
 
-/** Frees the account's address for a new account. */
+/** Frees the account's address and its subscriptions for a new account. */
 export async function detachAccount(tx: Database, userId: string): Promise<void> {
-  await tx.updateTable('users').set({ email: null }).where('id', '=', userId).execute();
+  const detached = { email: null, purchase_id: randomUUID() };
+  await tx.updateTable('users').set(detached).where('id', '=', userId).execute();
+  await tx.deleteFrom('subscriptions').where('user_id', '=', userId).execute();
 }
 
 /** Every other row of the member's goes with this one. */

@@ -11,6 +11,17 @@ test('a new account has its address, no entitlement, and the guide’s provider'
   expect((await member.get('/account')).json()).toEqual({
     email: member.email,
     entitlement: { status: 'none', until: null },
+    purchaseId: expect.any(String),
     guideProvider: 'Example AI',
   });
+});
+
+test('each account has a purchase id of its own, which is not its user id', async () => {
+  const server = await buildTestServer({ db });
+  const [first, second] = [await server.signIn(), await server.signIn()];
+
+  const { purchaseId } = await first.account();
+
+  expect((await first.account()).purchaseId).toBe(purchaseId);
+  expect([first.userId, (await second.account()).purchaseId]).not.toContain(purchaseId);
 });

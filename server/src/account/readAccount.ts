@@ -1,7 +1,7 @@
 import type { Account } from '@self-care/domain/api/account';
 import { readEntitlement } from '../billing/entitlementQueries.ts';
 import type { Services } from '../services.ts';
-import { readEmail } from './accountQueries.ts';
+import { readUser } from './accountQueries.ts';
 
 export type AccountServices = Pick<Services, 'db' | 'guideProvider' | 'now'>;
 
@@ -9,8 +9,10 @@ export async function readAccount(
   { db, guideProvider, now }: AccountServices,
   userId: string,
 ): Promise<Account> {
+  const { email, purchaseId } = await readUser(db, userId);
   return {
-    email: await readEmail(db, userId),
+    email,
+    purchaseId,
     entitlement: await readEntitlement(db, userId, now()),
     guideProvider,
   };

@@ -1,18 +1,5 @@
 import type { Entitlement } from '@self-care/domain/api/billing';
 import type { Database } from '../db/database.ts';
-import type { Subscription } from './receipts.ts';
-
-export async function saveEntitlement(
-  db: Database,
-  userId: string,
-  { status, until }: Subscription,
-): Promise<void> {
-  await db
-    .insertInto('entitlements')
-    .values({ user_id: userId, status, until })
-    .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ status, until }))
-    .execute();
-}
 
 /** Expiry is never stored. It follows from the time, so no job has to notice it. */
 export async function readEntitlement(
@@ -21,9 +8,11 @@ export async function readEntitlement(
   now: Date,
 ): Promise<Entitlement> {
   const subscription = await db
-    .selectFrom('entitlements')
+    .selectFrom('subscriptions')
     .select(['status', 'until'])
     .where('user_id', '=', userId)
+    .where('is_replaced', '=', false)
+    .orderBy('until', 'desc')
     .executeTakeFirst();
   if (!subscription) return { status: 'none', until: null };
 

@@ -10,6 +10,7 @@ import { guide } from './migrations/003-guide.ts';
 import { content } from './migrations/004-content.ts';
 import { media } from './migrations/005-media.ts';
 import { appleDeletionErrors } from './migrations/006-apple-deletion-errors.ts';
+import { subscriptions } from './migrations/007-subscriptions.ts';
 
 /** Add to the end. A migration that has been released never changes. */
 const migrations: Record<string, Migration> = {
@@ -19,6 +20,7 @@ const migrations: Record<string, Migration> = {
   '004-content': content,
   '005-media': media,
   '006-apple-deletion-errors': appleDeletionErrors,
+  '007-subscriptions': subscriptions,
 };
 
 async function migrateJobQueue(databaseUrl: string, log: Log): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Version } from '@self-care/domain/sync/version';
 import type { Generated, JSONColumnType } from 'kysely';
+import type { StoreName } from '../billing/store.ts';
 
 /** The tables as the migrations leave them. */
 export type Tables = {
@@ -9,6 +10,7 @@ export type Tables = {
     email: string | null;
     wrapped_key: Buffer;
     created_at: Date;
+    purchase_id: Generated<string>;
     last_seq: Generated<number>;
     record_bytes: Generated<number>;
     last_push_token: string | null;
@@ -22,7 +24,16 @@ export type Tables = {
     sends: Date[];
     failures: Date[];
   };
-  entitlements: { user_id: string; status: 'trial' | 'active'; until: Date };
+  subscriptions: {
+    store: StoreName;
+    id: string;
+    is_sandbox: boolean;
+    user_id: string;
+    status: 'trial' | 'active';
+    until: Date;
+    checked_at: Date;
+    is_replaced: Generated<boolean>;
+  };
   records: {
     user_id: string;
     collection: string;

@@ -1,4 +1,4 @@
-import { detachAccount, lockAccount, readEmail } from '../account/accountQueries.ts';
+import { detachAccount, lockAccount, readUser } from '../account/accountQueries.ts';
 import { unlinkAppleIds } from '../auth/apple/appleIdQueries.ts';
 import { codeHash } from '../auth/codeHash.ts';
 import { deleteCodeState } from '../auth/codeQueries.ts';
@@ -14,7 +14,7 @@ export async function closeAccount(
   await db.transaction().execute(async (tx) => {
     if (!(await lockAccount(tx, userId))) return;
 
-    const email = await readEmail(tx, userId);
+    const { email } = await readUser(tx, userId);
     if (email) await deleteCodeState(tx, codeHash(masterKey, email));
     await detachAccount(tx, userId);
 

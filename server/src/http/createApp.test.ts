@@ -94,11 +94,10 @@ test('a request that is cut off is not logged as our fault', async () => {
 });
 
 test('another service’s 401 becomes a plain 500, and so signs nobody out', async () => {
-  const error = Object.assign(new Error('Bad store key'), { statusCode: 401, status: 401 });
-  const server = await buildTestServer({ db, receipts: { verify: () => Promise.reject(error) } });
-  const member = await server.signIn();
+  const error = Object.assign(new Error('Bad mail key'), { statusCode: 401, status: 401 });
+  const server = await buildTestServer({ db, auth: { sendCode: () => Promise.reject(error) } });
 
-  const response = await member.post('/billing/purchases', { store: 'apple', token: 'signed' });
+  const response = await server.requestCode('sam@example.com');
 
   expect(response.statusCode).toBe(500);
   expect(response.json()).toEqual({

@@ -9,6 +9,7 @@ const statuses: Record<ErrorCode, number> = {
   subscriptionNeeded: 402,
   consentNeeded: 403,
   mediaRefused: 403,
+  notificationRefused: 403,
   notFound: 404,
   accountDeleted: 410,
   tooLarge: 413,

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { StoreName } from '../billing/store.ts';
 import type { Database } from '../db/database.ts';
 
 declare global {
@@ -6,6 +7,7 @@ declare global {
     /** The payload of each job that a request can queue. */
     interface Tasks {
       eraseAccount: { userId: string; tokenHashes: string[] };
+      confirmPurchase: { store: StoreName; id: string };
       revokeAppleToken: { sealedToken: string };
     }
   }

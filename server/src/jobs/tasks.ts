@@ -2,6 +2,7 @@ import type { TaskList } from 'graphile-worker';
 import { unsealToken } from '../auth/apple/sealedToken.ts';
 import { deleteCodesExpiredBefore } from '../auth/codeQueries.ts';
 import { dayBefore } from '../auth/codeRules.ts';
+import { confirmPurchase, recheckLapsed } from '../billing/followStores.ts';
 import { eraseAccount } from '../deletion/eraseAccount.ts';
 import { repeatDeletions } from '../deletion/repeatDeletions.ts';
 import { deleteOldErrorReports } from '../errorReports/errorReportQueries.ts';
@@ -14,6 +15,7 @@ import type { Services } from '../services.ts';
 
 /** In UTC. Each runs on one server only, and `fill` makes up a run that fell while none was up. */
 export const CRONTAB = `
+  */10 * * * * recheckLapsed
   0 * * * * repeatDeletions
   0 * * * * deleteOldCodes
   0 2 * * * deleteOldErrorReports ?fill=1d
@@ -28,7 +30,9 @@ export function createTasks(services: Services): TaskList {
   return {
     eraseAccount: (job) => eraseAccount(services, job),
     revokeAppleToken: (job) => appleSignIn.revoke(unsealToken(masterKey, job.sealedToken)),
+    confirmPurchase: (job) => confirmPurchase(services, job),
 
+    recheckLapsed: () => recheckLapsed(services),
     repeatDeletions: () => repeatDeletions(services),
     deleteOldCodes: () => deleteCodesExpiredBefore(db, dayBefore(now())),
     deleteOldErrorReports: () => deleteOldErrorReports(db, now()),
