@@ -43,6 +43,7 @@ await runCommand(async () => {
     auth: createFakeAuth({ db, masterKey, now }),
     appleSignIn: fakeAppleSignIn,
     ...chooseGuide(settings),
+    operator: { name: 'a development server', email: 'operator@example.com' },
     stores: createFakeStores(() => sevenDayTrial(now())),
     mediaDir: settings.MEDIA_DIR,
     masterKey,

@@ -12,6 +12,7 @@ import { type App, createApp } from './http/createApp.ts';
 import { addHealthRoutes } from './http/healthRoutes.ts';
 import { checkMasterKey } from './keys/masterKey.ts';
 import { addMediaRoutes } from './media/mediaRoutes.ts';
+import { addLegalRoutes } from './pages/legalRoutes.ts';
 import type { Services } from './services.ts';
 import { addSyncRoutes } from './sync/syncRoutes.ts';
 
@@ -27,6 +28,7 @@ export async function buildServer(services: Services): Promise<App> {
   addAppleSignInRoutes(app, services);
   addNotificationRoutes(app, services);
   addErrorReportRoutes(app, services);
+  addLegalRoutes(app, services);
   await app.register(async (scope: App) => addDeletionPageRoutes(scope, services));
 
   await app.register(async (signedIn: SignedInApp) => {

@@ -52,6 +52,8 @@ export const serverSettings = z.object({
   ...listenSettings.shape,
   ...storeSettings.shape,
   MEDIA_DIR: existingFolder,
+  OPERATOR_NAME: z.string(),
+  OPERATOR_EMAIL: z.string().includes('@', 'must be an email address'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
   SMTP_REQUIRE_TLS: z.stringbool('must be true or false').default(true),
   MAIL_FROM: z.string().includes('@', 'must hold an email address'),

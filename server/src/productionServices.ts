@@ -63,6 +63,7 @@ export function createProductionServices(settings: Settings, db: Database): Serv
       model: settings.GUIDE_MODEL,
     }),
     guideProvider: settings.GUIDE_PROVIDER,
+    operator: { name: settings.OPERATOR_NAME, email: settings.OPERATOR_EMAIL },
     stores: createStores(settings),
     mediaDir: settings.MEDIA_DIR,
     masterKey,

@@ -1,4 +1,5 @@
 import type { KeyObject } from 'node:crypto';
+import type { Account } from '@self-care/domain/api/account';
 import type { AppleSignIn } from './auth/apple/appleSignIn.ts';
 import type { AuthService } from './auth/authService.ts';
 import type { Store, StoreName } from './billing/store.ts';
@@ -15,6 +16,7 @@ export type Services = {
   guideModel: GuideModel;
   /** Who runs the model. A member's consent counts only while it names this provider. */
   guideProvider: string;
+  operator: Account['operator'];
   stores: Record<StoreName, Store>;
   /** A folder that every server shares. */
   mediaDir: string;

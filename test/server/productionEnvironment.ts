@@ -11,6 +11,8 @@ export const productionEnvironment = {
   DATABASE_URL: 'postgresql://database.invalid/self_care',
   MASTER_KEY: fakeMasterKey.export().toString('base64'),
   MEDIA_DIR: '.',
+  OPERATOR_NAME: 'Test operator',
+  OPERATOR_EMAIL: 'operator@example.com',
   SMTP_URL: 'smtp://mail.invalid',
   MAIL_FROM: 'Self Care <hello@example.com>',
   GUIDE_BASE_URL: 'https://model.invalid/v1',

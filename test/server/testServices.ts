@@ -37,6 +37,7 @@ export function createTestServices({ db, mediaDir, now, mailbox, sendLimits }: O
     appleSignIn: fakeAppleSignIn,
     guideModel: fakeGuideModel,
     guideProvider: 'Test AI',
+    operator: { name: 'Test operator', email: 'operator@example.com' },
     stores: createFakeStores((token) => subscriptionThatIs(token, now())),
     mediaDir,
     masterKey,

@@ -12,6 +12,8 @@ export const account = z.object({
   purchaseId: z.uuid(),
   /** Who runs the guide's model. The member reads this name before agreeing to use the guide. */
   guideProvider: z.string(),
+  /** Who runs this server, for the end of the privacy policy and the terms. */
+  operator: z.object({ name: z.string(), email: z.string() }),
 });
 
 export type Account = z.infer<typeof account>;

@@ -4,7 +4,7 @@ import { openTestDatabase } from '../../../test/server/openTestDatabase.ts';
 
 const db = await openTestDatabase();
 
-test('a new account has its address, no entitlement, and the guide’s provider', async () => {
+test('a new account has its address, no entitlement, and who runs the server and the guide', async () => {
   const server = await buildTestServer({ db, guideProvider: 'Example AI' });
   const member = await server.signIn();
 
@@ -13,6 +13,7 @@ test('a new account has its address, no entitlement, and the guide’s provider'
     entitlement: { status: 'none', until: null },
     purchaseId: expect.any(String),
     guideProvider: 'Example AI',
+    operator: { name: 'Test operator', email: 'operator@example.com' },
   });
 });
 

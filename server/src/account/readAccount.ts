@@ -3,10 +3,10 @@ import { readEntitlement } from '../billing/entitlementQueries.ts';
 import type { Services } from '../services.ts';
 import { readUser } from './accountQueries.ts';
 
-export type AccountServices = Pick<Services, 'db' | 'guideProvider' | 'now'>;
+export type AccountServices = Pick<Services, 'db' | 'guideProvider' | 'operator' | 'now'>;
 
 export async function readAccount(
-  { db, guideProvider, now }: AccountServices,
+  { db, guideProvider, operator, now }: AccountServices,
   userId: string,
 ): Promise<Account> {
   const { email, purchaseId } = await readUser(db, userId);
@@ -15,5 +15,6 @@ export async function readAccount(
     purchaseId,
     entitlement: await readEntitlement(db, userId, now()),
     guideProvider,
+    operator,
   };
 }
