@@ -1,25 +1,17 @@
 import { randomBytes } from 'node:crypto';
+import { FIRST_CURSOR } from '@self-care/domain/api/sync';
 import { expect, test } from 'vitest';
 import { buildTestServer, newEmail } from '../../test/server/buildTestServer.ts';
 import { callServer } from '../../test/server/callServer.ts';
+import { databaseHolds } from '../../test/server/databaseHolds.ts';
 import { createTestDatabase, openOwnDatabase } from '../../test/server/openTestDatabase.ts';
 import { productionEnvironment } from '../../test/server/productionEnvironment.ts';
+import { aMood } from '../../test/server/records.ts';
+import { runMain } from '../../test/server/runMain.ts';
 import { LOOPBACK_URL, runNode } from '../../test/server/runNode.ts';
 import { startMailServer } from '../../test/server/startMailServer.ts';
-import { temporaryFolder } from '../../test/server/temporaryFolder.ts';
 
-const MAIN = 'server/src/main.ts';
 const DATABASE_URL = await createTestDatabase();
-
-function runMain(changes = {}) {
-  return runNode([MAIN], {
-    ...productionEnvironment,
-    DATABASE_URL,
-    MEDIA_DIR: temporaryFolder(),
-    PORT: '0',
-    ...changes,
-  });
-}
 
 async function signInOnAnotherServer() {
   const server = await buildTestServer({ db: await openOwnDatabase(DATABASE_URL) });
@@ -27,7 +19,7 @@ async function signInOnAnotherServer() {
 }
 
 test('with no environment, it names every missing setting and stops', async () => {
-  const { exitCode, stderr } = await runNode([MAIN], {}).ended;
+  const { exitCode, stderr } = await runNode(['server/src/main.ts'], {}).ended;
 
   expect(exitCode).toBe(1);
   expect(stderr.match(/\w+(?= is missing)/g).sort()).toEqual(
@@ -37,29 +29,45 @@ test('with no environment, it names every missing setting and stops', async () =
 
 test('it will not start with the wrong master key', async () => {
   await signInOnAnotherServer();
+  const MASTER_KEY = randomBytes(32).toString('base64');
 
-  expect(await runMain({ MASTER_KEY: randomBytes(32).toString('base64') }).ended).toEqual({
+  expect(await runMain({ DATABASE_URL, MASTER_KEY }).ended).toEqual({
     exitCode: 1,
     stdout: '',
     stderr: 'MASTER_KEY is not the key that this database was set up with.\n',
   });
 });
 
-test('from an empty database, it signs a member in by real mail', async () => {
+test('of two that start on an empty database, one signs a member in and the other syncs', async () => {
   const { url: SMTP_URL, inbox } = await startMailServer();
   const emptyDatabase = await createTestDatabase('template0');
-  const main = runMain({ DATABASE_URL: emptyDatabase, SMTP_URL, SMTP_REQUIRE_TLS: 'false' });
-  const url = await main.printed(LOOPBACK_URL);
+  const settings = { DATABASE_URL: emptyDatabase, SMTP_URL, SMTP_REQUIRE_TLS: 'false' };
+  const [first, second] = await Promise.all(
+    [1, 2].map(() => runMain(settings).printed(LOOPBACK_URL)),
+  );
   const email = newEmail();
+  await callServer(`${first}/auth/email/code`, { body: { email } });
+  const signIn = { body: { email, code: inbox[0].code } };
+  const { token } = await (await callServer(`${first}/auth/email/session`, signIn)).json();
 
-  await callServer(`${url}/auth/email/code`, { body: { email } });
-  const body = { email, code: inbox[0].code };
+  const body = { cursor: FIRST_CURSOR, changes: [aMood()] };
+  const page = await (await callServer(`${second}/sync`, { token, body })).json();
 
-  expect((await callServer(`${url}/auth/email/session`, { body })).status).toBe(200);
+  expect(page.records).toEqual(body.changes);
+});
+
+test('it works through its own jobs', async () => {
+  const db = await openOwnDatabase(DATABASE_URL);
+  const member = await signInOnAnotherServer();
+  await member.delete('/account');
+
+  await runMain({ DATABASE_URL }).printed(LOOPBACK_URL);
+
+  await expect.poll(() => databaseHolds(db, member.userId)).toBe(false);
 });
 
 test('the development code signs nobody in', async () => {
-  const url = await runMain().printed(LOOPBACK_URL);
+  const url = await runMain({ DATABASE_URL }).printed(LOOPBACK_URL);
   const body = { email: 'test@example.com', code: '000000' };
 
   const response = await callServer(`${url}/auth/email/session`, { body });
@@ -69,7 +77,7 @@ test('the development code signs nobody in', async () => {
 
 test('a made-up receipt buys nothing', async () => {
   const { token } = await signInOnAnotherServer();
-  const url = await runMain().printed(LOOPBACK_URL);
+  const url = await runMain({ DATABASE_URL }).printed(LOOPBACK_URL);
   const body = { store: 'apple', token: 'trial' };
 
   const response = await callServer(`${url}/billing/purchases`, { token, body });
@@ -78,7 +86,7 @@ test('a made-up receipt buys nothing', async () => {
 });
 
 test('from its start to a clean stop, it prints only our own log lines', async () => {
-  const main = runMain();
+  const main = runMain({ DATABASE_URL });
   await callServer(`${await main.printed(LOOPBACK_URL)}/health`);
 
   const { stdout, ...outcome } = await main.stop('SIGTERM');

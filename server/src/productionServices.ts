@@ -22,6 +22,7 @@ function createStores(settings: Settings): Services['stores'] {
     apple: createAppleStore({
       bundleId: settings.APPLE_BUNDLE_ID,
       appId: settings.APP_STORE_APP_ID,
+      productId: settings.SUBSCRIPTION_ID,
       issuerId: settings.APP_STORE_ISSUER_ID,
       keyId: settings.APP_STORE_KEY_ID,
       privateKey: settings.APP_STORE_KEY,
@@ -31,6 +32,7 @@ function createStores(settings: Settings): Services['stores'] {
     }),
     google: createGoogleStore({
       packageName: settings.GOOGLE_PACKAGE_NAME,
+      productId: settings.SUBSCRIPTION_ID,
       credentials: credentialsOf(settings.GOOGLE_SERVICE_ACCOUNT),
       pushAudience: settings.GOOGLE_PUSH_AUDIENCE,
       pushAccount: settings.GOOGLE_PUSH_ACCOUNT,

@@ -38,6 +38,8 @@ const appleKey = readWith(readAppleKey, 'must be the text of a .p8 key from Appl
 
 /** What Apple and Google need to know the app by. */
 export const storeSettings = z.object({
+  SUBSCRIPTION_ID: z.string(),
+
   APPLE_BUNDLE_ID: z.string(),
   APPLE_TEAM_ID: z.string(),
   APPLE_SIGN_IN_KEY_ID: z.string(),

@@ -12,7 +12,7 @@ import { temporaryFolder } from './temporaryFolder.ts';
 import { createTestMember, type TestMember } from './testMember.ts';
 import { createTestServices, type Mailbox } from './testServices.ts';
 
-export const START_TIME = '2027-01-10T12:00:00.000Z';
+const START_TIME = '2027-01-10T12:00:00.000Z';
 
 type TestServer = {
   app: App;

@@ -20,6 +20,7 @@ export const productionEnvironment = {
   GUIDE_MODEL: 'test-model',
   GUIDE_PROVIDER: 'Example AI',
   TRUSTED_PROXIES: 'loopback',
+  SUBSCRIPTION_ID: 'monthly',
   APPLE_BUNDLE_ID: 'com.example.selfcare',
   APPLE_TEAM_ID: 'TEAM',
   APPLE_SIGN_IN_KEY_ID: 'KEY',

@@ -13,7 +13,7 @@ export type Mailbox = Map<string, string>;
 
 export const OUT_OF_REACH = 1_000_000_000;
 
-export function subscriptionThatIs(status: string, now: Date): Grant | null {
+function subscriptionThatIs(status: string, now: Date): Grant | null {
   if (status === 'trial') return sevenDayTrial(now);
   if (status === 'active') return { status, until: addHours(now, 30 * 24) };
   if (status === 'expired') return { status: 'active', until: addHours(now, -24) };

@@ -1,9 +1,6 @@
 import { z } from 'zod';
 import { instant } from '../localTime.ts';
 
-/** The one subscription's id, the same in App Store Connect and in the Play Console. */
-export const SUBSCRIPTION_PRODUCT_ID = 'self_care_subscription';
-
 export const entitlement = z.object({
   status: z.enum(['trial', 'active', 'expired', 'none']),
   until: instant.nullable(),

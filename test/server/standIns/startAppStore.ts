@@ -1,11 +1,16 @@
 import { generateKeyPairSync, randomInt, randomUUID } from 'node:crypto';
-import { SUBSCRIPTION_PRODUCT_ID } from '@self-care/domain/api/billing';
 import { jwtVerify } from 'jose';
 import { createAppleStore } from '../../../server/src/billing/apple/appleStore.ts';
 import { createCertificateChain } from './certificateChain.ts';
 import { type Answer, type Call, startLoopback } from './startLoopback.ts';
 
-const APP = { bundleId: 'com.example.selfcare', appId: 1234, issuerId: 'issuer', keyId: 'KEY' };
+const APP = {
+  bundleId: 'com.example.selfcare',
+  appId: 1234,
+  productId: 'monthly',
+  issuerId: 'issuer',
+  keyId: 'KEY',
+};
 const SIGNED_DATE = Date.parse('2027-01-10T12:00Z');
 
 const chain = await createCertificateChain();
@@ -17,7 +22,7 @@ function aTransaction(changes: object) {
     originalTransactionId: id,
     transactionId: id,
     bundleId: APP.bundleId,
-    productId: SUBSCRIPTION_PRODUCT_ID,
+    productId: APP.productId,
     subscriptionGroupIdentifier: '1',
     type: 'Auto-Renewable Subscription',
     inAppOwnershipType: 'PURCHASED',

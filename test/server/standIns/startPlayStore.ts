@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { auth } from '@googleapis/androidpublisher';
-import { SUBSCRIPTION_PRODUCT_ID } from '@self-care/domain/api/billing';
 import { createGoogleStore } from '../../../server/src/billing/google/googleStore.ts';
 import { type Answer, type Call, startLoopback } from './startLoopback.ts';
 import { createTokenIssuer } from './tokenIssuer.ts';
 
 const packageName = 'com.example.selfcare';
+const productId = 'monthly';
 const PUSH = { pushAudience: 'self-care', pushAccount: 'push@example.com' };
 const PURCHASES = `/androidpublisher/v3/applications/${packageName}/purchases`;
 
@@ -22,7 +22,7 @@ export async function startPlayStore(now: () => Date) {
       kind: 'androidpublisher#subscriptionPurchaseV2',
       subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
       acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
-      lineItems: [{ productId: SUBSCRIPTION_PRODUCT_ID, expiryTime: '2027-02-10T12:00:00Z' }],
+      lineItems: [{ productId, expiryTime: '2027-02-10T12:00:00Z' }],
       ...changes,
     };
     sold.set(purchase.token, purchase);
@@ -38,7 +38,7 @@ export async function startPlayStore(now: () => Date) {
     if (!purchase) return [400, { error: { code: 400, message: 'Invalid Value' } }];
     if (path === `${PURCHASES}/subscriptionsv2/tokens/${token}`) return [200, purchase];
 
-    const product = `${PURCHASES}/subscriptions/${SUBSCRIPTION_PRODUCT_ID}`;
+    const product = `${PURCHASES}/subscriptions/${productId}`;
     if (path !== `${product}/tokens/${token}:acknowledge`) return [404];
     acknowledgements.push({ token, body: JSON.parse(body) });
     purchase.acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
@@ -67,6 +67,6 @@ export async function startPlayStore(now: () => Date) {
   credentials.setCredentials({ access_token: 'test' });
 
   const urls = { api: loopback.url, keys: `${loopback.url}/certs` };
-  const store = createGoogleStore({ packageName, ...PUSH, credentials, now }, urls);
+  const store = createGoogleStore({ packageName, productId, ...PUSH, credentials, now }, urls);
   return { loopback, store, credentials, sell, pushOf, acknowledgements };
 }

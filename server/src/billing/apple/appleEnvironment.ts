@@ -6,12 +6,12 @@ import {
   SignedDataVerifier,
   Status,
 } from '@apple/app-store-server-library';
-import { SUBSCRIPTION_PRODUCT_ID } from '@self-care/domain/api/billing';
 import type { Subscription } from '../store.ts';
 import { type ApiKey, AppStoreClient, nullIfApiError } from './appStoreClient.ts';
 
 export type AppleOptions = ApiKey & {
   appId: number;
+  productId: string;
   /** Apple's root certificates, as DER. */
   roots: Buffer[];
   /** Whether to ask Apple if a certificate has been revoked. */
@@ -67,7 +67,7 @@ export function createAppleEnvironment(
     if (!item) return null;
 
     const transaction = await verifier.verifyAndDecodeTransaction(item.signedTransactionInfo ?? '');
-    if (transaction.productId !== SUBSCRIPTION_PRODUCT_ID) return null;
+    if (transaction.productId !== options.productId) return null;
 
     const status = transaction.offerDiscountType === 'FREE_TRIAL' ? 'trial' : 'active';
     const until = new Date(await endOfAccess(item, transaction));

@@ -4,7 +4,6 @@ import {
   VerificationException,
   VerificationStatus,
 } from '@apple/app-store-server-library';
-import { SUBSCRIPTION_PRODUCT_ID } from '@self-care/domain/api/billing';
 import { z } from 'zod';
 import { CodedError } from '../../codedError.ts';
 import type { Store, SubscriptionKey } from '../store.ts';
@@ -21,8 +20,8 @@ const notificationBody = z.object({ signedPayload: z.string() }).catch({ signedP
 type ReadId = (verifier: SignedDataVerifier, signed: string) => Promise<string | undefined>;
 
 const idInTransaction: ReadId = async (verifier, signed) => {
-  const { productId, originalTransactionId } = await verifier.verifyAndDecodeTransaction(signed);
-  return productId === SUBSCRIPTION_PRODUCT_ID ? originalTransactionId : undefined;
+  const transaction = await verifier.verifyAndDecodeTransaction(signed);
+  return transaction.originalTransactionId;
 };
 
 const idInNotification: ReadId = async (verifier, signed) => {

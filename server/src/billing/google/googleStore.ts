@@ -1,5 +1,4 @@
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
-import { SUBSCRIPTION_PRODUCT_ID } from '@self-care/domain/api/billing';
 import type { Store, Subscription } from '../store.ts';
 import { createPushReader, type PushOptions } from './pushReader.ts';
 import { type Purchase, readPurchase } from './readPurchase.ts';
@@ -17,7 +16,7 @@ const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 const TOKEN_SHAPE = /^\w[!-~]{0,2000}$/;
 
 type Credentials = InstanceType<typeof auth.OAuth2>;
-type Options = PushOptions & { credentials: Credentials };
+type Options = PushOptions & { productId: string; credentials: Credentials };
 
 export function credentialsOf(serviceAccount: { email: string; key: string }): Credentials {
   return new auth.JWT({ ...serviceAccount, scopes: [SCOPE] });
@@ -29,7 +28,7 @@ function nullIfUnknown(error: Error & { status?: number }): null {
 }
 
 export function createGoogleStore(options: Options, urls = GOOGLE_URLS): Store {
-  const { packageName, credentials, now } = options;
+  const { packageName, productId, credentials, now } = options;
   const { purchases } = androidpublisher({
     version: 'v3',
     auth: credentials,
@@ -50,7 +49,7 @@ export function createGoogleStore(options: Options, urls = GOOGLE_URLS): Store {
 
   async function verify(token: string): Promise<Subscription | null> {
     const purchase = await fetchPurchase(token);
-    return purchase && readPurchase(token, purchase, now());
+    return purchase && readPurchase(token, purchase, productId, now());
   }
 
   return {
@@ -61,13 +60,13 @@ export function createGoogleStore(options: Options, urls = GOOGLE_URLS): Store {
     /** Google refunds a purchase that nobody acknowledges within three days. */
     async confirm({ id: token }, obfuscatedAccountId) {
       const purchase = await fetchPurchase(token);
-      if (!purchase || !readPurchase(token, purchase, now())?.awaitsConfirming) return;
+      if (!purchase || !readPurchase(token, purchase, productId, now())?.awaitsConfirming) return;
 
       // Only a purchase made in the Play Store itself can be given an account this late.
       const account = { externalAccountIds: { obfuscatedAccountId } };
       await purchases.subscriptions.acknowledge({
         packageName,
-        subscriptionId: SUBSCRIPTION_PRODUCT_ID,
+        subscriptionId: productId,
         token,
         requestBody: purchase.outOfAppPurchaseContext ? account : {},
       });

@@ -1,5 +1,4 @@
 import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
-import { SUBSCRIPTION_PRODUCT_ID } from '@self-care/domain/api/billing';
 import { z } from 'zod';
 import type { Subscription } from '../store.ts';
 
@@ -20,12 +19,15 @@ function purchaseIdOf({ externalAccountIdentifiers, outOfAppPurchaseContext }: P
 }
 
 /** Gives null unless this is a completed purchase of our product. */
-export function readPurchase(token: string, purchase: Purchase, now: Date): Subscription | null {
+export function readPurchase(
+  token: string,
+  purchase: Purchase,
+  productId: string,
+  now: Date,
+): Subscription | null {
   const state = purchase.subscriptionState?.replace('SUBSCRIPTION_STATE_', '') ?? '';
   // A plan that is due to take over later is listed too, with no expiry yet.
-  const item = purchase.lineItems?.find(
-    ({ productId, expiryTime }) => productId === SUBSCRIPTION_PRODUCT_ID && expiryTime,
-  );
+  const item = purchase.lineItems?.find((line) => line.productId === productId && line.expiryTime);
   if (!item?.expiryTime || STATES_NEVER_PAID.includes(state)) return null;
 
   const expiry = new Date(item.expiryTime);
