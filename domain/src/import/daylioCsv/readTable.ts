@@ -1,0 +1,63 @@
+import { collectInTurns } from '../inTurns.ts';
+import { tidyText } from '../tidyText.ts';
+import {
+  type Cells,
+  type Columns,
+  columnsNamedBy,
+  EMPTY_CELLS,
+  missingColumnOf,
+} from './columns.ts';
+import { csvRows } from './csvRows.ts';
+import type { Layout } from './findLayout.ts';
+
+export type TableRow = {
+  number: number;
+  cells: Cells;
+  /** Why the row could not be split into its columns. Its cells are then empty. */
+  fault?: string;
+};
+
+const BROKEN_QUOTES = 'It was left out, because its quotation marks don’t pair up.';
+const TOO_LONG = 'It was left out, because it has more cells than the table has columns.';
+
+/** Every row but headers, empty rows and whatever title stands at the top. */
+export function readTable(text: string, layout: Layout): Promise<TableRow[]> {
+  let { columns } = layout;
+  let hasBegun = false;
+
+  return collectInTurns(csvRows(text, layout.delimiter), ({ number, values }): TableRow | null => {
+    if (!values) return { number, cells: EMPTY_CELLS, fault: BROKEN_QUOTES };
+    const row = values.map(tidyText);
+    if (isEmpty(row)) return null;
+
+    // Sorting can move the header anywhere, and joined exports bring a header each.
+    if (isHeader(row)) {
+      columns = columnsNamedBy(row);
+      hasBegun = true;
+      return null;
+    }
+
+    const cells = nameCells(row, columns);
+    hasBegun ||= cells.mood !== '' && /\d/.test(cells.fullDate + cells.year);
+    if (!hasBegun) return null;
+
+    const fits = isEmpty(row.slice(columns.length));
+    return fits ? { number, cells } : { number, cells: EMPTY_CELLS, fault: TOO_LONG };
+  });
+}
+
+function isHeader(row: string[]): boolean {
+  return missingColumnOf(columnsNamedBy(row)) === null;
+}
+
+function isEmpty(cells: string[]): boolean {
+  return cells.every((cell) => cell === '');
+}
+
+function nameCells(row: string[], columns: Columns): Cells {
+  const cells = { ...EMPTY_CELLS };
+  columns.forEach((column, index) => {
+    if (column !== null) cells[column] = row[index] ?? '';
+  });
+  return cells;
+}

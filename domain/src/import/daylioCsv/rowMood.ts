@@ -1,0 +1,51 @@
+import type { DaylioMood } from '../daylio/moodIds.ts';
+import { noteTextOf } from '../daylio/noteText.ts';
+import type { Report } from '../imported.ts';
+import { UNREADABLE_DATE, UNREADABLE_TIME } from '../problems.ts';
+import type { DatedRow } from './settleDates.ts';
+import { readTime } from './timeOfDay.ts';
+
+/** What a spreadsheet leaves of text such as "- slept badly", which it takes for a formula. */
+const FORMULA_ERROR = /^(#¿?\p{Lu}{3,8}\?|#(VALUE|REF|ERROR|DIV\/0|NUM|NULL)!|#N\/A|Err:5\d\d)$/u;
+
+/** The level is not in the file, so it is left for `placeMoods`. */
+export function readRowMood(
+  row: DatedRow,
+  hasDottedTimes: boolean,
+  report: Report,
+): DaylioMood | null {
+  const { cells, date } = row;
+  if (date === null) {
+    report(row.fault ?? UNREADABLE_DATE);
+    return null;
+  }
+  if (cells.mood === '' || FORMULA_ERROR.test(cells.mood)) {
+    report('It was left out, because its mood is missing.');
+    return null;
+  }
+
+  const time = readTime(cells.time, hasDottedTimes);
+  if (time === null && cells.time !== '') report(UNREADABLE_TIME);
+
+  // The cell is kept as it stands, in case the member really wrote "#WHY?".
+  if ([cells.activities, cells.noteTitle, cells.note].some((cell) => FORMULA_ERROR.test(cell))) {
+    report('Some of its text may be lost, because a spreadsheet put an error in its place.');
+  }
+
+  return {
+    date,
+    time,
+    instant: null,
+    mood: null,
+    moodName: singleSpaced(cells.mood),
+    tags: cells.activities.split('|').map(singleSpaced).filter(Boolean),
+    title: cells.noteTitle,
+    note: noteTextOf(cells.note),
+    scales: cells.scales,
+    media: [],
+  };
+}
+
+function singleSpaced(name: string): string {
+  return name.trim().replace(/\s+/g, ' ');
+}

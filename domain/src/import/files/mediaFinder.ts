@@ -1,0 +1,30 @@
+import type { ImportedMedia, Report } from '../imported.ts';
+import { MEDIA_LIMIT } from '../limits.ts';
+import type { ImportFile } from './importSource.ts';
+
+type WantedMedia = Pick<ImportedMedia, 'kind' | 'seconds'> & { checksum: string };
+
+/** Gives the file, or reports why it is left out and gives null. */
+export type MediaFinder = (wanted: WantedMedia, report: Report) => ImportedMedia | null;
+
+/** Both apps name a file by its checksum. Its folder and extension cannot be relied on. */
+export function createMediaFinder(files: ImportFile[]): MediaFinder {
+  const byChecksum = new Map(files.map((file) => [stemOf(file.name), file]));
+
+  return ({ kind, seconds, checksum }, report) => {
+    const file = byChecksum.get(stemOf(checksum));
+    if (!file || file.size === 0) {
+      report(`A ${kind} was left out, because its file is missing from the export.`);
+      return null;
+    }
+    if (file.size > MEDIA_LIMIT.bytes) {
+      report(`A ${kind} (${file.name}) was left out, because it is over ${MEDIA_LIMIT.label}.`);
+      return null;
+    }
+    return { kind, name: file.name, size: file.size, seconds, read: file.read };
+  };
+}
+
+function stemOf(name: string): string {
+  return name.replace(/(?<=.)\.\w+$/, '').toLowerCase();
+}

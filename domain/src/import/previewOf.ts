@@ -1,0 +1,22 @@
+import { plainTextOf } from '../vault/richText.ts';
+import type { Imported, ImportedEntry } from './imported.ts';
+import { fitMood } from './moodRecords.ts';
+
+/** What was read, as plain data. Long notes and photos show in the entries that will hold them. */
+export function previewOf(imported: Imported): object {
+  const entries = [...imported.entries];
+  const moods = imported.moods.map((read) => {
+    const { date, time, mood, moodName, tags } = read;
+    const { note, linkedEntry } = fitMood(read);
+    if (linkedEntry) entries.push(linkedEntry);
+    return { date, time, mood, moodName, tags, note };
+  });
+
+  const { format, questions, problems } = imported;
+  return { format, moods, entries: entries.map(previewEntry), questions, problems };
+}
+
+function previewEntry({ date, time, title, text, media }: ImportedEntry): object {
+  const files = media.map(({ kind, name, size }) => ({ kind, name, size }));
+  return { date, time, title, text: plainTextOf(text), media: files };
+}
