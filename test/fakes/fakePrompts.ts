@@ -25,7 +25,7 @@ export function fakeDialogs() {
   return dialogs;
 }
 
-/** Set `isAvailable`, and `credentialFor` to turn a nonce into a credential. It starts by cancelling. */
+/** Set `isAvailable`, and `credentialFor` to turn a nonce into a credential. */
 export function fakeAppleSignIn() {
   const apple = {
     isAvailable: false,

@@ -9,7 +9,7 @@ const HEIGHT = 56;
 
 export type AppleButtonProps = { onPress(): void };
 
-/** Apple's own button, which store review expects. Show it only where Apple sign-in is available. */
+/** Apple's own button, which store review expects. It draws nothing on Android. */
 export function AppleButton({ onPress }: AppleButtonProps) {
   const { WHITE, BLACK } = AppleAuthenticationButtonStyle;
   return (

@@ -19,7 +19,7 @@ type Outcome = 'purchased' | 'pending' | 'cancelled';
 
 export type Billing = {
   loadOffer(): Promise<Offer>;
-  /** `purchaseId` is the account's own UUID for purchases, which the store repeats to our server. */
+  /** `purchaseId` is the account's own, which the store repeats to our server. */
   purchase(deliver: Deliver, purchaseId: string): Promise<Outcome>;
   restore(deliver: Deliver): Promise<void>;
   /** Opens the store's page, where the member can cancel. */

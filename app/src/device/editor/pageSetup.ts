@@ -49,7 +49,8 @@ export function setUpScript(label: string, placeholder: string): string {
     field.setAttribute('role', 'textbox');
     field.setAttribute('aria-multiline', 'true');
     field.setAttribute('aria-label', ${JSON.stringify(label)});
-    document.body.style.setProperty('--placeholder', JSON.stringify(${JSON.stringify(placeholder)}));
+    const placeholder = JSON.stringify(${JSON.stringify(placeholder)});
+    document.body.style.setProperty('--placeholder', placeholder);
     // The page shrinks as the keyboard opens, which can leave the cursor out of sight.
     window.onresize = () => field.editor.isFocused && field.editor.commands.scrollIntoView();
   } true;`;

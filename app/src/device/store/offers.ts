@@ -53,7 +53,7 @@ export function readAppleOffer(product: ProductSubscriptionIOS, isEligible: bool
   return { offer: { price: product.displayPrice, period, freeTrial }, offerToken: null };
 }
 
-/** Google lists only what this member may have. Offers that the paywall cannot word are passed over. */
+/** Google lists only what this member may have. Discounts are passed over. */
 export function readGoogleOffer(product: ProductSubscriptionAndroid): StoreOffer | null {
   const plans = product.subscriptionOffers.map(({ offerTokenAndroid, pricingPhasesAndroid }) => ({
     offerToken: offerTokenAndroid ?? null,
