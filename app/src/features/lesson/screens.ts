@@ -1,1 +1,3 @@
-export const lessonScreens = {};
+import { LessonScreen } from './LessonScreen';
+
+export const lessonScreens = { Lesson: LessonScreen };

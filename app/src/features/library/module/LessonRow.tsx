@@ -1,0 +1,51 @@
+import type { Framework } from '@self-care/domain/content/moduleSchema';
+import { StyleSheet } from 'react-native';
+import { Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { useColors } from '../../../ui/theme';
+import { GUTTER } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/Touchable';
+import { Marker } from '../Marker';
+import type { ListedLesson } from '../store/browseQueries';
+
+type Props = {
+  lesson: ListedLesson;
+  number: number;
+  framework: Framework;
+  isSuggested: boolean;
+  onPress(): void;
+};
+
+function describeLesson({ minutes, isStarted, isFinished }: ListedLesson): string {
+  if (isFinished) return `${minutes} min · Finished`;
+  return isStarted ? `${minutes} min · Started` : `${minutes} min`;
+}
+
+export function LessonRow({ lesson, number, framework, isSuggested, onPress }: Props) {
+  const { hairline, tint } = useColors();
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[styles.row, { borderColor: hairline }, isSuggested && { backgroundColor: tint }]}
+    >
+      <Marker number={number} framework={framework} isFinished={Boolean(lesson.isFinished)} />
+      <Stack gap={0} fills>
+        <Text>{lesson.title}</Text>
+        <Text variant="caption" color="textMuted">
+          {describeLesson(lesson)}
+        </Text>
+      </Stack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 16,
+    borderTopWidth: 1,
+  },
+});

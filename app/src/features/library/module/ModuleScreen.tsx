@@ -1,0 +1,73 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { Button } from '../../../ui/Button';
+import { List } from '../../../ui/List';
+import { Screen } from '../../../ui/Screen';
+import { Stack } from '../../../ui/Stack';
+import { UnreadState } from '../../../ui/States';
+import { Title } from '../../../ui/Title';
+import { useLocalQuery } from '../../../useLocalQuery';
+import { AuthorshipNote } from '../AuthorshipNote';
+import { FrameworkBadge } from '../FrameworkBadge';
+import { findModuleOutline, type ListedLesson } from '../store/browseQueries';
+import { Withdrawn } from '../Withdrawn';
+import { countOf } from '../wording';
+import { DownloadRow } from './DownloadRow';
+import { LessonRow } from './LessonRow';
+
+/** `lessonId` is the lesson to suggest. Otherwise it is the first that is not finished. */
+type Props = StaticScreenProps<{ moduleId: string; lessonId?: string }>;
+
+function verbFor({ isStarted, isFinished }: ListedLesson): string {
+  if (isFinished) return 'Reread';
+  return isStarted ? 'Continue' : 'Start';
+}
+
+export function ModuleScreen({ route }: Props) {
+  const { moduleId, lessonId } = route.params;
+  const navigation = useNavigation();
+  const outline = useLocalQuery(['module', moduleId], (db) => findModuleOutline(db, moduleId));
+  const module = outline.data;
+
+  if (!module) {
+    return <Screen>{module === null ? <Withdrawn /> : <UnreadState query={outline} />}</Screen>;
+  }
+
+  const { lessons, framework } = module;
+  const suggested =
+    lessons.find(({ id }) => id === lessonId) ?? lessons.find(({ isFinished }) => !isFinished);
+  const open = ({ id }: ListedLesson) => navigation.navigate('Lesson', { moduleId, lessonId: id });
+  const footer = suggested && (
+    <Button
+      label={`${verbFor(suggested)} lesson ${lessons.indexOf(suggested) + 1}`}
+      onPress={() => open(suggested)}
+    />
+  );
+
+  return (
+    <Screen hasRings footer={footer}>
+      <Stack gap={12}>
+        <FrameworkBadge
+          framework={framework}
+          detail={`${countOf(lessons.length, 'lesson')} · ${module.minutes} min`}
+        />
+        <Title text={module.title} hint={module.summary} />
+      </Stack>
+      <Stack gap={12}>
+        <List>
+          {lessons.map((lesson, index) => (
+            <LessonRow
+              key={lesson.id}
+              lesson={lesson}
+              number={index + 1}
+              framework={framework}
+              isSuggested={lesson === suggested}
+              onPress={() => open(lesson)}
+            />
+          ))}
+        </List>
+        <DownloadRow module={module} />
+        <AuthorshipNote />
+      </Stack>
+    </Screen>
+  );
+}
