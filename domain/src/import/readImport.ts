@@ -28,5 +28,6 @@ export async function readImport(source: ImportSource, answers: Answers = {}): P
 
 function explainNothingRead({ problems: [first] }: Imported): string {
   if (!first) return 'This export has no moods or entries in it.';
-  return `Nothing in this file could be read. ${first.place}: ${first.reason}`;
+  const example = `${first.place}: ${first.reason.replace(/\.$/, '')}`;
+  return `Nothing in this file could be read (${example}).`;
 }

@@ -12,7 +12,7 @@ const DEFAULT_NAMES: Record<Level, [string, ...string[]]> = {
 const LEVELS = [...level.values];
 
 export function defaultLevelOf(moodName: string): Level | null {
-  const name = moodName.toLowerCase();
+  const name = moodName.normalize('NFKC').toLowerCase().replace(/\.$/, '');
   return LEVELS.find((each) => DEFAULT_NAMES[each].includes(name)) ?? null;
 }
 

@@ -25,11 +25,12 @@ export const EMPTY_CELLS = Object.fromEntries(COLUMNS.map((column) => [column, '
 
 /** Reads a row as if it were the header, up to its last name. */
 export function columnsNamedBy(row: string[]): Columns {
-  const names = row.map((cell) => cell.toLowerCase().replace(/[\s_"-]/g, ''));
+  const names = row.map((cell) => cell.toLowerCase().replace(/[\s_-]/g, ''));
   while (names.at(-1) === '') names.pop();
   return names.map((name, index) => {
-    const isRepeat = names.indexOf(name) < index;
-    return isRepeat ? null : (COLUMN_BY_NAME.get(name) ?? null);
+    const column = COLUMN_BY_NAME.get(name);
+    const isFirstOfItsName = column && names.indexOf(name) === index;
+    return isFirstOfItsName ? column : null;
   });
 }
 

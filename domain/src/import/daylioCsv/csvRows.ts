@@ -28,7 +28,8 @@ function parseRow(
 
   let end = endOfLine(text, start);
   for (;;) {
-    const { data, errors, meta } = Papa.parse<string[]>(text.slice(start, end), options);
+    const lines = withQuotesFirst(text.slice(start, end), delimiter);
+    const { data, errors, meta } = Papa.parse<string[]>(lines, options);
     const [error] = errors;
     if (!error) return { values: data[0] ?? [], end: start + meta.cursor };
 
@@ -38,6 +39,13 @@ function parseRow(
     // A note runs over several lines. Looking twice as far each time keeps a long one quick.
     end = endOfLine(text, start + 2 * (end - start));
   }
+}
+
+/** papaparse sees a quote only as a cell's first character, so `, "Tea"` becomes `," Tea"`. */
+function withQuotesFirst(lines: string, delimiter: string): string {
+  if (!lines.includes(' "')) return lines;
+  const quotedCell = new RegExp(`(^|[${delimiter}])( *)"([^"]*(?:""[^"]*)*)`, 'g');
+  return lines.replace(quotedCell, '$1"$2$3');
 }
 
 function endOfLine(text: string, from: number): number {

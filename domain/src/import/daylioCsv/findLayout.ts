@@ -9,27 +9,21 @@ import { readTime } from './timeOfDay.ts';
 export type Layout = { delimiter: string; columns: Columns };
 type Sample = { delimiter: string; rows: string[][] };
 
-/** A space after the separator belongs to it, or the quotes that follow would be read as text. */
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
 const SAMPLE_ROWS = 200;
 const NARROWEST_LAYOUT = 7;
 
 /** Finds the separator by what it makes of the header, as pipes and titles mislead a guess. */
 export async function findLayout(text: string): Promise<Layout | null> {
-  const samples = await collectInTurns(DELIMITERS, (delimiter) => sampleOf(text, delimiter));
-  const candidates = await collectInTurns(samples, (sample) => {
-    const layout = layoutByHeader(sample) ?? layoutByContent(sample);
-    if (!layout) return null;
-    const fittingRows = sample.rows.filter((row) => row.length >= layout.columns.length).length;
-    return { layout, fittingRows };
+  const [layout] = await collectInTurns(DELIMITERS, (delimiter) => {
+    const sample = sampleOf(text, delimiter);
+    return layoutByHeader(sample) ?? layoutByContent(sample);
   });
+  if (!layout) return null;
 
-  const [best] = candidates.sort((a, b) => b.fittingRows - a.fittingRows);
-  if (!best) return null;
-
-  const missing = missingColumnOf(best.layout.columns);
-  if (missing === null) return best.layout;
+  const missing = missingColumnOf(layout.columns);
+  if (missing === null) return layout;
   throw new ImportError(`This table has no “${missing}” column, which a Daylio CSV needs.`);
 }
 

@@ -28,8 +28,10 @@ function candidatesOf({ fullDate, year, date }: Cells): Candidate[] {
 
 function inYear(writtenYear: string, reading: DateReading): Candidate[] {
   const { order, month, day } = reading;
-  // A spreadsheet gives "June 22" a year of its own, and may take the 22 for that year.
+  // A spreadsheet gives "June 23" a year of its own, and may even make it 1 June 2023.
+  // The weekday gives that away, except on the days that share theirs with the 1st.
   const hasAnotherYear = !writtenYear.endsWith(reading.year);
+  if (hasAnotherYear && day === 1 && /(08|15|22|29)$/.test(reading.year)) return [];
   const isFarFetched = order === 'yearFirst' || hasAnotherYear;
 
   return yearsMeantBy(writtenYear).flatMap((year) => {

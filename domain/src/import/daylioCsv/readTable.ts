@@ -17,6 +17,8 @@ export type TableRow = {
   fault?: string;
 };
 
+const BLANK_OR_RULED = /^[-=_`]*$/;
+
 const BROKEN_QUOTES = 'It was left out, because its quotation marks don’t pair up.';
 const TOO_LONG = 'It was left out, because it has more cells than the table has columns.';
 
@@ -28,7 +30,7 @@ export function readTable(text: string, layout: Layout): Promise<TableRow[]> {
   return collectInTurns(csvRows(text, layout.delimiter), ({ number, values }): TableRow | null => {
     if (!values) return { number, cells: EMPTY_CELLS, fault: BROKEN_QUOTES };
     const row = values.map(tidyText);
-    if (isEmpty(row)) return null;
+    if (row.every((cell) => BLANK_OR_RULED.test(cell))) return null;
 
     // Sorting can move the header anywhere, and joined exports bring a header each.
     if (isHeader(row)) {
@@ -41,17 +43,13 @@ export function readTable(text: string, layout: Layout): Promise<TableRow[]> {
     hasBegun ||= cells.mood !== '' && /\d/.test(cells.fullDate + cells.year);
     if (!hasBegun) return null;
 
-    const fits = isEmpty(row.slice(columns.length));
+    const fits = row.slice(columns.length).every((cell) => cell === '');
     return fits ? { number, cells } : { number, cells: EMPTY_CELLS, fault: TOO_LONG };
   });
 }
 
 function isHeader(row: string[]): boolean {
   return missingColumnOf(columnsNamedBy(row)) === null;
-}
-
-function isEmpty(cells: string[]): boolean {
-  return cells.every((cell) => cell === '');
 }
 
 function nameCells(row: string[], columns: Columns): Cells {

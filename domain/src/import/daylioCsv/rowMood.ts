@@ -24,7 +24,8 @@ export function readRowMood(
     return null;
   }
 
-  const time = readTime(cells.time, hasDottedTimes);
+  const time =
+    cells.time === '' ? timeInDate(cells.fullDate) : readTime(cells.time, hasDottedTimes);
   if (time === null && cells.time !== '') report(UNREADABLE_TIME);
 
   // The cell is kept as it stands, in case the member really wrote "#WHY?".
@@ -44,6 +45,12 @@ export function readRowMood(
     scales: cells.scales,
     media: [],
   };
+}
+
+/** For a sheet whose two columns were merged. Midnight is only how a spreadsheet pads a date. */
+function timeInDate(fullDate: string): string | null {
+  const time = fullDate.includes(':') ? readTime(fullDate, false) : null;
+  return time === '00:00' ? null : time;
 }
 
 function singleSpaced(name: string): string {
