@@ -44,17 +44,21 @@ function joinPages<Row>({ pages }: { pages: Row[][] }): Row[] {
 
 export type PagedQuery<Row> = UseInfiniteQueryResult<Row[]>;
 
-/** A long list. `readPage` gives up to PAGE_SIZE rows that come after the given one. */
+/**
+ * A long list. `readPage` gives up to PAGE_SIZE rows that come after the given one.
+ * A list that pages by something other than a count says when it `hasMore`.
+ */
 export function usePagedQuery<Row>(
   key: QueryKey,
   readPage: (db: Reader, after: NoInfer<Row> | null) => Promise<Row[]>,
+  hasMore = (page: Row[]) => page.length === PAGE_SIZE,
 ): PagedQuery<Row> {
   const { id, db } = useMember();
   return useInfiniteQuery({
     queryKey: [id, ...key],
     queryFn: ({ pageParam }) => readPage(db, pageParam as Row | null),
     initialPageParam: null as Row | null,
-    getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1) : undefined),
+    getNextPageParam: (page) => (hasMore(page) ? page.at(-1) : undefined),
     select: joinPages<Row>,
     subscribed: useIsFocused(),
     // Otherwise, opening the list again would reread every page that was once scrolled through.

@@ -12,7 +12,7 @@ const featureImports = {
   lesson: ['journey', 'library', 'subscription', 'vault'],
   library: ['subscription'],
   lock: ['crisis'],
-  me: ['compass'],
+  me: ['compass', 'mood', 'progress'],
   memory: ['compass', 'subscription'],
   moments: ['subscription'],
   mood: ['memory', 'moments', 'subscription'],

@@ -8,10 +8,14 @@ const TIMEOUT_MS = 90_000;
 export type Server = { url: string; fetch(url: string, init: RequestInit): Promise<Response> };
 export type SessionEnd = 'sessionRefused' | 'accountDeleted';
 
+export type Address = { url: string; headers: Record<string, string> };
+
 type Call = { method: 'GET' | 'POST' | 'DELETE'; path: string; body?: unknown };
 type Credentials = { token: string; onSessionEnd(reason: SessionEnd): void };
 
 export type Api = {
+  /** For a transfer that the phone's own file system makes. */
+  addressOf(path: string): Address;
   /** Resolves at the headers, so that the caller can read the body as it arrives. */
   stream(call: Call, signal: AbortSignal): Promise<Response>;
   /** Pass `z.undefined()` for a route that answers with no body. */
@@ -30,13 +34,18 @@ async function readJson<Answer>(response: Response, answer: z.ZodType<Answer>): 
 }
 
 export function createApi(server: Server, credentials?: Credentials): Api {
-  async function stream({ method, path, body }: Call, signal: AbortSignal): Promise<Response> {
-    const headers: Record<string, string> = {};
+  function addressOf(path: string): Address {
+    const headers: Address['headers'] = {};
     if (credentials) headers.authorization = `Bearer ${credentials.token}`;
+    return { url: server.url + path, headers };
+  }
+
+  async function stream({ method, path, body }: Call, signal: AbortSignal): Promise<Response> {
+    const { url, headers } = addressOf(path);
     if (body !== undefined) headers['content-type'] = 'application/json';
 
     const init = { method, headers, signal, body: JSON.stringify(body) };
-    const response = await server.fetch(server.url + path, init).catch(unreachable);
+    const response = await server.fetch(url, init).catch(unreachable);
     if (response.ok) return response;
 
     const { code, message } = await readJson(response, refusal);
@@ -54,5 +63,5 @@ export function createApi(server: Server, credentials?: Credentials): Api {
     }
   }
 
-  return { stream, json };
+  return { addressOf, stream, json };
 }

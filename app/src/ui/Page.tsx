@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -22,6 +22,11 @@ export type PageProps = {
   footer?: ReactNode;
   /** For a child that scrolls itself, such as a list. It then sets its own title and gutters. */
   isBare?: boolean;
+  /** For a screen that follows or sets its own scroll position. */
+  scroller?: Pick<
+    ComponentProps<typeof KeyboardAwareScrollView>,
+    'ref' | 'onScroll' | 'onContentSizeChange' | 'testID'
+  >;
   hasRings?: boolean;
   isAboveTabs?: boolean;
   children?: ReactNode;
@@ -41,7 +46,7 @@ function BareBody({ footer, children }: PageProps) {
 }
 
 /** Keeps the cursor clear of both the keyboard and the footer that rides on it. */
-function ScrollingBody({ title, hint, footer, children }: PageProps) {
+function ScrollingBody({ title, hint, footer, scroller, children }: PageProps) {
   const { background } = useColors();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -49,6 +54,7 @@ function ScrollingBody({ title, hint, footer, children }: PageProps) {
   return (
     <>
       <KeyboardAwareScrollView
+        {...scroller}
         bottomOffset={footerHeight + 32}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"

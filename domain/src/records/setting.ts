@@ -15,6 +15,8 @@ function named<Name extends string, Value extends z.ZodType>(name: Name, value: 
 /** Each setting is its own record, with its name as the id. A withdrawn consent is null. */
 export const setting = z.discriminatedUnion('name', [
   named('onboardedAt', instant),
+  // Goes into ids that every phone works out alike, so that guessing cannot undo them.
+  named('idSecret', z.uuid()),
   named('disclaimer', agreement),
   named('healthDataConsent', agreement.nullable()),
   named('guideConsent', agreement.extend({ provider: z.string().max(200) }).nullable()),

@@ -24,6 +24,7 @@ export function finishOnboarding(
     }
     await saveSetting(tx, { name: 'regionCode', value: answers.regionCode });
     await saveSetting(tx, { name: 'concerns', value: answers.concerns });
+    await saveSetting(tx, { name: 'idSecret', value: newId() });
     await saveSetting(tx, { name: 'onboardedAt', value: now.toISOString() });
     await saveValues(tx, answers.values, newId);
   });
