@@ -1,6 +1,6 @@
 import { isEntitled, type Receipt } from '@self-care/domain/api/billing';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { submitReceipt } from '../../api/accountApi';
+import { fetchAccount, submitReceipt } from '../../api/accountApi';
 import { useMember } from '../../member';
 import { useServices } from '../../services';
 import { showToast } from '../../ui/toast';
@@ -19,7 +19,9 @@ export function usePurchase(onSubscribed?: () => void): { purchase: Action; rest
 
   const purchase = useMutation({
     async mutationFn() {
-      const outcome = await billing.purchase(deliver);
+      // Asking afresh also means that nobody pays while our server is out of reach.
+      const { purchaseId } = await fetchAccount(member.api);
+      const outcome = await billing.purchase(deliver, purchaseId);
       if (outcome === 'pending')
         showToast('The store is still confirming this. The app opens up when it does.');
       if (outcome === 'purchased') onSubscribed?.();
