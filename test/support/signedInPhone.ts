@@ -3,6 +3,7 @@ import { saveRecord } from '../../app/src/db/writeRecords';
 import { openMemberDatabase } from '../../app/src/features/account/memberDatabase';
 import { finishOnboarding } from '../../app/src/features/onboarding/onboardingStorage';
 import { refreshAccount } from '../../app/src/features/subscription/accountStorage';
+import { vaultOf } from '../../app/src/features/vault/vault';
 import { runSync } from '../../app/src/sync/runSync';
 import { createPhone } from './createPhone';
 import { createSession, newEmail, setEntitlement } from './sharedServer';
@@ -28,8 +29,9 @@ export async function signedInPhone({ email = newEmail(), ...services } = {}) {
     email,
     db,
     api,
+    vault: vaultOf(phone, { id: session.userId, db, api }),
     save: (collection, id, body) => db.transaction((tx) => saveRecord(tx, collection, id, body)),
-    sync: () => runSync(db, api),
+    sync: () => runSync({ db, api }, phone.files),
   };
 }
 

@@ -6,6 +6,8 @@ export const PAGE_SIZE = 50;
 
 export type SyncState = 'local' | 'synced' | 'failed';
 
+export type RecordKey = { collection: CollectionName; id: string };
+
 export type Stored<Name extends CollectionName> = {
   collection: Name;
   id: string;

@@ -2,7 +2,10 @@ import type { BodyOf, CollectionName } from '@self-care/domain/records/collectio
 import { conflictCopyId } from '@self-care/domain/sync/derivedId';
 import { compareVersions, type Version } from '@self-care/domain/sync/version';
 import type { Transaction } from './database';
-import { findVersion } from './readRecords';
+import { findVersion, type RecordKey } from './readRecords';
+
+export const TOO_LARGE_TO_SYNC =
+  'This is over the 1 MB limit, so it stays on this phone. Shorten it to sync it.';
 
 /** The record as an editor last saw it. */
 export type Opened = { id: string; version: Version };
@@ -72,6 +75,14 @@ export async function saveEdit<Name extends CollectionName>(
   // Where sync already moved this editor's text to a conflict copy, this is that same copy.
   const copy = { id: conflictCopyId(opened.id, opened.version), version: opened.version };
   return saveEdit(tx, collection, copy, body);
+}
+
+export function markFailed(tx: Transaction, key: RecordKey, problem: string): Promise<void> {
+  return tx.run(
+    `UPDATE sync_records SET sync_state = 'failed', problem = ?
+     WHERE collection = ? AND record_id = ?`,
+    [problem, key.collection, key.id],
+  );
 }
 
 export function retryRecord(

@@ -1,14 +1,21 @@
-import { FIRST_CURSOR, type SyncPage } from '@self-care/domain/api/sync';
+import { FIRST_CURSOR, type SyncPage, type SyncResponse } from '@self-care/domain/api/sync';
 import { compareVersions } from '@self-care/domain/sync/version';
-import type { Api } from '../api/api';
 import { postSync } from '../api/syncApi';
-import type { Database, Transaction } from '../db/database';
+import type { Transaction } from '../db/database';
+import { entriesInFlight } from '../db/entriesInFlight';
+import { hasCaughtUp } from '../db/hasCaughtUp';
 import { findVersion } from '../db/readRecords';
-import { hasCaughtUp, listQueue, markFailed, queueEverything, syncCursor } from './syncStorage';
+import { markFailed } from '../db/writeRecords';
+import type { Files } from '../device/files/files';
+import { listHeld } from '../features/vault/media/heldFiles';
+import type { OpenedMember } from '../member';
+import { queueFilesAgain } from './mediaQueue';
+import { listQueue, queueEverything, syncCursor } from './syncStorage';
 import { type Batch, type Failure, takeBatch } from './takeBatch';
 import { applyNewlyReadable, applyOrKeepRaw } from './unreadableRecords';
 
 export type SyncOutcome = { pushed: number; failed: number };
+type Line = Pick<OpenedMember, 'db' | 'api'>;
 
 function rejectedOf(batch: Batch, page: SyncPage): Failure[] {
   return page.rejections.flatMap(({ index, message }) => {
@@ -24,12 +31,18 @@ async function failUnlessEdited(tx: Transaction, { record, problem }: Failure): 
 }
 
 /** Says whether the page left anything new to push. */
-async function applyPage(tx: Transaction, page: SyncPage, failures: Failure[]): Promise<boolean> {
+async function applyPage(
+  tx: Transaction,
+  page: SyncPage,
+  failures: Failure[],
+  filesToResend: string[],
+): Promise<boolean> {
   let hasQueued = false;
   for (const failure of failures) await failUnlessEdited(tx, failure);
   for (const raw of page.records) {
     if ((await applyOrKeepRaw(tx, raw)) === 'queued') hasQueued = true;
   }
+  await queueFilesAgain(tx, filesToResend);
   await syncCursor.write(tx, page.cursor);
   if (!page.hasMore) await hasCaughtUp.write(tx, true);
   return hasQueued;
@@ -41,23 +54,35 @@ async function startOver(tx: Transaction): Promise<void> {
   await syncCursor.write(tx, FIRST_CURSOR);
 }
 
+async function send({ db, api }: Line, { changes }: Batch): Promise<SyncResponse> {
+  const cursor = (await syncCursor.read(db)) ?? FIRST_CURSOR;
+  const entryIds = changes
+    .filter(({ collection }) => collection === 'vault_entries')
+    .map(({ id }) => id);
+  return entriesInFlight(db).during(entryIds, () => postSync(api, { cursor, changes }));
+}
+
 /** Sends each queued record once and pulls to the end. Says whether another pass is needed. */
-async function runPass(db: Database, api: Api, outcome: SyncOutcome): Promise<boolean> {
+async function runPass(line: Line, files: Files, outcome: SyncOutcome): Promise<boolean> {
+  const { db } = line;
   const queue = await listQueue(db);
   let needsAnotherPass = false;
   let hasMore = true;
 
   while (hasMore || queue.length > 0) {
     const batch = await takeBatch(db, queue);
-    const cursor = (await syncCursor.read(db)) ?? FIRST_CURSOR;
-    const page = await postSync(api, { cursor, changes: batch.changes });
+    const page = await send(line, batch);
     if (page.status === 'unknownCursor') {
       await db.transaction(startOver, 'background');
       return true;
     }
 
     const failures = [...batch.unsendable, ...rejectedOf(batch, page)];
-    const hasQueued = await db.transaction((tx) => applyPage(tx, page, failures), 'background');
+    const filesToResend = await listHeld(files, page.missingMedia);
+    const hasQueued = await db.transaction(
+      (tx) => applyPage(tx, page, failures, filesToResend),
+      'background',
+    );
     outcome.pushed += batch.changes.length - page.rejections.length;
     outcome.failed += failures.length;
     needsAnotherPass ||= hasQueued;
@@ -66,11 +91,11 @@ async function runPass(db: Database, api: Api, outcome: SyncOutcome): Promise<bo
   return needsAnotherPass;
 }
 
-export async function runSync(db: Database, api: Api): Promise<SyncOutcome> {
+export async function runSync(line: Line, files: Files): Promise<SyncOutcome> {
   const outcome = { pushed: 0, failed: 0 };
-  await applyNewlyReadable(db);
+  await applyNewlyReadable(line.db);
 
   let needsPass = true;
-  while (needsPass) needsPass = await runPass(db, api, outcome);
+  while (needsPass) needsPass = await runPass(line, files, outcome);
   return outcome;
 }

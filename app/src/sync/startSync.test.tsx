@@ -4,7 +4,7 @@ import { openChat, send, STAND_IN_REPLY } from '../../../test/support/guide';
 import { moodNoted } from '../../../test/support/moods';
 import { launch, renderApp } from '../../../test/support/renderApp';
 import { signedInPhone } from '../../../test/support/signedInPhone';
-import { markFailed } from './syncStorage';
+import { markFailed } from '../db/writeRecords';
 
 test('a mood saved offline says so, and syncs on reconnecting', async () => {
   const phone = await renderApp();

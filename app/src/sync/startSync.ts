@@ -14,14 +14,14 @@ function announce({ pushed, failed }: SyncOutcome, wasOffline: boolean): void {
 
 /** Syncs at launch, after a member's save, on reconnecting and on returning to the app. */
 export function startSync(
-  { network, appState, clock }: Services,
+  { network, appState, clock, files }: Services,
   member: OpenedMember,
 ): RunningSync {
   let wasOffline = false;
   let accountDueAt = 0;
 
   async function syncRecords(): Promise<void> {
-    announce(await runSync(member.db, member.api), wasOffline);
+    announce(await runSync(member, files), wasOffline);
     wasOffline = false;
   }
 

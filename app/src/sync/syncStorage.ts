@@ -1,21 +1,21 @@
 import type { Cursor } from '@self-care/domain/api/sync';
-import { type CollectionName, collectionNames } from '@self-care/domain/records/collections';
+import { collectionNames } from '@self-care/domain/records/collections';
 import type { SyncRecord } from '@self-care/domain/sync/readRecord';
 import type { Reader, Transaction } from '../db/database';
 import { phoneState } from '../db/phoneState';
+import type { RecordKey } from '../db/readRecords';
 import { writeBody } from '../db/writeRecords';
+import { IS_HELD_BACK } from './mediaQueue';
 
-export type RecordKey = { collection: CollectionName; id: string };
+export { hasCaughtUp } from '../db/hasCaughtUp';
 
 export const syncCursor = phoneState<Cursor>('syncCursor');
-/** Set once a pull has reached the end. Until then, a missing record may only be on its way. */
-export const hasCaughtUp = phoneState<boolean>('hasCaughtUp');
 
 export async function listQueue(db: Reader): Promise<RecordKey[]> {
   // SQLite uses the partial index only where the query repeats its condition.
   const keys = await db.all<RecordKey>(
     `SELECT collection, record_id AS id FROM sync_records
-     WHERE sync_state <> 'synced' AND sync_state = 'local'`,
+     WHERE sync_state <> 'synced' AND sync_state = 'local' AND NOT ${IS_HELD_BACK}`,
   );
   return collectionNames.flatMap((name) => keys.filter((key) => key.collection === name));
 }
@@ -51,14 +51,6 @@ export async function putRecord(
     JSON.stringify(version),
     state,
   ]);
-}
-
-export function markFailed(tx: Transaction, key: RecordKey, problem: string): Promise<void> {
-  return tx.run(
-    `UPDATE sync_records SET sync_state = 'failed', problem = ?
-     WHERE collection = ? AND record_id = ?`,
-    [problem, key.collection, key.id],
-  );
 }
 
 export function queueEverything(tx: Transaction): Promise<void> {

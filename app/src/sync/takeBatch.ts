@@ -1,12 +1,13 @@
 import { MAX_BODY_BYTES, MAX_SYNC_RECORDS } from '@self-care/domain/api/sync';
 import type { SyncRecord } from '@self-care/domain/sync/readRecord';
 import type { Reader } from '../db/database';
-import { findSyncRecord, type RecordKey } from './syncStorage';
+import type { RecordKey } from '../db/readRecords';
+import { TOO_LARGE_TO_SYNC } from '../db/writeRecords';
+import { findSyncRecord } from './syncStorage';
 import { hasUnreadableVersion } from './unreadableRecords';
 
 /** One more record of the largest size still fits in a request after this. */
 const FULL_BATCH_BYTES = 1024 * 1024;
-const TOO_LARGE = 'This is over the 1 MB limit, so it stays on this phone. Shorten it to sync it.';
 const NEEDS_UPDATE = 'Another phone changed this with a newer app. Update this app to sync it.';
 
 export type Failure = { record: SyncRecord; problem: string };
@@ -25,7 +26,7 @@ export async function takeBatch(db: Reader, queue: RecordKey[]): Promise<Batch> 
 
     const bytes = encoder.encode(JSON.stringify(record)).length;
     if (bytes > MAX_BODY_BYTES) {
-      batch.unsendable.push({ record, problem: TOO_LARGE });
+      batch.unsendable.push({ record, problem: TOO_LARGE_TO_SYNC });
     } else if (await hasUnreadableVersion(db, record)) {
       batch.unsendable.push({ record, problem: NEEDS_UPDATE });
     } else {

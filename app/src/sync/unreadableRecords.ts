@@ -1,8 +1,8 @@
 import type { RawRecord } from '@self-care/domain/api/sync';
 import { readRecord } from '@self-care/domain/sync/readRecord';
 import type { Database, Reader, Transaction } from '../db/database';
+import type { RecordKey } from '../db/readRecords';
 import { type Applied, applyPulled } from './applyPulled';
-import type { RecordKey } from './syncStorage';
 
 /** Applies a pulled record, or keeps it raw where only a newer app could read it. */
 export async function applyOrKeepRaw(tx: Transaction, raw: RawRecord): Promise<Applied> {
