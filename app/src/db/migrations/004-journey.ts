@@ -1,5 +1,11 @@
 export const journeyTables = `
-  CREATE TABLE journey_plans (id TEXT PRIMARY KEY, body TEXT NOT NULL);
+  -- The body is last, so that SQLite reaches the other columns without reading through it.
+  CREATE TABLE journey_plans (
+    id TEXT PRIMARY KEY,
+    earlier_count INTEGER AS (json_array_length(body, '$.earlierSteps')) STORED,
+    steps TEXT AS (body -> 'steps') STORED,
+    body TEXT NOT NULL
+  );
 
   CREATE TABLE lesson_progress (
     id TEXT PRIMARY KEY,

@@ -1,17 +1,41 @@
 import type { Block } from '@self-care/domain/content/moduleSchema';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useMember } from '../../member';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Title } from '../../ui/Title';
+import { startLesson } from '../journey/progressStorage';
 import { AuthorshipNote } from '../library/AuthorshipNote';
 import { FrameworkBadge } from '../library/FrameworkBadge';
+import { useCanWrite } from '../subscription/useAccess';
 import { AudioCard } from './audio/AudioCard';
 import { ExerciseCard } from './exercise/ExerciseCard';
+import { LessonEnding } from './LessonEnding';
 import type { KeptLesson } from './lessonStorage';
 import { TextBlock } from './TextBlock';
+import { useReadingPlace } from './useReadingPlace';
 
-export function LessonReader({ module, lesson }: KeptLesson) {
+/** Once true it stays true, so that a subscription which ends mid-sentence loses nothing. */
+function useCanFinishWriting(): boolean {
+  const canWrite = useCanWrite();
+  const [couldWrite, setCouldWrite] = useState(canWrite);
+  if (canWrite && !couldWrite) setCouldWrite(true);
+  return couldWrite;
+}
+
+export function LessonReader({ module, lesson, place }: KeptLesson) {
+  const { db } = useMember();
+  const canWrite = useCanFinishWriting();
+  const scroller = useReadingPlace(lesson.id, place);
   const { framework, lessons } = module;
   const number = lessons.findIndex(({ id }) => id === lesson.id) + 1;
+  const facts = { moduleId: module.id, lessonId: lesson.id, title: lesson.title, framework };
+
+  const { mutate: start } = useMutation({ mutationFn: () => startLesson(db, facts) });
+  useEffect(() => {
+    if (canWrite) start();
+  }, [canWrite, start]);
 
   function renderBlock(block: Block, index: number) {
     switch (block.type) {
@@ -25,7 +49,7 @@ export function LessonReader({ module, lesson }: KeptLesson) {
   }
 
   return (
-    <Screen>
+    <Screen scroller={scroller}>
       <Stack gap={12}>
         <FrameworkBadge framework={framework} detail={module.title} />
         <Title
@@ -35,6 +59,7 @@ export function LessonReader({ module, lesson }: KeptLesson) {
         <AuthorshipNote />
       </Stack>
       {lesson.blocks.map(renderBlock)}
+      <LessonEnding facts={facts} canWrite={canWrite} />
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ function OneLesson({ moduleId, lessonId }: LessonAddress) {
   const [opened, setOpened] = useState<KeptLesson | null>(null);
   if (!opened && found.data?.status === 'kept' && !found.isStale) setOpened(found.data);
 
-  if (opened) return <LessonReader module={opened.module} lesson={opened.lesson} />;
+  if (opened) return <LessonReader {...opened} />;
   const status = found.data?.status;
   return (
     <Screen>

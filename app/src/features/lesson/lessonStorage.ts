@@ -1,12 +1,31 @@
 import type { PublishedModule } from '@self-care/domain/api/content';
 import type { Lesson } from '@self-care/domain/content/moduleSchema';
-import type { Reader } from '../../db/database';
+import type { Database, Reader } from '../../db/database';
+import { findProgress } from '../journey/progressStorage';
 import { isWithdrawn } from '../library/store/catalogue';
 import { findKeptModule } from '../library/store/keptModules';
 
 export type LessonAddress = { moduleId: string; lessonId: string };
-export type KeptLesson = { module: PublishedModule; lesson: Lesson };
+/** `place` is where to resume, as a share of the page's length, which outlasts a new text size. */
+export type KeptLesson = { module: PublishedModule; lesson: Lesson; place: number };
 type Found = ({ status: 'kept' } & KeptLesson) | { status: 'missing' } | { status: 'withdrawn' };
+
+/** A finished lesson opens at the top. */
+async function readPlace(db: Reader, lessonId: string): Promise<number> {
+  if ((await findProgress(db, lessonId))?.body.completed) return 0;
+  const [row] = await db.all<{ share: number }>(
+    'SELECT share FROM reading_places WHERE lesson_id = ?',
+    [lessonId],
+  );
+  return row?.share ?? 0;
+}
+
+export function savePlace(db: Database, lessonId: string, place: number): Promise<void> {
+  return db.transaction(
+    (tx) => tx.run('REPLACE INTO reading_places VALUES (?, ?)', [lessonId, place]),
+    'background',
+  );
+}
 
 export async function findLesson(
   db: Reader,
@@ -15,5 +34,6 @@ export async function findLesson(
   if (await isWithdrawn(db, moduleId, lessonId)) return { status: 'withdrawn' };
   const module = await findKeptModule(db, moduleId);
   const lesson = module?.lessons.find(({ id }) => id === lessonId);
-  return module && lesson ? { status: 'kept', module, lesson } : { status: 'missing' };
+  if (!module || !lesson) return { status: 'missing' };
+  return { status: 'kept', module, lesson, place: await readPlace(db, lessonId) };
 }

@@ -7,22 +7,27 @@ import { useColors } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
 import { useFrameworkColors } from './frameworks';
 
-type Props = { number: number; framework: Framework; isFinished: boolean };
+type Props = { number: number; framework: Framework; status: 'done' | 'available' | 'locked' };
 
 /** A lesson's number in a ring, which becomes a tick. */
-export function Marker({ number, framework, isFinished }: Props) {
+export function Marker({ number, framework, status }: Props) {
   const { primary, surface } = useColors();
   const { fill, ink } = useFrameworkColors(framework);
-  const look = isFinished
-    ? { backgroundColor: primary, borderColor: primary }
-    : { backgroundColor: surface, borderColor: fill };
+  const look = {
+    backgroundColor: status === 'done' ? primary : surface,
+    borderColor: status === 'locked' ? fill : primary,
+  };
 
   return (
     <View aria-hidden style={[styles.marker, look]}>
-      {isFinished ? (
+      {status === 'done' ? (
         <Icon icon={Check} color="onFill" size={20} />
       ) : (
-        <Text variant="label" maxFontSizeMultiplier={1.2} style={{ color: ink }}>
+        <Text
+          variant={number < 100 ? 'label' : 'caption'}
+          maxFontSizeMultiplier={1.2}
+          style={{ color: status === 'locked' ? ink : primary }}
+        >
           {number}
         </Text>
       )}

@@ -23,12 +23,17 @@ function describeLesson({ minutes, isStarted, isFinished }: ListedLesson): strin
 
 export function LessonRow({ lesson, number, framework, isSuggested, onPress }: Props) {
   const { hairline, tint } = useColors();
+  const openStatus = isSuggested ? 'available' : 'locked';
   return (
     <Touchable
       onPress={onPress}
       style={[styles.row, { borderColor: hairline }, isSuggested && { backgroundColor: tint }]}
     >
-      <Marker number={number} framework={framework} isFinished={Boolean(lesson.isFinished)} />
+      <Marker
+        number={number}
+        framework={framework}
+        status={lesson.isFinished ? 'done' : openStatus}
+      />
       <Stack gap={0} fills>
         <Text>{lesson.title}</Text>
         <Text variant="caption" color="textMuted">

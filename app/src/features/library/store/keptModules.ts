@@ -29,3 +29,34 @@ export async function removeModule(member: OpenedMember, files: Files, id: strin
   await files.removeFolder(recordingsFolderOf(files, member.id, id));
   await write(member.db, 'DELETE FROM kept_modules WHERE id = ?', [id]);
 }
+
+export async function keepMissingModules(
+  member: OpenedMember,
+  files: Files,
+  ids: string[],
+): Promise<void> {
+  const missing = await member.db.all<{ id: string }>(
+    'SELECT DISTINCT value AS id FROM json_each(?) WHERE value NOT IN (SELECT id FROM kept_modules)',
+    [JSON.stringify(ids)],
+  );
+  for (const { id } of missing) await keepModule(member, files, id);
+}
+
+/** New versions go first, so that one recording which will not come holds none of them up. */
+export async function updateKeptModules(member: OpenedMember, files: Files): Promise<void> {
+  const behind = await member.db.all<{ id: string }>(
+    `SELECT id FROM kept_modules AS kept JOIN catalogue_modules AS listed USING (id)
+     WHERE kept.revision <> listed.revision OR NOT is_whole
+     ORDER BY kept.revision = listed.revision`,
+  );
+  for (const { id } of behind) await keepModule(member, files, id);
+}
+
+/** A module may have been withdrawn because it was wrong, so no copy outlives it. */
+export async function removeWithdrawnModules(member: OpenedMember, files: Files): Promise<void> {
+  const withdrawn = await member.db.all<{ id: string }>(
+    `SELECT id FROM kept_modules
+     WHERE id NOT IN (SELECT id FROM catalogue_modules) AND EXISTS (SELECT 1 FROM catalogue_modules)`,
+  );
+  for (const { id } of withdrawn) await removeModule(member, files, id);
+}

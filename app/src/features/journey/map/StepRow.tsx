@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Rings } from '../../../ui/Rings';
+import { Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { Touchable } from '../../../ui/Touchable';
+import { useFrameworkColors } from '../../library/frameworks';
+import { Marker } from '../../library/Marker';
+import { Crossing } from './Crossing';
+import { Drawing } from './Drawing';
+import { NextStepCard } from './NextStepCard';
+import { LANE_WIDTH, type Stop } from './trail';
+import { TrailLine } from './TrailLine';
+
+function Lane({ stop: { step, isWalked } }: { stop: Stop }) {
+  const { fill } = useFrameworkColors(step.framework);
+  return (
+    <View style={styles.lane}>
+      <Drawing
+        draw={({ height }) => (
+          <>
+            <TrailLine
+              shape={`M${LANE_WIDTH / 2} 0 V${height / 2}`}
+              ground={fill}
+              isWalked={isWalked || step.status === 'available'}
+            />
+            <TrailLine
+              shape={`M${LANE_WIDTH / 2} ${height} V${height / 2}`}
+              ground={fill}
+              isWalked={isWalked}
+            />
+          </>
+        )}
+      />
+      {step.status === 'available' && <Rings size={124} style={styles.halo} />}
+      <Marker number={step.number} framework={step.framework} status={step.status} />
+    </View>
+  );
+}
+
+export function StepRow({ stop }: { stop: Stop }) {
+  const navigation = useNavigation();
+  const { step, side, above } = stop;
+  const { moduleId, lessonId, number, status, title, reason } = step;
+  const layout = [styles.row, side === 'right' && styles.mirrored];
+  const align = side === 'right' ? 'right' : undefined;
+  const openModule = () =>
+    navigation.navigate('Module', {
+      moduleId,
+      lessonId: status === 'locked' ? undefined : lessonId,
+    });
+
+  return (
+    <View>
+      {above?.moduleId !== moduleId && <Crossing stop={stop} />}
+      {status === 'available' ? (
+        <View style={layout}>
+          <Lane stop={stop} />
+          <NextStepCard step={step} onOpenModule={openModule} />
+        </View>
+      ) : (
+        <Touchable
+          aria-label={`Step ${number}, ${status === 'done' ? 'finished' : 'still ahead'}: ${title}. ${reason}`}
+          onPress={openModule}
+          style={layout}
+        >
+          <Lane stop={stop} />
+          <Stack gap={0} fills style={styles.words}>
+            <Text align={align}>{title}</Text>
+            <Text variant="caption" color="textMuted" align={align}>
+              {reason}
+            </Text>
+          </Stack>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12 },
+  mirrored: { flexDirection: 'row-reverse' },
+  lane: { width: LANE_WIDTH, alignItems: 'center', justifyContent: 'center' },
+  halo: { position: 'absolute' },
+  words: { justifyContent: 'center', paddingVertical: 12 },
+});

@@ -1,0 +1,77 @@
+import type { Concern } from '@self-care/domain/concerns';
+import type { JourneyPlan } from '@self-care/domain/records/journeyPlan';
+import type { Database, Reader, Transaction } from '../../../db/database';
+import { hasCaughtUp } from '../../../db/hasCaughtUp';
+import { findRecord } from '../../../db/readRecords';
+import { readSettings, saveSetting } from '../../../db/settings';
+import { saveRecord } from '../../../db/writeRecords';
+import { hasCatalogue } from '../../library/store/catalogue';
+import {
+  countWalked,
+  type PlannableModule,
+  planJourney,
+  type Situation,
+  stillServes,
+} from './planJourney';
+
+/** A member has one plan. */
+export const PLAN_ID = 'plan';
+
+async function readSituation(db: Reader, concerns: Concern[]): Promise<Situation> {
+  // Level 3 is for particular times, such as a bereavement, so members choose it for themselves.
+  const modules = await db.all<{ json: string }>(
+    `SELECT json_object(
+       'id', id, 'framework', framework, 'level', level, 'concerns', json(concerns),
+       'lessonIds', (SELECT json_group_array(id ORDER BY position)
+                     FROM catalogue_lessons WHERE module_id = module.id)
+     ) AS json
+     FROM catalogue_modules AS module WHERE level <= 2 ORDER BY level, title_words, id`,
+  );
+  const finished = await db.all<{ id: string }>(
+    'SELECT lesson_id AS id FROM lesson_progress WHERE completed_on IS NOT NULL',
+  );
+  return {
+    modules: modules.map(({ json }) => JSON.parse(json) as PlannableModule),
+    concerns,
+    finished: new Set(finished.map(({ id }) => id)),
+  };
+}
+
+/** The plan that should replace the stored one, or null where there is nothing to change. */
+export async function draftPlan(db: Reader, now: Date): Promise<JourneyPlan | null> {
+  const { concerns } = await readSettings(db);
+  // Until the first pull ends, another phone's plan or finished lessons may be on their way.
+  if (!concerns || !(await hasCaughtUp.read(db)) || !(await hasCatalogue(db))) return null;
+
+  const stored = (await findRecord(db, 'journey_plans', PLAN_ID))?.body;
+  const situation = await readSituation(db, concerns);
+  if (stored && stillServes(stored, situation)) return null;
+
+  const oldPath = stored ? [...stored.earlierSteps, ...stored.steps] : [];
+  const path = planJourney(oldPath, situation);
+  const hadNothingToAdd =
+    path.length === oldPath.length && path.every((step, at) => step === oldPath[at]);
+  if (hadNothingToAdd) return null;
+
+  // The map opens on the latest finished step.
+  const earlierCount = Math.max(0, countWalked(path, situation.finished) - 1);
+  return {
+    concerns,
+    earlierSteps: path.slice(0, earlierCount),
+    steps: path.slice(earlierCount),
+    generatedAt: now.toISOString(),
+  };
+}
+
+/** Makes the first plan, grows a finished one, and mends one that no longer fits. */
+export async function revisePlan(tx: Transaction, now: Date): Promise<void> {
+  const plan = await draftPlan(tx, now);
+  if (plan) await saveRecord(tx, 'journey_plans', PLAN_ID, plan);
+}
+
+export function changeConcerns(db: Database, concerns: Concern[], now: Date): Promise<void> {
+  return db.transaction(async (tx) => {
+    await saveSetting(tx, { name: 'concerns', value: concerns });
+    await revisePlan(tx, now);
+  });
+}
