@@ -5,7 +5,7 @@ import type { Services } from './services.ts';
 
 type Server = { app: App; services: Services; databaseUrl: string };
 
-/** Runs jobs beside a listening app. After `stop`, it lets the requests and jobs under way finish. */
+/** Runs jobs beside a listening app. After `stop`, the requests and jobs under way finish. */
 export async function serveUntil(stop: Promise<unknown>, server: Server): Promise<void> {
   const { app, services, databaseUrl } = server;
   await Promise.all([runJobs(services, databaseUrl, stop), stop.then(() => closeGracefully(app))]);

@@ -37,8 +37,8 @@ export const codeRequest = z.object({ email: emailAddress });
 export const emailSignInRequest = z.object({ email: emailAddress, code: signInCode });
 
 /**
- * POST /auth/apple/nonce, with no body. Give the nonce to Apple's sheet as it is, unhashed. It works
- * once, for 10 minutes, so ask for a new one before each try.
+ * POST /auth/apple/nonce, with no body. Give the nonce to Apple's sheet as it is, unhashed. It
+ * works once, for 10 minutes, so ask for a new one before each try.
  */
 export const appleNonce = z.object({ nonce: z.string() });
 

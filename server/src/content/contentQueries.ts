@@ -35,7 +35,8 @@ export async function readCatalogueJson(
   knownRevision = '',
 ): Promise<string | undefined> {
   const { rows } = await sql<{ json: string }>`
-    select case revision when ${knownRevision} then ${JSON.stringify(UNCHANGED)} else json end as json
+    select
+      case revision when ${knownRevision} then ${JSON.stringify(UNCHANGED)} else json end as json
     from catalogue
   `.execute(db);
   return rows[0]?.json;

@@ -19,7 +19,7 @@ async function parseForm(_request: FastifyRequest, body: string): Promise<object
   return Object.fromEntries(new URLSearchParams(body));
 }
 
-/** Google Play requires a way to delete an account without the app. Give this a scope of its own. */
+/** Google Play requires a way to delete an account without the app. Give this its own scope. */
 export function addDeletionPageRoutes(scope: App, services: PageServices): void {
   const { db, auth, log, rateLimits } = services;
   scope.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, parseForm);

@@ -12,7 +12,8 @@ export async function countFile(db: Database, file: MediaFile, now: Date): Promi
   await sql`
     insert into media_files (path, bytes, user_id, unnamed_since)
     select ${path}, ${bytes}, (select id from users where id = ${ownerOf(path)}),
-      case when not exists (select from media_names where path = ${path}) then ${now}::timestamptz end
+      case when not exists (select from media_names where path = ${path})
+        then ${now}::timestamptz end
     on conflict (path) do update
     set bytes = excluded.bytes, is_deleted = false, unnamed_since = excluded.unnamed_since
   `.execute(db);
@@ -39,7 +40,8 @@ export async function nameFiles(
 
   await sql`
     insert into media_names (user_id, entry_id, path)
-    select ${userId}, id, path from json_to_recordset(${JSON.stringify(newNames)}) as (id text, path text)
+    select ${userId}, id, path
+    from json_to_recordset(${JSON.stringify(newNames)}) as (id text, path text)
     on conflict do nothing
   `.execute(tx);
   await sql`

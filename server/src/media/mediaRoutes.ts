@@ -39,7 +39,7 @@ export async function addMediaRoutes(
 ): Promise<void> {
   const { db, mediaDir, masterKey, now, rateLimits } = services;
   const urlKey = deriveKey(masterKey, 'media URLs');
-  // Each route has a count of its own, so that a long import cannot shut its member out of the guide.
+  // Each route has a count of its own, so a long import cannot shut a member out of the guide.
   const config = { rateLimit: perMinute(rateLimits.general) };
 
   const uploadSchema = { body: uploadRequest, response: { 200: uploadResponse } };

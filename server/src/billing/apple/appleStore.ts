@@ -16,7 +16,7 @@ const APPLE_URLS = {
 
 const notificationBody = z.object({ signedPayload: z.string() }).catch({ signedPayload: '' });
 
-/** Gives a subscription's id, or undefined for signed data that concerns something else. */
+/** Gives the original transaction id, or undefined for signed data that holds no transaction. */
 type ReadId = (verifier: SignedDataVerifier, signed: string) => Promise<string | undefined>;
 
 const idInTransaction: ReadId = async (verifier, signed) => {
