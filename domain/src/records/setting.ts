@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { concern, MAX_CONCERNS } from '../concerns.ts';
+import { listUpTo } from '../listUpTo.ts';
 import { instant, localTime } from '../localTime.ts';
 import type { Resolution } from '../sync/conflictRules.ts';
+
+export const MAX_MOOD_REMINDERS = 6;
 
 export const regionCode = z.string().regex(/^[A-Z]{2}$/);
 export const themeChoice = z.enum(['light', 'dark', 'auto']);
@@ -22,9 +25,9 @@ export const setting = z.discriminatedUnion('name', [
   named('guideConsent', agreement.extend({ provider: z.string().max(200) }).nullable()),
   named('regionCode', regionCode),
   named('theme', themeChoice),
-  named('concerns', z.array(concern).max(MAX_CONCERNS)),
+  named('concerns', listUpTo(MAX_CONCERNS, concern)),
   named('memoryPaused', z.boolean()),
-  named('moodReminderTimes', z.array(localTime).max(6)),
+  named('moodReminderTimes', listUpTo(MAX_MOOD_REMINDERS, localTime)),
   named(
     'compassReminder',
     z.strictObject({ isoWeekday: z.int().min(1).max(7), localTime }).nullable(),
