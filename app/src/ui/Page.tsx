@@ -81,11 +81,12 @@ function ScrollingBody({ title, hint, footer, scroller, children }: PageProps) {
 export function Page({ leading, trailing, isBare, hasRings, isAboveTabs, ...body }: PageProps) {
   const insets = useSafeAreaInsets();
   const paddingBottom = isAboveTabs ? 0 : insets.bottom;
-  const look = { backgroundColor: useColors().background, paddingTop: insets.top, paddingBottom };
+  const colors = useColors();
+  const look = { backgroundColor: colors.background, paddingTop: insets.top, paddingBottom };
 
   return (
     <View style={[styles.page, look]}>
-      {hasRings && <Rings size={440} color="glow" style={styles.rings} />}
+      {hasRings && <Rings size={440} ink={colors.glow} style={styles.rings} />}
       <Row gap={8} spreads style={styles.header}>
         <Row gap={0} style={styles.leading}>
           {leading}

@@ -7,14 +7,15 @@ const RADII = [49.5, 40, 30.5, 21];
 
 type Props = {
   size: number;
-  color?: 'primary' | 'glow';
+  ink?: string;
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 };
 
 /** The app's one ornament. Children sit at its centre. */
-export function Rings({ size, color = 'primary', children, style }: Props) {
-  const ink = useColors()[color];
+export function Rings({ size, ink: chosenInk, children, style }: Props) {
+  const { primary } = useColors();
+  const ink = chosenInk ?? primary;
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }, style]}>
       <Svg viewBox="0 0 100 100" width={size} height={size} style={StyleSheet.absoluteFill}>
