@@ -1,30 +1,75 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
-import { ProgressBar } from '../../ui/ProgressBar';
-import { Rings } from '../../ui/Rings';
-import { Stack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import type { Moment } from './moment';
+import { Chip } from '../../ui/Chip';
+import { Row, Stack } from '../../ui/Stack';
+import { CATEGORIES, type Moment } from './moment';
+import { Passage } from './player/Passage';
+import { startPlayback } from './player/playback';
+import { PlayerControls } from './player/PlayerControls';
+import { PlayerProgress } from './player/PlayerProgress';
+import { usePlayback } from './player/usePlayback';
+import { useVoice } from './player/useVoice';
+
+type Props = {
+  moment: Moment;
+  /** The member has read the closing words and wants to leave. */
+  onFinish(): void;
+  /** The last step is over. It does not wait for a tap, since the member may be asleep. */
+  onComplete?(): void;
+  startsSelfPaced?: boolean;
+  onPaceChange?(isSelfPaced: boolean): void;
+  /** Another screen has opened on top. */
+  isCovered?: boolean;
+};
 
 /** It needs no navigator or member, since help shows it where there is neither. */
-export function MomentPlayer({ moment, onFinish }: { moment: Moment; onFinish(): void }) {
-  const [step, setStep] = useState(0);
-  const isLast = step === moment.steps.length - 1;
+export function MomentPlayer(props: Props) {
+  const { moment, startsSelfPaced = false, isCovered = false } = props;
+  const [playback, send] = usePlayback(startPlayback(moment, startsSelfPaced), isCovered);
+  const { status, step, isSelfPaced } = playback;
+  const hasEnded = status === 'ended';
+  const passage = hasEnded ? moment.closing : (moment.steps[step] ?? '');
+  const caution = step === 0 ? CATEGORIES[moment.category].caution : undefined;
+  const voice = useVoice(passage, status === 'paused' || isCovered);
+
+  const complete = useEffectEvent(() => props.onComplete?.());
+  useEffect(() => {
+    if (hasEnded) complete();
+  }, [hasEnded]);
+
+  function switchPace(): void {
+    send({ type: 'switchPace' });
+    props.onPaceChange?.(!isSelfPaced);
+  }
 
   return (
-    <Stack gap={24} fills>
-      <ProgressBar label={moment.title} done={step + 1} total={moment.steps.length} />
-      <Stack gap={24} align="center" fills>
-        <Rings size={220} />
-        <Text variant="title" align="center" aria-live="polite">
-          {moment.steps[step]}
-        </Text>
-      </Stack>
-      {isLast ? (
-        <Button label="Finish" onPress={onFinish} />
+    <Stack style={styles.player}>
+      <PlayerProgress title={moment.title} playback={playback} />
+      <Passage text={passage} caution={caution} status={status} />
+      {hasEnded ? (
+        <Stack gap={12}>
+          <Button label="Finish" onPress={props.onFinish} />
+          <Button
+            label="Go through it again"
+            variant="link"
+            onPress={() => send({ type: 'restart' })}
+          />
+        </Stack>
       ) : (
-        <Button label="Next" onPress={() => setStep(step + 1)} />
+        <Stack gap={12}>
+          <PlayerControls playback={playback} send={send} />
+          <Row gap={8} wraps style={styles.options}>
+            <Chip label="My own pace" isChosen={isSelfPaced} onPress={switchPace} />
+            <Chip label="Read aloud" isChosen={voice.isOn} onPress={voice.toggle} />
+          </Row>
+        </Stack>
       )}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  player: { flexGrow: 1 },
+  options: { justifyContent: 'center' },
+});

@@ -1,1 +1,4 @@
-export const momentScreens = {};
+import { MomentScreen } from './MomentScreen';
+import { MomentsScreen } from './MomentsScreen';
+
+export const momentScreens = { Moment: MomentScreen, Moments: MomentsScreen };

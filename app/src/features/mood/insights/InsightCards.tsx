@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import Leaf from 'lucide-react-native/icons/leaf';
 import Sprout from 'lucide-react-native/icons/sprout';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { useMember } from '../../../member';
 import { useServices } from '../../../services';
+import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
@@ -13,12 +16,16 @@ import { Text } from '../../../ui/Text';
 import { useLocalQuery } from '../../../useLocalQuery';
 import { useToday } from '../../../useNow';
 import { TellGuideButton } from '../../memory/TellGuideButton';
+import { useCanWrite } from '../../subscription/useAccess';
 import type { Insight } from './insights';
 import { dismissInsight, readPatterns } from './insightStorage';
+import { momentForInsight } from './momentForInsight';
 
 function InsightCard({ insight, today }: { insight: Insight; today: string }) {
   const { random } = useServices();
   const { db } = useMember();
+  const navigation = useNavigation();
+  const moment = momentForInsight(insight, useCanWrite());
   const dismiss = useMutation({
     mutationFn: () => dismissInsight(db, random.id(), insight.key, today),
   });
@@ -37,6 +44,12 @@ function InsightCard({ insight, today }: { insight: Insight; today: string }) {
         </View>
       </Row>
       <Stack gap={0} align="start">
+        <Button
+          label={`Try “${moment.title}”`}
+          icon={Leaf}
+          variant="link"
+          onPress={() => navigation.navigate('Moment', { moment })}
+        />
         <TellGuideButton
           label="Let the guide know"
           notes={[{ kind: 'pattern', text: insight.text }]}

@@ -12,18 +12,20 @@ const GAP = { pattern: 100, trend: 80, firmTrend: 125 };
 const TOO_EARLY = 'It is too early to call it a pattern.';
 const PARTS_OF_DAY = ['Mornings', 'Afternoons', 'Evenings and nights'] as const;
 
+type PartOfDay = (typeof PARTS_OF_DAY)[number];
 type Entry = Pick<MoodEntry, 'localDate' | 'localTime' | 'mood' | 'tags'>;
 
 export type Insight = {
   key: string;
   kind: 'timeOfDay' | 'tag' | 'trend';
   direction: Direction;
+  partOfDay?: PartOfDay;
   text: string;
   /** A threshold decides whether a card shows. How much evidence it has decides its wording. */
   isFirm: boolean;
 };
 
-function partOfDay(localTime: string): (typeof PARTS_OF_DAY)[number] {
+function partOfDay(localTime: string): PartOfDay {
   if (localTime < '05:00' || localTime >= '17:00') return 'Evenings and nights';
   return localTime < '12:00' ? 'Mornings' : 'Afternoons';
 }
@@ -47,7 +49,8 @@ function timeOfDayInsights(fortnight: Entry[]): Insight[] {
     const text = isFirm
       ? `${part} have been harder lately.`
       : `A few ${part.toLowerCase()} looked harder. ${TOO_EARLY}`;
-    return [{ key: `timeOfDay ${part}`, kind: 'timeOfDay', direction: 'harder', text, isFirm }];
+    const key = `timeOfDay ${part}`;
+    return [{ key, kind: 'timeOfDay', direction: 'harder', partOfDay: part, text, isFirm }];
   });
 }
 
