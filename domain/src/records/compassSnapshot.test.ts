@@ -35,3 +35,25 @@ test('a snapshot on either side beats a deletion', () => {
   expect(keepBothNotes(kept, null)).toEqual({ keep: 'body', body: kept });
   expect(keepBothNotes(null, kept)).toEqual({ keep: 'server' });
 });
+
+function withStep(text, isDone = false) {
+  return { ...snapshot(''), step: { valueId: 'kindness', text, isDone } };
+}
+
+test('a small step chosen on only one phone is kept', () => {
+  expect(keepBothNotes(withStep('Ring Ama'), snapshot('')).body).toEqual(withStep('Ring Ama'));
+});
+
+test('a small step done on either phone stays done', () => {
+  const done = withStep('Ring Ama', true);
+
+  expect(keepBothNotes(done, withStep('Ring Ama')).body).toEqual(done);
+  expect(keepBothNotes(withStep('Ring Ama'), done)).toEqual({ keep: 'server' });
+});
+
+test('of two different small steps, the second goes into the note', () => {
+  expect(keepBothNotes(withStep('Water the fern'), withStep('Ring Ama')).body).toEqual({
+    ...withStep('Ring Ama'),
+    note: 'Another small step: Water the fern',
+  });
+});

@@ -6,7 +6,13 @@ export const compassTables = `
     archived INTEGER AS (body ->> 'archived') STORED
   );
 
-  CREATE TABLE compass_snapshots (id TEXT PRIMARY KEY, body TEXT NOT NULL);
+  CREATE TABLE compass_snapshots (
+    id TEXT PRIMARY KEY,
+    body TEXT NOT NULL,
+    created_at TEXT AS (body ->> 'createdAt') STORED,
+    local_date TEXT AS (body ->> 'localDate') STORED
+  );
+  CREATE INDEX compass_snapshots_by_date ON compass_snapshots (local_date);
 
   CREATE TABLE moment_completions (
     id TEXT PRIMARY KEY,

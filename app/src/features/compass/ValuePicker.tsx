@@ -1,24 +1,7 @@
 import { MAX_VALUE_LENGTH, MAX_VALUES } from '@self-care/domain/records/value';
 import { useState } from 'react';
 import { WordPicker } from '../../ui/WordPicker';
-
-const SUGGESTIONS = [
-  'Kindness',
-  'Family',
-  'Health',
-  'Friendship',
-  'Honesty',
-  'Rest',
-  'Creativity',
-  'Learning',
-  'Nature',
-  'Courage',
-  'Fairness',
-  'Play',
-  'Independence',
-  'Community',
-  'Faith',
-];
+import { COMMON_VALUES } from './values/commonValues';
 
 export function ValuePicker({
   chosen,
@@ -30,7 +13,7 @@ export function ValuePicker({
   const [typed, setTyped] = useState('');
   return (
     <WordPicker
-      suggestions={SUGGESTIONS}
+      suggestions={COMMON_VALUES}
       chosen={chosen}
       onChange={onChange}
       most={MAX_VALUES}

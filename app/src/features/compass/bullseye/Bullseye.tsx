@@ -1,0 +1,57 @@
+import type { Ring } from '@self-care/domain/records/compassSnapshot';
+import { countCharacters } from '@self-care/domain/text';
+import { Fragment } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type PlacedValue, ringOf } from '../rings';
+import { Dot } from './Dot';
+import { layOutDial, spokeAngle } from './geometry';
+import { Legend } from './Legend';
+import { RimName } from './RimName';
+import { Spoke } from './Spoke';
+import { Target } from './Target';
+
+const LARGEST_SIZE = 460;
+
+type Props = {
+  placed: PlacedValue[];
+  /** The check-in before, which is drawn hollow. */
+  earlier: PlacedValue[];
+  /** Without it, the dots stay where they are. */
+  onMove?(value: PlacedValue, ring: Ring): void;
+};
+
+/** Hidden from screen readers, so it always needs the same placements in words beside it. */
+export function Bullseye({ placed, earlier, onMove }: Props) {
+  const size = Math.min(useWindowDimensions().width, LARGEST_SIZE);
+  const dial = layOutDial(size, Math.max(...placed.map(({ label }) => countCharacters(label))));
+  const spokes = placed.map((value, index) => ({ value, angle: spokeAngle(index, placed.length) }));
+
+  return (
+    <View aria-hidden>
+      <View style={[styles.board, { width: size, height: size }]}>
+        <Target radius={dial.radius}>
+          {spokes.map(({ value: { valueId }, angle }) => (
+            <Spoke key={valueId} dial={dial} angle={angle} earlierRing={ringOf(valueId, earlier)} />
+          ))}
+        </Target>
+        {spokes.map(({ value, angle }) => (
+          <Fragment key={value.valueId}>
+            <RimName dial={dial} angle={angle} label={value.label} />
+            <Dot
+              value={value}
+              dial={dial}
+              angle={angle}
+              spokeCount={spokes.length}
+              onMove={onMove && ((ring) => onMove(value, ring))}
+            />
+          </Fragment>
+        ))}
+      </View>
+      <Legend hasEarlier={earlier.length > 0} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+});

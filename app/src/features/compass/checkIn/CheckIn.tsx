@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Ring } from '@self-care/domain/records/compassSnapshot';
+import { countCharacters } from '@self-care/domain/text';
+import { useMutation } from '@tanstack/react-query';
+import type { Dispatch, SetStateAction } from 'react';
+import { useMember } from '../../../member';
+import { useServices } from '../../../services';
+import { Button } from '../../../ui/Button';
+import { Stack } from '../../../ui/Stack';
+import { TextField } from '../../../ui/TextField';
+import { Bullseye } from '../bullseye/Bullseye';
+import { CompassFrame } from '../CompassFrame';
+import type { Compass } from '../readCompass';
+import type { PlacedValue } from '../rings';
+import { saveCheckIn } from '../snapshotStorage';
+import { type Draft, MAX_NOTE_LENGTH, placeValues } from './draft';
+import { RingStepper } from './RingStepper';
+
+type Props = {
+  compass: Compass;
+  draft: Draft;
+  setDraft: Dispatch<SetStateAction<Draft>>;
+  onSaved(): void;
+};
+
+export function CheckIn({ compass, draft, setDraft, onSaved }: Props) {
+  const { clock, haptics } = useServices();
+  const { db } = useMember();
+  const navigation = useNavigation();
+  const placed = placeValues(compass, draft);
+
+  const save = useMutation({
+    mutationFn: () => saveCheckIn(db, placed, draft.note, clock.now()),
+    onSuccess(weekStart) {
+      haptics.tap();
+      onSaved();
+      navigation.navigate('SmallStep', { weekStart, placed });
+    },
+  });
+
+  function move({ valueId }: PlacedValue, ring: Ring): void {
+    haptics.tap();
+    setDraft((current) => ({ ...current, rings: { ...current.rings, [valueId]: ring } }));
+  }
+
+  return (
+    <CompassFrame
+      title="How close did this week feel?"
+      hint="Drag each dot, or use the buttons below."
+      footer={
+        <Button
+          label="Save this week"
+          disabled={countCharacters(draft.note) > MAX_NOTE_LENGTH}
+          isBusy={save.isPending}
+          onPress={save.mutate}
+        />
+      }
+    >
+      <Bullseye placed={placed} earlier={compass.latest?.placed ?? []} onMove={move} />
+      <Stack gap={0}>
+        {placed.map((value) => (
+          <RingStepper key={value.valueId} value={value} onMove={move} />
+        ))}
+      </Stack>
+      <TextField
+        label="A note on this week"
+        placeholder="What helped, or got in the way?"
+        multiline
+        limit={MAX_NOTE_LENGTH}
+        value={draft.note}
+        onChangeText={(note) => setDraft((current) => ({ ...current, note }))}
+      />
+    </CompassFrame>
+  );
+}

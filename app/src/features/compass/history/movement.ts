@@ -1,0 +1,66 @@
+import type { Ring } from '@self-care/domain/records/compassSnapshot';
+import { formatDay } from '../../../dates';
+import { listInWords } from '../../../ui/inWords';
+import { type PlacedValue, RING_NAMES, ringOf } from '../rings';
+import type { CompassWeek } from '../snapshotStorage';
+
+/** `place` runs from 0 at the first check-in to 1 at the last, the same for every value. */
+type Stop = { localDate: string; ring: Ring; place: number };
+
+/** Where one value has been, oldest first. */
+export type Trail = { valueId: string; label: string; stops: [Stop, ...Stop[]] };
+
+/** Takes weeks oldest first. */
+export function trailsOf(weeks: CompassWeek[]): Trail[] {
+  const trails = new Map<string, Trail>();
+  for (const [index, week] of weeks.entries()) {
+    const place = weeks.length === 1 ? 1 : index / (weeks.length - 1);
+    for (const { valueId, label, ring } of week.placed) {
+      const stop = { localDate: week.body.localDate, ring, place };
+      const trail = trails.get(valueId);
+      if (trail) trail.stops.push(stop);
+      else trails.set(valueId, { valueId, label, stops: [stop] });
+    }
+  }
+  return [...trails.values()];
+}
+
+function quoteRing({ ring }: Stop): string {
+  return `“${RING_NAMES[ring].toLowerCase()}”`;
+}
+
+export function describeTrail({ stops }: Trail): string {
+  const [first] = stops;
+  const last = stops.at(-1) ?? first;
+  const journey = `from ${quoteRing(first)} to ${quoteRing(last)}`;
+
+  if (stops.length === 1)
+    return `Felt ${quoteRing(first)} on ${formatDay(first.localDate, 'd MMMM')}.`;
+  if (last.ring < first.ring) return `Came closer, ${journey}.`;
+  if (last.ring > first.ring) return `Moved further out, ${journey}.`;
+  if (stops.every(({ ring }) => ring === first.ring)) return `Stayed at ${quoteRing(first)}.`;
+  return `Moved about, and came back to ${quoteRing(last)}.`;
+}
+
+export function describePlaces(placed: PlacedValue[]): string {
+  const innermost = Math.min(...placed.map(({ ring }) => ring));
+  const closest = placed.filter(({ ring }) => ring === innermost);
+  if (closest.length === placed.length) return 'Your values all felt about as close as each other.';
+  return `${listInWords(closest.map(({ label }) => label))} felt closest.`;
+}
+
+/** What changed between one check-in and the one before it. */
+export function describeShift(placed: PlacedValue[], earlier: PlacedValue[]): string {
+  const closer: string[] = [];
+  const further: string[] = [];
+  for (const { valueId, label, ring } of placed) {
+    const earlierRing = ringOf(valueId, earlier) ?? ring;
+    if (ring < earlierRing) closer.push(label);
+    if (ring > earlierRing) further.push(label);
+  }
+
+  const sentences: string[] = [];
+  if (closer.length > 0) sentences.push(`${listInWords(closer)} came closer.`);
+  if (further.length > 0) sentences.push(`${listInWords(further)} felt further away.`);
+  return sentences.length > 0 ? sentences.join(' ') : describePlaces(placed);
+}

@@ -1,0 +1,71 @@
+import type { SmallStep } from '@self-care/domain/records/compassSnapshot';
+import { useMutation } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
+import { useMember } from '../../../member';
+import { useServices } from '../../../services';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { Checkbox } from '../../../ui/Checkbox';
+import { Row } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { showToast } from '../../../ui/toast';
+import { useToday } from '../../../useNow';
+import { useCanWrite } from '../../subscription/useAccess';
+import { type CompassWeek, saveStep } from '../snapshotStorage';
+import { useCompass } from '../useCompass';
+import { isStepCurrent } from './smallStep';
+
+export function SmallStepCard({ week }: { week: CompassWeek }) {
+  const { haptics } = useServices();
+  const { db } = useMember();
+  const canWrite = useCanWrite();
+  const { step } = week.body;
+
+  const save = useMutation({
+    mutationFn: (changed: SmallStep) => saveStep(db, week.id, changed),
+    onSuccess: haptics.tap,
+  });
+  const letGo = useMutation<void, Error, SmallStep>({
+    mutationFn: () => saveStep(db, week.id),
+    onSuccess: (_, gone) =>
+      showToast('That step is put away.', { label: 'Undo', onPress: () => save.mutate(gone) }),
+  });
+  if (!step) return null;
+
+  return (
+    <Card gap={4} style={styles.card}>
+      <Text variant="caption" color="primary">
+        {step.isDone ? 'You took a small step' : 'A small step'}
+        {week.stepLabel && ` for ${week.stepLabel}`}
+      </Text>
+      <Text variant="heading">{step.text}</Text>
+      <Row gap={4} spreads wraps>
+        {canWrite && (
+          <Checkbox
+            label="I did this"
+            isChecked={step.isDone}
+            onChange={(isDone) => save.mutate({ ...step, isDone })}
+          />
+        )}
+        {!step.isDone && (
+          <Button
+            label="Let it go"
+            variant="link"
+            tone="textMuted"
+            onPress={() => letGo.mutate(step)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+/** The latest step, while its week lasts. Then it leaves without a word, done or not. */
+export function CurrentStepCard() {
+  const today = useToday();
+  const latest = useCompass().data?.latest;
+  if (!latest || !isStepCurrent(latest.body.localDate, today)) return null;
+  return <SmallStepCard week={latest} />;
+}
+
+const styles = StyleSheet.create({ card: { paddingBottom: 12 } });

@@ -1,0 +1,17 @@
+export const COMMON_VALUES = [
+  'Kindness',
+  'Family',
+  'Health',
+  'Friendship',
+  'Honesty',
+  'Rest',
+  'Creativity',
+  'Learning',
+  'Nature',
+  'Courage',
+  'Fairness',
+  'Play',
+  'Independence',
+  'Community',
+  'Faith',
+];
