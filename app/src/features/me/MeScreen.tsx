@@ -1,36 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
-import ChartSpline from 'lucide-react-native/icons/chart-spline';
+import Leaf from 'lucide-react-native/icons/leaf';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Stack } from '../../ui/Stack';
+import { CompassCard } from './CompassCard';
+import { MoodWeekCard } from './MoodWeekCard';
+import { MyJourneyCard } from './MyJourneyCard';
 
 export function MeScreen() {
   const { navigate } = useNavigation();
   return (
     <Screen hasRings title="Me">
-      <List>
-        <ListRow
-          icon={ChartSpline}
-          title="Mood timeline"
-          detail="Your days, and their patterns"
-          onPress={() => navigate('MoodTimeline')}
-        />
-      </List>
-      <List>
-        <ListRow
-          icon={ListChecks}
-          title="Safety plan"
-          detail="For when thinking is hard"
-          onPress={() => navigate('SafetyPlan')}
-        />
-        <ListRow
-          icon={UsersRound}
-          title="Safety contacts"
-          onPress={() => navigate('SafetyContacts')}
-        />
-      </List>
+      <Stack>
+        <CompassCard />
+        <MyJourneyCard />
+        <MoodWeekCard />
+      </Stack>
+      <Section title="For harder times">
+        <List>
+          <ListRow
+            icon={Leaf}
+            title="Moments"
+            detail="Practices of a few minutes"
+            onPress={() => navigate('Moments')}
+          />
+          <ListRow
+            icon={ListChecks}
+            title="Safety plan"
+            detail="For when thinking is hard"
+            onPress={() => navigate('SafetyPlan')}
+          />
+          <ListRow
+            icon={UsersRound}
+            title="Safety contacts"
+            onPress={() => navigate('SafetyContacts')}
+          />
+        </List>
+      </Section>
       <List>
         <ListRow icon={Settings} title="Settings" onPress={() => navigate('Settings')} />
       </List>

@@ -1,1 +1,4 @@
-export const progressScreens = {};
+import { MyJourneyScreen } from './MyJourneyScreen';
+import { MonthSummaryScreen } from './summary/MonthSummaryScreen';
+
+export const progressScreens = { MonthSummary: MonthSummaryScreen, MyJourney: MyJourneyScreen };

@@ -1,19 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
+import Leaf from 'lucide-react-native/icons/leaf';
 import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useNow } from '../../useNow';
+import { CompassPrompt } from '../compass/checkIn/CompassPrompt';
+import { CurrentStepCard } from '../compass/step/SmallStepCard';
 import { FollowUpCard } from '../crisis/FollowUpCard';
 import { QuickLogCard } from '../mood/QuickLogCard';
 import { ReadOnlyNotice } from '../subscription/ReadOnlyNotice';
-import { greetingAt } from './greeting';
+import { TrialEndingNotice } from '../subscription/TrialEndingNotice';
+import { greetingAt, isSmallHours } from './greeting';
+import { SuggestedMomentCard } from './SuggestedMomentCard';
 
 export function TodayScreen() {
   const navigation = useNavigation();
   const now = useNow();
+  // Someone awake at 3 a.m. needs comfort before a check-in or a lesson.
+  const leadsWithMoment = isSmallHours(now.getHours());
 
   return (
     <Screen
@@ -28,8 +35,14 @@ export function TodayScreen() {
       <Stack>
         <FollowUpCard />
         <ReadOnlyNotice />
+        <TrialEndingNotice />
         <QuickLogCard />
+        {leadsWithMoment && <SuggestedMomentCard now={now} />}
+        <CompassPrompt />
+        <CurrentStepCard />
+        {!leadsWithMoment && <SuggestedMomentCard now={now} />}
         <List>
+          <ListRow icon={Leaf} title="All Moments" onPress={() => navigation.navigate('Moments')} />
           <ListRow
             icon={ChartSpline}
             title="Mood timeline"

@@ -1,0 +1,76 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { formatDay } from '../../../dates';
+import { Card } from '../../../ui/Card';
+import { List, ListRow } from '../../../ui/List';
+import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
+import { Row } from '../../../ui/Stack';
+import { UnreadState } from '../../../ui/States';
+import { Text } from '../../../ui/Text';
+import { useLocalQuery } from '../../../useLocalQuery';
+import { TrailList } from '../../compass/history/TrailList';
+import { MoodChart } from '../../mood/timeline/MoodChart';
+import { SharePdfButton } from '../../report/SharePdfButton';
+import { daysOf, nameMonth } from '../month';
+import { monthReport } from './monthReport';
+import { type MonthSummary, readMonthSummary } from './readMonthSummary';
+
+function MoodSection({ month, moodDays, moodWords }: MonthSummary) {
+  const { from, to } = daysOf(month);
+  return (
+    <Section title="How the days felt">
+      <Card gap={8}>
+        <MoodChart days={moodDays} from={from} dayCount={Number(formatDay(to, 'd'))} />
+        <Row spreads aria-hidden>
+          {[from, to].map((day) => (
+            <Text key={day} variant="caption" color="textMuted">
+              {formatDay(day, 'd MMM')}
+            </Text>
+          ))}
+        </Row>
+        <Text>{moodWords}</Text>
+      </Card>
+    </Section>
+  );
+}
+
+function Summary({ summary }: { summary: MonthSummary }) {
+  return (
+    <>
+      {summary.moodDays.length > 0 && <MoodSection {...summary} />}
+      {summary.weeks.length > 0 && (
+        <Section title="Your values">
+          <TrailList weeks={summary.weeks} />
+        </Section>
+      )}
+      {summary.lists.map(({ title, items }) => (
+        <Section key={title} title={title}>
+          <List>
+            {items.map((item, index) => (
+              <ListRow key={index} title={item} />
+            ))}
+          </List>
+        </Section>
+      ))}
+      <Text variant="caption" color="textMuted">
+        The PDF is made on this phone. It holds what is on this page, and none of your notes.
+      </Text>
+    </>
+  );
+}
+
+export function MonthSummaryScreen({ route }: StaticScreenProps<{ month: string }>) {
+  const { month } = route.params;
+  const query = useLocalQuery(['monthSummary', month], (db) => readMonthSummary(db, month));
+  const summary = query.data;
+
+  return (
+    <Screen
+      title={nameMonth(month)}
+      hint={summary?.overview}
+      footer={summary && <SharePdfButton makeReport={() => monthReport(summary)} />}
+    >
+      {summary ? <Summary summary={summary} /> : <UnreadState query={query} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import { formatDay, shiftDay } from '../../dates';
+import { weekStartOf } from '../compass/week';
+
+const MOST_TICKS = 8;
+
+export type TimeAxis = {
+  dayCount: number;
+  /** From 0 to 1. Each day has an equal share of the width, and sits in the middle of it. */
+  placeOf(localDate: string): number;
+  ticks: { localDate: string; label: string }[];
+};
+
+function tickRuleFor(dayCount: number): { isTick(day: string): boolean; pattern: string } {
+  if (dayCount <= 16) return { isTick: () => true, pattern: 'EEE d MMM' };
+  if (dayCount <= 120) return { isTick: (day) => day === weekStartOf(day), pattern: 'd MMM' };
+  return { isTick: (day) => day.endsWith('-01'), pattern: 'MMM yyyy' };
+}
+
+export function timeAxis(from: string, to: string): TimeAxis {
+  const daysInto = (day: string) => differenceInCalendarDays(parseISO(day), parseISO(from));
+  const dayCount = daysInto(to) + 1;
+  const { isTick, pattern } = tickRuleFor(dayCount);
+  const candidates = Array.from({ length: dayCount }, (_, n) => shiftDay(from, n)).filter(isTick);
+  const stride = Math.ceil(candidates.length / MOST_TICKS);
+
+  return {
+    dayCount,
+    placeOf: (day) => (daysInto(day) + 0.5) / dayCount,
+    ticks: candidates
+      .filter((_, index) => index % stride === 0)
+      .map((localDate) => ({ localDate, label: formatDay(localDate, pattern) })),
+  };
+}
