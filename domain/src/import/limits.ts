@@ -1,8 +1,10 @@
+import { MAX_MEDIA_BYTES } from '../api/media.ts';
+
 const MB = 1024 * 1024;
 
 export const ARCHIVE_LIMIT = { bytes: 2048 * MB, label: '2 GB' };
 export const TEXT_LIMIT = { bytes: 100 * MB, label: '100 MB' };
-export const MEDIA_LIMIT = { bytes: 25 * MB, label: '25 MB' };
+export const MEDIA_LIMIT = { bytes: MAX_MEDIA_BYTES, label: '25 MB' };
 
 /** An archive's list of files is read whole. This has room for over 200,000 of them. */
 export const MAX_DIRECTORY_BYTES = 32 * MB;

@@ -8,12 +8,20 @@ const MARK_TYPES: Record<string, MarkType> = { strong: 'bold', em: 'italic', s: 
 
 export function inlineNodesOf(tokens: Token[]): RichNode[] {
   const nodes: RichNode[] = [];
-  const openMarks: MarkType[] = [];
+  const marksAtEachDepth: MarkType[][] = [];
   const openLinks: { token: Token; firstNode: number }[] = [];
+
+  function currentMarks(): MarkType[] {
+    return marksAtEachDepth.at(-1) ?? [];
+  }
+
+  function openMark(mark: MarkType): void {
+    marksAtEachDepth.push([...new Set([...currentMarks(), mark])]);
+  }
 
   function addText(text: string): void {
     if (text === '') return;
-    const marks = [...new Set(openMarks)].map((type) => ({ type }));
+    const marks = currentMarks().map((type) => ({ type }));
     nodes.push(marks.length > 0 ? { type: 'text', text, marks } : { type: 'text', text });
   }
 
@@ -24,8 +32,8 @@ export function inlineNodesOf(tokens: Token[]): RichNode[] {
 
   for (const token of tokens) {
     const mark = MARK_TYPES[token.tag];
-    if (mark && token.nesting === 1) openMarks.push(mark);
-    else if (mark) openMarks.pop();
+    if (mark && token.nesting === 1) openMark(mark);
+    else if (mark) marksAtEachDepth.pop();
     else if (token.tag === 'br') nodes.push({ type: 'hardBreak' });
     else if (token.type === 'link_open') openLinks.push({ token, firstNode: nodes.length });
     else if (token.type === 'link_close') closeLink();

@@ -19,7 +19,7 @@ export async function readDayOne(files: ImportFile[]): Promise<Imported | null> 
 
   const findMedia = createMediaFinder(files);
   const idFor = createIdMaker('dayone');
-  const textByUuid = new Map<string, string>();
+  const readByUuid = new Map<string, { creationDate: string; text: string }>();
   let hasPlaces = false;
 
   function readRecord(record: unknown, place: string): ImportedEntry | null {
@@ -29,12 +29,13 @@ export async function readDayOne(files: ImportFile[]): Promise<Imported | null> 
       return null;
     }
 
-    const { uuid, text } = parsed;
-    const isSecondCopy = uuid !== '' && textByUuid.get(uuid) === text;
+    const { uuid, creationDate, text } = parsed;
+    const earlier = readByUuid.get(uuid);
+    const isSecondCopy = earlier?.creationDate === creationDate && earlier.text === text;
     const entry = isSecondCopy ? null : readEntry(parsed, place, findMedia, problems);
     if (!entry) return null;
 
-    textByUuid.set(uuid, text);
+    if (uuid !== '') readByUuid.set(uuid, { creationDate, text });
     if (parsed.location || parsed.weather) hasPlaces = true;
     return { id: uuid === '' ? idFor(entry.instant, text) : idFor(uuid), ...entry };
   }

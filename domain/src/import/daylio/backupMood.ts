@@ -47,7 +47,7 @@ function readWhen({ hour, minute, datetime }: DayEntry, date: string, report: Re
   if (time === null && (hour ?? NO_TIME) !== NO_TIME) report(UNREADABLE_TIME);
   if (time === null || datetime === null) return { date, time, instant: null };
 
-  // The calendar fields are what the member saw. An instant that no zone squares with them is wrong.
+  // The calendar fields are what the member saw. An instant that fits them in no zone is wrong.
   const agrees = Math.abs(datetime - Date.parse(`${date}T${time}:00Z`)) < WIDEST_ZONE_OFFSET_MS;
   return { date, time, instant: agrees ? new Date(datetime).toISOString() : null };
 }

@@ -5,6 +5,7 @@ test.each([
   ['One<br><br>Two<BR />Three', 'One\n\nTwo\nThree'],
   ['Never <b>mi</b><span style="color: red">nd</span>', 'Never mind'],
   ['<div>One</div><div>Two</div>', 'One\nTwo'],
+  ['<div>One</div><div><br></div><div>Two</div>', 'One\n\nTwo'],
   ['To do<ul><li>rest</li><li>eat</li></ul>Done', 'To do\n• rest\n• eat\nDone'],
   ['<ol><li>rest</li><li>eat</li></ol>', '1. rest\n2. eat'],
   ['<a href="https://example.com/?a=1&amp;b=2">this</a>', 'this (https://example.com/?a=1&b=2)'],

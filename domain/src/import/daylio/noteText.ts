@@ -31,7 +31,7 @@ const EDGE = '\0';
 export function noteTextOf(html: string): string {
   const text = tidyText(html)
     .replace(TAG, createTagConverter())
-    .replace(/\n?(\0\n?)+/g, '\n')
+    .replace(/\n?\0+/g, '\n')
     .replace(ENTITY, (entity) => markdownParser.utils.unescapeAll(entity));
   return tidyText(text);
 }

@@ -12,8 +12,14 @@ const FORMS = [
 
 type Form = (typeof FORMS)[number];
 
-/** German Excel has a short March of its own. */
-const ALIASES = new Map([['mrz', 'märz']]);
+/** Spellings that phones and spreadsheets use and date-fns does not. */
+const ALIASES = new Map([
+  ['mrz', 'märz'],
+  ['jänner', 'januar'],
+  ['agu', 'agustus'],
+  ['studenoga', 'studeni'],
+  ['февр', 'февраль'],
+]);
 
 // Built on first use, so that opening the app does not pay for them.
 let monthsByName: Map<string, Month[]> | undefined;

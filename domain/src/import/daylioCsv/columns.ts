@@ -12,7 +12,7 @@ const COLUMNS = [
   'year',
 ] as const;
 
-export type Column = (typeof COLUMNS)[number];
+type Column = (typeof COLUMNS)[number];
 
 /** What each position in a row holds. Null is a column that someone added. */
 export type Columns = (Column | null)[];
@@ -27,9 +27,11 @@ export const EMPTY_CELLS = Object.fromEntries(COLUMNS.map((column) => [column, '
 export function columnsNamedBy(row: string[]): Columns {
   const names = row.map((cell) => cell.toLowerCase().replace(/[\s_-]/g, ''));
   while (names.at(-1) === '') names.pop();
-  return names.map((name, index) => {
+
+  const unclaimed = new Set(COLUMNS);
+  return names.map((name) => {
     const column = COLUMN_BY_NAME.get(name);
-    const isFirstOfItsName = column && names.indexOf(name) === index;
+    const isFirstOfItsName = column && unclaimed.delete(column);
     return isFirstOfItsName ? column : null;
   });
 }

@@ -3,6 +3,9 @@ import Papa from 'papaparse';
 /** Rows are numbered as a spreadsheet shows them. One whose quotes do not pair up has no values. */
 type CsvRow = { number: number; values: string[] | null };
 
+/** Excel writes a million such lines under a sheet whose columns were formatted to the bottom. */
+const BARE_SEPARATORS = /^[\s,;]*$/;
+
 /**
  * Parses one row at a time. Given the whole text, papaparse would let one stray quote swallow
  * the rows after it, and would hold the thread until it had finished.
@@ -27,6 +30,8 @@ function parseRow(
   const options = { delimiter, newline: '\n', preview: 1, fastMode: false } as const;
 
   let end = endOfLine(text, start);
+  if (BARE_SEPARATORS.test(text.slice(start, end))) return { values: [], end };
+
   for (;;) {
     const lines = withQuotesFirst(text.slice(start, end), delimiter);
     const { data, errors, meta } = Papa.parse<string[]>(lines, options);
@@ -44,8 +49,10 @@ function parseRow(
 /** papaparse sees a quote only as a cell's first character, so `, "Tea"` becomes `," Tea"`. */
 function withQuotesFirst(lines: string, delimiter: string): string {
   if (!lines.includes(' "')) return lines;
-  const quotedCell = new RegExp(`(^|[${delimiter}])( *)"([^"]*(?:""[^"]*)*)`, 'g');
-  return lines.replace(quotedCell, '$1"$2$3');
+  const startOfCell = `^|[${delimiter}]`;
+  const insideDoubledQuote = '(?<=")(?=")';
+  const quotedRun = new RegExp(`(${startOfCell}|${insideDoubledQuote})( *)"([^"]*"?)`, 'g');
+  return lines.replace(quotedRun, '$1"$2$3');
 }
 
 function endOfLine(text: string, from: number): number {

@@ -50,7 +50,7 @@ function readAroundMonth(month: number, numbers: string[]): DateReading[] {
   const [first, second = ''] = numbers;
   if (first === undefined || numbers.length > 2) return [];
   if (first.length === 4) return [reading(null, first, month, second)];
-  return [reading(null, second, month, first)];
+  return [reading(null, second, month, first), reading('yearFirst', first, month, second)];
 }
 
 function readNumbers(numbers: string[]): DateReading[] {

@@ -48,7 +48,7 @@ function yearsMeantBy(written: string): number[] {
   return year < 50 ? [2000 + year, 1900 + year] : [1900 + year, 2000 + year];
 }
 
-/** Daylio repeats each date in words, as "June 22" and "Saturday", which have no order to mix up. */
+/** Daylio repeats each date in words, "June 22" and "Saturday", which cannot be mixed up. */
 function createWitness(cells: Cells): (candidate: Candidate) => boolean {
   const weekdays = weekdaysNamed(cells.weekday);
   const namedDays = dateReadingsOf(cells.date).filter(({ order, year }) => !order && year === '');

@@ -72,6 +72,7 @@ test('the member’s answer settles day and month', async () => {
 test.each([
   ['1/2/36,January 2,Thursday', '1936-01-02'],
   ['1/2/36,January 2,Wednesday', '2036-01-02'],
+  ['24-Mar-05,March 5,Tuesday', '2024-03-05'],
   ['24-03-05,March 5,Tuesday', '2024-03-05'],
 ])('the two-digit year in %s gives %s', async (row, date) => {
   expect(await readDates([row])).toEqual({ dates: [date] });

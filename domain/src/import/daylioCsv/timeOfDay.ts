@@ -9,11 +9,11 @@ const LEADING_DATE = /^\d+[-/.]\d+[-/.]\d+[ t](?=\d)/;
 const FRACTION_OF_DAY = /^(0|(0|\d{5})?\.\d+|\d\.\d+e-\d+)$/;
 /** What is left of 20.30 or 20.00 after a spreadsheet took it for a number. */
 const SHORTENED_CLOCK = /^(\d\d?)(?:\.(\d\d?))?$/;
-/** 20:39, 8:39:00 pm, 20.39, 20h 39m or 8 pm, with the spaces gone. Words may stand on each side. */
+/** 20:39, 8:39:00 pm, 20.39, 20h 39m or 8 pm, without spaces. A word may stand on either side. */
 const CLOCK = /^(\D*)(\d\d?)(?:[:.h](\d\d?)(?:[:.m]\d\d?(?:\.\d+)?)?)?(\D*)$/;
 
-const MORNING = ['am', 'a', '午前', '上午', '오전', 'öö', 'πμ', 'ص'];
-const AFTERNOON = ['pm', 'p', '午後', '下午', '오후', 'ös', 'μμ', 'م'];
+const MORNING = ['am', 'a', '午前', '凌晨', '清晨', '上午', '오전', 'öö', 'πμ', 'ص'];
+const AFTERNOON = ['pm', 'p', '午後', '中午', '下午', '晚上', '오후', 'ös', 'μμ', 'م'];
 const UNITS = ['h', 'm', 'min', 's', 'uhr'];
 
 /** Whether a cell can only be a time such as 20.30. In a file with one, 0.25 is not 06:00. */
