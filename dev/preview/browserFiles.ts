@@ -55,13 +55,13 @@ export const files: Files = {
     await removeFolder(cacheFolderOf(memberId));
     await removeFolder(mediaFolderOf(memberId));
   },
-  async upload(path, url) {
-    const headers = { 'content-type': 'application/octet-stream' };
+  async upload(path, url, given) {
+    const headers = { ...given, 'content-type': 'application/octet-stream' };
     const init = { method: 'PUT', headers, body: blobAt(path) };
     return (await fetch(url, init).catch(unreachable)).status;
   },
-  async download(url, path) {
-    const response = await fetch(url).catch(unreachable);
+  async download(url, path, headers) {
+    const response = await fetch(url, { headers }).catch(unreachable);
     if (response.ok) blobs.set(path, await response.blob().catch(unreachable));
     return response.status;
   },

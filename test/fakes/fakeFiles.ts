@@ -56,14 +56,14 @@ export function fakeFiles(network) {
         await removeFolder(folderOf(memberId));
       }
     },
-    async upload(path, url) {
-      const headers = { 'content-type': 'application/octet-stream' };
+    async upload(path, url, given) {
+      const headers = { ...given, 'content-type': 'application/octet-stream' };
       const init = { method: 'PUT', headers, body: stored(path) };
       const response = await network.fetch(url, init).catch(unreachable);
       return response.status;
     },
-    async download(url, path) {
-      const response = await network.fetch(url, { method: 'GET' }).catch(unreachable);
+    async download(url, path, headers) {
+      const response = await network.fetch(url, { method: 'GET', headers }).catch(unreachable);
       if (response.ok) store(path, await response.arrayBuffer().catch(unreachable));
       return response.status;
     },

@@ -5,6 +5,7 @@ import { finishOnboarding } from '../../app/src/features/onboarding/onboardingSt
 import { refreshAccount } from '../../app/src/features/subscription/accountStorage';
 import { vaultOf } from '../../app/src/features/vault/vault';
 import { runSync } from '../../app/src/sync/runSync';
+import { uploadMedia } from '../../app/src/sync/uploadMedia';
 import { createPhone } from './createPhone';
 import { createSession, newEmail, setEntitlement } from './sharedServer';
 
@@ -23,6 +24,13 @@ export async function signedInPhone({ email = newEmail(), ...services } = {}) {
   const db = await openMemberDatabase(phone, session.userId);
   const api = createApi(phone.server, { token: session.token, onSessionEnd: () => {} });
 
+  /** Records, then files, then the entries that waited for those files, as the app does it. */
+  async function sync() {
+    const outcome = await runSync({ db, api }, phone.files);
+    await uploadMedia({ db, api }, phone.files, () => runSync({ db, api }, phone.files));
+    return outcome;
+  }
+
   return {
     ...phone,
     ...session,
@@ -31,7 +39,7 @@ export async function signedInPhone({ email = newEmail(), ...services } = {}) {
     api,
     vault: vaultOf(phone, { id: session.userId, db, api }),
     save: (collection, id, body) => db.transaction((tx) => saveRecord(tx, collection, id, body)),
-    sync: () => runSync({ db, api }, phone.files),
+    sync,
   };
 }
 

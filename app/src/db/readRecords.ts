@@ -68,3 +68,9 @@ export async function findVersion(
   );
   return row ? (JSON.parse(row.version) as Version) : null;
 }
+
+/** How many saves this phone has ever made. A pull adds none. */
+export async function countSaves(db: Reader): Promise<number> {
+  const [device] = await db.all<{ saves: number }>('SELECT saves FROM device');
+  return device?.saves ?? 0;
+}

@@ -1,9 +1,9 @@
 import type { Reader } from '../db/database';
+import { hasCaughtUp } from '../db/hasCaughtUp';
 import { useSessionStatus } from '../features/account/SessionProvider';
 import { hasDeclinedPaywall } from '../features/subscription/accountStorage';
 import { useAccount } from '../features/subscription/useAccess';
 import { usePreferences } from '../preferences';
-import { hasCaughtUp } from '../sync/syncStorage';
 import { useGateQuery } from '../useLocalQuery';
 import { useSettings } from '../useSettings';
 

@@ -14,8 +14,8 @@ import { listQueue, queueEverything, syncCursor } from './syncStorage';
 import { type Batch, type Failure, takeBatch } from './takeBatch';
 import { applyNewlyReadable, applyOrKeepRaw } from './unreadableRecords';
 
-export type SyncOutcome = { pushed: number; failed: number };
-type Line = Pick<OpenedMember, 'db' | 'api'>;
+type SyncOutcome = { pushed: number; failed: number };
+export type Line = Pick<OpenedMember, 'db' | 'api'>;
 
 function rejectedOf(batch: Batch, page: SyncPage): Failure[] {
   return page.rejections.flatMap(({ index, message }) => {

@@ -2,15 +2,13 @@ import { refreshAccount } from '../features/subscription/accountStorage';
 import type { OpenedMember, RunningSync } from '../member';
 import type { Services } from '../services';
 import { showToast } from '../ui/toast';
-import { runSync, type SyncOutcome } from './runSync';
+import { runSync } from './runSync';
 import { createScheduler } from './scheduler';
+import { isEverythingSynced } from './syncStorage';
+import { uploadMedia } from './uploadMedia';
 
 const ACCOUNT_REFRESH_MS = 60 * 60_000;
-
-function announce({ pushed, failed }: SyncOutcome, wasOffline: boolean): void {
-  if (failed > 0) showToast('Something couldn’t sync. It is safe on this phone.');
-  else if (pushed > 0 && wasOffline) showToast('You’re back online, and everything is synced.');
-}
+const SOMETHING_FAILED = 'Something couldn’t sync. It is safe on this phone.';
 
 /** Syncs at launch, after a member's save, on reconnecting and on returning to the app. */
 export function startSync(
@@ -21,8 +19,18 @@ export function startSync(
   let accountDueAt = 0;
 
   async function syncRecords(): Promise<void> {
-    announce(await runSync(member, files), wasOffline);
+    const { pushed, failed } = await runSync(member, files);
+    media.wake();
+    if (failed > 0) showToast(SOMETHING_FAILED);
+
+    if (!wasOffline || !(await isEverythingSynced(member.db))) return;
     wasOffline = false;
+    if (pushed > 0) showToast('You’re back online, and everything is synced.');
+  }
+
+  async function syncMedia(): Promise<void> {
+    const refused = await uploadMedia(member, files, records.wake);
+    if (refused > 0) showToast(SOMETHING_FAILED);
   }
 
   async function syncAccount(): Promise<void> {
@@ -30,8 +38,9 @@ export function startSync(
     await refreshAccount(member, clock);
   }
 
-  // Apart, so that a long first pull cannot hold up a renewal, nor a billing fault the records.
+  // Apart, so that a long pull, a slow upload or a billing fault holds up neither of the others.
   const records = createScheduler(syncRecords);
+  const media = createScheduler(syncMedia);
   const account = createScheduler(syncAccount);
 
   function wakeBoth(): void {

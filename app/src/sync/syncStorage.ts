@@ -7,8 +7,6 @@ import type { RecordKey } from '../db/readRecords';
 import { writeBody } from '../db/writeRecords';
 import { IS_HELD_BACK } from './mediaQueue';
 
-export { hasCaughtUp } from '../db/hasCaughtUp';
-
 export const syncCursor = phoneState<Cursor>('syncCursor');
 
 export async function listQueue(db: Reader): Promise<RecordKey[]> {
@@ -18,6 +16,11 @@ export async function listQueue(db: Reader): Promise<RecordKey[]> {
      WHERE sync_state <> 'synced' AND sync_state = 'local' AND NOT ${IS_HELD_BACK}`,
   );
   return collectionNames.flatMap((name) => keys.filter((key) => key.collection === name));
+}
+
+export async function isEverythingSynced(db: Reader): Promise<boolean> {
+  const unsynced = await db.all(`SELECT 1 FROM sync_records WHERE sync_state <> 'synced' LIMIT 1`);
+  return unsynced.length === 0;
 }
 
 export async function findSyncRecord(

@@ -52,3 +52,8 @@ export function mediaPathsOf({ photos, recordings }: EntryContent): string[] {
     ...recordings.map(({ path }) => path),
   ];
 }
+
+/** A letter is unsent for good. Nothing of it is shared, nor offered for a clinician. */
+export function canShare({ type }: EntryContent): boolean {
+  return type !== 'letter';
+}

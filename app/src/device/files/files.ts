@@ -12,7 +12,7 @@ import {
 } from './disk';
 import { clearLibraryFolders, recordingsOf } from './libraryFolders';
 import { cacheFolderOf, mediaFolderOf } from './paths';
-import { download, upload } from './transfers';
+import { download, type RequestHeaders, upload } from './transfers';
 
 /** A path is one of a member's two folders, then names with slashes. Folders appear as needed. */
 export type Files = {
@@ -37,9 +37,9 @@ export type Files = {
   clearCache(memberId: string): Promise<void>;
   eraseMember(memberId: string): Promise<void>;
   /** A PUT. Both transfers give the HTTP status, or reject with `UnreachableError`. */
-  upload(path: string, url: string): Promise<number>;
+  upload(path: string, url: string, headers: RequestHeaders): Promise<number>;
   /** The file appears only with a 200, and whole. */
-  download(url: string, path: string): Promise<number>;
+  download(url: string, path: string, headers?: RequestHeaders): Promise<number>;
 };
 
 async function clearCache(memberId: string): Promise<void> {

@@ -6,13 +6,15 @@ import { createWhole, fileAt } from './disk';
 const REFUSED = /response has status:? (\d{3})/;
 const DISK_FULL = /no space left|enough space/i;
 
-export async function upload(path: string, url: string): Promise<number> {
+export type RequestHeaders = Record<string, string>;
+
+export async function upload(path: string, url: string, headers: RequestHeaders): Promise<number> {
   const file = fileAt(path);
   if (!file.exists) throw new Error('There is no such file to upload.');
   try {
     const { status } = await file.upload(url, {
       httpMethod: 'PUT',
-      headers: { 'content-type': 'application/octet-stream' },
+      headers: { ...headers, 'content-type': 'application/octet-stream' },
       // A background session would wait for a connection, long past the life of a signed URL.
       sessionType: 'foreground',
     });
@@ -22,9 +24,13 @@ export async function upload(path: string, url: string): Promise<number> {
   }
 }
 
-export async function download(url: string, path: string): Promise<number> {
+export async function download(
+  url: string,
+  path: string,
+  headers: RequestHeaders = {},
+): Promise<number> {
   try {
-    await createWhole(path, (draft) => File.downloadFileAsync(url, draft));
+    await createWhole(path, (draft) => File.downloadFileAsync(url, draft, { headers }));
     return 200;
   } catch (error) {
     const status = REFUSED.exec(String(error))?.[1];

@@ -1,0 +1,66 @@
+import type { EntryContent, StoredRecording } from '@self-care/domain/vault/entryContent';
+import { plainTextOf } from '@self-care/domain/vault/richText';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../../ui/Icon';
+import { Row, Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { useColors } from '../../../ui/theme';
+import { radius, typeStyles } from '../../../ui/tokens';
+import { formatDuration } from '../entries/wording';
+import { KindLabel } from '../KindLabel';
+import { PhotoStrip } from '../photos/PhotoStrip';
+import { excerptOf } from '../search/matching';
+
+function RecordingPill({ seconds }: Pick<StoredRecording, 'seconds'>) {
+  return (
+    <Row gap={8} style={[styles.pill, { backgroundColor: useColors().tint }]}>
+      <Icon icon={AudioLines} color="primary" size={20} />
+      <Text variant="label" color="primary">
+        {seconds === null ? 'Recording' : formatDuration(seconds)}
+      </Text>
+    </Row>
+  );
+}
+
+export function EntrySummary({ content, terms }: { content: EntryContent; terms?: string[] }) {
+  const { title, text, photos, recordings } = content;
+  const { before, found, after } = useMemo(
+    () => excerptOf(plainTextOf(text), terms),
+    [text, terms],
+  );
+
+  return (
+    <Stack gap={8}>
+      <Row>
+        <KindLabel content={content} />
+      </Row>
+      {title.trim() !== '' && (
+        <Text numberOfLines={2} style={typeStyles.heading}>
+          {title}
+        </Text>
+      )}
+      {found + after !== '' && (
+        <Text color="textMuted" numberOfLines={3}>
+          {before}
+          {found !== '' && <Text style={styles.found}>{found}</Text>}
+          {after}
+        </Text>
+      )}
+      {photos.length > 0 && <PhotoStrip photos={photos} />}
+      {recordings.length > 0 && (
+        <Row gap={8} wraps>
+          {recordings.map(({ path, seconds }) => (
+            <RecordingPill key={path} seconds={seconds} />
+          ))}
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  found: { fontFamily: typeStyles.label.fontFamily },
+  pill: { paddingHorizontal: 16, paddingVertical: 8, borderRadius: radius.round },
+});

@@ -1,0 +1,17 @@
+import { Screen } from '../../../ui/Screen';
+import { EmptyState } from '../../../ui/States';
+import { KINDS } from '../kinds';
+import { AddPhotos } from './AddPhotos';
+
+export function NewPhotos({ onKept }: { onKept(entryId: string): void }) {
+  return (
+    <Screen title={KINDS.photo.name}>
+      <EmptyState
+        icon={KINDS.photo.icon}
+        title="Keep a moment"
+        message="Up to ten photos, with their location removed. One taken here never appears in your photo library."
+      />
+      <AddPhotos entry={null} onKept={onKept} />
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { canShare, type StoredPhoto } from '@self-care/domain/vault/entryContent';
+import { useMutation } from '@tanstack/react-query';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useServices } from '../../../services';
+import { IconButton } from '../../../ui/IconButton';
+import { Screen } from '../../../ui/Screen';
+import { Row } from '../../../ui/Stack';
+import { EmptyState, UnreadState } from '../../../ui/States';
+import type { ReadableEntry } from '../entries/entry';
+import { findEntry } from '../entries/readEntries';
+import { KINDS } from '../kinds';
+import { removePhoto } from '../media/keepMedia';
+import { useShareFile } from '../media/useShareFile';
+import { useVault, useVaultQuery } from '../useVault';
+import { PhotoPager } from './PhotoPager';
+
+function PhotoActions({ entry, photo }: { entry: ReadableEntry; photo: StoredPhoto }) {
+  const { dialogs } = useServices();
+  const vault = useVault();
+  const navigation = useNavigation();
+  const share = useShareFile('jpg');
+  const remove = useMutation({
+    async mutationFn() {
+      const isLast = entry.content.photos.length === 1;
+      await removePhoto(vault, entry, photo);
+      if (isLast && navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  async function confirmRemoving(): Promise<void> {
+    const question = {
+      title: 'Delete this photo?',
+      message: 'The rest of the entry stays.',
+      action: 'Delete',
+    };
+    if (await dialogs.confirm({ ...question, isDestructive: true })) remove.mutate();
+  }
+
+  return (
+    <Row gap={0}>
+      {canShare(entry.content) && (
+        <IconButton icon={Share} label="Share this photo" onPress={() => share(photo.path)} />
+      )}
+      <IconButton
+        icon={Trash}
+        color="care"
+        label="Delete this photo"
+        disabled={remove.isPending}
+        onPress={confirmRemoving}
+      />
+    </Row>
+  );
+}
+
+export function PhotoScreen({ route }: StaticScreenProps<{ id: string; index: number }>) {
+  const { id, index } = route.params;
+  const query = useVaultQuery(['vaultEntry', id], (vault) => findEntry(vault, id));
+  const entry = query.data;
+
+  if (!entry?.content?.photos.length) {
+    return (
+      <Screen>
+        {entry === undefined ? (
+          <UnreadState query={query} />
+        ) : (
+          <EmptyState
+            icon={KINDS.photo.icon}
+            title="No photos here"
+            message="They have been deleted from this entry."
+          />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen isBare>
+      <PhotoPager
+        photos={entry.content.photos}
+        firstIndex={index}
+        actionsFor={(photo) => <PhotoActions entry={entry} photo={photo} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { plainTextOf } from '@self-care/domain/vault/richText';
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { formatDay } from '../../../dates';
+import { useServices } from '../../../services';
+import { SyncBadge } from '../../../SyncBadge';
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { Notice } from '../../../ui/Notice';
+import { Screen } from '../../../ui/Screen';
+import { Row, Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { ReadOnlyNotice } from '../../subscription/ReadOnlyNotice';
+import { useCanWrite } from '../../subscription/useAccess';
+import type { ReadableEntry } from '../entries/entry';
+import { describeStamp } from '../entries/wording';
+import { KindLabel } from '../KindLabel';
+import { AddPhotos } from '../photos/AddPhotos';
+import { PhotoGrid } from '../photos/PhotoGrid';
+import { SyncLabel } from '../SyncLabel';
+import { RecordingPlayer } from '../voice/RecordingPlayer';
+import { EntryMenu } from './EntryMenu';
+import { RichTextView } from './RichTextView';
+
+function Heading({ entry }: { entry: ReadableEntry }) {
+  const { content } = entry;
+  const { locale } = useServices();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <Stack gap={8}>
+      <Row spreads>
+        <KindLabel content={content} />
+        <IconButton
+          icon={isMenuOpen ? X : Ellipsis}
+          label={isMenuOpen ? 'Close menu' : 'Open menu'}
+          onPress={() => setIsMenuOpen(!isMenuOpen)}
+        />
+      </Row>
+      {isMenuOpen && <EntryMenu entry={entry} />}
+      <Text variant="display">{content.title.trim() || formatDay(content.localDate, 'EEEE')}</Text>
+      <Row wraps style={{ rowGap: 4 }}>
+        <Text variant="caption" color="textMuted">
+          {describeStamp(content, 'd MMMM yyyy', locale.uses24HourClock)}
+        </Text>
+        <SyncLabel entry={entry} />
+      </Row>
+      <SyncBadge record={entry} />
+    </Stack>
+  );
+}
+
+/** Shows all that an entry holds, whatever its type, since an imported one can hold anything. */
+export function EntryPage({ entry }: { entry: ReadableEntry }) {
+  const { type, text, photos, recordings } = entry.content;
+  const navigation = useNavigation();
+  const canWrite = useCanWrite();
+  const hasText = plainTextOf(text).trim() !== '';
+
+  const editButton = (
+    <Button
+      icon={PenLine}
+      label={hasText ? 'Edit' : 'Add some words'}
+      onPress={() => navigation.navigate('EditVaultEntry', { id: entry.id })}
+    />
+  );
+  return (
+    <Screen footer={canWrite && editButton}>
+      <Heading entry={entry} />
+      {entry.id !== entry.originalId && (
+        <Notice
+          icon={Copy}
+          message="This entry was changed in two places, so both versions were kept. This is the second."
+        />
+      )}
+      {recordings.map((recording, index) => (
+        <RecordingPlayer
+          key={recording.path}
+          recording={recording}
+          name={recordings.length > 1 ? `recording ${index + 1}` : 'recording'}
+        />
+      ))}
+      {hasText && <RichTextView text={text} />}
+      {photos.length > 0 && <PhotoGrid entryId={entry.id} photos={photos} />}
+      {type === 'photo' && canWrite && <AddPhotos entry={entry} />}
+      <ReadOnlyNotice />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { RefusedError } from '../api/apiErrors';
+import { uploadFile } from '../api/mediaApi';
+import { entriesInFlight } from '../db/entriesInFlight';
+import { markFailed } from '../db/writeRecords';
+import type { Files } from '../device/files/files';
+import { placeOf } from '../features/vault/media/heldFiles';
+import { listEntriesToUpload, listUnsentFiles, markFilesSent } from './mediaQueue';
+import type { Line } from './runSync';
+
+/** Waiting will not cure these, so they fail the entry. Anything else leaves it `local`. */
+const LASTING_REFUSALS = ['tooLarge', 'storageFull', 'mediaRefused', 'invalidRequest'];
+/** After this many, the trouble is the connection or the server, and not one entry. */
+const MAX_SETBACKS = 3;
+
+async function uploadFilesOf({ db, api }: Line, files: Files, entryId: string): Promise<void> {
+  const paths = await listUnsentFiles(db, entryId);
+  for (const path of paths) {
+    const place = placeOf(files, path);
+    const bytes = await files.sizeOf(place);
+    // A file that this phone has lost shows as missing. It must not strand the entry's words.
+    if (bytes !== null) await uploadFile(api, files, { path, place, bytes });
+  }
+  await db.transaction((tx) => markFilesSent(tx, paths), 'background');
+}
+
+function isLasting(error: unknown): error is RefusedError {
+  return error instanceof RefusedError && LASTING_REFUSALS.includes(error.code);
+}
+
+/**
+ * Uploads the files that entries are waiting for, and calls `onEntryReady` as each is free to be
+ * pushed. Gives the number refused. After a setback it carries on, and rejects at the end.
+ */
+export async function uploadMedia(
+  line: Line,
+  files: Files,
+  onEntryReady: () => unknown,
+): Promise<number> {
+  const { db } = line;
+  const setbacks: unknown[] = [];
+  let refused = 0;
+
+  for (const id of await listEntriesToUpload(db)) {
+    if (setbacks.length === MAX_SETBACKS) break;
+    try {
+      await entriesInFlight(db).during([id], () => uploadFilesOf(line, files, id));
+      await onEntryReady();
+    } catch (error) {
+      if (isLasting(error)) {
+        const entry = { collection: 'vault_entries', id } as const;
+        await db.transaction((tx) => markFailed(tx, entry, error.message), 'background');
+        refused += 1;
+      } else {
+        setbacks.push(error);
+      }
+    }
+  }
+  if (setbacks.length > 0) throw setbacks[0];
+  return refused;
+}
