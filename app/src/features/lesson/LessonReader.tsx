@@ -9,6 +9,7 @@ import { startLesson } from '../journey/progressStorage';
 import { AuthorshipNote } from '../library/AuthorshipNote';
 import { FrameworkBadge } from '../library/FrameworkBadge';
 import { useCanWrite } from '../subscription/useAccess';
+import { useLessonAnswers } from '../vault/lessonAnswers';
 import { AudioCard } from './audio/AudioCard';
 import { ExerciseCard } from './exercise/ExerciseCard';
 import { LessonEnding } from './LessonEnding';
@@ -27,6 +28,7 @@ function useCanFinishWriting(): boolean {
 export function LessonReader({ module, lesson, place }: KeptLesson) {
   const { db } = useMember();
   const canWrite = useCanFinishWriting();
+  const answers = useLessonAnswers(lesson.id);
   const scroller = useReadingPlace(lesson.id, place);
   const { framework, lessons } = module;
   const number = lessons.findIndex(({ id }) => id === lesson.id) + 1;
@@ -44,9 +46,12 @@ export function LessonReader({ module, lesson, place }: KeptLesson) {
       case 'audio':
         return <AudioCard key={index} block={block} moduleId={module.id} />;
       case 'exercise':
-        return <ExerciseCard key={index} exercise={block} />;
+        return <ExerciseCard key={index} exercise={block} answers={answers} canWrite={canWrite} />;
     }
   }
+
+  // Earlier answers change the page's length, so its place cannot be found without them.
+  if (!answers.earlier && !answers.query.isError) return <Screen key="opening" />;
 
   return (
     <Screen scroller={scroller}>

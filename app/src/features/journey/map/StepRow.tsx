@@ -41,14 +41,10 @@ function Lane({ stop: { step, isWalked } }: { stop: Stop }) {
 export function StepRow({ stop }: { stop: Stop }) {
   const navigation = useNavigation();
   const { step, side, above } = stop;
-  const { moduleId, lessonId, number, status, title, reason } = step;
+  const { moduleId, number, status, title, reason } = step;
   const layout = [styles.row, side === 'right' && styles.mirrored];
   const align = side === 'right' ? 'right' : undefined;
-  const openModule = () =>
-    navigation.navigate('Module', {
-      moduleId,
-      lessonId: status === 'locked' ? undefined : lessonId,
-    });
+  const openModule = () => navigation.navigate('Module', { moduleId });
 
   return (
     <View>

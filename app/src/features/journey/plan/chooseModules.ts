@@ -47,6 +47,7 @@ function compareRanks(first: number[], second: number[]): number {
 /** About thirty lessons' worth, best first. The concerns take turns to choose. */
 export function chooseModules(modules: Candidate[], concerns: Concern[]): Choice[] {
   const finished = modules.filter(({ lessonsLeft }) => lessonsLeft.length === 0);
+  // A framework's level 2 waits until one of its level 1 modules is finished or chosen.
   const grounded = new Set(
     finished.filter(({ level }) => level === 1).map((each) => each.framework),
   );
@@ -55,15 +56,17 @@ export function chooseModules(modules: Candidate[], concerns: Concern[]): Choice
   let waiting = modules.filter(({ lessonsLeft }) => lessonsLeft.length > 0);
   let stepCount = 0;
 
-  while (stepCount < STEPS_WANTED) {
-    const inTurn = concerns[chosen.length % concerns.length];
+  for (;;) {
     // Every framework has one module before any has two.
     const fresh = waiting.filter(({ framework }) => unused.has(framework));
+    if (fresh.length === 0 && stepCount >= STEPS_WANTED) return chosen;
+
+    const inTurn = concerns[chosen.length % concerns.length];
     const [best] = (fresh.length > 0 ? fresh : waiting)
       .map((module) => choiceOf(module, concerns, inTurn))
       .map((choice) => ({ choice, rank: rankOf(choice, inTurn, grounded) }))
       .sort((a, b) => compareRanks(a.rank, b.rank));
-    if (!best) break;
+    if (!best) return chosen;
 
     const { module } = best.choice;
     chosen.push(best.choice);
@@ -72,5 +75,4 @@ export function chooseModules(modules: Candidate[], concerns: Concern[]): Choice
     grounded.add(module.framework);
     stepCount += module.lessonsLeft.length;
   }
-  return chosen;
 }

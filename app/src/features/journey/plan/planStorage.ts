@@ -17,21 +17,26 @@ import {
 /** A member has one plan. */
 export const PLAN_ID = 'plan';
 
-async function readSituation(db: Reader, concerns: Concern[]): Promise<Situation> {
+type JsonColumn = 'concerns' | 'lessonIds';
+type ModuleRow = Omit<PlannableModule, JsonColumn> & Record<JsonColumn, string>;
+
+export async function readSituation(db: Reader, concerns: Concern[]): Promise<Situation> {
   // Level 3 is for particular times, such as a bereavement, so members choose it for themselves.
-  const modules = await db.all<{ json: string }>(
-    `SELECT json_object(
-       'id', id, 'framework', framework, 'level', level, 'concerns', json(concerns),
-       'lessonIds', (SELECT json_group_array(id ORDER BY position)
-                     FROM catalogue_lessons WHERE module_id = module.id)
-     ) AS json
+  const modules = await db.all<ModuleRow>(
+    `SELECT id, framework, level, concerns,
+       (SELECT json_group_array(id ORDER BY position) FROM catalogue_lessons
+        WHERE module_id = module.id) AS lessonIds
      FROM catalogue_modules AS module WHERE level <= 2 ORDER BY level, title_words, id`,
   );
   const finished = await db.all<{ id: string }>(
     'SELECT lesson_id AS id FROM lesson_progress WHERE completed_on IS NOT NULL',
   );
   return {
-    modules: modules.map(({ json }) => JSON.parse(json) as PlannableModule),
+    modules: modules.map((row) => ({
+      ...row,
+      concerns: JSON.parse(row.concerns) as Concern[],
+      lessonIds: JSON.parse(row.lessonIds) as string[],
+    })),
     concerns,
     finished: new Set(finished.map(({ id }) => id)),
   };

@@ -7,6 +7,7 @@ import { MIN_TARGET, radius } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import type { FieldProps } from './fieldProps';
 import { Question } from './Question';
+import { scaleOf } from './questions';
 
 const POINTS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 
@@ -14,10 +15,9 @@ type ScaleProps = FieldProps<'rate'> & { lead: string; index: number };
 
 function Scale({ lead, index, exercise, texts, onChange, isReadOnly }: ScaleProps) {
   const { primary, surface, outline } = useColors();
-  const hint = `0 is “${exercise.low}”. 10 is “${exercise.high}”.`;
 
   return (
-    <Question lead={lead} text={exercise.question} hint={hint}>
+    <Question lead={lead} text={exercise.question} hint={scaleOf(exercise)}>
       <Row gap={4} wraps role="radiogroup" aria-label={lead}>
         {POINTS.map((point) => {
           const rating = `${point} out of 10`;

@@ -1,7 +1,7 @@
 import { TextField } from '../../../ui/TextField';
 import type { FieldProps } from './fieldProps';
 import { Question } from './Question';
-import { questionsOf } from './questions';
+import { isLetter, questionsOf } from './questions';
 
 const PLAN_LEADS = ['If', 'Then'];
 /** A field's size hints at how much is wanted. Each grows with what is typed. */
@@ -9,7 +9,6 @@ const HEIGHTS = { record: 72, plan: 72, prompts: 112, letter: 240 };
 
 export function WrittenFields(props: FieldProps<'prompts' | 'record' | 'plan'>) {
   const { exercise, texts, onChange, isReadOnly } = props;
-  const isLetter = exercise.kind === 'prompts' && exercise.letter;
 
   return questionsOf(exercise).map((question, index) => (
     <Question
@@ -26,7 +25,7 @@ export function WrittenFields(props: FieldProps<'prompts' | 'record' | 'plan'>) 
         readOnly={isReadOnly}
         value={texts[index] ?? ''}
         onChangeText={(text) => onChange(index, text)}
-        style={{ minHeight: HEIGHTS[isLetter ? 'letter' : exercise.kind] }}
+        style={{ minHeight: HEIGHTS[isLetter(exercise) ? 'letter' : exercise.kind] }}
       />
     </Question>
   ));

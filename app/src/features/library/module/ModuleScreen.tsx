@@ -14,16 +14,8 @@ import { countOf } from '../wording';
 import { DownloadRow } from './DownloadRow';
 import { LessonRow } from './LessonRow';
 
-/** `lessonId` is the lesson to suggest. Otherwise it is the first that is not finished. */
-type Props = StaticScreenProps<{ moduleId: string; lessonId?: string }>;
-
-function verbFor({ isStarted, isFinished }: ListedLesson): string {
-  if (isFinished) return 'Reread';
-  return isStarted ? 'Continue' : 'Start';
-}
-
-export function ModuleScreen({ route }: Props) {
-  const { moduleId, lessonId } = route.params;
+export function ModuleScreen({ route }: StaticScreenProps<{ moduleId: string }>) {
+  const { moduleId } = route.params;
   const navigation = useNavigation();
   const outline = useLocalQuery(['module', moduleId], (db) => findModuleOutline(db, moduleId));
   const module = outline.data;
@@ -33,12 +25,11 @@ export function ModuleScreen({ route }: Props) {
   }
 
   const { lessons, framework } = module;
-  const suggested =
-    lessons.find(({ id }) => id === lessonId) ?? lessons.find(({ isFinished }) => !isFinished);
+  const suggested = lessons.find(({ isFinished }) => !isFinished);
   const open = ({ id }: ListedLesson) => navigation.navigate('Lesson', { moduleId, lessonId: id });
   const footer = suggested && (
     <Button
-      label={`${verbFor(suggested)} lesson ${lessons.indexOf(suggested) + 1}`}
+      label={`${suggested.isStarted ? 'Continue' : 'Start'} lesson ${lessons.indexOf(suggested) + 1}`}
       onPress={() => open(suggested)}
     />
   );
