@@ -4,6 +4,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/Button';
+import { listInWords } from '../../../ui/inWords';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -16,8 +17,7 @@ import type { Journey } from '../readJourney';
 
 function describeFocus(concerns: Concern[]): string {
   if (concerns.length === 0) return 'A little of everything, at your pace.';
-  const allButLast = concerns.slice(0, -1).join(', ');
-  return `For ${allButLast && `${allButLast} and `}${concerns.at(-1)}, at your pace.`;
+  return `For ${listInWords(concerns)}, at your pace.`;
 }
 
 function describeProgress({ finishedCount, total }: Journey): string {

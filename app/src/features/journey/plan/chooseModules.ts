@@ -39,9 +39,18 @@ function rankOf(
   ];
 }
 
-function compareRanks(first: number[], second: number[]): number {
+function outranks(first: number[], second: number[]): boolean {
   const index = first.findIndex((value, each) => value !== second[each]);
-  return (first[index] ?? 0) - (second[index] ?? 0);
+  return (first[index] ?? 0) < (second[index] ?? 0);
+}
+
+function bestOf(choices: Choice[], rankFor: (choice: Choice) => number[]): Choice | undefined {
+  let best: { choice: Choice; rank: number[] } | undefined;
+  for (const choice of choices) {
+    const rank = rankFor(choice);
+    if (!best || outranks(rank, best.rank)) best = { choice, rank };
+  }
+  return best?.choice;
 }
 
 /** About thirty lessons' worth, best first. The concerns take turns to choose. */
@@ -62,14 +71,13 @@ export function chooseModules(modules: Candidate[], concerns: Concern[]): Choice
     if (fresh.length === 0 && stepCount >= STEPS_WANTED) return chosen;
 
     const inTurn = concerns[chosen.length % concerns.length];
-    const [best] = (fresh.length > 0 ? fresh : waiting)
-      .map((module) => choiceOf(module, concerns, inTurn))
-      .map((choice) => ({ choice, rank: rankOf(choice, inTurn, grounded) }))
-      .sort((a, b) => compareRanks(a.rank, b.rank));
+    const pool = fresh.length > 0 ? fresh : waiting;
+    const choices = pool.map((module) => choiceOf(module, concerns, inTurn));
+    const best = bestOf(choices, (choice) => rankOf(choice, inTurn, grounded));
     if (!best) return chosen;
 
-    const { module } = best.choice;
-    chosen.push(best.choice);
+    const { module } = best;
+    chosen.push(best);
     waiting = waiting.filter((each) => each !== module);
     unused.delete(module.framework);
     grounded.add(module.framework);

@@ -30,7 +30,7 @@ export function WhyReadOnly({ obstacle }: Pick<LessonAnswers, 'obstacle'>) {
           label="Enter the phrase"
           icon={LockKeyhole}
           variant="link"
-          onPress={() => navigation.navigate('Home', { screen: 'Vault' }, { pop: true })}
+          onPress={() => navigation.navigate('EnterPhrase')}
         />
       )}
     </Stack>

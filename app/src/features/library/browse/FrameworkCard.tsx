@@ -13,7 +13,7 @@ export function FrameworkCard({ framework, moduleCount, onPress }: Props) {
   const { badge, gist } = FRAMEWORKS[framework];
   return (
     <Card gap={4} onPress={onPress} style={{ backgroundColor: fill, borderColor: fill }}>
-      <Rings size={168} style={styles.rings} />
+      <Rings size={168} ink={ink} style={styles.rings} />
       <Text variant="caption" style={{ color: ink }}>
         {badge} · {countOf(moduleCount, 'module')}
       </Text>
