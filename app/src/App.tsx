@@ -12,7 +12,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { PreferencesProvider } from './preferences';
 import { createQueryClient } from './queryClient';
 import { type Services, ServicesContext, useServices } from './services';
-import { startSync } from './sync/startSync';
+import { startBackgroundWork } from './startBackgroundWork';
 import { Themed } from './Themed';
 import { ToastHost } from './ui/ToastHost';
 
@@ -29,7 +29,7 @@ function Session() {
   const services = useServices();
   const queryClient = useQueryClient();
   const [store] = useState(() =>
-    createSessionStore(services, queryClient, (member) => startSync(services, member)),
+    createSessionStore(services, queryClient, (member) => startBackgroundWork(services, member)),
   );
   return (
     <SessionProvider store={store}>

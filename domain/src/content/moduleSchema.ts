@@ -25,7 +25,7 @@ const audioBlock = z.strictObject({
   type: z.literal('audio'),
   title: words,
   /** A recording of the script. Without one, the phone's voice reads it. */
-  url: words.optional(),
+  url: z.url({ protocol: /^https$/ }).optional(),
   script: z.array(z.strictObject({ say: words, pause: z.int().min(0).max(60) })).min(1),
 });
 
@@ -33,7 +33,7 @@ const block = z.discriminatedUnion('type', [textBlock, audioBlock, exerciseBlock
 
 const lesson = z.strictObject({
   id: contentId,
-  title: words,
+  title: words.max(200),
   minutes: z.int().min(1).max(30),
   // Answers are tagged with the lesson alone, which lets a new version move or reword its exercise.
   blocks: z

@@ -7,7 +7,9 @@ const EARLIEST_FOLLOW_UP_MINUTES = 4 * 60;
 const LATEST_FOLLOW_UP_MINUTES = 7 * 24 * 60;
 
 export type GuideHold =
-  { kind: 'none' } | { kind: 'paused' } | { kind: 'linesFirst'; check: StoredCheck };
+  | { kind: 'none'; isJustAfterHardCheckIn: boolean }
+  | { kind: 'paused' }
+  | { kind: 'linesFirst'; check: StoredCheck };
 
 function minutesSince({ body }: StoredCheck, now: Date): number {
   return (now.getTime() - Date.parse(body.finishedAt)) / MINUTE_MS;
@@ -16,16 +18,14 @@ function minutesSince({ body }: StoredCheck, now: Date): number {
 /** `checks` are newest first. */
 export function guideHoldOf(checks: StoredCheck[], now: Date): GuideHold {
   // Measured both ways, so that a phone whose clock runs a year fast pauses nobody for a year.
-  const isPaused = checks.some(
-    (check) => check.body.tier === 3 && Math.abs(minutesSince(check, now)) < PAUSE_MINUTES,
-  );
-  if (isPaused) return { kind: 'paused' };
+  const recent = checks.filter((check) => Math.abs(minutesSince(check, now)) < PAUSE_MINUTES);
+  if (recent.some(({ body }) => body.tier === 3)) return { kind: 'paused' };
 
   const [latest] = checks;
   if (latest?.body.tier === 2 && !latest.body.hasAcknowledgedLines) {
     return { kind: 'linesFirst', check: latest };
   }
-  return { kind: 'none' };
+  return { kind: 'none', isJustAfterHardCheckIn: recent.some(({ body }) => body.tier > 0) };
 }
 
 export function findCheckToFollowUp(

@@ -50,7 +50,6 @@ export function GuideScreen({ route }: { route: { params?: { replyWanted: ReplyW
     if (replyWanted) askForReply(replyWanted.conversationId);
   }, [replyWanted, askForReply]);
 
-  // The hold comes before the paywall: someone who has just said they are unsafe sees no price.
   if (hold.kind === 'paused' || hold.kind === 'linesFirst') return <GuideHoldScreen hold={hold} />;
   if (hold.kind === 'unread') {
     return (
@@ -59,16 +58,17 @@ export function GuideScreen({ route }: { route: { params?: { replyWanted: ReplyW
       </Screen>
     );
   }
-  if (access === 'unsubscribed') {
+  // Someone who has just come from a hard check-in sees no price.
+  if (access === 'unsubscribed' && !hold.isJustAfterHardCheckIn) {
     return (
       <Paywall>
         <GuideRecords />
       </Paywall>
     );
   }
-  if (access === 'unconfirmed' || provider === undefined) {
+  if (access !== 'full' || provider === undefined) {
     return (
-      <Screen title="Guide needs a connection.">
+      <Screen title="The guide can’t answer right now.">
         <ReadOnlyNotice />
         <GuideRecords />
       </Screen>

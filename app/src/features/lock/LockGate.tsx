@@ -12,6 +12,9 @@ const LOCK_AFTER_MS = 60_000;
 /** Tells the lock that the member has just proved who they are. */
 export const UnlockContext = createContext(() => {});
 
+/** True while the lock or the switcher's cover is over the app. */
+export const IsHiddenContext = createContext(false);
+
 function wasAwayTooLong(leftAt: Date, now: Date): boolean {
   const awayMs = now.getTime() - leftAt.getTime();
   // Winding the clock back must not be a way round the lock.
@@ -52,7 +55,7 @@ export function LockGate({ children }: { children: ReactNode }) {
         aria-hidden={isHidden}
         style={[styles.app, isHidden && styles.hidden]}
       >
-        {children}
+        <IsHiddenContext value={isHidden}>{children}</IsHiddenContext>
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>

@@ -43,7 +43,8 @@ const STEPS = [
   },
 ] as const;
 
-export function OnboardingScreen() {
+/** `onLeave` is for someone who opened a new account by mistake. */
+export function OnboardingScreen({ onLeave }: { onLeave?(): void }) {
   const { clock, random } = useServices();
   const { db } = useMember();
   const navigation = useNavigation();
@@ -89,6 +90,9 @@ export function OnboardingScreen() {
           <EmergencyRow />
           <FirstLineRows />
         </List>
+      )}
+      {step.id === 'region' && onLeave && (
+        <Button label="Use another account" variant="link" onPress={onLeave} />
       )}
       {step.id === 'concerns' && <ConcernPicker chosen={concerns} onChange={setConcerns} />}
       {step.id === 'values' && <ValuePicker chosen={values} onChange={setValues} />}
