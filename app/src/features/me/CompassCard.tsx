@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../ui/Card';
-import { listInWords } from '../../ui/inWords';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { MiniBullseye } from '../compass/bullseye/MiniBullseye';
@@ -10,8 +9,8 @@ import type { Compass } from '../compass/readCompass';
 import { useCompass } from '../compass/useCompass';
 
 function describeCompass({ latest, isDue }: Compass): string {
-  if (!latest) return 'This is what you said matters to you.';
-  return `${isDue ? 'Last time' : 'This week'}: ${describePlaces(latest.placed)}`;
+  if (!latest) return 'Your first check-in takes about a minute.';
+  return isDue ? 'This week’s check-in is here when you want it.' : describePlaces(latest.placed);
 }
 
 export function CompassCard() {
@@ -28,7 +27,10 @@ export function CompassCard() {
         <MiniBullseye placed={placed} size={132} />
         <Stack gap={4}>
           <Text variant="heading" align="center">
-            {listInWords(placed.map(({ label }) => label))}
+            What matters to you
+          </Text>
+          <Text variant="label" color="primary" align="center">
+            {placed.map(({ label }) => label).join('\u00A0· ')}
           </Text>
           <Text variant="caption" color="textMuted" align="center">
             {compass && describeCompass(compass)}

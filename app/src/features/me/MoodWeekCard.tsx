@@ -48,6 +48,11 @@ export function MoodWeekCard() {
           Mood timeline
         </Text>
         <Text variant="heading">Your last seven days</Text>
+        {moods.data?.length === 0 && (
+          <Text variant="caption" color="textMuted">
+            Each mood you note on Today shows here.
+          </Text>
+        )}
       </Stack>
       <Row gap={0} spreads aria-hidden>
         {days.map((day) => (

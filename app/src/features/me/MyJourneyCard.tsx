@@ -24,7 +24,7 @@ export function MyJourneyCard() {
       title={`${formatDay(today, 'MMMM')} so far`}
       detail={records && (describeMonth(records) ?? FRESH_MONTH)}
       picture={
-        <Rings size={76} color="glow">
+        <Rings size={76}>
           <Icon icon={Footprints} color="primary" />
         </Rings>
       }

@@ -24,6 +24,8 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import Wind from 'lucide-react-native/icons/wind';
 import { Icon } from '../../ui/Icon';
 import { Rings } from '../../ui/Rings';
+import { useColors } from '../../ui/theme';
+import type { ColorName } from '../../ui/tokens';
 
 const ICONS = {
   anchor: Anchor,
@@ -55,9 +57,9 @@ const ICONS = {
 /** Practices name their icon, so that they stay plain data. */
 export type MomentIconName = keyof typeof ICONS;
 
-export function MomentIcon({ name }: { name: MomentIconName }) {
+export function MomentIcon({ name, ink }: { name: MomentIconName; ink: ColorName }) {
   return (
-    <Rings size={76} color="glow">
+    <Rings size={76} ink={useColors()[ink]}>
       <Icon icon={ICONS[name]} color="primary" />
     </Rings>
   );

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useIsLargeText } from '../../ui/theme';
-import { describeLength, type Moment } from './moment';
+import { CATEGORIES, describeLength, type Moment } from './moment';
 import { MomentIcon } from './MomentIcon';
+
+const TWO_COLUMN_WIDTH = 320;
 
 export function MomentTile({ moment, isPlayable }: { moment: Moment; isPlayable: boolean }) {
   const navigation = useNavigation();
-  const flexBasis = useIsLargeText() ? '100%' : '40%';
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < TWO_COLUMN_WIDTH ? '100%' : '40%';
 
   return (
     <Card
@@ -17,9 +19,11 @@ export function MomentTile({ moment, isPlayable }: { moment: Moment; isPlayable:
       onPress={() => navigation.navigate('Moment', { moment })}
       style={[styles.tile, { flexBasis }]}
     >
-      <MomentIcon name={moment.icon} />
+      <MomentIcon name={moment.icon} ink={CATEGORIES[moment.category].ink} />
       <Stack gap={4} style={styles.words}>
-        <Text variant="heading">{moment.title}</Text>
+        <Text variant="heading" style={styles.title}>
+          {moment.title}
+        </Text>
         <Text variant="caption" color="textMuted">
           {moment.occasion}
         </Text>
@@ -33,5 +37,7 @@ export function MomentTile({ moment, isPlayable }: { moment: Moment; isPlayable:
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: 16 },
+  // A little under a heading's size, so that the longest word fits half of a small phone.
+  title: { fontSize: 18, lineHeight: 23 },
   words: { flexGrow: 1 },
 });

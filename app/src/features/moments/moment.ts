@@ -1,3 +1,4 @@
+import type { ColorName } from '../../ui/tokens';
 import type { MomentIconName } from './MomentIcon';
 
 export type Category = 'grounding' | 'defusion' | 'selfCompassion';
@@ -16,17 +17,22 @@ export type Moment = {
   closing: string;
 };
 
-export const CATEGORIES: Record<Category, { name: string; hint: string; caution?: string }> = {
-  grounding: { name: 'Grounding', hint: 'Come back to where you are.' },
+/** A caution shows beside the first step. */
+type CategoryDetails = { name: string; hint: string; ink: ColorName; caution?: string };
+
+export const CATEGORIES: Record<Category, CategoryDetails> = {
+  grounding: { name: 'Grounding', hint: 'Come back to where you are.', ink: 'primary' },
   defusion: {
     name: 'Defusion',
     hint: 'Get a little room between you and a thought.',
+    ink: 'outline',
     caution: 'For everyday thoughts. If yours are about harming yourself, tap “Need help now”.',
   },
   selfCompassion: {
     name: 'Self-compassion',
     hint: 'Be on your own side for a while.',
-    caution: 'Kindness can stir things up. You can stop at any point.',
+    ink: 'glow',
+    caution: 'If this stirs up too much, you can stop.',
   },
 };
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { localDateOf } from '@self-care/domain/localTime';
 import { PictureCard } from '../../ui/PictureCard';
 import { useLocalQuery } from '../../useLocalQuery';
-import { describeLength } from '../moments/moment';
+import { CATEGORIES, describeLength } from '../moments/moment';
 import { MomentIcon } from '../moments/MomentIcon';
 import { suggestMoment } from '../moments/suggestMoment';
 import { useCanWrite } from '../subscription/useAccess';
@@ -21,8 +21,8 @@ export function SuggestedMomentCard({ now }: { now: Date }) {
     <PictureCard
       caption={reason}
       title={moment.title}
-      detail={`${moment.occasion} · ${describeLength(moment)}`}
-      picture={<MomentIcon name={moment.icon} />}
+      detail={`${describeLength(moment)} · ${moment.occasion}`}
+      picture={<MomentIcon name={moment.icon} ink={CATEGORIES[moment.category].ink} />}
       onPress={() => navigation.navigate('Moment', { moment })}
     />
   );

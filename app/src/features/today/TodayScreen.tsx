@@ -10,6 +10,7 @@ import { useNow } from '../../useNow';
 import { CompassPrompt } from '../compass/checkIn/CompassPrompt';
 import { CurrentStepCard } from '../compass/step/SmallStepCard';
 import { FollowUpCard } from '../crisis/FollowUpCard';
+import { NextLessonCard } from '../journey/NextLessonCard';
 import { QuickLogCard } from '../mood/QuickLogCard';
 import { ReadOnlyNotice } from '../subscription/ReadOnlyNotice';
 import { TrialEndingNotice } from '../subscription/TrialEndingNotice';
@@ -27,7 +28,7 @@ export function TodayScreen() {
       hasRings
       leading={
         <Text variant="label" color="textMuted">
-          {format(now, 'EEEE d MMMM')}
+          {format(now, 'EEEE d\u00A0MMMM')}
         </Text>
       }
       title={greetingAt(now.getHours())}
@@ -40,6 +41,7 @@ export function TodayScreen() {
         {leadsWithMoment && <SuggestedMomentCard now={now} />}
         <CompassPrompt />
         <CurrentStepCard />
+        <NextLessonCard />
         {!leadsWithMoment && <SuggestedMomentCard now={now} />}
         <List>
           <ListRow icon={Leaf} title="All Moments" onPress={() => navigation.navigate('Moments')} />

@@ -2,15 +2,18 @@ import type { Ring } from '@self-care/domain/records/compassSnapshot';
 import { countCharacters } from '@self-care/domain/text';
 import { Fragment } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { type PlacedValue, ringOf } from '../rings';
+import { Text } from '../../../ui/Text';
+import { CENTRE_RING, type PlacedValue, RING_NAMES, ringOf } from '../rings';
+import { Bezel } from './Bezel';
 import { Dot } from './Dot';
-import { layOutDial, spokeAngle } from './geometry';
-import { Legend } from './Legend';
+import { layOutDial, RIM_GAP, spokeAngle } from './geometry';
 import { RimName } from './RimName';
 import { Spoke } from './Spoke';
 import { Target } from './Target';
 
 const LARGEST_SIZE = 460;
+/** On a smaller dial, the centre's name would run under the dots that are placed there. */
+const ROOMY_RADIUS = 144;
 
 type Props = {
   placed: PlacedValue[];
@@ -29,11 +32,23 @@ export function Bullseye({ placed, earlier, onMove }: Props) {
   return (
     <View aria-hidden>
       <View style={[styles.board, { width: size, height: size }]}>
-        <Target radius={dial.radius}>
+        <Target radius={dial.radius} margin={RIM_GAP}>
+          <Bezel radius={dial.radius} spokeCount={spokes.length} />
           {spokes.map(({ value: { valueId }, angle }) => (
             <Spoke key={valueId} dial={dial} angle={angle} earlierRing={ringOf(valueId, earlier)} />
           ))}
         </Target>
+        {dial.radius >= ROOMY_RADIUS && (
+          <Text
+            variant="label"
+            color="primary"
+            align="center"
+            allowFontScaling={false}
+            style={styles.centreName}
+          >
+            {RING_NAMES[CENTRE_RING]}
+          </Text>
+        )}
         {spokes.map(({ value, angle }) => (
           <Fragment key={value.valueId}>
             <RimName dial={dial} angle={angle} label={value.label} />
@@ -47,11 +62,16 @@ export function Bullseye({ placed, earlier, onMove }: Props) {
           </Fragment>
         ))}
       </View>
-      <Legend hasEarlier={earlier.length > 0} />
+      {earlier.length > 0 && (
+        <Text variant="caption" color="textMuted" align="center">
+          A hollow dot is where it was last time.
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   board: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  centreName: { position: 'absolute', width: 48, fontSize: 11, lineHeight: 13 },
 });

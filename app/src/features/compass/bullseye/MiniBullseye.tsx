@@ -11,7 +11,7 @@ export function MiniBullseye({ placed, size }: { placed: PlacedValue[]; size: nu
 
   return (
     <View aria-hidden>
-      <Target radius={radius}>
+      <Target radius={radius} margin={1}>
         {placed.map(({ valueId, ring }, index) => {
           const { x, y } = pointAt(spokeAngle(index, placed.length), dotDistance(ring, radius));
           return <Circle key={valueId} cx={x} cy={y} r={radius / 10} fill={primary} />;

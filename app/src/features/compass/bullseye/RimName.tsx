@@ -6,7 +6,7 @@ type Props = { dial: Dial; angle: number; label: string };
 
 /** Part of the drawing, so it keeps its size. The rows beneath repeat it at the member's text size. */
 export function RimName({ dial, angle, label }: Props) {
-  const { width, height, distance, fontSize, lineHeight, lines } = dial.name;
+  const { width, height, distance, variant, fontSize, lineHeight, lines } = dial.name;
   const { x, y } = pointAt(angle, distance);
   const isInLowerHalf = y > 0;
   const uprightAngle = isInLowerHalf ? angle - 180 : angle;
@@ -16,7 +16,7 @@ export function RimName({ dial, angle, label }: Props) {
   return (
     <View style={[styles.box, { width, height, transform, justifyContent }]}>
       <Text
-        variant="label"
+        variant={variant}
         align="center"
         allowFontScaling={false}
         adjustsFontSizeToFit

@@ -5,32 +5,43 @@ export type Point = { x: number; y: number };
 
 /** The centre is two bands deep, to hold seven dots, and each of the other four rings is one. */
 const BANDS = 6;
-const RIM_GAP = 8;
+/** Between the outer ring and the names. The bezel's marks are drawn in it. */
+export const RIM_GAP = 9;
 const SMALLEST_DOT = 20;
 const SCREEN_MARGIN = 2;
 
-const SHORT_NAMES = { fontSize: 14, lineHeight: 18, lines: 1 };
-const LONGER_NAMES = { fontSize: 13, lineHeight: 15, lines: 2 };
-const LONGEST_NAMES = { fontSize: 11, lineHeight: 13, lines: 3 };
+type Lettering = {
+  variant: 'heading' | 'label';
+  fontSize: number;
+  lineHeight: number;
+  lines: number;
+};
+
+const SHORT_NAMES: Lettering = { variant: 'heading', fontSize: 15, lineHeight: 20, lines: 1 };
+const LONGER_NAMES: Lettering = { variant: 'label', fontSize: 13, lineHeight: 15, lines: 2 };
+const LONGEST_NAMES: Lettering = { variant: 'label', fontSize: 11, lineHeight: 13, lines: 3 };
+/** A generous average, as a share of the font size. */
+const LETTER_WIDTH = 0.62;
 
 export type Dial = {
   radius: number;
   dotSize: number;
   /** `distance` is from the centre to the middle of a name's box, which lies along the rim. */
-  name: typeof SHORT_NAMES & { width: number; height: number; distance: number };
+  name: Lettering & { width: number; height: number; distance: number };
 };
 
-function letteringFor(longestName: number): typeof SHORT_NAMES {
-  if (longestName <= 12) return SHORT_NAMES;
+function letteringFor(longestName: number, width: number): Lettering {
+  if (longestName * SHORT_NAMES.fontSize * LETTER_WIDTH <= width) return SHORT_NAMES;
   return longestName <= 18 ? LONGER_NAMES : LONGEST_NAMES;
 }
 
 /** The largest dial that fits a square of this size, names included. */
 export function layOutDial(size: number, longestName: number): Dial {
-  const lettering = letteringFor(longestName);
-  const height = lettering.lines * lettering.lineHeight;
   const reach = size / 2 - SCREEN_MARGIN;
+  // The widest that seven names can be without their corners meeting.
   const width = reach * 0.66;
+  const lettering = letteringFor(longestName, width);
+  const height = lettering.lines * lettering.lineHeight;
   const innerEdge = Math.sqrt(reach ** 2 - (width / 2) ** 2) - height;
   const radius = innerEdge - RIM_GAP;
 

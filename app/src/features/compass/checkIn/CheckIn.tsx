@@ -46,7 +46,7 @@ export function CheckIn({ compass, draft, setDraft, onSaved }: Props) {
   return (
     <CompassFrame
       title="How close did this week feel?"
-      hint="Drag each dot, or use the buttons below."
+      hint="Drag each dot, or use the buttons below. The centre means living it fully."
       footer={
         <Button
           label="Save this week"

@@ -4,6 +4,8 @@ import { listInWords } from '../../../ui/inWords';
 import { type PlacedValue, RING_NAMES, ringOf } from '../rings';
 import type { CompassWeek } from '../snapshotStorage';
 
+const MOST_NAMED = 3;
+
 /** `place` runs from 0 at the first check-in to 1 at the last, the same for every value. */
 type Stop = { localDate: string; ring: Ring; place: number };
 
@@ -42,11 +44,15 @@ export function describeTrail({ stops }: Trail): string {
   return `Moved about, and came back to ${quoteRing(last)}.`;
 }
 
+function nameValues(labels: string[]): string {
+  return labels.length > MOST_NAMED ? 'Most of your values' : listInWords(labels);
+}
+
 export function describePlaces(placed: PlacedValue[]): string {
   const innermost = Math.min(...placed.map(({ ring }) => ring));
   const closest = placed.filter(({ ring }) => ring === innermost);
   if (closest.length === placed.length) return 'Your values all felt about as close as each other.';
-  return `${listInWords(closest.map(({ label }) => label))} felt closest.`;
+  return `${nameValues(closest.map(({ label }) => label))} felt closest.`;
 }
 
 /** What changed between one check-in and the one before it. */
@@ -60,7 +66,7 @@ export function describeShift(placed: PlacedValue[], earlier: PlacedValue[]): st
   }
 
   const sentences: string[] = [];
-  if (closer.length > 0) sentences.push(`${listInWords(closer)} came closer.`);
-  if (further.length > 0) sentences.push(`${listInWords(further)} felt further away.`);
+  if (closer.length > 0) sentences.push(`${nameValues(closer)} came closer.`);
+  if (further.length > 0) sentences.push(`${nameValues(further)} felt further away.`);
   return sentences.length > 0 ? sentences.join(' ') : describePlaces(placed);
 }

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { Chip } from '../../../ui/Chip';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { Title } from '../../../ui/Title';
 import { type PlacedValue, RING_NAMES } from '../rings';
 
 type Props = { placed: PlacedValue[]; chosen: PlacedValue; onChoose(value: PlacedValue): void };
@@ -12,12 +14,17 @@ export function StepValue({ placed, chosen, onChoose }: Props) {
   const [isPicking, setIsPicking] = useState(false);
 
   return (
-    <Stack gap={8} align="start">
-      <Text variant="display">One small step for {chosen.label}?</Text>
-      <Text color="textMuted">
-        Your week is saved. You put this one at “{RING_NAMES[chosen.ring].toLowerCase()}”. A step
-        stays on Today for a week, and nothing happens if you don’t get to it.
-      </Text>
+    <Stack gap={isPicking ? 12 : 0} align="start">
+      <Title
+        text={'Week saved.\nOne small step?'}
+        hint="It stays on Today for a week, and nothing happens if you don’t get to it."
+      />
+      <Stack gap={4} style={styles.value}>
+        <Text variant="heading">For {chosen.label}</Text>
+        <Text variant="caption" color="textMuted">
+          You put it at “{RING_NAMES[chosen.ring].toLowerCase()}” this week.
+        </Text>
+      </Stack>
       {isPicking ? (
         <Row gap={8} wraps role="radiogroup" aria-label="Value">
           {placed.map((value) => (
@@ -36,3 +43,5 @@ export function StepValue({ placed, chosen, onChoose }: Props) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ value: { marginTop: 24 } });
