@@ -136,7 +136,9 @@ lessons:
         text: |
           Bottling up works on the feeling, and tries to make it not exist. Opposite action begins by naming the feeling, then leaves it alone and changes the behaviour. Eva has nothing to guard, so her attention is free for pigeons.
 
-          They also differ in who they serve. A mask is worn so that other people will believe something. Eva is running a trial for her own sake, and she can call it off. A good check is whether you could tell a friend what you are doing. ‘I feel like hiding, so I’ve come out’ spoils nothing, whereas a mask is ruined by being mentioned.
+          They also differ in who they serve. A mask is worn so that other people will believe something. Eva is running a trial for her own sake, and she can call it off.
+
+          A good check is whether you could tell a friend what you are doing. ‘I feel like hiding, so I’ve come out’ spoils nothing, whereas a mask is ruined by being mentioned.
 
           As for being true to yourself, the urge is only one of the true things about you. Eva’s wish to stay part of her family is another.
 

@@ -59,7 +59,9 @@ lessons:
 
           Different troubles may want different strands. Some people find that warmth helps with loneliness, weight with jitters, and a ridged or silky surface with a mind that will not stay put.
 
-          Since his divorce, Elias has slept badly in a bed that feels too light. He cannot afford a special blanket. He folds his old work overcoat across his shins and puts a pillow against his back. At 58 he feels a fool arranging all this, and on the first night it makes him sadder, because it shows him what he has been missing. He keeps the coat there all winter. Lying awake under it is easier than lying awake without.
+          Since his divorce, Elias has slept badly in a bed that feels too light. He cannot afford a special blanket. He folds his old work overcoat across his shins and puts a pillow against his back.
+
+          At 58 he feels a fool arranging all this, and on the first night it makes him sadder, because it shows him what he has been missing. He keeps the coat there all winter. Lying awake under it is easier than lying awake without.
 
           If touch is unwelcome on some parts of your body, keep to hands or feet, and stop if it stirs up anything bad.
       - type: text
@@ -120,7 +122,9 @@ lessons:
 
           Emre is being offered kindness, and each offer lands like a slap. He has spent nine hours under strip lights with a radio on and people asking him things. Now he can feel the seam of his sock. He can hear the fridge.
 
-          There is a state in which the senses are full, and anything further is too much, however pleasant. It is easily taken for bad temper, by you as well as by others. The sign is that small, neutral things have begun to hurt. It is common in autistic people and in those with migraine, and anyone can get there with little sleep and a noisy day.
+          There is a state in which the senses are full, and anything further is too much, however pleasant. It is easily taken for bad temper, by you as well as by others. The sign is that small, neutral things have begun to hurt.
+
+          Overload is common in autistic people and in those with migraine, and anyone can get there with little sleep and a noisy day.
       - type: text
         heading: Comfort by subtraction
         text: |
