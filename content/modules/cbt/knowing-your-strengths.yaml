@@ -18,7 +18,9 @@ lessons:
 
           Try coming at it sideways. Suppose a stand-in had to live yesterday for you. What would they need to be like, so that nothing went wrong?
 
-          Djamila is out of work and says that yesterday she ‘only made dinner’. Her stand-in would have had to look at half a cabbage, some rice and two eggs, and see a meal. They would need to remember that her youngest cannot bear foods touching. They would have to notice that the eldest had gone quiet, and know to ask about it later, over the drying up.
+          Djamila is out of work and says that yesterday she ‘only made dinner’.
+
+          Her stand-in would have had to look at half a cabbage, some rice and two eggs, and see a meal. They would need to remember that her youngest cannot bear foods touching. They would have to notice that the eldest had gone quiet, and know to ask about it later, over the drying up.
 
           An advert for that post would say resourceful, observant and tactful. She would never have picked those words for herself, but she cannot deny the cabbage.
       - type: text
