@@ -1,23 +1,24 @@
-import { QueryClientProvider, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { SessionProvider } from './features/account/SessionProvider';
-import { createSessionStore } from './features/account/sessionStore';
+import { createStores } from './createStores';
+import { SessionProvider, useIsSignedOut } from './features/account/SessionProvider';
+import { reportError } from './features/errorReports/reportError';
 import { LockGate } from './features/lock/LockGate';
+import { useReminderSchedule } from './features/reminders/useReminderSchedule';
 import { useMirroredSettings } from './features/settings/useMirroredSettings';
 import { ErrorBoundary, RestartContext } from './navigation/ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
-import { PreferencesProvider } from './preferences';
-import { createQueryClient } from './queryClient';
+import { PreferencesContext } from './preferences';
 import { type Services, ServicesContext, useServices } from './services';
-import { startBackgroundWork } from './startBackgroundWork';
 import { Themed } from './Themed';
 import { ToastHost } from './ui/ToastHost';
 
 function Screens() {
   useMirroredSettings();
+  useReminderSchedule(useIsSignedOut());
   return (
     <LockGate>
       <RootNavigator />
@@ -25,38 +26,43 @@ function Screens() {
   );
 }
 
-function Session() {
-  const services = useServices();
-  const queryClient = useQueryClient();
-  const [store] = useState(() =>
-    createSessionStore(services, queryClient, (member) => startBackgroundWork(services, member)),
-  );
-  return (
-    <SessionProvider store={store}>
-      <Screens />
-    </SessionProvider>
-  );
-}
-
-/** Help needs only what is outside the error boundary, so it outlives a crash of anything inside. */
+/**
+ * What is outside the error boundary outlives a crash: all that help needs, and the database that
+ * an editor saves to as the crash takes it off the screen.
+ */
 function Launch() {
-  const [queryClient] = useState(createQueryClient);
+  const services = useServices();
+  const [{ queryClient, preferences, session }] = useState(() => createStores(services));
+
+  // After the first render, so that help is on screen even if the database never opens.
+  useEffect(() => {
+    const resuming = preferences.read().then(session.resume);
+    return () => void resuming.then(session.close);
+  }, [preferences, session]);
+
   return (
     <QueryClientProvider client={queryClient}>
-      <PreferencesProvider>
+      <PreferencesContext value={preferences}>
         <Themed>
-          <ErrorBoundary>
-            <Session />
+          <ErrorBoundary onError={(error) => reportError(services, 'render', error)}>
+            <SessionProvider store={session}>
+              <Screens />
+            </SessionProvider>
           </ErrorBoundary>
           <ToastHost />
         </Themed>
-      </PreferencesProvider>
+      </PreferencesContext>
     </QueryClientProvider>
   );
 }
 
 export function App({ services }: { services: Services }) {
   const [launches, setLaunches] = useState(0);
+  useEffect(
+    () => services.crashes.onUncaught((error) => reportError(services, 'crash', error)),
+    [services],
+  );
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

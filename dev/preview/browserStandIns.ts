@@ -48,8 +48,7 @@ export const browserStandIns = {
   reminders: {
     checkPermission: async () => 'granted',
     askPermission: async () => 'granted',
-    replaceAll: async (reminders) => localStorage.setItem('reminders', JSON.stringify(reminders)),
-    list: async () => JSON.parse(localStorage.getItem('reminders') ?? '[]'),
+    replaceAll: async () => {},
     onTap: () => () => {},
   },
   secureStore: {

@@ -15,12 +15,12 @@ import { buy, findOffer } from './store/buying';
 import { type Deliver, findUnfinished, handOver, handOverAll } from './store/delivery';
 import type { Offer } from './store/offers';
 
-type Outcome = 'purchased' | 'pending' | 'cancelled';
+export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
 
 export type Billing = {
   loadOffer(): Promise<Offer>;
   /** `purchaseId` is the account's own, which the store repeats to our server. */
-  purchase(deliver: Deliver, purchaseId: string): Promise<Outcome>;
+  purchase(deliver: Deliver, purchaseId: string): Promise<PurchaseOutcome>;
   restore(deliver: Deliver): Promise<void>;
   /** Opens the store's page, where the member can cancel. */
   manage(): Promise<void>;
@@ -41,7 +41,7 @@ async function restore(deliver: Deliver): Promise<void> {
   await handOverAll(await getAvailablePurchases().catch(blameStore), deliver);
 }
 
-async function readRefusal(error: unknown, deliver: Deliver): Promise<Outcome> {
+async function readRefusal(error: unknown, deliver: Deliver): Promise<PurchaseOutcome> {
   const code = errorCodeOf(error);
   if (code === ErrorCode.UserCancelled) return 'cancelled';
   if (code === ErrorCode.DeferredPayment || code === ErrorCode.Pending) return 'pending';
@@ -51,7 +51,7 @@ async function readRefusal(error: unknown, deliver: Deliver): Promise<Outcome> {
   return owned ? complete(owned, deliver) : blameStore(error);
 }
 
-async function complete(purchase: Purchase, deliver: Deliver): Promise<Outcome> {
+async function complete(purchase: Purchase, deliver: Deliver): Promise<PurchaseOutcome> {
   await handOver(purchase, deliver);
   return purchase.purchaseState === 'pending' ? 'pending' : 'purchased';
 }

@@ -19,13 +19,18 @@ function CrashScreen() {
   );
 }
 
+type Props = { onError(error: unknown): void; children: ReactNode };
 type State = { hasCrashed: boolean };
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
+export class ErrorBoundary extends Component<Props, State> {
   state: State = { hasCrashed: false };
 
   static getDerivedStateFromError(): State {
     return { hasCrashed: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    this.props.onError(error);
   }
 
   render(): ReactNode {

@@ -1,9 +1,12 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { type ComponentType, use } from 'react';
-import { SignInScreen } from '../features/account/SignInScreen';
-import { WelcomeScreen } from '../features/account/WelcomeScreen';
+import { DeletedScreen } from '../features/account/leaving/DeletedScreen';
+import { useSignOut } from '../features/account/leaving/useSignOut';
+import { SignInScreen } from '../features/account/signIn/SignInScreen';
+import { WelcomeScreen } from '../features/account/welcome/WelcomeScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { FirstPaywallScreen } from '../features/subscription/PaywallScreens';
+import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { EmptyState, ErrorState } from '../ui/States';
 import { RestartContext } from './ErrorBoundary';
@@ -23,24 +26,32 @@ function FailedScreen() {
 }
 
 function FirstSyncScreen() {
+  const signOut = useSignOut();
   return (
     <Screen>
       <EmptyState
         icon={CloudDownload}
         title="Getting things ready"
         message="This first step needs a connection. After it, the app works offline."
-      />
+      >
+        <Button label="Sign out" variant="link" onPress={signOut.mutate} />
+      </EmptyState>
     </Screen>
   );
+}
+
+function OnboardingWithWayOut() {
+  return <OnboardingScreen onLeave={useSignOut().mutate} />;
 }
 
 const SCREENS: Record<Gate, ComponentType> = {
   opening: OpeningScreen,
   failed: FailedScreen,
+  deleted: DeletedScreen,
   welcome: WelcomeScreen,
   signIn: SignInScreen,
   firstSync: FirstSyncScreen,
-  onboarding: OnboardingScreen,
+  onboarding: OnboardingWithWayOut,
   paywall: FirstPaywallScreen,
   open: Tabs,
 };

@@ -1,7 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
 import { GuideScreen } from '../features/guide/GuideScreen';
 import { JourneyScreen } from '../features/journey/JourneyScreen';
+import { IsHiddenContext } from '../features/lock/LockGate';
 import { MeScreen } from '../features/me/MeScreen';
+import { useReminderTaps } from '../features/reminders/useReminderTaps';
 import { TodayScreen } from '../features/today/TodayScreen';
 import { VaultScreen } from '../features/vault/VaultScreen';
 import type { TabParams } from './routes';
@@ -10,6 +13,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs() {
+  useReminderTaps(!use(IsHiddenContext));
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -8,7 +8,15 @@ import { useGateQuery } from '../useLocalQuery';
 import { useSettings } from '../useSettings';
 
 export type Gate =
-  'opening' | 'failed' | 'welcome' | 'signIn' | 'firstSync' | 'onboarding' | 'paywall' | 'open';
+  | 'opening'
+  | 'failed'
+  | 'deleted'
+  | 'welcome'
+  | 'signIn'
+  | 'firstSync'
+  | 'onboarding'
+  | 'paywall'
+  | 'open';
 
 async function readProgress(db: Reader): Promise<{ isCaughtUp: boolean; hasDeclined: boolean }> {
   return {
@@ -27,6 +35,7 @@ export function useGate(): Gate {
 
   if (preferencesStatus === 'failed' || session === 'failed') return 'failed';
   if (preferencesStatus === 'reading' || session === 'opening') return 'opening';
+  if (session === 'deleted') return 'deleted';
   if (preferences.agreements === null) return 'welcome';
   if (session !== 'signedIn') return 'signIn';
 

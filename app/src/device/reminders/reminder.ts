@@ -3,16 +3,14 @@ export type Reminder =
   | { opens: 'mood'; localTime: string }
   | { opens: 'compass'; localTime: string; isoWeekday: number };
 
-/** The id spells the reminder out, since each system describes its schedule in its own way. */
+/** A tap brings this id back, so the notification itself need hold nothing. */
 export function idOf(reminder: Reminder): string {
   const { opens, localTime } = reminder;
   return opens === 'mood' ? `mood/${localTime}` : `compass/${localTime}/${reminder.isoWeekday}`;
 }
 
-export function reminderOf(id: string): Reminder {
-  const [opens, localTime = '', isoWeekday] = id.split('/');
-  if (opens === 'compass') return { opens, localTime, isoWeekday: Number(isoWeekday) };
-  return { opens: 'mood', localTime };
+export function whatOpensFor(id: string): Reminder['opens'] {
+  return id.startsWith('compass/') ? 'compass' : 'mood';
 }
 
 /** Both systems count from Sunday as 1, where ISO counts from Monday. */

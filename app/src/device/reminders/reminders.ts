@@ -1,23 +1,23 @@
 import {
   addNotificationResponseReceivedListener,
   clearLastNotificationResponse,
-  getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
   type NotificationResponse,
   requestPermissionsAsync,
   setNotificationHandler,
 } from 'expo-notifications';
-import { type Reminder, reminderOf } from './reminder';
+import { type Reminder, whatOpensFor } from './reminder';
 import { createChannel, replaceSchedule } from './schedule';
+
+export type ReminderPermission = 'granted' | 'canAsk' | 'denied';
 
 /** Local notifications only. Nothing here asks for a push token, so no host is ever called. */
 export type Reminders = {
-  checkPermission(): Promise<'granted' | 'canAsk' | 'denied'>;
+  checkPermission(): Promise<ReminderPermission>;
   askPermission(): Promise<'granted' | 'denied'>;
   /** Call it whenever the app opens: Android forgets at a force stop, and misses a new zone. */
   replaceAll(reminders: Reminder[]): Promise<void>;
-  list(): Promise<Reminder[]>;
   /** A tap that came while nobody listened, such as the one that opened the app, comes at once. */
   onTap(listener: (opens: Reminder['opens']) => void): () => void;
 };
@@ -33,7 +33,7 @@ const UNSEEN = {
 const onTap: Reminders['onTap'] = (listener) => {
   function handle({ notification }: NotificationResponse): void {
     clearLastNotificationResponse();
-    listener(reminderOf(notification.request.identifier).opens);
+    listener(whatOpensFor(notification.request.identifier));
   }
 
   const taps = addNotificationResponseReceivedListener(handle);
@@ -66,10 +66,6 @@ export function createReminders(): Reminders {
       const replace = () => replaceSchedule(reminders);
       lastChange = lastChange.then(replace, replace);
       return lastChange;
-    },
-    async list() {
-      const scheduled = await getAllScheduledNotificationsAsync();
-      return scheduled.map(({ identifier }) => reminderOf(identifier));
     },
     onTap,
   };

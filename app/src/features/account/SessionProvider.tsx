@@ -1,18 +1,11 @@
-import { createContext, type ReactNode, use, useEffect, useSyncExternalStore } from 'react';
+import { createContext, type ReactNode, use, useSyncExternalStore } from 'react';
 import { MemberContext } from '../../member';
 import type { SessionState, SessionStore } from './sessionStore';
 
 const SessionContext = createContext<SessionStore | null>(null);
 
 export function SessionProvider({ store, children }: { store: SessionStore; children: ReactNode }) {
-  const state = useSyncExternalStore(store.subscribe, store.getState);
-
-  // After the first render, so that help is on screen even if the database never opens.
-  useEffect(() => {
-    const resuming = store.resume();
-    return () => void resuming.then(store.close);
-  }, [store]);
-
+  const state = useSyncExternalStore(store.subscribe, store.get);
   return (
     <SessionContext value={store}>
       <MemberContext value={state.status === 'signedIn' ? state.member : null}>
@@ -30,5 +23,11 @@ export function useSession(): SessionStore {
 
 export function useSessionStatus(): SessionState['status'] {
   const store = useSession();
-  return useSyncExternalStore(store.subscribe, store.getState).status;
+  return useSyncExternalStore(store.subscribe, store.get).status;
+}
+
+/** False while the app does not know yet, or could not find out. */
+export function useIsSignedOut(): boolean {
+  const status = useSessionStatus();
+  return status === 'signedOut' || status === 'refused' || status === 'deleted';
 }

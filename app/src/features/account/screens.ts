@@ -1,1 +1,7 @@
-export const accountScreens = {};
+import { DeleteAccountScreen } from './leaving/DeleteAccountScreen';
+import { WithdrawConsentScreen } from './leaving/WithdrawConsentScreen';
+
+export const accountScreens = {
+  DeleteAccount: DeleteAccountScreen,
+  WithdrawConsent: WithdrawConsentScreen,
+};

@@ -1,95 +1,123 @@
-import { type Session, session } from '@self-care/domain/api/auth';
-import type { QueryClient } from '@tanstack/react-query';
-import { createApi } from '../../api/api';
+import type { Session } from '@self-care/domain/api/auth';
+import { createApi, type SessionEnd } from '../../api/api';
+import type { Database } from '../../db/database';
 import type { Member, OpenedMember, RunningSync } from '../../member';
-import { refreshReads } from '../../queryClient';
+import { createObservable, type Observable } from '../../observable';
+import type { PhonePreferences } from '../../preferences';
 import type { Services } from '../../services';
-import { hasMemberDatabase, openMemberDatabase } from './memberDatabase';
+import { eraseMember, finishErasing } from './eraseMember';
+import { openMemberDatabase } from './memberDatabase';
+import { findSession, forgetSession, storeSession } from './storedSession';
 
-const SESSION_KEY = 'session';
+type StatusWithoutMember = 'opening' | 'failed' | 'signedOut' | 'refused' | 'deleted';
 
-export type SessionState =
-  | { status: 'opening' | 'failed' | 'signedOut' | 'refused' }
-  | { status: 'signedIn'; member: Member };
+export type SessionState = { status: StatusWithoutMember } | { status: 'signedIn'; member: Member };
 
-export type SessionStore = {
-  getState(): SessionState;
-  subscribe(listener: () => void): () => void;
+export type SessionStore = Observable<SessionState> & {
   /** Opens the records of whoever was signed in when the app last ran. */
   resume(): Promise<void>;
   signIn(session: Session): Promise<void>;
+  /** Hides the member's records and deletes none of them. It needs no connection. */
+  signOut(): Promise<void>;
+  /** Call it only once the server has deleted the account. */
+  eraseFromPhone(): Promise<void>;
   /** Closes the member's database and leaves them signed in. */
   close(): Promise<void>;
 };
 
+type Options = {
+  preferences: PhonePreferences;
+  whileSignedIn(member: OpenedMember): RunningSync;
+  onFailure(error: unknown): void;
+};
+
 export function createSessionStore(
   services: Services,
-  queryClient: QueryClient,
-  startSync: (member: OpenedMember) => RunningSync,
+  { preferences, whileSignedIn, onFailure }: Options,
 ): SessionStore {
-  const listeners = new Set<() => void>();
-  let state: SessionState = { status: 'opening' };
-  let open: { token: string; close(): Promise<void> } | null = null;
+  const state = createObservable<SessionState>({ status: 'opening' });
+  let opened: (Session & { db: Database }) | null = null;
+  let running: RunningSync | null = null;
 
-  function setState(next: SessionState): void {
-    state = next;
-    for (const listener of listeners) listener();
+  function stopRunning(): void {
+    running?.stop();
+    running = null;
+  }
+
+  /** The database stays open until the next sign-in, since an editor saves as its screen goes. */
+  function hideRecords(status: StatusWithoutMember): void {
+    state.set({ status });
+    stopRunning();
+  }
+
+  function fail(error: unknown): void {
+    hideRecords('failed');
+    onFailure(error);
   }
 
   async function close(): Promise<void> {
-    const closing = open;
-    open = null;
-    await closing?.close();
-    queryClient.clear();
+    const db = opened?.db;
+    opened = null;
+    stopRunning();
+    await db?.close();
   }
 
-  /** Hides the member's records and deletes none of them. */
-  async function endRefusedSession(token: string): Promise<void> {
-    // A late answer to an earlier session must not end this one.
-    if (open?.token !== token) return;
-    setState({ status: 'refused' });
+  async function signOut(): Promise<void> {
+    await forgetSession(services);
+    hideRecords('signedOut');
+    if (opened) await preferences.forgetMember(opened.userId);
+  }
+
+  async function eraseFromPhone(): Promise<void> {
+    if (!opened) return;
+    const { userId } = opened;
+    hideRecords('opening');
     await close();
-    await services.secureStore.remove(SESSION_KEY);
+    await eraseMember(services, preferences, userId);
+    state.set({ status: 'deleted' });
   }
 
-  async function openMember({ userId, token }: Session): Promise<void> {
+  async function endSession(token: string, reason: SessionEnd): Promise<void> {
+    // A late answer to an earlier session must not end this one.
+    if (opened?.token !== token) return;
+    if (reason === 'accountDeleted') return eraseFromPhone();
+    if (state.get().status !== 'signedIn') return;
+    hideRecords('refused');
+    await forgetSession(services);
+  }
+
+  async function open({ userId, token }: Session): Promise<void> {
+    await preferences.claimFor(userId);
     const db = await openMemberDatabase(services, userId);
-    const api = createApi(services.server, { token, onSessionEnd: () => endRefusedSession(token) });
-    const stopRefreshing = db.onCommit(() => refreshReads(queryClient));
-    const sync = startSync({ id: userId, db, api });
+    opened = { userId, token, db };
 
-    open = {
-      token,
-      close() {
-        sync.stop();
-        stopRefreshing();
-        return db.close();
-      },
-    };
-    setState({ status: 'signedIn', member: { id: userId, db, api, syncNow: sync.syncNow } });
+    const onSessionEnd = (reason: SessionEnd) => endSession(token, reason).catch(fail);
+    const member = { id: userId, db, api: createApi(services.server, { token, onSessionEnd }) };
+    running = whileSignedIn(member);
+    state.set({ status: 'signedIn', member: { ...member, syncNow: running.syncNow } });
   }
 
-  async function openStoredSession(): Promise<void> {
-    const json = await services.secureStore.read(SESSION_KEY);
-    const stored = json === null ? null : session.parse(JSON.parse(json));
-    if (stored && (await hasMemberDatabase(services, stored.userId))) return openMember(stored);
+  async function resume(): Promise<void> {
+    await finishErasing(services, preferences);
+    const session = await findSession(services);
+    if (session) await open(session);
+    else state.set({ status: 'signedOut' });
+  }
 
-    // iOS keeps the keychain after an uninstall, and a new install should not be signed in.
-    if (stored) await services.secureStore.remove(SESSION_KEY);
-    setState({ status: 'signedOut' });
+  async function signIn(session: Session): Promise<void> {
+    await close();
+    await finishErasing(services, preferences);
+    await storeSession(services, session);
+    await open(session).catch(fail);
   }
 
   return {
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    resume: () => openStoredSession().catch(() => setState({ status: 'failed' })),
-    async signIn(newSession) {
-      await services.secureStore.write(SESSION_KEY, JSON.stringify(newSession));
-      await openMember(newSession).catch(() => setState({ status: 'failed' }));
-    },
+    get: state.get,
+    subscribe: state.subscribe,
+    resume: () => resume().catch(fail),
+    signIn,
+    signOut,
+    eraseFromPhone: () => eraseFromPhone().catch(fail),
     close,
   };
 }

@@ -1,42 +1,66 @@
 import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
+import { Stack } from '../../ui/Stack';
+import { AccountRows } from '../account/leaving/AccountRows';
 import { RegionRow } from '../crisis/lines/RegionRow';
 import { LockSwitch } from '../lock/LockSwitch';
-import { GuideConsentRow } from './GuideConsentRow';
+import { ReminderList } from '../reminders/ReminderList';
+import { SubscriptionRows } from '../subscription/SubscriptionRows';
+import { About } from './About';
+import { Consents } from './Consents';
+import { MemberCard } from './MemberCard';
 import { ThemePicker } from './ThemePicker';
 
 export function SettingsScreen() {
   const { navigate } = useNavigation();
   return (
     <Screen title="Settings">
-      <Section title="Theme">
-        <ThemePicker />
-      </Section>
-      <Section title="Help">
-        <List>
-          <RegionRow onPress={() => navigate('Region')} />
-          <ListRow
-            icon={UsersRound}
-            title="Safety contacts"
-            onPress={() => navigate('SafetyContacts')}
-          />
-        </List>
-      </Section>
-      <Section title="Privacy">
-        <List>
-          <LockSwitch />
-          <GuideConsentRow />
-        </List>
-      </Section>
-      <Text variant="caption" color="textMuted">
-        Self Care is not a medical device and does not diagnose, treat, cure or prevent any medical
-        condition. It is not a substitute for care and not for emergencies. Talk to a doctor before
-        making decisions about your health.
-      </Text>
+      <Stack gap={32}>
+        <Stack gap={12}>
+          <MemberCard />
+          <List>
+            <SubscriptionRows />
+          </List>
+        </Stack>
+        <Section title="Reminders">
+          <ReminderList />
+        </Section>
+        <Section title="Theme">
+          <ThemePicker />
+        </Section>
+        <Section title="Help">
+          <List>
+            <RegionRow onPress={() => navigate('Region')} />
+            <ListRow
+              icon={UsersRound}
+              title="Safety contacts"
+              onPress={() => navigate('SafetyContacts')}
+            />
+          </List>
+        </Section>
+        <Section title="Privacy">
+          <List>
+            <LockSwitch />
+            <ListRow
+              icon={KeyRound}
+              title="Recovery phrase"
+              detail="Opens your Vault on a new phone"
+              onPress={() => navigate('RecoveryPhrase')}
+            />
+          </List>
+          <Consents />
+        </Section>
+        <Section title="Account">
+          <List>
+            <AccountRows />
+          </List>
+        </Section>
+        <About />
+      </Stack>
     </Screen>
   );
 }

@@ -7,9 +7,11 @@ import { Card } from '../../ui/Card';
 import { Stack } from '../../ui/Stack';
 import { LoadingState } from '../../ui/States';
 import { Text } from '../../ui/Text';
+import { usePurchase } from './useBilling';
 
-export function OfferCard({ isBusy, onPurchase }: { isBusy: boolean; onPurchase(): void }) {
+export function OfferCard() {
   const { billing } = useServices();
+  const purchase = usePurchase();
   // Not a query: every commit would ask the store again. The card shows its own error.
   const {
     mutate: load,
@@ -41,11 +43,18 @@ export function OfferCard({ isBusy, onPurchase }: { isBusy: boolean; onPurchase(
       </Stack>
       <Button
         label={offer.freeTrial ? 'Start free trial' : 'Subscribe'}
-        isBusy={isBusy}
-        onPress={onPurchase}
+        isBusy={purchase.isPending}
+        onPress={purchase.mutate}
       />
+      {purchase.data === 'pending' && (
+        <Text variant="label" role="alert" aria-live="polite">
+          The store is still confirming your purchase. Everything opens as soon as it does, and you
+          don’t need to buy again.
+        </Text>
+      )}
       <Text variant="caption" color="textMuted">
-        It renews each {offer.period} until you cancel, which you can do at any time from Settings.
+        It renews each {offer.period} on your store account until you cancel. Cancel from Settings,
+        at least 24 hours before a charge.
       </Text>
     </Card>
   );

@@ -6,11 +6,12 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
+import { LegalLinks } from '../../ui/LegalLinks';
 import { Screen } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { OfferCard } from './OfferCard';
-import { usePurchase } from './usePurchase';
+import { useRestore } from './useBilling';
 
 const CONTENTS = [
   { icon: MessageCircle, text: 'An AI guide that remembers' },
@@ -20,15 +21,15 @@ const CONTENTS = [
   { icon: LockKeyhole, text: 'A Vault that only you can read' },
 ];
 
-type Props = { onDecline?(): void; onSubscribed?(): void; children?: ReactNode };
+type Props = { onDecline?(): void; children?: ReactNode };
 
-export function Paywall({ onDecline, onSubscribed, children }: Props) {
-  const { purchase, restore } = usePurchase(onSubscribed);
+export function Paywall({ onDecline, children }: Props) {
+  const restore = useRestore();
 
   return (
     <Screen
       hasRings
-      title="One subscription, all of it."
+      title="All of Self Care"
       hint="Help is always free, and so is reading what you have saved."
     >
       <Stack gap={12}>
@@ -39,8 +40,8 @@ export function Paywall({ onDecline, onSubscribed, children }: Props) {
           </Row>
         ))}
       </Stack>
-      <Stack gap={8}>
-        <OfferCard isBusy={purchase.isPending} onPurchase={purchase.mutate} />
+      <Stack gap={0}>
+        <OfferCard />
         <Row spreads wraps>
           <Button
             label="Restore"
@@ -50,6 +51,7 @@ export function Paywall({ onDecline, onSubscribed, children }: Props) {
           />
           {onDecline && <Button label="Not now" variant="link" onPress={onDecline} />}
         </Row>
+        <LegalLinks />
       </Stack>
       {children}
     </Screen>

@@ -1,8 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useMember } from '../../member';
 import { hasDeclinedPaywall } from './accountStorage';
 import { Paywall } from './Paywall';
+import { useCanWrite } from './useAccess';
 
 /** Shown once, after onboarding. */
 export function FirstPaywallScreen() {
@@ -13,8 +15,16 @@ export function FirstPaywallScreen() {
   return <Paywall onDecline={decline.mutate} />;
 }
 
-/** Opened by choice, from wherever something is read-only. */
+/** Opened by choice, from wherever something is read-only. It leaves once there is a subscription. */
 export function PaywallScreen() {
   const navigation = useNavigation();
-  return <Paywall onDecline={navigation.goBack} onSubscribed={navigation.goBack} />;
+  const canWrite = useCanWrite();
+  // Going back from underneath would close help instead.
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (canWrite && isFocused) navigation.goBack();
+  }, [canWrite, isFocused, navigation]);
+
+  return <Paywall onDecline={navigation.goBack} />;
 }

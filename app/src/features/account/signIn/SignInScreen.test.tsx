@@ -1,15 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { press, type } from '../../../../test/support/actions';
-import { createPhone } from '../../../../test/support/createPhone';
-import { moodNoted, withMoods } from '../../../../test/support/moods';
-import { launch } from '../../../../test/support/renderApp';
-import { codeSentTo, newEmail, revokeSession } from '../../../../test/support/sharedServer';
-import { onboardedPhone, signedInPhone } from '../../../../test/support/signedInPhone';
-import { acceptDisclaimer, askForCode, signIn } from '../../../../test/support/signIn';
-import { notesOn } from '../../../../test/support/twoPhones';
+import { fakeAppleSignIn } from '../../../../../test/fakes/fakePrompts';
+import { leaveAppFor, press, type } from '../../../../../test/support/actions';
+import { createPhone } from '../../../../../test/support/createPhone';
+import { moodNoted, withMoods } from '../../../../../test/support/moods';
+import { launch, renderApp } from '../../../../../test/support/renderApp';
+import { codeSentTo, newEmail, revokeSession } from '../../../../../test/support/sharedServer';
+import { onboardedPhone, signedInPhone } from '../../../../../test/support/signedInPhone';
+import { acceptDisclaimer, askForCode, signIn } from '../../../../../test/support/signIn';
+import { notesOn } from '../../../../../test/support/twoPhones';
 
-async function reachSignIn() {
-  const phone = await launch(createPhone());
+async function reachSignIn(services) {
+  const phone = await launch(createPhone(services));
   await acceptDisclaimer();
   return phone;
 }
@@ -62,6 +63,37 @@ test('offline, sign-in says that it could not connect', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t connect/);
 });
 
+test('Sign in with Apple opens the account that has its address, also after a cancel', async () => {
+  const { email } = await onboardedPhone();
+  const credentialFor = jest.fn((nonce) => ({
+    identityToken: JSON.stringify({ sub: email, nonce, email, email_verified: true }),
+    authorizationCode: 'code',
+  }));
+  credentialFor.mockReturnValueOnce('cancelled');
+  await reachSignIn({
+    appleSignIn: Object.assign(fakeAppleSignIn(), { isAvailable: true, credentialFor }),
+  });
+  await press('Sign in with Apple');
+  await waitFor(() => expect(credentialFor).toHaveBeenCalled());
+
+  await press('Sign in with Apple');
+
+  expect(await screen.findByText('How are you right now?')).toBeOnTheScreen();
+});
+
+test('a half-typed form cannot hold its screen open once the token is refused', async () => {
+  const phone = await renderApp({ prepare: withMoods([moodNoted('')]) });
+  await press(/Okay at 08:00/);
+  await press('work', 'checkbox');
+  await revokeSession(phone.token);
+
+  await leaveAppFor(phone, { seconds: 5 });
+
+  await screen.findByText(/You were signed out/);
+  expect(screen.queryByText('This mood', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  expect(phone.dialogs.asked).toEqual([]);
+});
+
 test('after a refused token, signing in again uploads each queued mood once', async () => {
   const phone = await refusedPhone();
 
@@ -71,11 +103,12 @@ test('after a refused token, signing in again uploads each queued mood once', as
   await waitFor(async () => expect(await notesOnServer(phone.email)).toEqual(['a', 'b', 'c']));
 });
 
-test('another member on the same phone uploads nothing of the first', async () => {
+test('another member on the same phone agrees for themselves, and uploads nothing of the first', async () => {
   await refusedPhone();
   const email = newEmail();
 
   await signIn(email);
+  await acceptDisclaimer();
 
   await screen.findByText('Where are you?');
   expect(await notesOnServer(email)).toEqual([]);

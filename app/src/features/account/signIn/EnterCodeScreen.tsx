@@ -2,15 +2,15 @@ import { signInCode } from '@self-care/domain/api/auth';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { createApi } from '../../api/api';
-import { requestCode, signInWithCode } from '../../api/authApi';
-import { explain, parseTyped } from '../../memberError';
-import { useServices } from '../../services';
-import { Button } from '../../ui/Button';
-import { Screen } from '../../ui/Screen';
-import { TextField } from '../../ui/TextField';
-import { showToast } from '../../ui/toast';
-import { useSession } from './SessionProvider';
+import { createApi } from '../../../api/api';
+import { requestCode, signInWithCode } from '../../../api/authApi';
+import { explain, parseTyped } from '../../../memberError';
+import { useServices } from '../../../services';
+import { Button } from '../../../ui/Button';
+import { Screen } from '../../../ui/Screen';
+import { TextField } from '../../../ui/TextField';
+import { showToast } from '../../../ui/toast';
+import { useSession } from '../SessionProvider';
 
 export function EnterCodeScreen({ email, onBack }: { email: string; onBack(): void }) {
   const api = createApi(useServices().server);

@@ -2,16 +2,17 @@ import { emailAddress } from '@self-care/domain/api/auth';
 import { useMutation } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { createApi } from '../../api/api';
-import { requestCode } from '../../api/authApi';
-import { explain, parseTyped } from '../../memberError';
-import { useServices } from '../../services';
-import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
-import { TextField } from '../../ui/TextField';
+import { createApi } from '../../../api/api';
+import { requestCode } from '../../../api/authApi';
+import { explain, parseTyped } from '../../../memberError';
+import { useServices } from '../../../services';
+import { Button } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
+import { Screen } from '../../../ui/Screen';
+import { TextField } from '../../../ui/TextField';
+import { useSessionStatus } from '../SessionProvider';
+import { AppleOption } from './AppleOption';
 import { EnterCodeScreen } from './EnterCodeScreen';
-import { useSessionStatus } from './SessionProvider';
 
 export function SignInScreen() {
   const { server } = useServices();
@@ -36,7 +37,7 @@ export function SignInScreen() {
     <Screen
       hasRings
       title="Sign in"
-      hint="New or returning, it works the same way. We email you a code, so there is no password to remember."
+      hint="New or returning, it works the same way. There is no password to remember."
       footer={
         <Button label="Email me a code" isBusy={sendCode.isPending} onPress={sendCode.mutate} />
       }
@@ -47,6 +48,7 @@ export function SignInScreen() {
           message="You were signed out. Everything on this phone is still here."
         />
       )}
+      <AppleOption />
       <TextField
         label="Email address"
         value={typed}

@@ -1,0 +1,3 @@
+import { PrivacyPolicyScreen, TermsScreen } from './LegalScreens';
+
+export const legalScreens = { PrivacyPolicy: PrivacyPolicyScreen, Terms: TermsScreen };

@@ -1,0 +1,7 @@
+import { CompassReminderScreen } from './CompassReminderScreen';
+import { MoodReminderScreen } from './MoodReminderScreen';
+
+export const reminderScreens = {
+  CompassReminder: CompassReminderScreen,
+  MoodReminder: MoodReminderScreen,
+};
