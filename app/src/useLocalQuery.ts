@@ -60,7 +60,8 @@ export function usePagedQuery<Row>(
     initialPageParam: null as Row | null,
     getNextPageParam: (page) => (hasMore(page) ? page.at(-1) : undefined),
     select: joinPages<Row>,
-    subscribed: useIsFocused(),
+    // Not `subscribed`, which would drop the pages, and the member's place, behind another screen.
+    enabled: useIsFocused(),
     // Otherwise, opening the list again would reread every page that was once scrolled through.
     gcTime: 0,
   });

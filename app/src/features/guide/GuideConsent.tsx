@@ -5,9 +5,9 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
+import { Points } from '../../ui/Points';
 import { Screen } from '../../ui/Screen';
-import { Row, Stack } from '../../ui/Stack';
+import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useSaveSetting } from '../../useSettings';
 
@@ -48,15 +48,7 @@ export function GuideConsent({ provider, children }: { provider: string; childre
 
   return (
     <Screen hasRings title="Before you meet the guide">
-      {points.map(({ icon, title, text }) => (
-        <Row key={title} gap={16} align="start">
-          <Icon icon={icon} color="primary" />
-          <Stack gap={4} fills>
-            <Text variant="label">{title}</Text>
-            <Text color="textMuted">{text}</Text>
-          </Stack>
-        </Row>
-      ))}
+      <Points points={points} />
       <Stack gap={12}>
         <Button label="Agree and start" onPress={agree} />
         <Text variant="caption" color="textMuted" align="center">
