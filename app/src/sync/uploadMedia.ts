@@ -1,5 +1,6 @@
 import { RefusedError } from '../api/apiErrors';
 import { uploadFile } from '../api/mediaApi';
+import type { Transaction } from '../db/database';
 import { entriesInFlight } from '../db/entriesInFlight';
 import { markFailed } from '../db/writeRecords';
 import type { Files } from '../device/files/files';
@@ -21,6 +22,12 @@ async function uploadFilesOf({ db, api }: Line, files: Files, entryId: string): 
     if (bytes !== null) await uploadFile(api, files, { path, place, bytes });
   }
   await db.transaction((tx) => markFilesSent(tx, paths), 'background');
+}
+
+/** The entry may have been deleted during its upload, and that deletion must still go. */
+async function failIfStillWaiting(tx: Transaction, id: string, problem: string): Promise<void> {
+  const unsent = await listUnsentFiles(tx, id);
+  if (unsent.length > 0) await markFailed(tx, { collection: 'vault_entries', id }, problem);
 }
 
 function isLasting(error: unknown): error is RefusedError {
@@ -47,8 +54,7 @@ export async function uploadMedia(
       await onEntryReady();
     } catch (error) {
       if (isLasting(error)) {
-        const entry = { collection: 'vault_entries', id } as const;
-        await db.transaction((tx) => markFailed(tx, entry, error.message), 'background');
+        await db.transaction((tx) => failIfStillWaiting(tx, id, error.message), 'background');
         refused += 1;
       } else {
         setbacks.push(error);

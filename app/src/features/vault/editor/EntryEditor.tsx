@@ -61,6 +61,10 @@ export function EntryEditor({ slot, content, isNew }: Props) {
         )}
         {isTooLarge && <Notice icon={Smartphone} message={TOO_LARGE_TO_SYNC} />}
         <TextInput
+          multiline
+          scrollEnabled={false}
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
           aria-label="Title"
           placeholder={prompts.title}
           placeholderTextColor={colors.textMuted}
@@ -88,5 +92,5 @@ const styles = StyleSheet.create({
   top: { flexGrow: 0, maxHeight: '55%' },
   topContent: { gap: 4, paddingHorizontal: GUTTER, paddingBottom: 8 },
   labels: { rowGap: 0 },
-  title: { fontFamily, fontSize, minHeight: MIN_TARGET, padding: 0 },
+  title: { fontFamily, fontSize, minHeight: MIN_TARGET, paddingHorizontal: 0, paddingVertical: 8 },
 });

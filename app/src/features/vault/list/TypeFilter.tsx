@@ -1,35 +1,32 @@
 import type { EntryType } from '@self-care/domain/vault/entryContent';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '../../../ui/Chip';
+import { Segments } from '../../../ui/Segments';
 import { GUTTER } from '../../../ui/tokens';
 import { ENTRY_TYPES, KINDS } from '../kinds';
 
+const OPTIONS = [
+  { value: null, label: 'All' },
+  ...ENTRY_TYPES.map((type) => ({ value: type, label: KINDS[type].filterName })),
+];
+
 type Props = { chosen: EntryType | null; onChoose(type: EntryType | null): void };
 
+/** It scrolls on a phone too narrow to give all five a thumb's width. */
 export function TypeFilter({ chosen, onChoose }: Props) {
   return (
     <ScrollView
       horizontal
-      role="radiogroup"
-      aria-label="Kind of entry"
+      alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       style={styles.edgeToEdge}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={styles.content}
     >
-      {[null, ...ENTRY_TYPES].map((type) => (
-        <Chip
-          key={type ?? 'all'}
-          role="radio"
-          label={type ? KINDS[type].filterName : 'All'}
-          isChosen={type === chosen}
-          onPress={() => onChoose(type)}
-        />
-      ))}
+      <Segments label="Kind of entry" options={OPTIONS} chosen={chosen} onChoose={onChoose} />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   edgeToEdge: { marginHorizontal: -GUTTER },
-  chips: { gap: 8, paddingHorizontal: GUTTER },
+  content: { flexDirection: 'column', flexGrow: 1, minWidth: 375, paddingHorizontal: GUTTER },
 });

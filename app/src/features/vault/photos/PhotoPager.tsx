@@ -2,13 +2,7 @@ import type { StoredPhoto } from '@self-care/domain/vault/entryContent';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useRef, useState } from 'react';
-import {
-  ScrollView,
-  type ScrollViewInstance,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, type ScrollViewInstance, StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Stack';
 import { LoadingState } from '../../../ui/States';
@@ -70,9 +64,15 @@ export function PhotoPager({ photos, firstIndex, actionsFor }: Props) {
         scrollEventThrottle={50}
       >
         {photos.map((photo, place) => (
-          <View key={photo.path} aria-hidden={place !== index} style={[styles.slide, { width }]}>
+          <ScrollView
+            key={photo.path}
+            aria-hidden={place !== index}
+            maximumZoomScale={4}
+            style={{ width }}
+            contentContainerStyle={styles.slide}
+          >
             <Slide photo={photo} label={`Photo ${place + 1}`} distance={Math.abs(place - index)} />
-          </View>
+          </ScrollView>
         ))}
       </ScrollView>
       <Row gap={0} spreads wraps style={styles.bar}>
@@ -99,4 +99,4 @@ export function PhotoPager({ photos, firstIndex, actionsFor }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ slide: { height: '100%' }, bar: { padding: 8 } });
+const styles = StyleSheet.create({ slide: { flexGrow: 1 }, bar: { padding: 8 } });

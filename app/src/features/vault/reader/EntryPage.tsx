@@ -22,7 +22,7 @@ import { KindLabel } from '../KindLabel';
 import { AddPhotos } from '../photos/AddPhotos';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { SyncLabel } from '../SyncLabel';
-import { RecordingPlayer } from '../voice/RecordingPlayer';
+import { Recordings } from '../voice/Recordings';
 import { EntryMenu } from './EntryMenu';
 import { RichTextView } from './RichTextView';
 
@@ -77,13 +77,7 @@ export function EntryPage({ entry }: { entry: ReadableEntry }) {
           message="This entry was changed in two places, so both versions were kept. This is the second."
         />
       )}
-      {recordings.map((recording, index) => (
-        <RecordingPlayer
-          key={recording.path}
-          recording={recording}
-          name={recordings.length > 1 ? `recording ${index + 1}` : 'recording'}
-        />
-      ))}
+      <Recordings recordings={recordings} />
       {hasText && <RichTextView text={text} />}
       {photos.length > 0 && <PhotoGrid entryId={entry.id} photos={photos} />}
       {type === 'photo' && canWrite && <AddPhotos entry={entry} />}

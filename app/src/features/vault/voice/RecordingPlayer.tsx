@@ -14,17 +14,23 @@ import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
 import { MIN_TARGET } from '../../../ui/tokens';
 import { useVault } from '../useVault';
-import { createListening, NOT_STARTED } from './listening';
+import { createListening, type Listening, NOT_STARTED } from './listening';
 import { SeekBar } from './SeekBar';
 
-export function RecordingPlayer({ recording, name }: { recording: StoredRecording; name: string }) {
+type Props = { recording: StoredRecording; name: string; onPlay(listening: Listening): void };
+
+export function RecordingPlayer({ recording, name, onPlay }: Props) {
   const { appState, player } = useServices();
   const { primary } = useColors();
   const vault = useVault();
   const [{ state, position, duration }, setPlayback] = useState(NOT_STARTED);
   const [listening] = useState(() => createListening(vault, player, recording.path, setPlayback));
-  // The card shows the problem itself.
-  const play = useMutation({ mutationFn: listening.play, onError: () => undefined });
+  const play = useMutation({
+    mutationFn: listening.play,
+    onMutate: () => onPlay(listening),
+    // The card shows the problem itself.
+    onError: () => undefined,
+  });
 
   useFocusEffect(useCallback(() => listening.close, [listening]));
   useEffect(() => appState.onChange(listening.close), [appState, listening]);
