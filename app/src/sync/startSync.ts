@@ -69,6 +69,7 @@ export function startSync(
     syncNow: records.runNow,
     stop() {
       records.stop();
+      media.stop();
       account.stop();
       for (const unsubscribe of subscriptions) unsubscribe();
     },

@@ -69,7 +69,7 @@ test('on a full disk, leaving asks first, and the words save once there is room'
   const phone = await startWriting();
   const freeSpace = fillDisk(phone);
   await type('Your words', LONG_TEXT);
-  await screen.findByText(/out of space/);
+  await screen.findByText(/Your words are still here/);
   phone.dialogs.answer = false;
   await press('Back');
 

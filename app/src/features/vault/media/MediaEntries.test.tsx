@@ -71,12 +71,16 @@ test.each([
   expect(phone.links.opened).toEqual(['phone settings']);
 });
 
-test('a photo is kept though nothing was typed before going back', async () => {
-  await openVault();
+test('a photo is kept though the member types nothing and goes straight back', async () => {
+  const phone = await openVault();
+  const processing = Promise.withResolvers();
+  const taken = await phone.photos.take();
+  phone.photos.take = () => processing.promise;
   await startEntry('Photos');
-
   await press('Take a photo');
+
   await press('Back');
+  processing.resolve(taken);
 
   expect(await screen.findByTestId('thumbnail of a garden')).toBeOnTheScreen();
 });
