@@ -50,7 +50,7 @@ lessons:
 
           As the body clears alcohol, it swings the other way. The second half of the night turns light and restless, often with heat, thirst or a trip to the toilet. Alcohol also slackens the throat, so snoring gets worse.
 
-          Deirdre has two complaints. She needs a couple of glasses of wine to get off, and she wakes at three for no reason. Then a heavy week of evening driving means no wine. She takes longer to fall asleep, and dislikes that. But on four nights out of six, three o’clock goes by without her.
+          A few nights a week, Deirdre has a whisky to help her drop off. A few nights a week, she wakes at three for no reason. When she marks both on the calendar, they turn out to be largely the same nights. Without the whisky she is slower to fall asleep, but three o’clock mostly goes by without her.
 
           She had been judging the wine by the first half hour. Two other comforts are worth judging by the whole night.
       - type: text

@@ -36,7 +36,9 @@ lessons:
         text: |
           A watch or ring makes guesses too, mostly from your movement and pulse. It then presents them with great confidence.
 
-          Chen used to wake feeling reasonable, see a score of fifty-eight, and feel tired at once. She had come to check her wrist to find out how she was. For these two weeks the watch goes in a drawer, and a card goes by the toaster. On the first morning she is surprised at how long it takes her to form an opinion of her own.
+          Chen used to wake feeling reasonable, see a score of fifty-eight, and feel tired at once. She had come to check her wrist to find out how she was.
+
+          For these two weeks the watch goes in a drawer, and a card goes by the toaster. On the first morning she is surprised at how long it takes her to form an opinion of her own.
 
           If a doctor has asked you to wear a device, carry on with it.
 
