@@ -26,7 +26,7 @@ lessons:
 
           Order matters more than people expect. Many get nicely drowsy, then stand up to lock the door, pack a bag and scrub their teeth under the brightest lamp in the home. Do those jobs at the start, so that when sleepiness comes you have only to walk to bed.
 
-          Carmen cannot spare three quarters of an hour. She manages fifteen minutes, on the kitchen floor with her back against the warm dryer, looking through a seed catalogue. Some washing stays in the basket. She notices that she has started yawning again.
+          Carmen cannot spare three quarters of an hour. She manages fifteen minutes, on the kitchen floor with her back against a cupboard, looking through a seed catalogue. Some washing stays in the basket. She notices that she has started yawning again.
 
           Even five minutes makes an edge to the day. Keep it loose, and skip it when life gets in the way. A routine that must be performed perfectly has become one more job.
       - type: exercise

@@ -89,7 +89,7 @@ lessons:
 
           Think through what sending would really bring. If they reply, you are in a conversation at one in the morning, between two people at their worst. If they do not, you are lying beside a phone, waiting. There is no version in which you roll over and drift off.
 
-          The same goes for resigning, ending things and booking tickets. A decision promises to stop the churning, but it is being taken by someone both upset and exhausted, with nobody to consult.
+          The same goes for resigning, breaking up and booking tickets. A decision promises to stop the churning, but it is being taken by someone both upset and exhausted, with nobody to consult.
 
           You cannot judge case by case which night-time ideas are sound, because the judge is the one who is impaired. That is the reason for a flat rule. Between certain hours, nothing gets sent and nothing gets settled. The rule takes no view on whether you are right, so there is nothing to argue with.
 
@@ -110,6 +110,8 @@ lessons:
         kind: caution
         text: |
           Asking for help is never covered by this rule. If you are in danger, unwell, or thinking of suicide or self-harm, wake someone up or use ‘Need help now’ at once.
+
+          Getting away from someone who scares or controls you need not wait for morning, and you owe them no talk. See ‘When a relationship is harming you’.
   - id: going-to-bed-upset-counting-back
     title: Down from thirty, one breath at a time
     minutes: 6
