@@ -143,5 +143,5 @@ lessons:
         kind: plan
         title: Meet the picture halfway
         intro: Pin down the opening of your scene, so that you know it when it comes.
-        ifPrompt: What day and hour was it, and where were you?
-        thenPrompt: What was the first move, and which detail will you look out for?
+        ifPrompt: What day and hour will it be, and where will you be?
+        thenPrompt: What first move will you make, and which detail will you look out for?

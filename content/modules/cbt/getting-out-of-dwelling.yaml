@@ -169,7 +169,9 @@ lessons:
 
           Another clue is what has gone missing. Do you know what else is happening in your friend’s life? When did the two of you last laugh about something unrelated?
 
-          Please do not take this as a reason to keep quiet, or as proof that you are a burden. Keep the friend and the call, and alter the shape. You might give the subject the first quarter of an hour. You might say how it has left you feeling, which often gets skipped in all the detective work. Or meet to do something, so that there is another thing to talk about.
+          Please do not take this as a reason to keep quiet, or as proof that you are a burden. Keep the friend and the call, and alter the shape.
+
+          You might give the subject the first quarter of an hour. You might say how it has left you feeling, which often gets skipped in all the detective work. Or meet to do something, so that there is another thing to talk about.
 
           It is easiest to steer when the topic is your own. On the twelfth Sunday, one of them says, ‘I’ve given that man enough of our phone bill. How was your interview?’ There is a short, lost silence. Then she hears about the interview.
 

@@ -89,7 +89,7 @@ lessons:
 
           Bheki holds his at half past five, on the third stair. He chose it because he never sits there otherwise, and it is not comfortable enough to linger. He sets a timer and opens the day’s list, which has seven items.
 
-          Three have gone cold. He can hardly recall why ‘Tom’s tone’ seemed so pressing at ten that morning, and he crosses them out. One turns out to be a job, and goes in the diary.
+          Three have gone cold. He can hardly recall why ‘tone of that email’ seemed so pressing at ten that morning, and he crosses them out. One turns out to be a job, and goes in the diary.
 
           The other three he worries about, as hard as he likes. He does not try to be reasonable. With his full attention on them, he notices that he runs out of material in about six minutes and starts repeating himself.
       - type: text

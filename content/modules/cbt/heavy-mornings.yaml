@@ -14,7 +14,7 @@ lessons:
     blocks:
       - type: text
         text: |
-          Bianca has been sitting on the edge of the bed in a towel for twenty-five minutes. She did the hard part, and got up and washed. Now she has to choose what to wear. The grey trousers might be dirty, and the black ones need the other shoes. It is like being asked to do algebra under water.
+          Bianca has been sitting on the edge of the bed in a towel for twenty-five minutes. She did the hard part, and got up and washed. Now she has to choose what to wear. The grey trousers might be dirty, and the black ones need the other shoes. It might as well be algebra.
 
           A morning is full of small forks. Shower or not, which top, what to eat, which bus. When you are well, you pass them without slowing. You choose by a faint feeling of preferring one thing, and low mood takes that feeling away. With nothing to tip the balance, any fork can become a place to stop.
 
@@ -120,7 +120,9 @@ lessons:
         text: |
           If eight hours have left you exhausted, it stands to reason that you need nine. When nine do not work, you try eleven. You are waiting to wake up refreshed, and will get up when that happens.
 
-          It helps to look at what the extra hours are made of. Amir, who is between courses and has nowhere to be, first wakes at about half past eight. He gets up near noon. He calls this sleeping in, but when he pays attention, little of it is sleep. He dozes for ten minutes, has an unpleasant dream, surfaces, thinks about his life and dives again.
+          It helps to look at what the extra hours are made of. Amir, who is between courses and has nowhere to be, first wakes at about half past eight. He gets up near noon.
+
+          He calls this sleeping in, but when he pays attention, little of it is sleep. He dozes for ten minutes, has an unpleasant dream, surfaces, thinks about his life and dives again.
 
           Sleep of that kind is shallow and restores little. Meanwhile he is going without the things that bring a body up to speed, which are daylight, food, water and being upright. By noon he has a thick head, and it feels exactly like needing more sleep.
       - type: text

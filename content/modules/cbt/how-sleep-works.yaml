@@ -75,7 +75,7 @@ lessons:
         kind: plan
         title: One hour for all seven days
         intro: Settle this now, because nobody reasons well from under a blanket. It helps to have something pleasant waiting.
-        ifPrompt: What time will the clock show, on free days as well?
+        ifPrompt: What time will be your cue to get up, on free days as well?
         thenPrompt: Where will you go for light, and what will you have there to enjoy?
   - id: how-sleep-works-normal-night
     title: Good sleepers wake up too

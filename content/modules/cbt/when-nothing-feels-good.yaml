@@ -82,7 +82,7 @@ lessons:
         text: |
           Aled’s grandson is trying to put a sock on the dog. Aled laughs, out loud, for the first time in weeks. It lasts about two seconds.
 
-          Then he thinks, ‘He’ll be too old for this soon.’ And then, ‘I used to laugh like that every day.’ The boy and the dog are still at it, but Aled is now at a sort of funeral for the afternoon.
+          Then he thinks, ‘He’ll be too old for this soon.’ And then, ‘I used to laugh like that every day.’ The boy and the dog are still at it, but Aled is already missing them.
 
           Later he will say that nothing reaches him any more. In fact something did reach him, and a thought came and put it out.
 
