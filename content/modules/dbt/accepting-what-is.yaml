@@ -18,7 +18,9 @@ lessons:
 
           Gordon gets a pang whenever he smells ink. Some mornings he is very low. He will tell you it was the best job he ever had, and then he may ask how you are.
 
-          Esteban has all that, and something more. Each day he goes through why it need not have happened. If they had bought the new press. If the son had not taken over. He wins the argument every time, and every time the works is still shut, so that he seems to get the news afresh. His family have stopped mentioning anything that might set him off, which by now is most things.
+          Esteban has all that, and something more. Each day he goes through why it need not have happened. If they had bought the new press. If the son had not taken over.
+
+          He wins the argument every time, and every time the works is still shut, so that he seems to get the news afresh. His family have stopped mentioning anything that might set him off, which by now is most things.
       - type: text
         heading: Two kinds of hurt
         text: |

@@ -98,7 +98,9 @@ lessons:
 
           It should be cruder, too. By the time you need it you will be more rattled, and able to do less. Reading out a sentence you wrote last night is about the right level.
 
-          Best of all is a spare that does not need you to feel any better. At the next meeting, the same mother brings her two main points on a card. She breathes, it fails again, and she starts to cry. She slides the card across the table and says, ‘This is what I came to say.’ The teacher reads it, and they spend the rest of the time on those points.
+          Best of all is a spare that does not need you to feel any better.
+
+          At the next meeting, the same mother brings her two main points on a card. She breathes, it fails again, and she starts to cry. She slides the card across the table and says, ‘This is what I came to say.’ The teacher reads it, and they spend the rest of the time on those points.
 
           Behind the spare, keep a decent way of stepping out: ‘I need two minutes, and I’ll be back.’ Then stop planning. A fourth and fifth backup would mostly be worry with a clipboard.
 
@@ -126,7 +128,9 @@ lessons:
 
           At ten past eleven he was on the pavement, with shaking legs and nothing in the diary for the rest of his life. He had not eaten. He walked about, going over each answer. By two he had spent the week’s food money on a jacket and picked a fight with his sister on the phone.
 
-          When you dread something, the future seems to stop there, and so the plans stop too. But a body that has been keyed up for days does not stand down because a door has shut behind you. You may be jittery, tearful, giddy or suddenly empty. The self-control you were using is spent, and the reason for it has gone. This can happen even when things went well.
+          When you dread something, the future seems to stop there, and so the plans stop too. But a body that has been keyed up for days does not stand down because a door has shut behind you.
+
+          You may be jittery, tearful, giddy or suddenly empty. The self-control you were using is spent, and the reason for it has gone. This can happen even when things went well.
       - type: text
         heading: Furnish the next hour
         text: |

@@ -210,7 +210,9 @@ lessons:
       - type: text
         heading: Pain and ability together
         text: |
-          The aim is to take in the whole of their trouble without shrinking your idea of who they are. You react as you really do, even if that is ‘He said what?’ You ask what they are thinking of doing before you supply a plan. You keep inviting them, and let them be the one to say no. And you let them be of use to you, since always receiving is hard on anybody.
+          The aim is to take in the whole of their trouble without shrinking your idea of who they are. You react as you really do, even if that is ‘He said what?’ You ask what they are thinking of doing before you supply a plan.
+
+          You keep inviting them, and let them be the one to say no. And you let them be of use to you, since always receiving is hard on anybody.
 
           None of this is a licence for bluntness or ‘pull yourself together’. Enid can call the island daft because she listened first. There are also days when a person does want only softness. An equal gets asked which sort of day it is.
 

@@ -38,7 +38,9 @@ lessons:
             pause: 5
       - type: text
         text: |
-          Fabio tries this with the itch to check the football scores during his daughter’s bath. It goes six, seven, seven. Then he starts picturing the table, and it jumps to nine. That is the usual snag: thinking about the thing you want feeds the urge, while feeling it in your thumb does not. He goes back to the thumb. By the time she is in her towel, he has forgotten to take a reading.
+          Fabio tries this with the itch to check the football scores during his daughter’s bath. It goes six, seven, seven. Then he starts picturing the table, and it jumps to nine.
+
+          That is the usual snag: thinking about the thing you want feeds the urge, while feeling it in your thumb does not. He goes back to the thumb. By the time she is in her towel, he has forgotten to take a reading.
       - type: exercise
         kind: rate
         title: Two readings
@@ -120,7 +122,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Urges to gamble, drink or take drugs often need more than a delay, and a doctor can point you to proper help. If you drink heavily most days, see one before you cut down, because stopping suddenly can be dangerous.
+          Urges to gamble, drink or take drugs often need more than a delay, and a doctor can point you to proper help. If you drink heavily most days, see one before you cut down, because stopping suddenly can be dangerous. An urge to hurt yourself is no case for bargaining, so take it to ‘Need help now’.
   - id: riding-out-an-urge-rebel
     title: Breakfast for dinner, and other small revolts
     minutes: 4

@@ -134,7 +134,9 @@ lessons:
 
           The skill is to choose one short sentence and keep returning to it. In front of it, put a few words to show you were listening. Keep your volume where it began. With no fresh material to work on, most people wind down.
 
-          Gauri’s brother wants to borrow her van again. ‘I know it’s awkward for you, and I’m not lending it,’ she says. He reminds her who helped her move. ‘You did, and I’m not lending it.’ He says she sounds like a robot. She nearly cracks at that one. ‘I expect I do,’ she says. He asks if she knows a cheap hire place.
+          Gauri’s brother wants to borrow her van again. ‘I know it’s awkward for you, and I’m not lending it,’ she says.
+
+          He reminds her who helped her move. ‘You did, and I’m not lending it.’ He says she sounds like a robot. She nearly cracks at that one. ‘I expect I do,’ she says. He asks if she knows a cheap hire place.
       - type: audio
         title: Three pushes
         script:
@@ -177,7 +179,9 @@ lessons:
       - type: text
         heading: Should you withdraw?
         text: |
-          Your word does matter. If the thing is tomorrow, others have built on it and you merely do not fancy it, it may be best to go, and learn for another time. Pulling out is fair when things have changed, when the job has grown, or when going ahead would do you real harm. A yes to sex or touch is different, and can be taken back at any moment for any reason.
+          Your word does matter. If the thing is tomorrow, others have built on it and you merely do not fancy it, it may be best to go, and learn for another time. Pulling out is fair when things have changed, when the job has grown, or when going ahead would do you real harm.
+
+          A yes to sex or touch is different, and can be taken back at any moment for any reason.
 
           When you do withdraw, put the news in the first line. Avoid hints like ‘I’m a bit worried about the cake’, which angle for her to release you. She will most likely say, ‘You’ll be brilliant.’
 
@@ -215,7 +219,9 @@ lessons:
 
           Rushing to fix her feeling treats her as unable to bear what you bear all the time. It also stops you from ever finding out that people get over it.
 
-          The guilt may be loud, particularly if you are new to this. Ask whether you have learned anything since you decided, apart from the fact that she minds. If not, the decision is as good as it was. Give your hands a job, and send nothing for an hour, or for ten minutes if an hour is out of reach. When you next speak, be your usual self, with no grovelling.
+          The guilt may be loud, particularly if you are new to this. Ask whether you have learned anything since you decided, apart from the fact that she minds. If not, the decision is as good as it was.
+
+          Give your hands a job, and send nothing for an hour, or for ten minutes if an hour is out of reach. When you next speak, be your usual self, with no grovelling.
 
           Some people do stay cool for a time, and a few liked you mainly for your yes. That is a real loss, and worth knowing about.
       - type: exercise
