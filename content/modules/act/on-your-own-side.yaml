@@ -150,7 +150,9 @@ lessons:
         text: |
           The light in Fola’s bedroom went in October. She has been getting dressed by the glow from the landing ever since. In January a friend asks to stay the night, and Fola changes the bulb within the hour. Standing on the chair, she thinks, ‘So it was worth doing for a person.’
 
-          When you think little of yourself, it shows less in what you say than in what you put up with. You stay cold when there is a jumper in the next room. You eat standing up, out of the pan. You need the toilet for an hour and finish the emails first. None of these is a decision, exactly. It never seems worth the bother when it is only you.
+          When you think little of yourself, it shows less in what you say than in what you put up with. You stay cold when there is a jumper in the next room. You eat standing up, out of the pan. You need the toilet for an hour and finish the emails first.
+
+          None of these is a decision, exactly. It never seems worth the bother when it is only you.
 
           The good news in this is that kindness can be done without being felt. A nurse at the end of a long night may feel nothing much for the man in bed six, and she still turns his pillow. It is a real kindness, and his neck gets the benefit.
 

@@ -169,7 +169,9 @@ lessons:
 
           The body has its own sound urges. Pain, fever and the crash that follows effort in some illnesses are all reasons to stop. Overriding them can set you back a long way.
 
-          It can be hard to tell, and the strength of the urge is no guide. Try asking whether it is particular. Fiona’s old nerves said the same thing about every person and every phone call. This was about one man, and it could point to things he had done. You can also look at what happened the last few times you obeyed. Needed rest or needed distance tends to give something back.
+          It can be hard to tell, and the strength of the urge is no guide. Try asking whether it is particular. Fiona’s old nerves said the same thing about every person and every phone call. This was about one man, and it could point to things he had done.
+
+          You can also look at what happened the last few times you obeyed. Needed rest or needed distance tends to give something back.
 
           People who pride themselves on pushing through may find that following an urge is the harder skill. It could start as small as sitting down when your legs ask.
       - type: exercise

@@ -106,7 +106,9 @@ lessons:
 
           ‘It’s nice to be asked. Camping’s not for me, so I’ll say no. I want to hear about it after.’
 
-          There is some warmth, and there is a clear refusal, and there is nothing to get a grip on. You can give a reason if it is true and you want to. Keep to one, because a pile of them sounds like a cover story. ‘I’m not taking on anything more’ is a reason, and so is ‘I need a quiet weekend.’ You are also entitled to keep a reason private.
+          There is some warmth, and there is a clear refusal, and there is nothing to get a grip on. You can give a reason if it is true and you want to. Keep to one, because a pile of them sounds like a cover story.
+
+          ‘I’m not taking on anything more’ is a reason, and so is ‘I need a quiet weekend.’ You are also entitled to keep a reason private.
 
           The difficult part comes next, when you have to stop talking. There will be a gap of about two seconds while the other person adjusts. It feels like a cliff, and that is when people blurt out ‘Maybe next time.’ Let them be the one to fill it. Mostly they say, ‘Fair enough.’
 
