@@ -1,7 +1,10 @@
 import { RegionScreen } from '../features/crisis/lines/RegionScreen';
 import { accountScreens } from '../features/account/screens';
+import { briefScreens } from '../features/brief/screens';
 import { compassScreens } from '../features/compass/screens';
+import { exportScreens } from '../features/export/screens';
 import { guideScreens } from '../features/guide/screens';
+import { importScreens } from '../features/import/screens';
 import { journeyScreens } from '../features/journey/screens';
 import { legalScreens } from '../features/legal/screens';
 import { lessonScreens } from '../features/lesson/screens';
@@ -22,8 +25,11 @@ export const publicScreens = { ...legalScreens, Region: RegionScreen };
 
 export const memberScreens = {
   ...accountScreens,
+  ...briefScreens,
   ...compassScreens,
+  ...exportScreens,
   ...guideScreens,
+  ...importScreens,
   ...journeyScreens,
   ...lessonScreens,
   ...libraryScreens,
