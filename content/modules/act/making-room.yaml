@@ -26,7 +26,9 @@ lessons:
 
           ‘No. It’s more here, under the breastbone. Sort of flat and heavy. It stops about there.’
 
-          Ioana has had this feeling before every visit to her in-laws for eleven years, and this is the first time she has measured it. We glance at an unpleasant feeling only long enough to know we do not want it. Things seen that way seem to have no limits. Looked at squarely, it has a place and a size, and there is a good deal of you left over.
+          Ioana has had this feeling before every visit to her in-laws for eleven years, and this is the first time she has measured it.
+
+          We glance at an unpleasant feeling only long enough to know we do not want it. Things seen that way seem to have no limits. Looked at squarely, it has a place and a size, and there is a good deal of you left over.
       - type: text
         kind: caution
         text: |

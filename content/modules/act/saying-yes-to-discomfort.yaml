@@ -52,7 +52,9 @@ lessons:
 
           For that, it has to be about as vivid as the fear. ‘Personal growth’ will not stand up to a pounding heart. A face or a particular scene might. Keep asking ‘so that what?’ until you reach something you can see.
 
-          One answer needs care, which is ‘so that I stop being anxious’. It is a reasonable wish, and the module ‘Facing a fear in steps’ deals with fear directly. As a reason to carry in with you, though, it lets you down at the worst point. Every surge of nerves suggests that the plan is failing. A breakfast table is unaffected by how nervous you get.
+          One answer needs care, which is ‘so that I stop being anxious’. It is a reasonable wish, and the module ‘Facing a fear in steps’ deals with fear directly.
+
+          As a reason to carry in with you, though, it lets you down at the worst point. Every surge of nerves suggests that the plan is failing. A breakfast table is unaffected by how nervous you get.
 
           Now and then you will ask what it is all for and find nothing there. Perhaps you only felt you ought to be the kind of person who does this. Ian may have been quite right to leave, and to save his courage for something he cares about.
       - type: exercise
