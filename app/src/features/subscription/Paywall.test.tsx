@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fakeBilling } from '../../../../test/fakes/fakeBilling';
 import { fakeClock } from '../../../../test/fakes/fakeClock';
 import { leaveAppFor, press, setOnline } from '../../../../test/support/actions';
@@ -24,6 +24,17 @@ test('a purchase is tied to the account, and opens the app without a restart', a
 
   await expectTodayToTakeMoods();
   expect(phone.billing.purchaseIds).toEqual([(await fetchAccount(phone.api)).purchaseId]);
+});
+
+test('cancelling the store’s sheet leaves the paywall ready for another try', async () => {
+  const phone = await openPaywall('none');
+  await press('Start free trial');
+  await waitFor(() => expect(phone.billing.purchaseIds).toHaveLength(1));
+
+  await press('Start free trial');
+
+  await waitFor(() => expect(phone.billing.purchaseIds).toHaveLength(2));
+  expect(screen.queryByText(/try again|still confirming/i)).not.toBeOnTheScreen();
 });
 
 test('a pending purchase says so, and opens the app when the store completes it', async () => {

@@ -1,13 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fakeAppleSignIn } from '../../../../../test/fakes/fakePrompts';
-import { leaveAppFor, press, type } from '../../../../../test/support/actions';
+import { leaveAppFor, openTab, press, setOnline, type } from '../../../../../test/support/actions';
 import { createPhone } from '../../../../../test/support/createPhone';
 import { moodNoted, withMoods } from '../../../../../test/support/moods';
 import { launch, renderApp } from '../../../../../test/support/renderApp';
+import { refuseOnceClosed } from '../../../../../test/support/session';
 import { codeSentTo, newEmail, revokeSession } from '../../../../../test/support/sharedServer';
 import { onboardedPhone, signedInPhone } from '../../../../../test/support/signedInPhone';
 import { acceptDisclaimer, askForCode, signIn } from '../../../../../test/support/signIn';
 import { notesOn } from '../../../../../test/support/twoPhones';
+import { setUpVault, textsOn } from '../../../../../test/support/vault';
 
 async function reachSignIn(services) {
   const phone = await launch(createPhone(services));
@@ -23,6 +25,14 @@ async function refusedPhone() {
   await launch(phone);
   await screen.findByText(/You were signed out/);
   return phone;
+}
+
+/** Returns a function that lets the cipher go on. */
+function holdSealing({ cipher }) {
+  const { seal } = cipher;
+  const { promise, resolve } = Promise.withResolvers();
+  cipher.seal = (...args) => promise.then(() => seal(...args));
+  return resolve;
 }
 
 async function notesOnServer(email) {
@@ -92,6 +102,24 @@ test('a half-typed form cannot hold its screen open once the token is refused', 
   await screen.findByText(/You were signed out/);
   expect(screen.queryByText('This mood', { includeHiddenElements: true })).not.toBeOnTheScreen();
   expect(phone.dialogs.asked).toEqual([]);
+});
+
+test('words still being sealed when the token is refused are kept', async () => {
+  const phone = await setUpVault(await onboardedPhone());
+  refuseOnceClosed(phone);
+  await launch(phone);
+  await openTab('Vault');
+  await press('New entry');
+  await press(/Journal entry/);
+  const finishSealing = holdSealing(phone);
+  await type('Your words', 'My last line.');
+
+  await revokeSession(phone.token);
+  await setOnline(phone, true);
+  await screen.findByText(/You were signed out/);
+  finishSealing();
+
+  await waitFor(async () => expect(await textsOn(phone)).toEqual(['My last line.']));
 });
 
 test('after a refused token, signing in again uploads each queued mood once', async () => {
