@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { usePreferences } from '../../../preferences';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/Button';
@@ -12,10 +13,12 @@ import { EmergencyCard } from './EmergencyCard';
 
 /** Raise this when either agreement's meaning changes. It is stored with each acceptance. */
 const WORDING = 1;
+const HEIGHT_THAT_SHOWS_ALL = 760;
 
 export function WelcomeScreen() {
   const { clock } = useServices();
   const { changePreferences } = usePreferences();
+  const { height, fontScale } = useWindowDimensions();
   const [acceptsDisclaimer, setAcceptsDisclaimer] = useState(false);
   const [acceptsHealthData, setAcceptsHealthData] = useState(false);
 
@@ -27,9 +30,10 @@ export function WelcomeScreen() {
   });
 
   const acceptsBoth = acceptsDisclaimer && acceptsHealthData;
+  const mayHideBoxes = height / fontScale < HEIGHT_THAT_SHOWS_ALL;
   const footer = (
     <>
-      {!acceptsBoth && (
+      {mayHideBoxes && !acceptsBoth && (
         <Text variant="caption" color="textMuted" align="center">
           There are two boxes to tick first.
         </Text>
