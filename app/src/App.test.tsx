@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openTab, press } from '../../test/support/actions';
 import { moodNoted, withMoods } from '../../test/support/moods';
 import { launch, relaunch, renderApp } from '../../test/support/renderApp';
@@ -17,6 +17,7 @@ test.each(['Today', 'Guide', 'Journey', 'Vault', 'Me'])(
     await renderApp();
 
     await openTab(tab);
+    await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
 
     await expectHelpToOpen();
   },

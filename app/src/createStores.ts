@@ -1,7 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createSessionStore, type SessionStore } from './features/account/sessionStore';
 import { reportError } from './features/errorReports/reportError';
-import { deliverReceipt } from './features/subscription/accountStorage';
 import type { OpenedMember, RunningSync } from './member';
 import { createPreferences, type PhonePreferences } from './preferences';
 import { createQueryClient, refreshReads } from './queryClient';
@@ -18,16 +17,12 @@ export function createStores(services: Services): Stores {
   function whileSignedIn(member: OpenedMember): RunningSync {
     const stopRefreshing = member.db.onCommit(() => refreshReads(queryClient));
     const work = startBackgroundWork(services, member);
-    const stopWatchingPurchases = services.billing.watchPurchases((receipt) =>
-      deliverReceipt(member, services.clock, receipt),
-    );
 
     return {
       syncNow: work.syncNow,
       stop() {
         stopRefreshing();
         work.stop();
-        stopWatchingPurchases();
         queryClient.clear();
       },
     };

@@ -1,3 +1,4 @@
+import { deliverReceipt } from './features/subscription/accountStorage';
 import { tidyVault } from './features/vault/tidyVault';
 import type { OpenedMember, RunningSync } from './member';
 import type { Services } from './services';
@@ -9,12 +10,16 @@ export function startBackgroundWork(services: Services, member: OpenedMember): R
   void tidyVault(services, member);
   const sync = startSync(services, member);
   const stopLibrarySync = startLibrarySync(services, member);
+  const stopWatchingPurchases = services.billing.watchPurchases((receipt) =>
+    deliverReceipt(member, services.clock, receipt),
+  );
 
   return {
     syncNow: sync.syncNow,
     stop() {
       sync.stop();
       stopLibrarySync();
+      stopWatchingPurchases();
     },
   };
 }

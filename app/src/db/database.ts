@@ -17,6 +17,8 @@ export type Author = 'member' | 'background';
 export type Database = Reader & {
   /** Use only `tx` inside `work`: a call on the database would wait for this one for ever. */
   transaction<Result>(work: (tx: Transaction) => Promise<Result>, author?: Author): Promise<Result>;
+  /** For a long run of saves. No listener hears of it, so end the run with a `transaction`. */
+  quietTransaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   onCommit(listener: (author: Author) => void): () => void;
   close(): Promise<void>;
 };
@@ -52,6 +54,7 @@ export function createDatabase(connection: Connection): Database {
       for (const listener of listeners) listener(author);
       return result;
     },
+    quietTransaction: (work) => inTurn(() => commit(work)),
     onCommit(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -21,6 +21,8 @@ export const moodEntry = z.strictObject({
   note: textUpTo(MAX_NOTE_LENGTH),
   /** Holds what an imported mood had beyond a short note. */
   vaultEntryId: recordId.optional(),
+  /** Its id in the app that it was imported from, which its own id is derived from. */
+  sourceId: recordId.optional(),
 });
 
 export type Level = z.infer<typeof level>;

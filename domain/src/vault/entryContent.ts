@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { localDate, localTime } from '../localTime.ts';
+import { recordId } from '../records/recordId.ts';
 import { mediaPath } from '../records/vaultEntry.ts';
 import { richText, richTextOf } from './richText.ts';
 
@@ -31,6 +32,8 @@ export const entryContent = z.strictObject({
   photos: z.array(storedPhoto),
   recordings: z.array(storedRecording),
   lesson: lessonTag.nullable(),
+  /** Its id in the app that it was imported from, which its own id is derived from. */
+  sourceId: recordId.optional(),
 });
 
 export type EntryContent = z.infer<typeof entryContent>;

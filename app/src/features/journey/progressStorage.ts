@@ -19,11 +19,14 @@ export async function findProgress(
 }
 
 /** Without the secret, anyone could undo an id by trying each lesson in the library. */
+export function progressIdOf(idSecret: string, lessonId: string): string {
+  return derivedId(idSecret, 'lesson_progress', lessonId);
+}
+
 async function saveProgress(tx: Transaction, progress: LessonProgress): Promise<void> {
   const { idSecret } = await readSettings(tx);
   if (!idSecret) throw new Error('Lessons come after onboarding, which makes the secret.');
-  const id = derivedId(idSecret, 'lesson_progress', progress.lessonId);
-  await saveRecord(tx, 'lesson_progress', id, progress);
+  await saveRecord(tx, 'lesson_progress', progressIdOf(idSecret, progress.lessonId), progress);
 }
 
 export function startLesson(db: Database, lesson: LessonFacts): Promise<void> {
