@@ -129,7 +129,9 @@ lessons:
 
           Curiosity cannot be ordered up as a feeling. It can be started with a question, provided that you do not know the answer and can only get it by watching. Which hand leads when you wring out a cloth? Can you tell by sound when a pan is clean? What is the least force that will do the job?
 
-          Ilya folds towels in a hotel basement, several hundred a shift. One night he tries to catch how he does it. It turns out that his left little finger makes a flick that squares the corner. He never taught it that. He watches this small expert with some respect for a dozen towels, then gets bored and puts the radio back on. A dozen is about right.
+          Ilya folds towels in a hotel basement, several hundred a shift. One night he tries to catch how he does it. It turns out that his left little finger makes a flick that squares the corner. He never taught it that.
+
+          He watches this small expert with some respect for a dozen towels, then gets bored and puts the radio back on. A dozen is about right.
 
           Boredom will very likely turn up for you too, and you can examine that as well. Where is it, exactly? Many people find a sort of forward tilt, as if the body were already leaving the room.
       - type: exercise

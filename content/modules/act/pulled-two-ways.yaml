@@ -29,7 +29,9 @@ lessons:
       - type: text
         heading: When it really is the values
         text: |
-          Ask whether the problem would vanish if there were two of you. If so, it is hours. If both of you would still be stuck, it goes deeper. Whether to tell a friend a painful truth is like that, with honesty on one side and gentleness on the other. Even then, one can often set what you do while the other sets how you do it.
+          Ask whether the problem would vanish if there were two of you. If so, it is hours.
+
+          If both of you would still be stuck, it goes deeper. Whether to tell a friend a painful truth is like that, with honesty on one side and gentleness on the other. Even then, one can often set what you do while the other sets how you do it.
       - type: exercise
         kind: record
         title: Send in your double
@@ -84,7 +86,9 @@ lessons:
 
           What usually puts the flame out is high standards. You will not send two lines, because she deserves a proper letter. So out of respect for her, she hears nothing for a year.
 
-          Indira gave up her dancing when her husband had his stroke. There was no question of classes. But while the morning milk heats she runs through the hand positions, in the order she learned them at six. It takes about a minute. It does not keep her fit, and she is certainly losing her footwork. If you asked, though, she would say ‘I dance’, in the present tense.
+          Indira gave up her dancing when her husband had his stroke. There was no question of classes. But while the morning milk heats she runs through the hand positions, in the order she learned them at six. It takes about a minute.
+
+          It does not keep her fit, and she is certainly losing her footwork. If you asked, though, she would say ‘I dance’, in the present tense.
 
           Some mornings that minute makes her miss it badly. This is the other reason people let things go out altogether, since it hurts less not to be reminded. She has decided that she would rather miss it.
 

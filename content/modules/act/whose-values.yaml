@@ -33,7 +33,9 @@ lessons:
 
           It matters because the second kind keeps you waiting. However well you do, the result lies with someone else, who may be distracted, hard to please or no longer alive.
 
-          Ikenna keeps a spotless car, sends money to his cousins and is working towards a second degree. He expects the money to be the thing he would drop, as he grumbles about it so much. But he finds he would send it unsigned. He likes to think of the girls in school. It is the degree that vanishes, the moment he cannot picture telling his father.
+          Ikenna keeps a spotless car, sends money to his cousins and is working towards a second degree. He expects the money to be the thing he would drop, as he grumbles about it so much. But he finds he would send it unsigned. He likes to think of the girls in school.
+
+          It is the degree that vanishes, the moment he cannot picture telling his father.
 
           He does not leave the course. He does stop wondering why it is such heavy going.
 
@@ -82,7 +84,9 @@ lessons:
 
           Before, it could only call you useless in a general way. Now it can say, ‘I thought you were supposed to care about patience.’ This is harder to shrug off, because you do.
 
-          Joel chose ‘being there for people’ after a friend’s death, and for some months it warmed him. Then it began to set. He could not let a call ring out. He lay awake going over who he had not checked on. When a friend’s name lit up his phone, what he felt was dread, and he listened to her with one eye on how well he was listening.
+          Joel chose ‘being there for people’ after a friend’s death, and for some months it warmed him. Then it began to set. He could not let a call ring out. He lay awake going over who he had not checked on.
+
+          When a friend’s name lit up his phone, what he felt was dread, and he listened to her with one eye on how well he was listening.
 
           The words had not changed. But a value draws your attention outwards, to the friend. Once it has become a stick, the subject is always you, and whether you pass.
       - type: exercise
