@@ -51,7 +51,7 @@ lessons:
     blocks:
       - type: text
         text: |
-          Pick one person you deal with most weeks. A friend, a parent or the man downstairs would all serve. Suppose that a year from now you overhear them telling someone what you have been like lately. Which three words would you be glad to have earned?
+          Pick one person you deal with most weeks and have no reason to fear. A friend, a parent or the man downstairs would all serve. Suppose that a year from now you overhear them telling someone what you have been like lately. Which three words would you be glad to have earned?
       - type: exercise
         kind: choose
         title: Three words for one person

@@ -90,7 +90,9 @@ lessons:
 
           Often a single detail makes the link. What set Juma off was the little tub of food, nearly full. In his mother’s kitchen there had been a new jar of coffee.
 
-          So when your sorrow seems too big for its occasion, you might ask, ‘Who or what else is this for?’ Then wait, without rummaging. The older loss may be a death, or it may be a country, a marriage or a body that could once do more. If it is there, it will be something you already know about. If nothing comes, perhaps you loved the small thing more than you realised.
+          So when your sorrow seems too big for its occasion, you might ask, ‘Who or what else is this for?’ Then wait, without rummaging. The older loss may be a death, or it may be a country, a marriage or a body that could once do more.
+
+          If there is one, it will be something you already know about. If nothing comes, perhaps you loved the small thing more than you realised.
 
           Its return does not mean that you grieved wrongly before. Large losses are commonly felt in instalments.
       - type: text
@@ -113,7 +115,9 @@ lessons:
         text: |
           ‘I had a bit of a wobble last week, but I’m fine now.’ Many people only ever report sadness like this, in the past tense, washed and folded. They would say that they are quite open about their feelings. Yet nobody has actually seen them have one for years.
 
-          Sadness seems built to be seen. It changes your face and your voice, and makes water run from your eyes. A small child who falls will often hold on until the right person appears, and only then howl. Some part of us goes on waiting for that person. It may be why crying alone can go round and round, while a minute of it beside someone gets somewhere.
+          Sadness seems built to be seen. It changes your face and your voice, and makes water run from your eyes. A small child who falls will often hold on until the right person appears, and only then howl.
+
+          Some part of us goes on waiting for that person. It may be why crying alone can go round and round, while a minute of it beside someone gets somewhere.
 
           If you always take yours away to a private place, you might wonder what you expect it to do to people. Perhaps they will be embarrassed, or bored. Perhaps they will be so upset that you end up fetching the tissues.
       - type: text

@@ -121,7 +121,9 @@ lessons:
 
           She laughed, and then felt rather bleak. The pleasure of the signing had lasted as far as the car, and she was already thinking about a fourth.
 
-          That is the mark of effort aimed at an old audience. Ordinary ambition gets a meal now and then and is content for a while. This kind is never fed, because the success is delivered to the present and the doubter lives in the past. Praise from the people around you barely registers, as they are the wrong people. So it seems that the achievement must have been too small.
+          That is the mark of effort aimed at an old audience. Ordinary ambition gets a meal now and then and is content for a while. This kind is never fed, because the success is delivered to the present and the doubter lives in the past.
+
+          Praise from the people around you barely registers, as they are the wrong people. So it seems that the achievement must have been too small.
 
           The figure is not always a doubter. It may be a parent who gave up everything, and whose sacrifice has to be made worth it. It may be a whole set of people who expect little of anyone like you. They may be real and still about, in which case some of the extra work is no fantasy.
 
