@@ -1,9 +1,8 @@
 import { localDateOf } from '@self-care/domain/localTime';
-import { mergeSnapshots, type SmallStep } from '@self-care/domain/records/compassSnapshot';
+import { mergeSnapshots } from '@self-care/domain/records/compassSnapshot';
 import type { Database, Reader, SqlValue } from '../../db/database';
 import { findRecord, listRecords, PAGE_SIZE, type Stored } from '../../db/readRecords';
 import { deleteRecord, saveRecord } from '../../db/writeRecords';
-import { MemberError } from '../../memberError';
 import { spokeAngle } from './bullseye/geometry';
 import type { PlacedValue } from './rings';
 import { findById, type Value } from './values/mergeRepeats';
@@ -87,16 +86,6 @@ export function saveCheckIn(
     const merged = other ? mergeSnapshots(snapshot, other.body) : snapshot;
     await saveRecord(tx, 'compass_snapshots', weekStart, merged);
     return weekStart;
-  });
-}
-
-/** With no step, it removes the one that is there. */
-export function saveStep(db: Database, weekStart: string, step?: SmallStep): Promise<void> {
-  return db.transaction(async (tx) => {
-    const snapshot = await findRecord(tx, 'compass_snapshots', weekStart);
-    if (!snapshot)
-      throw new MemberError('This check-in has been deleted, so the step wasn’t saved.');
-    await saveRecord(tx, 'compass_snapshots', weekStart, { ...snapshot.body, step });
   });
 }
 

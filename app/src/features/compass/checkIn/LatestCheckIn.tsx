@@ -6,6 +6,7 @@ import { useToday } from '../../../useNow';
 import { ReadOnlyNotice } from '../../subscription/ReadOnlyNotice';
 import { useCanWrite } from '../../subscription/useAccess';
 import { CompassFrame } from '../CompassFrame';
+import { DeleteWeekButton } from '../history/DeleteWeekButton';
 import { WeekDetail } from '../history/WeekDetail';
 import type { Compass } from '../readCompass';
 import { describeWeek } from '../week';
@@ -46,6 +47,7 @@ export function LatestCheckIn({ compass: { latest, isDue } }: { compass: Compass
     >
       <ReadOnlyNotice />
       <WeekDetail week={latest} />
+      <DeleteWeekButton weekStart={weekStart} />
     </CompassFrame>
   );
 }

@@ -37,7 +37,7 @@ export function describeTrail({ stops }: Trail): string {
   const journey = `from ${quoteRing(first)} to ${quoteRing(last)}`;
 
   if (stops.length === 1)
-    return `Felt ${quoteRing(first)} on ${formatDay(first.localDate, 'd MMMM')}.`;
+    return `Placed at ${quoteRing(first)} on ${formatDay(first.localDate, 'd MMMM')}.`;
   if (last.ring < first.ring) return `Came closer, ${journey}.`;
   if (last.ring > first.ring) return `Moved further out, ${journey}.`;
   if (stops.every(({ ring }) => ring === first.ring)) return `Stayed at ${quoteRing(first)}.`;

@@ -11,9 +11,10 @@ import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/toast';
 import { useToday } from '../../../useNow';
 import { useCanWrite } from '../../subscription/useAccess';
-import { type CompassWeek, saveStep } from '../snapshotStorage';
+import type { CompassWeek } from '../snapshotStorage';
 import { useCompass } from '../useCompass';
 import { isStepCurrent } from './smallStep';
+import { chooseStep, markStep, removeStep } from './stepStorage';
 
 export function SmallStepCard({ week }: { week: CompassWeek }) {
   const { haptics } = useServices();
@@ -21,14 +22,15 @@ export function SmallStepCard({ week }: { week: CompassWeek }) {
   const canWrite = useCanWrite();
   const { step } = week.body;
 
-  const save = useMutation({
-    mutationFn: (changed: SmallStep) => saveStep(db, week.id, changed),
+  const mark = useMutation({
+    mutationFn: (isDone: boolean) => markStep(db, week.id, isDone),
     onSuccess: haptics.tap,
   });
+  const undo = useMutation({ mutationFn: (gone: SmallStep) => chooseStep(db, week.id, gone) });
   const letGo = useMutation<void, Error, SmallStep>({
-    mutationFn: () => saveStep(db, week.id),
+    mutationFn: () => removeStep(db, week.id),
     onSuccess: (_, gone) =>
-      showToast('That step is put away.', { label: 'Undo', onPress: () => save.mutate(gone) }),
+      showToast('That step is put away.', { label: 'Undo', onPress: () => undo.mutate(gone) }),
   });
   if (!step) return null;
 
@@ -40,13 +42,7 @@ export function SmallStepCard({ week }: { week: CompassWeek }) {
       </Text>
       <Text variant="heading">{step.text}</Text>
       <Row gap={4} spreads wraps>
-        {canWrite && (
-          <Checkbox
-            label="I did this"
-            isChecked={step.isDone}
-            onChange={(isDone) => save.mutate({ ...step, isDone })}
-          />
-        )}
+        {canWrite && <Checkbox label="I did this" isChecked={step.isDone} onChange={mark.mutate} />}
         {!step.isDone && (
           <Button
             label="Let it go"

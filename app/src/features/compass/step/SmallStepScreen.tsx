@@ -14,9 +14,9 @@ import { TextField } from '../../../ui/TextField';
 import { useAnnounceSave } from '../../../useAnnounceSave';
 import { useConfirmLeaving } from '../../../useConfirmLeaving';
 import type { PlacedValue } from '../rings';
-import { saveStep } from '../snapshotStorage';
 import { furthestOut, suggestSteps } from './smallStep';
 import { StepChoices } from './StepChoices';
+import { chooseStep } from './stepStorage';
 import { StepValue } from './StepValue';
 
 const OWN_STEP = 'Something of my own';
@@ -34,7 +34,7 @@ export function SmallStepScreen({ route }: Props) {
   const leave = useConfirmLeaving(typed.trim() !== '');
 
   const save = useMutation({
-    mutationFn: (step: SmallStep) => saveStep(db, weekStart, step),
+    mutationFn: (step: SmallStep) => chooseStep(db, weekStart, step),
     onSuccess() {
       leave();
       announceSave('Your step is on Today.');

@@ -1,5 +1,4 @@
 import { canPlay, type Moment } from '../../moments/moment';
-import { defusion } from '../../moments/practices/defusion';
 import { grounding } from '../../moments/practices/grounding';
 import { selfCompassion } from '../../moments/practices/selfCompassion';
 import type { Insight } from './insights';
@@ -8,7 +7,7 @@ function fittingMoments({ kind, direction, partOfDay }: Insight): { best: Moment
   if (direction === 'lighter') {
     return { best: selfCompassion.letItCount, free: grounding.withTheRings };
   }
-  if (kind === 'tag') return { best: defusion.oneOfTheRegulars, free: grounding.hereWhereYouAre };
+  if (kind === 'tag') return { best: selfCompassion.aGoodHost, free: grounding.hereWhereYouAre };
   if (partOfDay === 'Mornings') return { best: grounding.firstThings, free: grounding.firstThings };
   if (partOfDay === 'Evenings and nights') {
     return { best: selfCompassion.whatItTook, free: grounding.theSmallHours };
