@@ -9,8 +9,9 @@ import type { Compass } from '../compass/readCompass';
 import { useCompass } from '../compass/useCompass';
 
 function describeCompass({ latest, isDue }: Compass): string {
-  if (!latest) return 'Your first check-in takes about a minute.';
-  return isDue ? 'This week’s check-in is here when you want it.' : describePlaces(latest.placed);
+  if (!latest) return 'The values you chose to steer by.';
+  const places = describePlaces(latest.placed);
+  return isDue ? `Last time: ${places}` : places;
 }
 
 export function CompassCard() {

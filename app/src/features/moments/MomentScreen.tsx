@@ -7,8 +7,8 @@ import { Screen } from '../../ui/Screen';
 import { LoadingState } from '../../ui/States';
 import { hideToast } from '../../ui/toast';
 import { useLocalQuery } from '../../useLocalQuery';
-import { ReadOnlyNotice } from '../subscription/ReadOnlyNotice';
 import { useCanWrite } from '../subscription/useAccess';
+import { ClosedMoment } from './ClosedMoment';
 import { canPlay, type Moment } from './moment';
 import { MomentPlayer } from './MomentPlayer';
 import { logCompletion, prefersOwnPace } from './momentStorage';
@@ -49,16 +49,10 @@ export function MomentScreen({ route }: StaticScreenProps<{ moment: Moment }>) {
   // A practice that has begun is never cut short by a subscription ending.
   const [wasPlayable] = useState(isPlayable);
 
-  if (!isPlayable && !wasPlayable) {
-    return (
-      <Screen title={moment.title} hint="Every grounding Moment is still open to you.">
-        <ReadOnlyNotice />
-      </Screen>
-    );
-  }
+  if (!isPlayable && !wasPlayable) return <ClosedMoment moment={moment} />;
   return (
     <Screen>
-      <MembersPlayer moment={moment} />
+      <MembersPlayer key={moment.id} moment={moment} />
     </Screen>
   );
 }

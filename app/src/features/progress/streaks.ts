@@ -15,13 +15,14 @@ const MILESTONES = [
 
 /** Days in a row on which the member recorded something. */
 export type Run = { firstDay: string; days: number };
-export type Streak = { localDate: string; name: string };
+export type Streak = { localDate: string; days: number; name: string };
 
 /** A streak is spoken of only on the day that it reaches a milestone. Its end is never marked. */
 export function streaksReached(runs: Run[], since: string): Streak[] {
   const reached = runs.flatMap((run) =>
     MILESTONES.filter(({ days }) => days <= run.days).map(({ days, name }) => ({
       localDate: shiftDay(run.firstDay, days - 1),
+      days,
       name,
     })),
   );

@@ -36,8 +36,9 @@ export const printStyle: Html = {
     h2, h3 { break-after: avoid; }
     p + p, ul { margin-top: 6px; }
     ul { padding-left: 18px; }
+    li { white-space: pre-wrap; }
     li::marker { color: ${ink.primary}; }
-    li, svg, footer, .trail, .together { break-inside: avoid; }
+    ul, svg, footer, .trail, .together { break-inside: avoid; }
     svg { display: block; width: 100%; }
     svg text { font-size: 11px; fill: ${ink.textMuted}; }
 

@@ -48,3 +48,9 @@ export function reportSection(title: string, content: Html): Html {
     ${content}
   </section>`;
 }
+
+export function bulleted(items: string[]): Html {
+  return html`<ul>
+    ${items.map((item) => html`<li>${item}</li>`)}
+  </ul>`;
+}

@@ -27,7 +27,7 @@ export function trailsOf(weeks: CompassWeek[]): Trail[] {
   return [...trails.values()];
 }
 
-function quoteRing({ ring }: Stop): string {
+function quoteRing({ ring }: { ring: Ring }): string {
   return `“${RING_NAMES[ring].toLowerCase()}”`;
 }
 
@@ -49,10 +49,13 @@ function nameValues(labels: string[]): string {
 }
 
 export function describePlaces(placed: PlacedValue[]): string {
-  const innermost = Math.min(...placed.map(({ ring }) => ring));
-  const closest = placed.filter(({ ring }) => ring === innermost);
-  if (closest.length === placed.length) return 'Your values all felt about as close as each other.';
-  return `${nameValues(closest.map(({ label }) => label))} felt closest.`;
+  const [innermost] = [...placed].sort((a, b) => a.ring - b.ring);
+  if (!innermost) return 'You checked in with your values.';
+
+  const closest = placed.filter(({ ring }) => ring === innermost.ring);
+  if (closest.length === placed.length) return `All your values sat at ${quoteRing(innermost)}.`;
+  if (closest.length > MOST_NAMED) return `Most of your values sat at ${quoteRing(innermost)}.`;
+  return `${listInWords(closest.map(({ label }) => label))} felt closest.`;
 }
 
 /** What changed between one check-in and the one before it. */

@@ -64,7 +64,7 @@ export const THEMES: Theme[] = [
     ideas: [
       'Stop for ten minutes before I’m worn out, on one day',
       'Cross one thing off this week’s list without doing it',
-      'Have one drink with nothing else going on',
+      'Have a cup of something warm with nothing else going on',
       'Silence my alerts for half an hour',
       'Keep one evening, or one hour of it, free of jobs',
       'Make the place where I rest a little more comfortable',

@@ -15,18 +15,18 @@ export function RewordValueScreen({ route }: StaticScreenProps<{ value: Value }>
   const opened = route.params.value;
   const { db } = useMember();
   const [typed, setTyped] = useState(opened.body.label);
-  const [problem, setProblem] = useState<string | null>(null);
   const leave = useConfirmLeaving(typed !== opened.body.label);
 
   const save = useMutation({
     mutationFn: () => rewordValue(db, opened, typed),
     onSuccess: leave,
-    onError: (error) => setProblem(explain(error)),
+    // The field shows the error, in place of a toast.
+    onError: () => {},
   });
 
   function change(text: string): void {
     setTyped(text);
-    setProblem(null);
+    save.reset();
   }
 
   return (
@@ -40,7 +40,7 @@ export function RewordValueScreen({ route }: StaticScreenProps<{ value: Value }>
         autoFocus
         limit={MAX_VALUE_LENGTH}
         value={typed}
-        error={problem}
+        error={save.error && explain(save.error)}
         onChangeText={change}
       />
     </Screen>

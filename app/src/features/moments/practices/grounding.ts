@@ -49,7 +49,7 @@ export const grounding = {
       'The whole day may have arrived in your head at once. Only the first few minutes of it are here so far.',
       'Work out what the weather is doing. Use any clue you have: the light, the sounds, the feel of the air.',
       'Change your position a little, in any way that’s comfortable. Notice what you’re resting on now.',
-      'Think of the very first thing that comes next. It might be a drink, or finding something to wear.',
+      'Think of the very first thing that comes next. It might be a sip of water, or finding something to wear.',
       'Go through it once in your mind. Where is the thing you’ll need? What happens first?',
       'Begin that first part now, or ask for the help you need with it. You can do it while still feeling like this.',
     ],

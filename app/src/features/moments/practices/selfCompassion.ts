@@ -113,7 +113,7 @@ export const selfCompassion = {
     seconds: 120,
     steps: [
       'Suppose a guest arrived who had been through exactly your day. You’d ask them a few things. Be that guest.',
-      '“When did you last have something to drink?” Give the true answer, even if it’s less polite.',
+      '“When did you last have some water?” Give the true answer, even if it’s less polite.',
       '“Are you warm enough, or too warm? Is anything digging in?”',
       '“Would you like some quiet, or something to do?” Wait for the reply. Guests often say “I’m fine” at first.',
       'Pick the need that is easiest to meet with what you have. A host can only offer what’s there.',

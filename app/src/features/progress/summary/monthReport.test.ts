@@ -80,3 +80,11 @@ test('markup in a value, a tag or a step stays text', async () => {
   expect(page).not.toContain('<script');
   expect(page.match(/&#60;script&#62;a &#38; b/g)).toHaveLength(3);
 });
+
+test('a shorter streak after a longer one goes unmentioned', async () => {
+  const phone = await phoneWithValues();
+  await logMoodsDaily(phone, '2026-12-01', 14);
+  await logMoodsDaily(phone, '2026-12-20', 3);
+
+  expect((await decemberOn(phone)).match(/\w+ days in a row/g)).toEqual(['Fourteen days in a row']);
+});

@@ -1,16 +1,10 @@
 import { compassMovement } from '../../report/compassMovement';
-import { type Html, html } from '../../report/html';
+import { html } from '../../report/html';
 import { moodChart } from '../../report/moodChart';
-import { reportPage, reportSection } from '../../report/reportPage';
+import { bulleted, reportPage, reportSection } from '../../report/reportPage';
 import type { NamedReport } from '../../report/shareReport';
 import { daysOf, nameMonth } from '../month';
 import type { MonthSummary } from './readMonthSummary';
-
-function bulleted(items: string[]): Html {
-  return html`<ul>
-    ${items.map((item) => html`<li>${item}</li>`)}
-  </ul>`;
-}
 
 export function monthReport(summary: MonthSummary): NamedReport {
   const { month, overview, moodDays, moodWords, weeks, lists } = summary;

@@ -1,19 +1,14 @@
 import type { Reader } from '../../../db/database';
 import { formatDay } from '../../../dates';
-import { countInWords, listInWords } from '../../../ui/inWords';
+import { countInWords } from '../../../ui/inWords';
 import type { StoredCompletion } from '../../moments/momentStorage';
 import { allMoments } from '../../moments/practices/allMoments';
-import { directionOf } from '../../mood/insights/moodGap';
-import type { DailyMood } from '../../mood/moodStorage';
-import { describeChart } from '../../mood/timeline/describeChart';
 import { describeMonth } from '../describeMonth';
 import { daysOf } from '../month';
 import { listCommonTags } from '../progressStorage';
 import { type MonthRecords, readMonth } from '../readMonth';
-
-const FEWEST_DAYS_IN_A_HALF = 5;
-/** In hundredths of a mood step. */
-const CLEAR_GAP = 80;
+import type { Streak } from '../streaks';
+import { describeMoods } from './describeMoods';
 
 /** The screen and the PDF both show exactly this. Notes are private, so none is in it. */
 export type MonthSummary = Pick<MonthRecords, 'month' | 'moodDays' | 'weeks'> & {
@@ -22,35 +17,24 @@ export type MonthSummary = Pick<MonthRecords, 'month' | 'moodDays' | 'weeks'> & 
   lists: { title: string; items: string[] }[];
 };
 
-function compareHalves(days: DailyMood[]): string | null {
-  const moods = days.map(({ localDate, mean }) => ({
-    day: Number(localDate.slice(8)),
-    mood: mean,
-  }));
-  const first = moods.filter(({ day }) => day <= 15);
-  const second = moods.filter(({ day }) => day > 15);
-  if (Math.min(first.length, second.length) < FEWEST_DAYS_IN_A_HALF) return null;
-
-  const direction = directionOf(CLEAR_GAP, second, first);
-  return direction && `The second half of the month looked ${direction} than the first.`;
-}
-
-function describeTags(tags: string[]): string | null {
-  if (tags.length === 0) return null;
-  return `What you tagged most often was ${listInWords(tags.map((tag) => `“${tag}”`))}.`;
+function withTimes(title: string, times: number): string {
+  if (times === 1) return title;
+  return `${title} (${times === 2 ? 'twice' : countInWords(times, 'time')})`;
 }
 
 function listPractices(completions: StoredCompletion[]): string[] {
-  const practised = allMoments
-    .map(({ id, title }) => ({
-      title,
-      times: completions.filter(({ body }) => body.momentId === id).length,
-    }))
+  const timesOf = (id: string) => completions.filter(({ body }) => body.momentId === id).length;
+  return allMoments
+    .map(({ id, title }) => ({ title, times: timesOf(id) }))
     .filter(({ times }) => times > 0)
-    .sort((a, b) => b.times - a.times);
-  return practised.map(({ title, times }) =>
-    times === 1 ? title : `${title} (${countInWords(times, 'time')})`,
-  );
+    .sort((a, b) => b.times - a.times)
+    .map(({ title, times }) => withTimes(title, times));
+}
+
+/** Only the longest, since a short streak listed after a long one would point at the gap. */
+function listLongestStreak(streaks: Streak[]): string[] {
+  const [longest] = [...streaks].sort((a, b) => b.days - a.days);
+  return longest ? [`${longest.name}, reached on ${formatDay(longest.localDate, 'd MMMM')}`] : [];
 }
 
 export async function readMonthSummary(db: Reader, month: string): Promise<MonthSummary> {
@@ -59,16 +43,12 @@ export async function readMonthSummary(db: Reader, month: string): Promise<Month
   const tags = await listCommonTags(db, from, to);
   const { moodDays, weeks, lessons, completions, streaks } = records;
 
-  const moodSentences = [describeChart(moodDays), compareHalves(moodDays), describeTags(tags)];
   const steps = weeks.flatMap(({ body: { step } }) => (step?.isDone ? [step.text] : []));
-  const milestones = streaks.map(
-    ({ name, localDate }) => `${name}, on ${formatDay(localDate, 'd MMMM')}`,
-  );
   const lists = [
     { title: 'Small steps you took', items: steps },
     { title: 'Lessons you finished', items: lessons.map(({ body }) => body.title) },
     { title: 'Moments you practised', items: listPractices(completions) },
-    { title: 'Time for yourself', items: milestones },
+    { title: 'Time for yourself', items: listLongestStreak(streaks) },
   ];
 
   return {
@@ -76,7 +56,7 @@ export async function readMonthSummary(db: Reader, month: string): Promise<Month
     moodDays,
     weeks,
     overview: describeMonth(records) ?? 'Nothing is recorded for this month.',
-    moodWords: moodSentences.filter((sentence) => sentence !== null).join(' '),
+    moodWords: describeMoods(moodDays, tags),
     lists: lists.filter(({ items }) => items.length > 0),
   };
 }

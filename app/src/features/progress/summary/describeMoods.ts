@@ -1,0 +1,31 @@
+import { listInWords } from '../../../ui/inWords';
+import { directionOf } from '../../mood/insights/moodGap';
+import type { DailyMood } from '../../mood/moodStorage';
+import { describeChart } from '../../mood/timeline/describeChart';
+
+const FEWEST_DAYS_IN_A_HALF = 5;
+/** In hundredths of a mood step. */
+const CLEAR_GAP = 80;
+
+function compareHalves(days: DailyMood[]): string | null {
+  const moods = days.map(({ localDate, mean }) => ({
+    day: Number(localDate.slice(8)),
+    mood: mean,
+  }));
+  const first = moods.filter(({ day }) => day <= 15);
+  const second = moods.filter(({ day }) => day > 15);
+  if (Math.min(first.length, second.length) < FEWEST_DAYS_IN_A_HALF) return null;
+
+  const direction = directionOf(CLEAR_GAP, second, first);
+  return direction && `The second half of the month looked ${direction} than the first.`;
+}
+
+function describeTags(tags: string[]): string | null {
+  if (tags.length === 0) return null;
+  return `What you tagged most often was ${listInWords(tags.map((tag) => `“${tag}”`))}.`;
+}
+
+export function describeMoods(days: DailyMood[], commonTags: string[]): string {
+  const sentences = [describeChart(days), compareHalves(days), describeTags(commonTags)];
+  return sentences.filter((sentence) => sentence !== null).join(' ');
+}
