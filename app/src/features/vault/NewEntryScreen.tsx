@@ -6,22 +6,22 @@ import { Rings } from '../../ui/Rings';
 import { Screen } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useIsLargeText } from '../../ui/theme';
 import { ReadOnlyNotice } from '../subscription/ReadOnlyNotice';
 import { useCanWrite } from '../subscription/useAccess';
 import { NewWriting } from './editor/NewWriting';
 import { ENTRY_TYPES, KINDS } from './kinds';
 import { NewPhotos } from './photos/NewPhotos';
 import { EntryReader } from './reader/EntryScreen';
+import { useIsNarrow } from './useIsNarrow';
 import { NewMemo } from './voice/NewMemo';
 
 function KindCard({ type, onPress }: { type: EntryType; onPress(): void }) {
   const { icon, name, invitation } = KINDS[type];
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   return (
     <Card onPress={onPress}>
       <Row gap={16}>
-        {!isLargeText && (
+        {!isNarrow && (
           <Rings size={64}>
             <Icon icon={icon} color="primary" size={20} />
           </Rings>

@@ -2,6 +2,7 @@ import type { RichText } from '@self-care/domain/vault/richText';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../../services';
+import { useColors } from '../../../ui/theme';
 import { GUTTER } from '../../../ui/tokens';
 import { RichTextView } from '../reader/RichTextView';
 import { RetryNotice } from '../RetryNotice';
@@ -22,6 +23,7 @@ type Props = {
 /** Until the editor is ready, the text shows read-only in its place. */
 function Attempt({ text, onRetry, ...editor }: Props & { onRetry(): void }) {
   const { RichEditor } = useServices();
+  const { background } = useColors();
   const [status, setStatus] = useState<'starting' | 'slow' | 'failed' | 'ready'>('starting');
 
   useEffect(() => {
@@ -40,7 +42,10 @@ function Attempt({ text, onRetry, ...editor }: Props & { onRetry(): void }) {
         onFail={() => setStatus('failed')}
       />
       {status !== 'ready' && (
-        <ScrollView style={StyleSheet.absoluteFill} contentContainerStyle={styles.readOnly}>
+        <ScrollView
+          style={[StyleSheet.absoluteFill, { backgroundColor: background }]}
+          contentContainerStyle={styles.readOnly}
+        >
           {status !== 'starting' && <RetryNotice message={PROBLEMS[status]} onRetry={onRetry} />}
           <RichTextView text={text} />
         </ScrollView>

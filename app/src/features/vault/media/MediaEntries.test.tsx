@@ -90,7 +90,7 @@ test('a photo that met a full disk is held until there is room', async () => {
   phone.files.isFull = true;
   await startEntry('Photos');
   await press('Take a photo');
-  await screen.findByText(/out of space/);
+  await screen.findAllByText(/out of space/);
 
   phone.files.isFull = false;
   await press('Try again');

@@ -1,14 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '../../../services';
 import { useVault } from '../useVault';
 import { writePlainCopy } from './plainCopy';
 
 /** The share sheet takes the plain copy over, and removes it. */
-export function useShareFile(extension: 'm4a' | 'jpg'): (path: string) => void {
+export function useShareFile(
+  path: string,
+  extension: 'm4a' | 'jpg',
+): UseMutationResult<void, Error, void> {
   const { sharing } = useServices();
   const vault = useVault();
   return useMutation({
-    mutationFn: async (path: string) =>
-      sharing.shareFile(await writePlainCopy(vault, path, extension)),
-  }).mutate;
+    mutationFn: async () => sharing.shareFile(await writePlainCopy(vault, path, extension)),
+  });
 }

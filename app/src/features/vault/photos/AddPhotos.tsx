@@ -38,8 +38,6 @@ export function AddPhotos({ entry, onKept }: Props) {
       if (picked.length > room) showToast(`Some were left out. ${LIMIT}`);
       onKept?.(entryId);
     },
-    // The notice below holds on to them, since a photo from the camera exists nowhere else.
-    onError: () => undefined,
   });
   const pick = useMutation({
     async mutationFn(source: 'camera' | 'library') {
@@ -48,6 +46,7 @@ export function AddPhotos({ entry, onKept }: Props) {
       if (picked !== 'denied' && picked.length > 0) keep.mutate(picked);
     },
   });
+  // A photo from the camera exists nowhere else, so after a failure it is held for another try.
   useConfirmLeaving(keep.isError);
 
   if (keep.isError)

@@ -20,7 +20,7 @@ function PhotoActions({ entry, photo }: { entry: ReadableEntry; photo: StoredPho
   const { dialogs } = useServices();
   const vault = useVault();
   const navigation = useNavigation();
-  const share = useShareFile('jpg');
+  const share = useShareFile(photo.path, 'jpg');
   const remove = useMutation({
     async mutationFn() {
       const isLast = entry.content.photos.length === 1;
@@ -41,7 +41,12 @@ function PhotoActions({ entry, photo }: { entry: ReadableEntry; photo: StoredPho
   return (
     <Row gap={0}>
       {canShare(entry.content) && (
-        <IconButton icon={Share} label="Share this photo" onPress={() => share(photo.path)} />
+        <IconButton
+          icon={Share}
+          label="Share this photo"
+          disabled={share.isPending}
+          onPress={share.mutate}
+        />
       )}
       <IconButton
         icon={Trash}

@@ -4,17 +4,17 @@ import { Card } from '../../../ui/Card';
 import { Screen } from '../../../ui/Screen';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { useIsLargeText } from '../../../ui/theme';
 import { typeStyles } from '../../../ui/tokens';
 import type { Phrase } from '../keys/recoveryPhrase';
+import { useIsNarrow } from '../useIsNarrow';
 
+/** The button is not pinned, so that nobody reaches it without passing the last word. */
 export function ShowPhrase({ phrase, onDone }: { phrase: Phrase; onDone(): void }) {
-  const width = useIsLargeText() ? '100%' : '50%';
+  const width = useIsNarrow() ? '100%' : '50%';
   return (
     <Screen
       title="Your recovery phrase"
       hint="Write these twelve words down, with their numbers. They are shown only this once."
-      footer={<Button label="I’ve written them down" onPress={onDone} />}
     >
       <Card gap={0} style={styles.grid}>
         {phrase.map((word, index) => (
@@ -35,6 +35,7 @@ export function ShowPhrase({ phrase, onDone }: { phrase: Phrase; onDone(): void 
       <Text color="textMuted">
         Keep them somewhere private, away from this phone. We will never ask you to send them to us.
       </Text>
+      <Button label="I’ve written them down" onPress={onDone} />
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ function Welcome() {
     <EmptyState
       icon={LockKeyhole}
       title="A place only you can open"
-      message="Keep a journal, voice memos, photos and letters you’ll never send. All of it is locked on this phone before it goes anywhere. Not even we can read it."
+      message="For your journal, voice memos, photos and unsent letters. Not even we can read them."
     >
       <Stack gap={4}>
         <Button

@@ -6,21 +6,16 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../services';
+import { ActionRow } from '../../../ui/ActionRow';
 import { List, ListRow } from '../../../ui/List';
 import type { ReadableEntry } from '../entries/entry';
 import { useShareFile } from '../media/useShareFile';
 import { useDeleteEntry } from './useDeleteEntry';
 
-function ShareRow({ what, onPress }: { what: string; onPress(): void }) {
-  return (
-    <ListRow
-      icon={Share}
-      title={`Share ${what}`}
-      detail="A readable copy leaves your Vault"
-      trailing={null}
-      onPress={onPress}
-    />
-  );
+const SHARING = { icon: Share, detail: 'A readable copy leaves your Vault' };
+
+function ShareRecordingRow({ title, path }: { title: string; path: string }) {
+  return <ActionRow {...SHARING} title={title} action={useShareFile(path, 'm4a')} />;
 }
 
 function ShareRows({ entry: { id, content } }: { entry: ReadableEntry }) {
@@ -29,16 +24,15 @@ function ShareRows({ entry: { id, content } }: { entry: ReadableEntry }) {
   const navigation = useNavigation();
   const words = `${title}\n\n${plainTextOf(text)}`.trim();
   const shareWords = useMutation({ mutationFn: () => sharing.shareText(words) });
-  const shareRecording = useShareFile('m4a');
 
   return (
     <>
-      {words !== '' && <ShareRow what="the words" onPress={shareWords.mutate} />}
+      {words !== '' && <ActionRow {...SHARING} title="Share the words" action={shareWords} />}
       {recordings.map(({ path }, index) => (
-        <ShareRow
+        <ShareRecordingRow
           key={path}
-          what={recordings.length > 1 ? `recording ${index + 1}` : 'the recording'}
-          onPress={() => shareRecording(path)}
+          path={path}
+          title={recordings.length > 1 ? `Share recording ${index + 1}` : 'Share the recording'}
         />
       ))}
       {photos.length > 0 && (
