@@ -12,7 +12,7 @@ export type Reader = Pick<Connection, 'all'>;
 export type Transaction = Omit<Connection, 'close'>;
 
 /** A member's commit wakes sync. One made in the background, such as sync's own, does not. */
-export type Author = 'member' | 'background';
+type Author = 'member' | 'background';
 
 export type Database = Reader & {
   /** Use only `tx` inside `work`: a call on the database would wait for this one for ever. */

@@ -4,7 +4,7 @@ import type { Reader, SqlValue } from './database';
 
 export const PAGE_SIZE = 50;
 
-export type SyncState = 'local' | 'synced' | 'failed';
+type SyncState = 'local' | 'synced' | 'failed';
 
 export type RecordKey = { collection: CollectionName; id: string };
 

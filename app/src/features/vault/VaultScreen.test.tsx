@@ -15,6 +15,7 @@ import {
   textsOn,
 } from '../../../../test/support/vault';
 import { openVault } from '../../../../test/support/vaultScreens';
+import { createPhrase } from './keys/recoveryPhrase';
 
 /** Goes through setup as far as the check, and gives the words that were shown. */
 async function copyPhrase() {
@@ -56,7 +57,7 @@ test('a phrase that was copied wrongly is not confirmed', async () => {
   expect(await bodiesOn(phone, 'vault_keys')).toEqual([]);
 });
 
-test('a Vault whose key reads null asks for the phrase, and opens with it', async () => {
+test('a Vault whose key reads null asks for the phrase, and opens only with the right one', async () => {
   const phone = await renderApp({
     async prepare(prepared) {
       await addEntry(await setUpVault(prepared), { text: 'Still here' });
@@ -66,6 +67,9 @@ test('a Vault whose key reads null asks for the phrase, and opens with it', asyn
   await openTab('Vault');
 
   await press('Enter recovery phrase');
+  await type('Recovery phrase', createPhrase(phone.random).join(' '));
+  await press('Use this phrase');
+  await screen.findByText(/doesn’t open this Vault/);
   await type('Recovery phrase', phone.phrase.join(' '));
   await press('Use this phrase');
 

@@ -1,15 +1,11 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { EntryType } from '@self-care/domain/vault/entryContent';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { explain } from '../../../memberError';
 import { PagedList } from '../../../PagedList';
 import { useServices } from '../../../services';
 import { IconButton } from '../../../ui/IconButton';
-import { Screen } from '../../../ui/Screen';
 import { Row, Stack } from '../../../ui/Stack';
 import { Title } from '../../../ui/Title';
 import { showToast } from '../../../ui/toast';
@@ -48,20 +44,6 @@ export function EntryList({ needs }: Pick<KeyStatus, 'needs'>) {
   );
   useRescueOnShowing();
 
-  const tools = (
-    <Row gap={0} wraps style={styles.linesUpWithText}>
-      <IconButton
-        icon={Search}
-        label="Search the Vault"
-        onPress={() => navigation.navigate('VaultSearch')}
-      />
-      <IconButton
-        icon={KeyRound}
-        label="Recovery phrase"
-        onPress={() => navigation.navigate('RecoveryPhrase')}
-      />
-    </Row>
-  );
   const header = (
     <Stack gap={20}>
       <Row>
@@ -84,15 +66,11 @@ export function EntryList({ needs }: Pick<KeyStatus, 'needs'>) {
   );
 
   return (
-    <Screen isBare hasRings leading={tools}>
-      <PagedList
-        query={entries}
-        header={header}
-        empty={<EmptyList type={type} />}
-        renderRow={(entry, previous) => <EntryRow entry={entry} previous={previous} />}
-      />
-    </Screen>
+    <PagedList
+      query={entries}
+      header={header}
+      empty={<EmptyList type={type} />}
+      renderRow={(entry, previous) => <EntryRow entry={entry} previous={previous} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({ linesUpWithText: { flex: 1, marginLeft: -12 } });

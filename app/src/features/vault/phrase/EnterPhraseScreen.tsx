@@ -27,7 +27,6 @@ export function EnterPhraseScreen() {
   const { syncNow } = useMember();
   const navigation = useNavigation();
   const [typed, setTyped] = useState('');
-  const [problem, setProblem] = useState<string | null>(null);
 
   async function tryPhrase(): Promise<keyof typeof OUTCOMES> {
     const reading = readTypedPhrase(typed);
@@ -45,12 +44,13 @@ export function EnterPhraseScreen() {
   const enter = useMutation({
     mutationFn: tryPhrase,
     onSuccess: (outcome) => showToast(OUTCOMES[outcome]),
-    onError: (error) => setProblem(explain(error)),
+    // The field shows the problem itself.
+    onError: () => undefined,
   });
 
   function change(text: string): void {
     setTyped(text);
-    setProblem(null);
+    if (enter.isError) enter.reset();
   }
 
   return (
@@ -72,7 +72,7 @@ export function EnterPhraseScreen() {
         autoFocus
         label="Recovery phrase"
         value={typed}
-        error={problem}
+        error={enter.error && explain(enter.error)}
         onChangeText={change}
       />
       <Text variant="caption" color="textMuted">

@@ -3,7 +3,6 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { Button } from '../../../ui/Button';
-import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
 import { EmptyState } from '../../../ui/States';
 import { ReadOnlyNotice } from '../../subscription/ReadOnlyNotice';
@@ -71,9 +70,9 @@ const DOORS = { setup: Welcome, phrase: Locked, firstSync: Arriving };
 export function VaultDoor({ needs }: { needs: keyof typeof DOORS }) {
   const Door = DOORS[needs];
   return (
-    <Screen hasRings title="Vault">
+    <>
       <ReadOnlyNotice />
       <Door />
-    </Screen>
+    </>
   );
 }
