@@ -3,9 +3,13 @@ import type { z } from 'zod';
 /** An error whose message is written for the member to read. */
 export class MemberError extends Error {}
 
+export function isOutOfSpace(error: unknown): boolean {
+  return error instanceof Error && /disk is full|no space left|enough space/i.test(error.message);
+}
+
 export function explain(error: unknown): string {
   if (error instanceof MemberError) return error.message;
-  if (error instanceof Error && /disk is full|no space left|enough space/i.test(error.message)) {
+  if (isOutOfSpace(error)) {
     return 'This phone is out of space, so that wasn’t saved. Free some up, then try again.';
   }
   return 'That didn’t work, and nothing was changed. Please try again.';
