@@ -63,7 +63,9 @@ lessons:
           - Signing up with an agency or a free job club
       - type: text
         text: |
-          Marlon drops a dried bean into a glass for each effort, and aims for eight a week. At first he cheats without meaning to. He fires off thirty one-click applications in an evening, for jobs he has not read, and the glass fills with beans that mean nothing. He changes the rule so that only something he took trouble over counts. Asking a person, which he hates, earns two.
+          Marlon drops a dried bean into a glass for each effort, and aims for eight a week.
+
+          At first he cheats without meaning to. He fires off thirty one-click applications in an evening, for jobs he has not read, and the glass fills with beans that mean nothing. He changes the rule so that only something he took trouble over counts. Asking a person, which he hates, earns two.
 
           Results still matter, and he looks at them once a month. If a great many beans have brought no interviews, he gets advice and changes his method. Between those reviews, the glass is the only judge.
 
