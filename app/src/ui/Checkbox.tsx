@@ -1,14 +1,22 @@
 import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
+import { Stack } from './Stack';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { radius } from './tokens';
 import { Touchable } from './Touchable';
 
-type Props = { label: string; isChecked: boolean; onChange(isChecked: boolean): void };
+type Props = {
+  label: string;
+  isChecked: boolean;
+  onChange(isChecked: boolean): void;
+  /** More about the choice, under its label. */
+  children?: ReactNode;
+};
 
-export function Checkbox({ label, isChecked, onChange }: Props) {
+export function Checkbox({ label, isChecked, onChange, children }: Props) {
   const colors = useColors();
   const look = isChecked
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
@@ -24,7 +32,10 @@ export function Checkbox({ label, isChecked, onChange }: Props) {
       <View style={[styles.box, look]}>
         {isChecked && <Icon icon={Check} color="onFill" size={20} />}
       </View>
-      <Text>{label}</Text>
+      <Stack gap={0} fills>
+        <Text>{label}</Text>
+        {children}
+      </Stack>
     </Touchable>
   );
 }

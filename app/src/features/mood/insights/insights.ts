@@ -5,12 +5,12 @@ import { type Direction, directionOf, isAboveBy } from './moodGap';
 export const MIN_ENTRIES = 5;
 export const LONGEST_WINDOW_DAYS = 30;
 const FORTNIGHT_DAYS = 14;
-const MIN_SAMPLE = 3;
-const FIRM_SAMPLE = 5;
+export const MIN_SAMPLE = 3;
+export const FIRM_SAMPLE = 5;
 /** Gaps between means, in hundredths of a mood step. */
-const GAP = { pattern: 100, trend: 80, firmTrend: 125 };
+export const GAP = { pattern: 100, trend: 80, firmTrend: 125 };
 const TOO_EARLY = 'It is too early to call it a pattern.';
-const PARTS_OF_DAY = ['Mornings', 'Afternoons', 'Evenings and nights'] as const;
+export const PARTS_OF_DAY = ['Mornings', 'Afternoons', 'Evenings and nights'] as const;
 
 type PartOfDay = (typeof PARTS_OF_DAY)[number];
 type Entry = Pick<MoodEntry, 'localDate' | 'localTime' | 'mood' | 'tags'>;
@@ -25,7 +25,7 @@ export type Insight = {
   isFirm: boolean;
 };
 
-function partOfDay(localTime: string): PartOfDay {
+export function partOfDay(localTime: string): PartOfDay {
   if (localTime < '05:00' || localTime >= '17:00') return 'Evenings and nights';
   return localTime < '12:00' ? 'Mornings' : 'Afternoons';
 }
