@@ -1,4 +1,6 @@
+import type { PlainRecord } from '../export/format.ts';
 import type { Level } from '../records/moodEntry.ts';
+import type { EntryContent } from '../vault/entryContent.ts';
 import type { RichText } from '../vault/richText.ts';
 
 export type When = {
@@ -17,6 +19,8 @@ export type ImportedMedia = {
   seconds: number | null;
   /** Reads the source, which must still be open. Throws an ImportError if this file is damaged. */
   read(): Promise<Uint8Array>;
+  /** Only for a photo from our own export, which is kept byte for byte. */
+  own?: { width: number; height: number; readThumbnail?(): Promise<Uint8Array> };
 };
 
 export type ImportedEntry = When & {
@@ -25,9 +29,11 @@ export type ImportedEntry = When & {
   title: string;
   text: RichText;
   media: ImportedMedia[];
+  /** Only for an entry from our own export. */
+  own?: Pick<EntryContent, 'type' | 'lesson' | 'sourceId'>;
 };
 
-export type ImportedMood = Omit<ImportedEntry, 'text'> & {
+export type ImportedMood = Omit<ImportedEntry, 'text' | 'own'> & {
   /** Null until the member says where `moodName` belongs. */
   mood: Level | null;
   moodName: string;
@@ -58,8 +64,10 @@ export type Problem = { place: string; reason: string };
 export type Report = (reason: string) => void;
 
 export type Imported = {
-  format: 'daylio-csv' | 'daylio-backup' | 'dayone';
+  format: 'daylio-csv' | 'daylio-backup' | 'dayone' | 'self-care';
   moods: ImportedMood[];
+  /** From our own export: everything but the Vault's entries, its moods included. */
+  records?: PlainRecord[];
   entries: ImportedEntry[];
   questions: Question[];
   problems: Problem[];

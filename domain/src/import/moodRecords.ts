@@ -6,18 +6,18 @@ import {
   MAX_TAGS,
   type MoodEntry,
 } from '../records/moodEntry.ts';
-import { derivedId } from '../sync/derivedId.ts';
 import { textUpTo } from '../text.ts';
 import { richTextOf } from '../vault/richText.ts';
 import { defaultLevelOf } from './daylio/moodNames.ts';
 import type { ImportedEntry, ImportedMood } from './imported.ts';
+import { linkedSourceIdOf } from './sourceIds.ts';
 
 type FittedMood = { note: string; tags: string[]; linkedEntry: ImportedEntry | null };
 
 const shortNote = textUpTo(MAX_NOTE_LENGTH);
 const shortTag = textUpTo(MAX_TAG_LENGTH);
 
-/** The linked entry's id follows from the mood's, so a secret mixed into that covers both. */
+/** Both still go by their source ids. */
 export function moodRecordsOf(mood: ImportedMood & { mood: Level }): {
   moodEntry: MoodEntry;
   linkedEntry: ImportedEntry | null;
@@ -52,7 +52,7 @@ export function fitMood(mood: ImportedMood): FittedMood {
   if (allFits) return { note, tags, linkedEntry: null };
 
   const { date, time, instant, title, media } = mood;
-  const id = derivedId(mood.id, 'linked entry');
+  const id = linkedSourceIdOf(mood.id);
   const text = richTextOf(joinLines(mood.note, mood.scales, tagLine));
   return { note, tags, linkedEntry: { id, date, time, instant, title, text, media } };
 }

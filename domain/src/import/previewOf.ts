@@ -1,3 +1,4 @@
+import type { PlainRecord } from '../export/format.ts';
 import { plainTextOf } from '../vault/richText.ts';
 import type { Imported, ImportedEntry } from './imported.ts';
 import { fitMood } from './moodRecords.ts';
@@ -12,8 +13,19 @@ export function previewOf(imported: Imported): object {
     return { date, time, mood, moodName, tags, note };
   });
 
-  const { format, questions, problems } = imported;
-  return { format, moods, entries: entries.map(previewEntry), questions, problems };
+  const { format, questions, problems, records } = imported;
+  const preview = { format, moods, entries: entries.map(previewEntry), questions, problems };
+  return records ? { ...preview, ...previewRecords(records) } : preview;
+}
+
+/** Our own moods have a level and no name. */
+function previewRecords(records: PlainRecord[]): object {
+  const moods = records
+    .filter((record) => record.collection === 'mood_entries')
+    .map(({ body: { localDate: date, localTime: time, mood, tags, note } }) => {
+      return { date, time, mood, moodName: String(mood), tags, note };
+    });
+  return { moods, records: records.filter(({ collection }) => collection !== 'mood_entries') };
 }
 
 function previewEntry({ date, time, title, text, media }: ImportedEntry): object {

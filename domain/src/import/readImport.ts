@@ -6,12 +6,13 @@ import { listFiles } from './files/listFiles.ts';
 import { explainUnknownFiles } from './files/wrongFile.ts';
 import type { Answers, Imported } from './imported.ts';
 import { ImportError } from './importError.ts';
+import { readOwnExport } from './ownExport/readOwnExport.ts';
 
 /** Gives null for files that are not in its format. */
 type Reader = (files: ImportFile[], answers: Answers) => Promise<Imported | null>;
 
 /** The first to recognise the files reads them, so the most particular format goes first. */
-const READERS: Reader[] = [readDaylioBackup, readDayOne, readDaylioCsv];
+const READERS: Reader[] = [readOwnExport, readDaylioBackup, readDayOne, readDaylioCsv];
 
 /** Reads all but the media, and saves nothing. Call it again with answers to its questions. */
 export async function readImport(source: ImportSource, answers: Answers = {}): Promise<Imported> {
@@ -20,7 +21,8 @@ export async function readImport(source: ImportSource, answers: Answers = {}): P
   for (const read of READERS) {
     const imported = await read(files, answers);
     if (imported === null) continue;
-    if (imported.moods.length > 0 || imported.entries.length > 0) return imported;
+    const { moods, entries, records = [] } = imported;
+    if (moods.length + entries.length + records.length > 0) return imported;
     throw new ImportError(explainNothingRead(imported));
   }
   throw new ImportError(explainUnknownFiles(files));

@@ -1,3 +1,4 @@
+import { isOurMoodTable } from '../../export/spreadsheet.ts';
 import { withIds } from '../daylio/moodIds.ts';
 import type { ImportFile } from '../files/importSource.ts';
 import { readText } from '../files/readText.ts';
@@ -12,6 +13,8 @@ import { settleDates } from './settleDates.ts';
 import { isDottedTime } from './timeOfDay.ts';
 
 const SEVERAL_TABLES = 'This zip holds several CSV files, so unzip it and choose one at a time.';
+const OUR_OWN_TABLE =
+  'This is only the spreadsheet from this app’s export, so choose the whole zip that it came in.';
 
 export async function readDaylioCsv(
   files: ImportFile[],
@@ -22,6 +25,7 @@ export async function readDaylioCsv(
   if (another) throw new ImportError(SEVERAL_TABLES);
 
   const text = await readText(file);
+  if (isOurMoodTable(text)) throw new ImportError(OUR_OWN_TABLE);
   const layout = await findLayout(text);
   if (!layout) return null;
 

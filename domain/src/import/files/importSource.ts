@@ -1,4 +1,4 @@
-import { ImportError } from '../importError.ts';
+import { ImportError, LostSourceError } from '../importError.ts';
 
 /** The file that the member picked. It may be far larger than the phone's memory. */
 export type ImportSource = {
@@ -26,7 +26,7 @@ export async function readRange(
   if (offset < 0 || offset + length > source.size) throw new ImportError(DAMAGED);
 
   const bytes = await source.read(offset, length).catch((cause: unknown) => {
-    throw new ImportError(UNREADABLE, { cause });
+    throw new LostSourceError(UNREADABLE, { cause });
   });
   if (bytes.length !== length) throw new ImportError(DAMAGED);
   return bytes;

@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 import { ImportError } from '../importError.ts';
 import { collectInTurns } from '../inTurns.ts';
-import { ARCHIVE_LIMIT } from '../limits.ts';
+import { ARCHIVE_LIMIT, ARCHIVE_TOO_LARGE } from '../limits.ts';
 import { type ImportFile, type ImportSource, readRange } from './importSource.ts';
 import { refuseOtherKinds } from './wrongFile.ts';
 import { membersOf, readZipDirectory } from './zipDirectory.ts';
@@ -14,9 +14,7 @@ const MAC_CLUTTER = /(^|\/)(__MACOSX\/|\._|\.DS_Store$)/;
 export async function listFiles(source: ImportSource): Promise<ImportFile[]> {
   const { size } = source;
   if (size === 0) throw new ImportError('This file is empty, so please export it again.');
-  if (size > ARCHIVE_LIMIT.bytes) {
-    throw new ImportError(`This file is over ${ARCHIVE_LIMIT.label}, the most an import can take.`);
-  }
+  if (size > ARCHIVE_LIMIT.bytes) throw new ImportError(ARCHIVE_TOO_LARGE);
 
   const opening = strFromU8(await readRange(source, 0, Math.min(size, OPENING_BYTES)), true);
   if (opening.startsWith('PK\x03\x04') || opening.startsWith('PK\x05\x06')) return listZip(source);

@@ -11,18 +11,25 @@ export type MediaFinder = (wanted: WantedMedia, report: Report) => ImportedMedia
 export function createMediaFinder(files: ImportFile[]): MediaFinder {
   const byChecksum = new Map(files.map((file) => [stemOf(file.name), file]));
 
-  return ({ kind, seconds, checksum }, report) => {
-    const file = byChecksum.get(stemOf(checksum));
-    if (!file || file.size === 0) {
-      report(`A ${kind} was left out, because its file is missing from the export.`);
-      return null;
-    }
-    if (file.size > MEDIA_LIMIT.bytes) {
-      report(`A ${kind} (${file.name}) was left out, because it is over ${MEDIA_LIMIT.label}.`);
-      return null;
-    }
-    return { kind, name: file.name, size: file.size, seconds, read: file.read };
-  };
+  return ({ checksum, ...wanted }, report) =>
+    mediaOf(byChecksum.get(stemOf(checksum)), wanted, report);
+}
+
+export function mediaOf(
+  file: ImportFile | undefined,
+  wanted: Pick<ImportedMedia, 'kind' | 'seconds' | 'own'>,
+  report: Report,
+): ImportedMedia | null {
+  const { kind } = wanted;
+  if (!file || file.size === 0) {
+    report(`A ${kind} was left out, because its file is missing from the export.`);
+    return null;
+  }
+  if (file.size > MEDIA_LIMIT.bytes) {
+    report(`A ${kind} (${file.name}) was left out, because it is over ${MEDIA_LIMIT.label}.`);
+    return null;
+  }
+  return { ...wanted, name: file.name, size: file.size, read: file.read };
 }
 
 function stemOf(name: string): string {

@@ -1,7 +1,7 @@
 import { ImportError } from '../importError.ts';
 import type { ImportFile } from './importSource.ts';
 
-const WHAT_IMPORTS = 'a Daylio CSV or backup, or a Day One JSON export';
+const WHAT_IMPORTS = 'a Daylio CSV or backup, a Day One JSON export, or this app’s own zip';
 
 const OPENINGS = [
   { kind: 'a PDF', pattern: /^%PDF/ },
