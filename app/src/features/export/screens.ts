@@ -1,1 +1,3 @@
-export const exportScreens = {};
+import { ExportScreen } from './ExportScreen';
+
+export const exportScreens = { Export: ExportScreen };

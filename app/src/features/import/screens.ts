@@ -1,1 +1,3 @@
-export const importScreens = {};
+import { ImportScreen } from './ImportScreen';
+
+export const importScreens = { Import: ImportScreen };

@@ -11,6 +11,7 @@ import { useAnnounceSave } from '../../useAnnounceSave';
 import { useConfirmLeaving } from '../../useConfirmLeaving';
 import { ReadOnlyNotice } from '../subscription/ReadOnlyNotice';
 import { useCanWrite } from '../subscription/useAccess';
+import { LinkedEntryButton } from './LinkedEntryButton';
 import { draftOf, type MoodDraft, readDraft } from './moodDraft';
 import { MoodFields } from './MoodFields';
 import { deleteMoodEntry, editMoodEntry, type StoredMood } from './moodStorage';
@@ -63,6 +64,7 @@ export function MoodLogSheet({ route }: StaticScreenProps<{ entry: StoredMood }>
     return (
       <Screen title="This mood">
         <MoodSummary entry={opened.body} />
+        <LinkedEntryButton entry={opened.body} />
         <ReadOnlyNotice />
         {deleteButton}
       </Screen>
@@ -81,6 +83,7 @@ export function MoodLogSheet({ route }: StaticScreenProps<{ entry: StoredMood }>
       }
     >
       <MoodFields draft={draft} onChange={change} />
+      <LinkedEntryButton entry={opened.body} />
       <WhenFields draft={draft} problem={timeProblem} onChange={change} />
       {deleteButton}
     </Screen>

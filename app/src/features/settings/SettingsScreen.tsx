@@ -12,6 +12,7 @@ import { ReminderList } from '../reminders/ReminderList';
 import { SubscriptionRows } from '../subscription/SubscriptionRows';
 import { About } from './About';
 import { Consents } from './Consents';
+import { DataRows } from './DataRows';
 import { MemberCard } from './MemberCard';
 import { ThemePicker } from './ThemePicker';
 
@@ -53,6 +54,9 @@ export function SettingsScreen() {
             />
           </List>
           <Consents />
+        </Section>
+        <Section title="Your data">
+          <DataRows />
         </Section>
         <Section title="Account">
           <List>

@@ -10,6 +10,7 @@ import { Points } from '../../../ui/Points';
 import { Screen } from '../../../ui/Screen';
 import { useSession } from '../SessionProvider';
 import { BillingWarning } from './BillingWarning';
+import { ExportFirstRow } from './ExportFirstRow';
 
 const POINTS = [
   {
@@ -63,6 +64,7 @@ export function DeleteAccountScreen() {
       }
     >
       <BillingWarning />
+      <ExportFirstRow />
       <Points points={POINTS} />
     </Screen>
   );

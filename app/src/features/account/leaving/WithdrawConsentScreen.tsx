@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { Button } from '../../../ui/Button';
 import { Points } from '../../../ui/Points';
 import { Screen } from '../../../ui/Screen';
+import { ExportFirstRow } from './ExportFirstRow';
 
 const POINTS = [
   {
@@ -35,6 +36,7 @@ export function WithdrawConsentScreen() {
       }
     >
       <Points points={POINTS} />
+      <ExportFirstRow />
     </Screen>
   );
 }

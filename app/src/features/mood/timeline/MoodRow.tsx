@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SyncBadge } from '../../../SyncBadge';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
+import { LinkedEntryButton } from '../LinkedEntryButton';
 import type { StoredMood } from '../moodStorage';
 import { MoodSummary } from '../MoodSummary';
 
@@ -19,6 +20,9 @@ export function MoodRow({ entry, dayHeading }: { entry: StoredMood; dayHeading: 
       <Touchable onPress={() => navigation.navigate('MoodLog', { entry })} style={styles.row}>
         <MoodSummary entry={entry.body} />
       </Touchable>
+      <View style={styles.underWords}>
+        <LinkedEntryButton entry={entry.body} />
+      </View>
       <SyncBadge record={entry} />
     </View>
   );
@@ -27,4 +31,5 @@ export function MoodRow({ entry, dayHeading }: { entry: StoredMood; dayHeading: 
 const styles = StyleSheet.create({
   day: { paddingTop: 24, paddingBottom: 4 },
   row: { paddingVertical: 8 },
+  underWords: { paddingLeft: 56 },
 });

@@ -8,6 +8,7 @@ import { useToday } from '../../../useNow';
 import { InsightCards } from '../insights/InsightCards';
 import { listMoodPage } from '../moodStorage';
 import { ChartCard } from './ChartCard';
+import { ImportInvitation } from './ImportInvitation';
 import { MoodRow } from './MoodRow';
 
 export function MoodTimelineScreen() {
@@ -25,6 +26,7 @@ export function MoodTimelineScreen() {
             <InsightCards />
           </Stack>
         }
+        empty={<ImportInvitation />}
         renderRow={(entry, previous) => {
           const { localDate } = entry.body;
           const startsDay = localDate !== previous?.body.localDate;

@@ -1,0 +1,70 @@
+import type { Imported } from '@self-care/domain/import/imported';
+import Check from 'lucide-react-native/icons/check';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { Button } from '../../../ui/Button';
+import { Points } from '../../../ui/Points';
+import { ProblemList } from '../../../ui/ProblemList';
+import { Screen } from '../../../ui/Screen';
+import { PhraseNotice } from '../../vault/phrase/PhraseNotice';
+import { useKeyStatus } from '../../vault/useVault';
+import { type Additions, additionsOf, type Offer, type Plan } from '../plan/plan';
+import { isEmpty, tallyOf } from '../tally';
+import { counted } from './counted';
+import { Offers } from './Offers';
+import { TallyCard } from './TallyCard';
+
+type Format = Imported['format'];
+type Props = { plan: Plan; format: Format; onSave(additions: Additions): void; onBack(): void };
+
+const FORMAT_NAMES: Record<Format, string> = {
+  'daylio-csv': 'your Daylio export',
+  'daylio-backup': 'your Daylio backup',
+  dayone: 'your Day One journal',
+  'self-care': 'your Self Care export',
+};
+
+function Assurances({ plan: { heldCount }, format }: Pick<Props, 'plan' | 'format'>) {
+  const points = [];
+  if (heldCount > 0) {
+    const title = `${counted(heldCount, 'thing is', 'things are')} here already`;
+    points.push({ icon: Check, title, text: 'Nothing is added twice or written over.' });
+  }
+  if (format === 'self-care') {
+    const text = 'A file never gives a consent, or changes a setting that you chose here.';
+    points.push({ icon: ShieldCheck, title: 'Your choices stand', text });
+  }
+  return <Points points={points} />;
+}
+
+function VaultNotice() {
+  return useKeyStatus().data?.needs === 'setup' && <PhraseNotice needs="setup" />;
+}
+
+export function Review({ plan, format, onSave, onBack }: Props) {
+  const [accepted, setAccepted] = useState<Offer[]>([]);
+  const additions = additionsOf(plan, accepted);
+  const tally = tallyOf(additions);
+
+  const frame = isEmpty(tally)
+    ? {
+        title: 'Nothing new to add',
+        hint: `We compared ${FORMAT_NAMES[format]} with what you have here.`,
+        footer: <Button label="Choose another file" variant="outlined" onPress={onBack} />,
+      }
+    : {
+        title: 'Ready to import',
+        hint: `This is what ${FORMAT_NAMES[format]} will add.`,
+        footer: <Button label="Import" onPress={() => onSave(additions)} />,
+      };
+
+  return (
+    <Screen {...frame} onBack={onBack}>
+      <TallyCard tally={tally} />
+      <Offers plan={plan} accepted={accepted} onChange={setAccepted} />
+      <Assurances plan={plan} format={format} />
+      {additions.entries.length > 0 && <VaultNotice />}
+      <ProblemList title="Worth knowing" problems={plan.problems} />
+    </Screen>
+  );
+}
