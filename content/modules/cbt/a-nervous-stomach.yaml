@@ -99,11 +99,17 @@ lessons:
 
           If dropping a trip is too big a jump, practise at home. Wait two minutes after the first faint signal, with the bathroom close by.
       - type: exercise
-        kind: plan
+        kind: choose
         title: One precaution fewer
-        intro: Pick a short, familiar outing and the habit you suspect does least.
-        ifPrompt: At what point will you feel the pull to go again or check the route?
-        thenPrompt: What will you do instead, and what does the worry say will happen?
+        intro: Pick a short, familiar outing. Before you set off, say what you expect to happen, so that you can compare.
+        question: Which habit could you try going without?
+        options:
+          - The last visit, with my coat on
+          - Going on arrival when I have no need
+          - Looking up toilets beforehand
+          - Taking the long way because it passes one
+          - Always sitting nearest the exit
+          - Asking where it is the moment I walk in
   - id: a-nervous-stomach-in-company
     title: Leaving the table without a speech
     minutes: 4

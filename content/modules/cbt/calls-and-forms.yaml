@@ -30,14 +30,13 @@ lessons:
 
           You can check this. On your next call, let one silence run without apologising into it. Listen for keys, and for what the person says when they come back. ‘Sorry, it’s slow today’ is a common one. With no call to make, listen to someone else on the phone and count their ums.
       - type: exercise
-        kind: record
+        kind: prompts
         title: Replay one blank
         intro: Go back to a call that left you uncomfortable.
-        fields:
-          - label: The pause or tone that bothered me
-          - label: The face I pictured
-          - label: What they might have been doing with their hands and eyes
-          - label: What they said next
+        questions:
+          - Which pause or tone bothered you, and what face did you picture?
+          - What might the person have been doing with their hands and eyes?
+          - What did they say next?
       - type: text
         text: |
           If hearing, speech or language makes the phone hard, the difficulty is more than nerves. Asking an office to deal with you in writing, or through an interpreter or relay service, is a sensible use of what exists.

@@ -60,7 +60,9 @@ lessons:
         text: |
           You may still have a say over what reaches your eyes and ears. A soft T-shirt makes an eye mask. Earplugs or a steady sound can blunt the noise, provided you could still hear an alarm. If you are guarding your phone and money, put them where you can feel them.
 
-          Then there is what you could find out. After her hip operation, Pearl spends three nights under a corridor light, not liking to be a bother. On the fourth she mentions it. The nurse draws a curtain, and says that two of her checks can be done in one visit. The man opposite snores on. She gets two stretches of two hours, and another after lunch.
+          Then there is what you could find out. After her hip operation, Pearl spends three nights under a corridor light, not liking to be a bother. On the fourth she mentions it. The nurse draws a curtain, and says that two of her checks can be done in one visit.
+
+          The man opposite snores on. She gets two stretches of two hours, and another after lunch.
       - type: exercise
         kind: record
         title: Sort out the disturbances
@@ -87,7 +89,9 @@ lessons:
 
           If you went west, as she did, you need to stay up later. Get outside in the late afternoon and early evening, and keep things dim when you wake too soon.
 
-          If you went east, you need to be sleepy earlier, which most people find harder. Morning light helps. After a long hop, though, local dawn may fall in your body’s late evening and push you the wrong way. For the first days, have your daylight from late morning, then bring it earlier. Beyond eight hours or so of difference, the middle of the day is a fair bet.
+          If you went east, you need to be sleepy earlier, which most people find harder. Morning light helps. After a long hop, though, local dawn may fall in your body’s late evening and push you the wrong way. For the first days, have your daylight from late morning, then bring it earlier.
+
+          Beyond eight hours or so of difference, the middle of the day is a fair bet.
       - type: text
         heading: Meals keep time too
         text: |

@@ -26,7 +26,9 @@ lessons:
 
           His spirits have sunk as well. The garden was where he talked to the neighbour, and the bus was how he got to dominoes. He says that he turned old in one afternoon.
 
-          Some of your caution may be exactly right. Bodies do change, and some limits are lasting. The first job is only to see which rules you are living by and where each came from. When Norman goes through his, he finds that the hospital gave him one, about lifting, and it ran out in April. The rest he can now take to his doctor as questions.
+          Some of your caution may be exactly right. Bodies do change, and some limits are lasting. The first job is only to see which rules you are living by and where each came from.
+
+          When Norman goes through his, he finds that the hospital gave him one, about lifting, and it ran out in April. The rest he can now take to his doctor as questions.
       - type: exercise
         kind: record
         title: Who made each rule?

@@ -94,7 +94,9 @@ lessons:
       - type: text
         heading: Practise before bedtime
         text: |
-          It is hard to be brave and fall asleep at the same time, so separate the two. Pilar begins at seven in the evening. She sits on the bed with the light off and the door ajar. At first the room is solid black. After five minutes her eyes have adjusted, and there is the chair, with her cardigan on it. She had never waited long enough to see that.
+          It is hard to be brave and fall asleep at the same time, so separate the two.
+
+          Pilar begins at seven in the evening. She sits on the bed with the light off and the door ajar. At first the room is solid black. After five minutes her eyes have adjusted, and there is the chair, with her cardigan on it. She had never waited long enough to see that.
 
           When that gets dull, she changes one thing at night. The ceiling light gives way to a lamp. A week later the lamp moves to the hall. Each change costs her a poor night or two. The television is proving harder, and she has put it on a timer.
 

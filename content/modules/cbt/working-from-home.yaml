@@ -94,7 +94,9 @@ lessons:
 
           The mirror may be the worst of it. Seeing yourself pulls attention onto how you are coming across, and few people look for long without finding fault. You end up attending the meeting and supervising your face at the same time.
 
-          Most video tools let you hide your own picture while others still see you. Otis resists this, in case he does something odd without knowing. Then it strikes him that he got through fifty years of conversations that way. He tries it in a friendly meeting first. For five minutes he feels as if he has let go of a handrail. Afterwards he can recall what people said.
+          Most video tools let you hide your own picture while others still see you. Otis resists this, in case he does something odd without knowing. Then it strikes him that he got through fifty years of conversations that way.
+
+          He tries it in a friendly meeting first. For five minutes he feels as if he has let go of a handrail. Afterwards he can recall what people said.
 
           The other strains have small remedies too. Shrink the window, so that the heads are less than life size. Sit further back, where you have room to fidget. When a call is with one person you know, they may be as glad as you to make it voice only.
 
@@ -107,7 +109,9 @@ lessons:
         text: |
           You can talk to people all day for work and still be lonely. Every call has a purpose, and ends when the purpose does. What has gone is the other sort of contact, where somebody sighs at a printer and you look up.
 
-          The usual advice is to see friends in the evening. But after a day alone, many people feel less like company. Talking has come to seem an effort, so they cancel, and the next day it seems a bigger one. It is easy to conclude that you have become a person who prefers solitude. That may be so, but check it against how you feel after company as well as before.
+          The usual advice is to see friends in the evening. But after a day alone, many people feel less like company. Talking has come to seem an effort, so they cancel, and the next day it seems a bigger one.
+
+          It is easy to conclude that you have become a person who prefers solitude. That may be so, but check it against how you feel after company as well as before.
 
           Working beside someone is a low step back in. It takes no extra hours, and you do not have to be interesting.
       - type: text

@@ -32,15 +32,11 @@ lessons:
 
           Pooja goes out and waters the balcony, slowly. Later she can say, ‘I’m scared.’ It is the next morning before she looks up whether the rise is even allowed.
       - type: exercise
-        kind: record
+        kind: steps
         title: Your card
         intro: Put a single thing on each line, because at the top of the scale you will not be able to choose. Use whatever has helped before, whether or not it has a name.
-        fields:
-          - label: When I cannot think
-            hint: The line to fill in if you do only one
-          - label: When I am upset but can still think a bit
-          - label: When I am bothered and clear-headed
-          - label: How I can tell I have come down a level
+        question: What will you use when you cannot think, then when you can think a bit, then when your head is clear?
+        hint: The first line is the one to have, if you write no others.
       - type: text
         kind: caution
         text: |
