@@ -66,7 +66,7 @@ export function hostRecording(phone, name, status = 200) {
     status,
     arrayBuffer,
   }));
-  return `${phone.server.url}/audio/${name}`;
+  return `https://recordings.invalid/audio/${name}`;
 }
 
 export function memberOf({ userId, db, api }) {

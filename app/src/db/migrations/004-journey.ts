@@ -41,7 +41,7 @@ export const journeyTables = `
   );
   CREATE INDEX catalogue_lessons_in_order ON catalogue_lessons (module_id, position);
 
-  -- A module is whole once its recordings have arrived too.
+  -- The revision is the catalogue's when the copy was fetched. It is whole with its recordings.
   CREATE TABLE kept_modules (
     id TEXT PRIMARY KEY,
     revision TEXT NOT NULL,

@@ -12,7 +12,7 @@ type Offer = { caption: string; title: string; detail: string; onPress(): void }
 
 function OfferCard(offer: Offer) {
   const picture = (
-    <Rings size={88}>
+    <Rings size={76}>
       <Icon icon={BookOpen} color="primary" />
     </Rings>
   );

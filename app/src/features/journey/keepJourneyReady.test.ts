@@ -110,8 +110,8 @@ test('each step says why it is there', async () => {
 
   expect(steps.map(({ reason }) => reason)).toEqual([
     'Here because you chose sleep.',
-    'For sleep: builds on lesson 1.',
-    'For sleep: builds on lesson 2.',
+    'For sleep: part 2 of 4.',
+    'For sleep: part 3 of 4.',
     'For sleep: rounds off the module.',
   ]);
 });

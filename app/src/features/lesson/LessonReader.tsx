@@ -51,7 +51,7 @@ export function LessonReader({ module, lesson, place }: KeptLesson) {
   }
 
   // Earlier answers change the page's length, so its place cannot be found without them.
-  if (!answers.earlier && !answers.query.isError) return <Screen key="opening" />;
+  if (!answers.earlier && !answers.query.isError) return <Screen isBare />;
 
   return (
     <Screen scroller={scroller}>

@@ -1,10 +1,10 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Stop as ColorStop } from 'react-native-svg';
-import { useColors } from '../../../ui/theme';
+import { Text } from '../../../ui/Text';
+import { useColors, useIsLargeText } from '../../../ui/theme';
 import { radius } from '../../../ui/tokens';
-import { FrameworkBadge } from '../../library/FrameworkBadge';
-import { useFrameworkColors } from '../../library/frameworks';
+import { FRAMEWORKS, useFrameworkColors } from '../../library/frameworks';
 import { Drawing, type Size } from './Drawing';
 import { LANE_WIDTH, type Stop } from './trail';
 import { TrailLine } from './TrailLine';
@@ -12,10 +12,11 @@ import { TrailLine } from './TrailLine';
 const CORNER = 36;
 
 /** Where the trail swings over to a new module, with a signpost that names it. */
-export function Crossing({ stop: { step, side, above, isWalked } }: { stop: Stop }) {
-  const { surface, hairline } = useColors();
+export function Crossing({ stop: { step, side, above, isReached } }: { stop: Stop }) {
+  const { background } = useColors();
+  const paddingHorizontal = useIsLargeText() ? 0 : LANE_WIDTH;
   const from = useFrameworkColors((above ?? step).framework).fill;
-  const to = useFrameworkColors(step.framework).fill;
+  const { fill, ink } = useFrameworkColors(step.framework);
   const blend = useId();
 
   function draw({ width, height }: Size) {
@@ -40,27 +41,28 @@ export function Crossing({ stop: { step, side, above, isWalked } }: { stop: Stop
             y2={0}
           >
             <ColorStop offset={0.1} stopColor={from} />
-            <ColorStop offset={0.9} stopColor={to} />
+            <ColorStop offset={0.9} stopColor={fill} />
           </LinearGradient>
         </Defs>
-        <TrailLine
-          shape={`${wayIn} ${wayOut}`}
-          ground={`url(#${blend})`}
-          isWalked={isWalked || step.status === 'available'}
-        />
+        <TrailLine shape={`${wayIn} ${wayOut}`} ground={`url(#${blend})`} isWalked={isReached} />
       </>
     );
   }
 
   return (
-    <View style={styles.crossing}>
+    <View style={[styles.crossing, { paddingHorizontal }]}>
       <Drawing draw={draw} />
       <View
         accessible
         role="heading"
-        style={[styles.signpost, { backgroundColor: surface, borderColor: hairline }]}
+        style={[styles.signpost, { backgroundColor: fill, borderColor: background }]}
       >
-        <FrameworkBadge framework={step.framework} detail={step.moduleTitle} />
+        <Text variant="caption" align="center" style={{ color: ink }}>
+          {FRAMEWORKS[step.framework].badge}
+        </Text>
+        <Text variant="label" align="center" style={{ color: ink }}>
+          {step.moduleTitle}
+        </Text>
       </View>
     </View>
   );
@@ -71,8 +73,12 @@ const styles = StyleSheet.create({
     minHeight: 2 * CORNER,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 36,
-    paddingVertical: 8,
+    paddingVertical: 12,
   },
-  signpost: { padding: 6, paddingRight: 12, borderWidth: 1, borderRadius: radius.badge + 6 },
+  signpost: {
+    paddingHorizontal: 16,
+    paddingVertical: 6,
+    borderWidth: 3,
+    borderRadius: radius.card,
+  },
 });

@@ -7,7 +7,7 @@ import { listPadding } from '../../../ui/Page';
 import type { Journey } from '../readJourney';
 import { MapHeader } from './MapHeader';
 import { StepRow } from './StepRow';
-import { layOutTrail, type Stop } from './trail';
+import { fromLatestWalked, layOutTrail, type Stop } from './trail';
 import { TrailEnd } from './TrailEnd';
 
 function MapEnd({ last }: { last: Stop }) {
@@ -34,15 +34,8 @@ function MapEnd({ last }: { last: Stop }) {
   );
 }
 
-/** It opens one step behind the member, so the next is in view however far they have come. */
 export function JourneyMap({ journey }: { journey: Journey }) {
-  const trail = layOutTrail(journey.steps);
-  const stops = trail.slice(
-    Math.max(
-      0,
-      trail.findLastIndex(({ isWalked }) => isWalked),
-    ),
-  );
+  const stops = fromLatestWalked(layOutTrail(journey.steps));
   const last = stops.at(-1);
 
   return (

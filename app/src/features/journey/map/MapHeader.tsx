@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { Concern } from '@self-care/domain/concerns';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { listInWords } from '../../../ui/inWords';
 import { ProgressBar } from '../../../ui/ProgressBar';
@@ -39,7 +38,7 @@ export function MapHeader({ journey, firstShown }: { journey: Journey; firstShow
           {describeProgress(journey)}
         </Text>
         <ProgressBar label="Journey progress" done={journey.finishedCount} total={journey.total} />
-        <Row wraps style={styles.links}>
+        <Row gap={0} wraps spreads>
           {canWrite && (
             <Button
               label="Change focus"
@@ -61,5 +60,3 @@ export function MapHeader({ journey, firstShown }: { journey: Journey; firstShow
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ links: { rowGap: 0, columnGap: 24 } });

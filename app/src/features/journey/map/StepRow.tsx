@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Rings } from '../../../ui/Rings';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useFrameworkColors } from '../../library/frameworks';
 import { Marker } from '../../library/Marker';
@@ -12,17 +13,19 @@ import { NextStepCard } from './NextStepCard';
 import { LANE_WIDTH, type Stop } from './trail';
 import { TrailLine } from './TrailLine';
 
-function Lane({ stop: { step, isWalked } }: { stop: Stop }) {
+function Lane({ stop: { step, isReached, isWalked } }: { stop: Stop }) {
+  const { glow } = useColors();
   const { fill } = useFrameworkColors(step.framework);
   return (
     <View style={styles.lane}>
+      {step.status === 'available' && <Rings size={200} ink={glow} style={styles.halo} />}
       <Drawing
         draw={({ height }) => (
           <>
             <TrailLine
               shape={`M${LANE_WIDTH / 2} 0 V${height / 2}`}
               ground={fill}
-              isWalked={isWalked || step.status === 'available'}
+              isWalked={isReached}
             />
             <TrailLine
               shape={`M${LANE_WIDTH / 2} ${height} V${height / 2}`}
@@ -32,7 +35,6 @@ function Lane({ stop: { step, isWalked } }: { stop: Stop }) {
           </>
         )}
       />
-      {step.status === 'available' && <Rings size={124} style={styles.halo} />}
       <Marker number={step.number} framework={step.framework} status={step.status} />
     </View>
   );

@@ -16,7 +16,7 @@ type Props = { last: Stop; icon: LucideIcon; title: string; message: string; chi
 
 /** The trail curves in to a clearing in the middle of the page. */
 export function TrailEnd({ last, icon, title, message, children }: Props) {
-  const { surface } = useColors();
+  const { surface, glow } = useColors();
   const { fill } = useFrameworkColors(last.step.framework);
 
   function draw({ width, height }: Size) {
@@ -27,9 +27,9 @@ export function TrailEnd({ last, icon, title, message, children }: Props) {
 
   return (
     <Stack>
-      <Stack align="center">
+      <Stack align="center" style={styles.ground}>
         <Drawing draw={draw} />
-        <Rings size={160}>
+        <Rings size={160} ink={glow}>
           <View style={[styles.clearing, { backgroundColor: surface, borderColor: fill }]}>
             <Icon icon={icon} color="primary" size={32} />
           </View>
@@ -39,7 +39,7 @@ export function TrailEnd({ last, icon, title, message, children }: Props) {
         <Text variant="heading" align="center">
           {title}
         </Text>
-        <Text color="textMuted" align="center">
+        <Text variant="caption" color="textMuted" align="center">
           {message}
         </Text>
       </Stack>
@@ -49,5 +49,6 @@ export function TrailEnd({ last, icon, title, message, children }: Props) {
 }
 
 const styles = StyleSheet.create({
+  ground: { paddingVertical: 16 },
   clearing: { padding: 16, borderWidth: 3, borderRadius: radius.round },
 });

@@ -1,9 +1,15 @@
 import type { ShownStep } from '../readJourney';
 
-export type Side = 'left' | 'right';
+type Side = 'left' | 'right';
 
 /** A step with what the trail needs to join it to its neighbours on the screen. */
-export type Stop = { step: ShownStep; side: Side; above: ShownStep | undefined; isWalked: boolean };
+export type Stop = {
+  step: ShownStep;
+  side: Side;
+  above: ShownStep | undefined;
+  isReached: boolean;
+  isWalked: boolean;
+};
 
 export const LANE_WIDTH = 48;
 export const TRAIL_WIDTH = 22;
@@ -17,8 +23,16 @@ export function layOutTrail(steps: ShownStep[]): Stop[] {
   for (const step of steps) {
     const above = stops.at(-1)?.step;
     if (above && above.moduleId !== step.moduleId) side = side === 'left' ? 'right' : 'left';
+    const isReached = isWalked;
     isWalked &&= step.status === 'done';
-    stops.push({ step, side, above, isWalked });
+    stops.push({ step, side, above, isReached, isWalked });
   }
   return stops;
+}
+
+/** The map opens one step behind the member, so the next is in view however far they have come. */
+export function fromLatestWalked(trail: Stop[]): Stop[] {
+  const latest = trail.findLastIndex(({ isWalked }) => isWalked);
+  const [first, ...rest] = trail.slice(Math.max(0, latest));
+  return first ? [{ ...first, above: undefined }, ...rest] : [];
 }

@@ -6,6 +6,8 @@ export function reasonFor(concern: Concern | null, position: number, lessonCount
     return concern ? `Here because you chose ${concern}.` : 'Here so that you try each approach.';
   }
   const role =
-    position === lessonCount - 1 ? 'rounds off the module' : `builds on lesson ${position}`;
+    position === lessonCount - 1
+      ? 'rounds off the module'
+      : `part ${position + 1} of ${lessonCount}`;
   return `For ${concern ?? 'balance'}: ${role}.`;
 }

@@ -5,6 +5,7 @@ import { Icon } from '../../../ui/Icon';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import type { LessonAnswers } from '../../vault/lessonAnswers';
+import { useKeyStatus } from '../../vault/useVault';
 
 const REASONS = {
   phrase: 'Answers go in your Vault, which needs your recovery phrase on this phone.',
@@ -37,6 +38,23 @@ export function WhyReadOnly({ obstacle }: Pick<LessonAnswers, 'obstacle'>) {
   );
 }
 
+function SetUpOffer() {
+  const navigation = useNavigation();
+  if (useKeyStatus().data?.needs !== 'setup') return null;
+  return (
+    <Stack gap={0} align="start">
+      <Text variant="caption" color="textMuted">
+        It is only on this phone until your Vault has a recovery phrase.
+      </Text>
+      <Button
+        label="Set up the phrase"
+        variant="link"
+        onPress={() => navigation.navigate('NewPhrase', { purpose: 'setUp' })}
+      />
+    </Stack>
+  );
+}
+
 export function SaveStatus({ state, onRetry }: Pick<LessonAnswers, 'state'> & { onRetry(): void }) {
   if (state.status === 'failed') {
     return (
@@ -49,11 +67,14 @@ export function SaveStatus({ state, onRetry }: Pick<LessonAnswers, 'state'> & { 
     );
   }
   return (
-    <Row gap={8}>
-      <Icon icon={LockKeyhole} color="textMuted" size={16} />
-      <Text variant="caption" color="textMuted">
-        {PROGRESS[state.status]}
-      </Text>
-    </Row>
+    <Stack gap={8}>
+      <Row gap={8}>
+        <Icon icon={LockKeyhole} color="textMuted" size={16} />
+        <Text variant="caption" color="textMuted">
+          {PROGRESS[state.status]}
+        </Text>
+      </Row>
+      {state.status !== 'untouched' && <SetUpOffer />}
+    </Stack>
   );
 }

@@ -25,7 +25,15 @@ export function Shelves() {
   if (contents.data.frameworks.length === 0) return <FetchingCatalogue />;
 
   return (
-    <Stack gap={32} style={styles.shelves}>
+    <Stack gap={24}>
+      <List>
+        <ListRow
+          icon={Smartphone}
+          title="On this phone"
+          detail="Ready without a connection"
+          onPress={() => open({ isKept: true })}
+        />
+      </List>
       <Section title="By approach">
         {contents.data.frameworks.map(({ framework, moduleCount }) => (
           <FrameworkCard
@@ -49,20 +57,11 @@ export function Shelves() {
           ))}
         </Row>
       </Section>
-      <List>
-        <ListRow
-          icon={Smartphone}
-          title="On this phone"
-          detail="Ready without a connection"
-          onPress={() => open({ isKept: true })}
-        />
-      </List>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  shelves: { paddingTop: 12 },
   topic: {
     justifyContent: 'center',
     paddingHorizontal: 16,

@@ -11,7 +11,7 @@ import {
 } from '../../../../../test/support/library';
 import { onboardedPhone } from '../../../../../test/support/signedInPhone';
 import { findModuleOutline } from './browseQueries';
-import { findKeptModule, keepModule, removeModule } from './keptModules';
+import { findKeptModule, keepModule, removeModule, updateKeptModules } from './keptModules';
 
 /** At level 3, so that the Journey does not fetch it by itself. */
 function rest(url, changes) {
@@ -103,4 +103,15 @@ test('a withdrawn module leaves the phone', async () => {
   await catchUpOnLessons(phone);
 
   expect(await findKeptModule(phone.db, 'rest')).toBeNull();
+});
+
+test('a module published since the catalogue was read is fetched only once', async () => {
+  const phone = await onboardedPhone();
+  publishTo(phone, [rest()]);
+  await catchUpOnLessons(phone);
+  publishTo(phone, [rest(undefined, { version: 2 })]);
+  await download(phone);
+  await updateKeptModules(memberOf(phone), phone.files);
+
+  expect(phone.network.requests.filter(({ path }) => path.endsWith('/rest'))).toHaveLength(1);
 });

@@ -17,9 +17,15 @@ function write(db: Database, sql: string, params: string[]): Promise<void> {
 /** The words are stored first, so that a lesson opens while its recordings are on their way. */
 export async function keepModule(member: OpenedMember, files: Files, id: string): Promise<void> {
   const { db, api } = member;
+  const [listed] = await db.all<{ revision: string }>(
+    'SELECT revision FROM catalogue_modules WHERE id = ?',
+    [id],
+  );
   const module = await fetchModule(api, id);
+  // Otherwise a copy that is newer than the catalogue would look out of date, again and again.
+  const { revision } = listed ?? module;
   const body = JSON.stringify(module);
-  await write(db, 'REPLACE INTO kept_modules VALUES (?, ?, FALSE, ?)', [id, module.revision, body]);
+  await write(db, 'REPLACE INTO kept_modules VALUES (?, ?, FALSE, ?)', [id, revision, body]);
   await downloadRecordings(files, recordingsFolderOf(files, member.id, id), module);
   await write(db, 'UPDATE kept_modules SET is_whole = TRUE WHERE id = ?', [id]);
 }
