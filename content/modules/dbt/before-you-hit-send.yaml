@@ -18,7 +18,9 @@ lessons:
 
           The other kind of urgency lives in your body. Your thumbs are flying, you have stopped walking in the middle of the pavement, and it is unbearable that this person should go one more minute without knowing what you think. Ask what would go wrong in an hour, and the honest answer is often, ‘I might not want to send it any more.’
 
-          A strong emotion comes with a push to act, and the hurry is part of the push. Once, a letter had to be stamped and carried to the postbox, which gave your calmer judgement time to turn up. Now the gap is about a second. You have to put the delay back by hand, and the feeling of hurry can be your reminder to do it.
+          A strong emotion comes with a push to act, and the hurry is part of the push. Once, a letter had to be stamped and carried to the postbox, which gave your calmer judgement time to turn up. Now the gap is about a second.
+
+          You have to put the delay back by hand, and the feeling of hurry can be your reminder to do it.
       - type: text
         kind: example
         text: |
@@ -114,6 +116,10 @@ lessons:
         intro: Settle this now, so that you need not decide again every five minutes.
         ifPrompt: By what day and time would it be fair to ask again?
         thenPrompt: What single, neutral line will you send?
+      - type: text
+        kind: caution
+        text: |
+          Some people use days of silence to frighten or control. Getting better at waiting is no answer to that, and ‘When a relationship is harming you’ explains why.
   - id: before-you-hit-send-use-a-voice
     title: When the paragraphs start getting longer
     minutes: 4

@@ -115,7 +115,9 @@ lessons:
 
           Trouble with eating comes in every age, sex and size of body, and mostly it cannot be seen. Nearly everyone who has it believes that they are not bad enough to deserve help.
 
-          An app cannot say what is going on for you. But it is time to talk to someone if eating often feels out of your control, or if you hide it or try to cancel it out. The same is true if rules and fears about food are taking up much of your day. These problems seldom give way to more willpower, and there are talking treatments designed for them.
+          An app cannot say what is going on for you. But it is time to talk to someone if eating often feels out of your control, or if you hide it or try to cancel it out. The same is true if rules and fears about food are taking up much of your day.
+
+          These problems seldom give way to more willpower, and there are talking treatments designed for them.
       - type: text
         heading: Who to go to
         text: |

@@ -18,7 +18,9 @@ lessons:
 
           Most of us have a span for which we can be good company among relatives. It might be a weekend or ninety minutes. It says little about how much you love them, and it does not grow because you think it should.
 
-          If you arrive with no end in mind, you will have to choose one when you are already frayed and somebody is cutting you more cake. Then you tend to go only once something has happened, and your leaving becomes a comment on it. A time announced last week offends far less. It also changes the hours before it, since most things are easier to bear when you know how long is left.
+          If you arrive with no end in mind, you will have to choose one when you are already frayed and somebody is cutting you more cake. Then you tend to go only once something has happened, and your leaving becomes a comment on it.
+
+          A time announced last week offends far less. It also changes the hours before it, since most things are easier to bear when you know how long is left.
       - type: text
         heading: Say it as what you are giving
         text: |
@@ -151,3 +153,5 @@ lessons:
         kind: caution
         text: |
           A signal is for awkwardness. If you need someone beside you because a relative or partner frightens you, that takes a proper safety plan, and ‘When a relationship is harming you’ points to people who make them.
+
+          And if visits cost you weeks of dread beforehand, or leave you low long after, consider talking them over with a therapist.

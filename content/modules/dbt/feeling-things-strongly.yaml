@@ -100,6 +100,10 @@ lessons:
           - I’m more nervous about this than I expected
           - Mostly fine, and partly not
           - I’m not sure how I feel about that yet
+      - type: text
+        kind: caution
+        text: |
+          If you say ‘fine’ because someone punishes any other answer, do not practise on them. That situation is the subject of ‘When a relationship is harming you’.
   - id: feeling-things-strongly-looking-capable
     title: Nobody helps the one who seems to be managing
     minutes: 5

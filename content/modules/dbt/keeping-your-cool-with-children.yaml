@@ -115,7 +115,9 @@ lessons:
 
           Each night you resolve to be more patient tomorrow. But patience is the very thing that runs out at that hour. When trouble is this predictable, it is more effective to change the hour so that it needs less.
 
-          Begin by watching it once, like a visitor. Nomvula, who has three children and a bus to catch, would have said that the whole morning was chaos. On inspection it is fine until the television goes off. Then there are six shoes to find, in a narrow hall, while she is still making lunches and calling orders from the kitchen. She has had nothing to eat.
+          Begin by watching it once, like a visitor. Nomvula, who has three children and a bus to catch, would have said that the whole morning was chaos.
+
+          On inspection it is fine until the television goes off. Then there are six shoes to find, in a narrow hall, while she is still making lunches and calling orders from the kitchen. She has had nothing to eat.
       - type: text
         heading: Move things before you try to move people
         text: |

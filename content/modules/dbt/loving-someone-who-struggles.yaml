@@ -145,7 +145,9 @@ lessons:
       - type: text
         heading: A no has something in it
         text: |
-          It may be cost, shame, a bad experience or a belief that nothing would work. You will only be told if you ask in order to understand, and do not pounce on the reply. Norbert says that he can see why that would scare him. He offers to find out what the rules are, and asks if he may bring it up again in a few weeks. He gets a shrug.
+          It may be cost, shame, a bad experience or a belief that nothing would work. You will only be told if you ask in order to understand, and do not pounce on the reply.
+
+          Norbert says that he can see why that would scare him. He offers to find out what the rules are, and asks if he may bring it up again in a few weeks. He gets a shrug.
 
           An adult is allowed to refuse, even unwisely, and accepting that is painful. It leaves you free to go on being their brother or friend, instead of a campaign. People do sometimes go months later, and it is easier if going does not mean losing an argument.
 
@@ -175,7 +177,9 @@ lessons:
         text: |
           Often it is less clear than that. They talk of being a burden, or seem to be saying goodbye, or something in you has gone cold. Ask them, in plain words: ‘Are you thinking about suicide?’ Asking does not put the idea into a person’s head. Many are relieved that somebody can bear to say it.
 
-          If the answer is yes, thank them for telling you, and listen without arguing. Ask whether they have a plan, and whether they feel they might act on it soon. If so, or if you cannot tell, treat it as an emergency. Stay with them, or on the line, as long as you are safe yourself. Move anything dangerous out of reach if you safely can.
+          If the answer is yes, thank them for telling you, and listen without arguing. Ask whether they have a plan, and whether they feel they might act on it soon. If so, or if you cannot tell, treat it as an emergency.
+
+          Stay with them, or on the line, as long as you are safe yourself. Move anything dangerous out of reach if you safely can.
 
           If they have the thoughts with no intent to act now, they still need more than you. Ring a crisis line or their doctor together, today.
       - type: text

@@ -20,7 +20,9 @@ lessons:
 
           For the first hour, treat it as you would a trapped finger. Admit that it hurts, and get it out of the door. Enlarging the picture, seeing who has liked it and scrolling back for clues all shut the door on it again. They feel like finding out, but the answer is not in there.
 
-          When it happened to Noel, he had got as far as checking the date on a menu in the background. He put the phone in the bread bin and said aloud, ‘I’d have liked to be asked.’ Then he had a shower, and rang his grandmother about nothing in particular. It still ached at bedtime, though by then it was about one dinner and no longer about his whole life.
+          When it happened to Noel, he had got as far as checking the date on a menu in the background. He put the phone in the bread bin and said aloud, ‘I’d have liked to be asked.’ Then he had a shower, and rang his grandmother about nothing in particular.
+
+          It still ached at bedtime, though by then it was about one dinner and no longer about his whole life.
 
           The call did the most. Being left out of one group can make you feel that you belong nowhere, and a brush with anyone who is pleased to hear you corrects that. You need not mention what happened. A cat will do, or an old kind message read again.
       - type: exercise
@@ -41,7 +43,9 @@ lessons:
 
           Often there is a hope folded inside this, that they will come after you. The coldness is meant as a message, and the message is ‘Please show me that I matter.’
 
-          The trouble lies in how it reads from the other side. When the other parents go for coffee without her, Olga starts waiting at the far end of the school gate with her earphones in. They see a woman who wants to be left alone, and they politely leave her alone. By half term she really is outside the group, and she feels that she was right all along.
+          The trouble lies in how it reads from the other side. When the other parents go for coffee without her, Olga starts waiting at the far end of the school gate with her earphones in.
+
+          They see a woman who wants to be left alone, and they politely leave her alone. By half term she really is outside the group, and she feels that she was right all along.
       - type: text
         heading: Go by what you want in a month
         text: |
