@@ -107,6 +107,10 @@ lessons:
           ‘This time is different,’ he thinks. Then he recalls thinking that about his daughter, in those very words.
 
           His list does not prove that things will improve. Some of his surprises were bad ones, and some troubles have stayed. What it shows is that feeling certain has been no guide. That moves him from ‘never’ to ‘I don’t know’, and a person who does not know has some reason to answer the door.
+      - type: text
+        kind: caution
+        text: |
+          An empty page proves nothing, since low mood hides exactly these memories. If ‘never’ has you thinking about suicide, stop searching alone and use ‘Need help now’.
   - id: a-future-you-can-picture-near-event
     title: Picture as far as Thursday
     minutes: 6

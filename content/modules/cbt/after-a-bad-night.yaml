@@ -94,7 +94,9 @@ lessons:
 
           Cheryl was in bed for eight hours and awake for half of them, as she often is. Today’s heavy eyes are the best thing she has going for tonight. If she spends them at four in the afternoon, she is likely to be staring at the ceiling again.
 
-          So ask whether you lacked the chance to sleep, or had the chance and could not use it. In the second case, it usually pays to hold out. Safety overrules this. If you are fighting sleep and have anything risky to do, sleep first. Illness and pregnancy can be good reasons to nap as well.
+          So ask whether you lacked the chance to sleep, or had the chance and could not use it. In the second case, it usually pays to hold out.
+
+          Safety overrules this. Never drive or do anything risky while you are fighting sleep. Illness and pregnancy can be good reasons to nap as well. With bipolar disorder or epilepsy, lost sleep has risks of its own, so ask your clinician before you try holding out.
       - type: text
         heading: If you do lie down
         text: |

@@ -93,6 +93,8 @@ lessons:
         kind: caution
         text: |
           Clear the route of anything you could trip on, and do without candles or heaters that would be unsafe if you dozed. If you are unsteady, get dizzy on standing or take something that makes you drowsy, make your spot in the bed. Sit up against a pillow, with a shawl and your book in reach.
+
+          Time out of bed can mean less sleep, so get a clinician’s view first if you have epilepsy or bipolar disorder, or are pregnant. After a broken night, drive only if you are fully awake.
       - type: exercise
         kind: prompts
         title: Prepare for your guest

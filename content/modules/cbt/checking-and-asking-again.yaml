@@ -14,7 +14,7 @@ lessons:
     blocks:
       - type: text
         text: |
-          Start with a small experiment on a word. It takes half a minute, and it shows something about locks and taps that is hard to believe otherwise.
+          Start with a small experiment on a word. It takes half a minute, and it shows something about locks and taps that is hard to believe otherwise. Skip it and read on if you already feel driven to repeat words, or if things often seem unreal to you.
       - type: exercise
         kind: rate
         title: Wear out a word
@@ -69,7 +69,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Keep any checks that your job or your medical care requires. Practise only on the extra ones that anxiety has added, and choose something easier if the distress takes over your day.
+          Keep any checks that your job or your medical care requires. Keep them too if someone is a real threat to you, or if you often do leave things on. Practise only on the extra ones that anxiety has added, and choose something easier if the distress takes over your day.
   - id: checking-and-asking-again-shelf-life
     title: The shelf life of ‘I’m sure it’s fine’
     minutes: 5

@@ -52,7 +52,7 @@ lessons:
 
           A few nights a week, Deirdre has a whisky to help her drop off. A few nights a week, she wakes at three for no reason. When she marks both on the calendar, they turn out to be largely the same nights. Without the whisky she is slower to fall asleep, but three o’clock mostly goes by without her.
 
-          She had been judging the wine by the first half hour. Two other comforts are worth judging by the whole night.
+          She had been judging the whisky by the first half hour. Two other comforts are worth judging by the whole night.
       - type: text
         heading: The last smoke and the late plate
         text: |

@@ -164,4 +164,6 @@ lessons:
       - type: text
         kind: caution
         text: |
+          The plan outranks your mood, but your body can still overrule it. Call it off for pain, or if effort makes you crash in the days after.
+
           If a few weeks of small steps change nothing, or you cannot manage to eat or wash, it is time for help from a doctor or a therapist. If life starts to seem not worth living, please use ‘Need help now’.

@@ -69,6 +69,10 @@ lessons:
           It is also something you can arrange and repeat. Alexei uses a gentle dog whom he knows, with an owner who will not spring surprises. Every rung, including the top, should be something people safely do.
 
           The bottom one should be possible this week. If it is not, add another below, even if that is a video with the sound off. You do not need to believe in the top one yet. You are looking at it from the ground, and the scores tend to change as you climb.
+      - type: text
+        kind: caution
+        text: |
+          A fear left by an attack or another terrifying event needs a ladder built with a therapist. So does one that makes you faint, or that centres on eating.
       - type: exercise
         kind: steps
         title: Your ladder
@@ -81,21 +85,21 @@ lessons:
     blocks:
       - type: text
         text: |
-          ‘It was no good. I stood on that footbridge for ten minutes, and I was a seven the whole time.’
+          ‘It was no good. I stood in the middle of that market for ten minutes, and I was a seven the whole time.’
 
           ‘What did you think would happen if you stayed so long?’
 
-          ‘That my legs would give way and I’d have to be helped off.’
+          ‘That my legs would give way and I’d have to be carried out.’
 
           ‘And did they?’
 
           ‘They shook.’
 
-          ‘How did you get off?’
+          ‘How did you get home?’
 
           ‘I walked.’
 
-          This person went to the bridge to feel calm, and so came home a failure. Had they gone to find out about their legs, they would have come home with news. Ten minutes of strong fear did not make them fall down.
+          This person went to the market to feel calm, and so came home a failure. Had they gone to find out about their legs, they would have come home with news. Ten minutes of strong fear did not make them fall down.
 
           Fear often does ease while you stay. But how far it drops on the day turns out to be a poor guide to progress. What seems to matter more is the gap between what you expected and what took place. The feeling tends to catch up over later visits.
 
@@ -107,7 +111,9 @@ lessons:
 
           While you are there, keep your eyes open and take the place in. Getting through it with your mind elsewhere is a lot like not going. Leave when you said you would, whatever the fear is doing.
 
-          You remain free to go sooner. If you are too overwhelmed to notice anything, or feel unwell in a way that is new, stop. Pick an easier step another day, perhaps the first few metres of the bridge. This is only ever for things that are safe and that you have chosen.
+          You remain free to go sooner. If you are too overwhelmed to notice anything, or feel unwell in a way that is new, stop. Pick an easier step another day, perhaps the stall nearest the street.
+
+          This is only ever for safe things that you have chosen. If you do faint or fall, have heart or lung trouble, or are pregnant, talk the step over with a doctor first.
       - type: exercise
         kind: record
         title: Before and after one step
@@ -140,7 +146,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Real protection stays. That includes inhalers, allergy pens, walking aids, seat belts and anything that helps with a disability or sensory need. Any question about medicine is one for your prescriber.
+          Real protection stays. That includes inhalers, allergy pens, walking aids, seat belts and anything that helps with a disability or sensory need. Any question about medicine is one for your prescriber. If your prop is alcohol and you drink most days, see a doctor before going without, since stopping suddenly can be dangerous.
       - type: exercise
         kind: choose
         title: What gets the credit?

@@ -39,6 +39,8 @@ lessons:
 
           Some people really are stared at, for their skin, their clothes or a disability. That is unfair and tiring. If it happens to you, it makes sense that you learned to keep watch. You might still want a rest from it among people who are safe.
 
+          Feeling watched when you are alone, or followed wherever you go, is a different trouble and a frightening one. Tell a doctor about it soon.
+
           For today, try to catch the screen switching on, once. A ‘thank you’ at a till is long enough. If you will see nobody, use your last phone call.
       - type: exercise
         kind: choose

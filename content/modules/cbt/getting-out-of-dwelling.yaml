@@ -49,7 +49,7 @@ lessons:
     blocks:
       - type: text
         text: |
-          Benicio would have said that he broods about the family business all the time, because it is so important. For three days he makes a mark on his hand whenever he catches himself, and notes where he is.
+          Benicio would have said that he broods about the family business all the time, because it is so important. For three days he keeps an old receipt in his pocket, and notes on it where he is whenever he catches himself.
 
           It is not all the time. It is in the shower, at one particular set of traffic lights, and above all while washing up. He can be perfectly cheerful through dinner. Then he runs the hot tap, faces the dark window, and is back in the quarrel with his brother.
 

@@ -30,6 +30,8 @@ lessons:
 
           At three in the morning, almost nothing passes that check. Even a real problem has no handle until the offices open. If that is when you are reading, write one line for the morning and leave the rest of this.
 
+          Danger is always current, whatever the hour. Chest pain or severe breathlessness needs emergency help. For thoughts of suicide, or fear of someone at home, open ‘Need help now’.
+
           Calling something a what-if does not make it silly, or make it go away. It tells you that no work is being neglected if you turn to something else.
       - type: exercise
         kind: record
@@ -109,7 +111,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          This does not suit everyone. Drop it if several tries leave you more wound up, and do not use it for frightening memories. When worry has filled most days for months, or is costing you sleep and work, ask a doctor or a therapist for help with it.
+          This does not suit everyone. Drop it if several tries leave you more wound up. Do not use it for frightening memories, or for thoughts that you feel forced to check or undo. When worry has filled most days for months, or is costing you sleep and work, ask a doctor or a therapist for help with it.
   - id: giving-worry-a-time-looking-back
     title: Whatever happened to last month’s worries?
     minutes: 5

@@ -103,9 +103,11 @@ lessons:
         text: |
           You need not tell yourself the day will be good. You do not know that either. ‘Too early to say’ is all that the facts support, and saying it once is a start even if you do nothing more.
 
-          The same goes for larger verdicts, on your job, your marriage or your life. Dawn is fond of those, and they can be given a later hearing too.
+          The same goes for larger verdicts, on your job or how you have turned out. Dawn is fond of those, and they can be given a later hearing too.
 
-          If you wake at other hours, make it four or five hours after rising. If your own low point is the evening, turn the rule round. One thing should never be left until noon, and that is feeling unsafe with yourself. ‘Need help now’ is there at any hour.
+          If you wake at other hours, make it four or five hours after rising. If your own low point is the evening, turn the rule round.
+
+          Some things must never be left until noon. If you wake thinking of suicide or self-harm, or you are in danger, ‘Need help now’ is there at any hour.
       - type: exercise
         kind: plan
         title: Adjourn the case
@@ -148,4 +150,6 @@ lessons:
       - type: text
         kind: caution
         text: |
-          If you truly sleep very long hours for weeks, or are never refreshed, ask a doctor why. Some illnesses need the extra rest. Get advice before changing your hours if you are pregnant or have epilepsy or bipolar disorder, and do not drive while groggy.
+          If you truly sleep very long hours for weeks, or are never refreshed, ask a doctor why. Some illnesses need the extra rest, so trim nothing if effort leaves you worse for days. Tell the doctor, too, if you have dreaded most mornings for a fortnight.
+
+          Get advice before changing your hours if you are pregnant or have epilepsy or bipolar disorder, and do not drive while groggy.

@@ -77,7 +77,7 @@ lessons:
           - label: What happens next with that one
           - label: Anything that can only be waited for
   - id: landing-the-day-sofa-doze
-    title: Out cold on the sofa, wide awake in bed
+    title: Staying awake past the weather forecast
     minutes: 4
     blocks:
       - type: text
@@ -99,6 +99,10 @@ lessons:
           What works is moving the washing up. He now leaves it until the weather comes on, and afterwards sits on a dining chair to play patience. He misses the doze, which was the sweetest sleep he got. On most nights, though, he is off before midnight.
 
           If the nodding starts within half an hour or so of your bedtime, there is no need to fight it. Go to bed. And where illness means that you need to sleep in the evening, have the sleep.
+      - type: text
+        kind: caution
+        text: |
+          Giving up the doze may cost you some sleep at first. In pregnancy, or with bipolar disorder or epilepsy, ask your clinician before trying. If it leaves you drowsy next day, do not drive.
       - type: exercise
         kind: choose
         title: Get past the danger hour

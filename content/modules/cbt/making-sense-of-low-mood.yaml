@@ -105,7 +105,9 @@ lessons:
         text: |
           Either result would have been worth having. And you may never find the reason, which matters less than you would think. Much of what helps low mood works on what keeps it going now.
 
-          If you have been low most days for two weeks or more, that alone is grounds to see a doctor. Keep taking anything prescribed until you have talked it over. Where care is costly or slow to get, a nurse or pharmacist may be a nearer first stop. Thoughts of ending your life should not wait for any appointment, so use ‘Need help now’.
+          If you have been low most days for two weeks or more, that alone is grounds to see a doctor. Ask before changing any medicine. If you drink heavily, ask before stopping that too, as a sudden stop can be dangerous.
+
+          Where care is costly or slow to get, a nurse or pharmacist may be a nearer first stop. Thoughts of ending your life should not wait for any appointment, so use ‘Need help now’.
       - type: exercise
         kind: record
         title: A card to read from

@@ -115,7 +115,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Keep to a stroll. Before adding hills, stairs or speed, ask a doctor if you are pregnant, prone to fainting, or have a heart condition, breathing trouble or an eating disorder.
+          Keep to a stroll. Before adding hills, stairs or speed, ask a doctor if you are pregnant, prone to fainting, or have a heart condition, breathing trouble or an eating disorder. If small efforts can lay you up a day or two later, add nothing, and read ‘Good days and crashes’.
   - id: moving-a-little-bad-memories
     title: Picked last, thirty years ago
     minutes: 5

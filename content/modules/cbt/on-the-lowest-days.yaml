@@ -36,6 +36,10 @@ lessons:
           When you reach the end, you have finished. You may find that you can do more, but the list must never demand it.
 
           If it has been many days since you washed, that is a common part of being this low. Doctors have seen it often, and you can go to one as you are.
+      - type: text
+        kind: caution
+        text: |
+          If today has brought thoughts of dying or of hurting yourself, the list can wait. Open ‘Need help now’ first.
       - type: exercise
         kind: steps
         title: Your floor
@@ -134,7 +138,7 @@ lessons:
         text: |
           Bjorn sends his brother ‘hey, how’s things’, and hopes that he will somehow guess. His brother sends a thumbs up. For an hour Bjorn takes this as proof that nobody cares.
 
-          Then he tries a line he saved in his phone months ago. ‘I’m having a really bad day and shouldn’t be on my own. Can you ring me? You don’t have to fix anything.’ The phone goes four minutes later. They talk mostly about a gearbox, and his brother comes over after work.
+          Then he tries a line he saved in his phone months ago. ‘I’m having a really bad day and shouldn’t be on my own. Can you ring me? You don’t have to fix anything.’ The phone goes four minutes later. His brother talks to him, mostly about a gearbox, all the way over on the bus.
 
           Hints are easy to miss. Say that it is bad, and name one thing the person can do. If there is no reply, they may be asleep or driving, so go on to the next name.
 

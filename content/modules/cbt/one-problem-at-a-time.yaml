@@ -114,6 +114,10 @@ lessons:
           Had she been judging as she went, the cross idea would never have reached the page.
 
           If your number stayed high, your options may truly all be poor. That happens, above all when money is short. It is still worth having them in a row, because some poor options are a good deal better than others.
+      - type: text
+        kind: caution
+        text: |
+          If you feel so trapped that dying or hurting yourself comes to mind as a way out, put the list down. Open ‘Need help now’ and let another person look at this with you.
   - id: one-problem-at-a-time-first-step
     title: Choosing the drawback you can live with
     minutes: 5

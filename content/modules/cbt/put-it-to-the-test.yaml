@@ -98,7 +98,9 @@ lessons:
         text: |
           Ask about them. ‘Do you think I’m a bad mother?’ can get only one reply, and you will throw it out as politeness. ‘Do you ever’ and ‘What would you think of someone who’ leave people free, and you need not reveal why you want to know.
 
-          Guess the answers first. Choose a mix of people, leaving out anyone who is cruel to you. Then ask once. Going back again and again for comfort is a different habit, which ‘Checking and asking again’ deals with.
+          Choose a mix of people. Leave out anyone who scares or controls you, and see ‘When a relationship is harming you’ if a name came to mind.
+
+          Guess the answers first, then ask once. Going back again and again for comfort is a different habit, which ‘Checking and asking again’ deals with.
 
           Be ready for one answer you dislike. People vary, and someone may hold exactly the view you feared. Your belief was that everyone does. One in five makes it that person’s opinion.
 

@@ -141,4 +141,4 @@ lessons:
       - type: text
         kind: caution
         text: |
-          See a doctor or a therapist if days off have stopped restoring you, or if you have come to need drink or drugs to wind down.
+          See a doctor or a therapist if days off have stopped restoring you, or if you have come to need drink or drugs to wind down. With heavy drinking, see the doctor before you stop, because quitting all at once can be dangerous.

@@ -94,6 +94,8 @@ lessons:
           It is also long and rather dull. Fair rules tend to be, since they have to fit real life. The old one was snappy because it left so much out.
 
           Do not expect the new wording to feel true yet. The old rule has had years of practice. A draft that you half believe is ready to be tried.
+
+          A few rules should stay rigid. If yours keeps you off drink or drugs, or holds you to a treatment plan, leave it whole and pick another.
       - type: exercise
         kind: rate
         title: Redraft one of yours
@@ -135,4 +137,6 @@ lessons:
       - type: text
         kind: caution
         text: |
-          If a rule protects you from someone’s temper or control, do not test it on them. See ‘When a relationship is harming you’. And if the smallest bend brings panic or lasting self-hatred, this work is better done with a therapist.
+          If a rule protects you from someone’s temper or control, do not test it on them. See ‘When a relationship is harming you’. Take no day off from a rule that keeps you sober or well, either.
+
+          If the smallest bend brings panic or lasting self-hatred, this work is better done with a therapist.

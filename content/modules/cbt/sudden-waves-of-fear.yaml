@@ -22,7 +22,7 @@ lessons:
         text: |
           A rush of fear with a pounding heart is often panic. But heart rhythm problems, asthma, thyroid trouble and low blood sugar can feel much the same. So can hormone changes, some medicines, and coming off alcohol or drugs. Neither you nor an app can sort these out by feel.
 
-          So if you have had such waves and never been examined, book a doctor. Go promptly if they come with exertion, wake you from sleep or bring an uneven pulse. The same applies if you are pregnant or recently gave birth, or if heart trouble runs in your family.
+          So if you have had such waves and never been examined, book a doctor. Go promptly if they come with exertion, wake you from sleep or bring an uneven pulse. The same applies if you are pregnant or recently gave birth, or if heart trouble runs in your family. Shaking and sweating after cutting down on heavy drinking needs urgent medical care.
 
           Achieng nearly opens with ‘It’s probably only anxiety.’ She decides to describe it and let the doctor do the naming. ‘Four times since June, my heart has raced for about ten minutes while I was sitting still. My hands tingle and I feel terrified.’
 
@@ -88,7 +88,7 @@ lessons:
 
           The same shift makes you light-headed. Oddly, it can also make you feel short of air, so that you gulp more. It all rights itself as your breathing settles, which it will do without being managed.
 
-          Feeling faint in a panic seldom leads to fainting. A faint comes from a drop in blood pressure, and fear generally pushes it up. The main exception is at the sight of blood or needles.
+          Feeling faint in a panic seldom leads to fainting. A faint comes from a drop in blood pressure, and fear generally pushes it up. Some people do faint, for instance at the sight of blood, in pregnancy or with certain conditions. If that could be you, sit or lie down.
       - type: text
         heading: When nothing seems real
         text: |
@@ -186,4 +186,6 @@ lessons:
       - type: text
         kind: caution
         text: |
-          If you do not recover in your usual way, get medical advice at once. And when waves keep coming, or you have begun arranging your life around them, ask a doctor or a therapist about CBT for panic. It is worth going before the list of avoided places gets long.
+          Carry on only after the kind of wave a doctor has already checked. If you do not recover in your usual way, get medical advice at once. Chest pain or a real struggle for breath is an emergency.
+
+          When waves keep coming, or you have begun arranging your life around them, ask a doctor or a therapist about CBT for panic. It is worth going before the list of avoided places gets long.

@@ -20,7 +20,7 @@ lessons:
 
           All-or-nothing thinking sorts things into two boxes, such as success and failure, or coping and falling apart. Everyone does it when upset, since two boxes are quick. But the boxes are never the same size. The good one holds only the flawless, and the bad one takes everything else. Nearly all of real life lands in the bad one.
 
-          It also removes any reason to carry on. If twenty-three days out of twenty-four scores the same as none, you may as well have the rest.
+          It also removes any reason to carry on. If twenty-three days out of twenty-four scores the same as none, you may as well give up.
       - type: text
         heading: Put the ends in first
         text: |

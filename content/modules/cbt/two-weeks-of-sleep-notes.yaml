@@ -103,7 +103,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Do not push your bedtime later than usual, and go to bed when you are ill or nodding off. If you have bipolar disorder or epilepsy, or are pregnant, check with a clinician before altering your sleep times.
+          Do not push your bedtime later than usual, and go to bed when you are ill or nodding off. If you have bipolar disorder or epilepsy, or are pregnant, check with a clinician before altering your sleep times. Whenever you went to bed, do not drive on a day when you feel sleepy.
   - id: two-weeks-of-sleep-notes-one-change
     title: Give it seven nights before the verdict
     minutes: 5

@@ -34,7 +34,7 @@ lessons:
 
           Then resist totting up a winner. Tuesday still happened, and Bernice is still sorry. But ‘I’m failing him’ was built from three facts, and she now has eleven. Any conclusion should have to cover them all.
 
-          Start with a thought that hurts only moderately. If you find that you are only adding to the first list and sinking, stop, and try another day with someone beside you.
+          Start with a thought that hurts only moderately. If you find that you are only adding to the first list and sinking, stop, and try another day with someone beside you. Never collect evidence on whether you should be alive. That thought needs a person, and ‘Need help now’ shows how to reach one.
       - type: exercise
         kind: record
         title: Hear both sides

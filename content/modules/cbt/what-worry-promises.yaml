@@ -132,7 +132,7 @@ lessons:
         text: |
           Worry has real costs. It can spoil sleep, tighten muscles and take the pleasure out of things. Strain that goes on for years is one of many influences on health, and is a sound reason to get some help.
 
-          That is a slow matter, though, and tonight is no emergency. A bout of worry is ordinary thinking stuck on an unpleasant subject. It does not wind tighter until something snaps. Left alone, it tends to peter out, as all of your earlier ones have.
+          That is a slow matter, though, and one night of worrying will not decide it. A bout of worry is ordinary thinking stuck on an unpleasant subject. It does not wind tighter until something snaps. Left alone, it tends to peter out, as all of your earlier ones have.
 
           So when the second worry starts, you can afford to be unimpressed. Something like ‘I’m worrying again, how tiresome’ leaves you with only the car insurance. Even noticing the moment when the subject changes takes some of the force out of it.
       - type: exercise
@@ -144,4 +144,4 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Have any new physical symptom checked, without assuming that worry caused it. Chest pain calls for emergency help. And if you have felt unable to control worry on most days for months, tell a doctor or a therapist, including what you fear it is doing to you.
+          Have any new physical symptom checked, without assuming that worry caused it. Chest pain or severe breathlessness calls for emergency help. And if you have felt unable to control worry on most days for months, tell a doctor or a therapist, including what you fear it is doing to you.

@@ -107,7 +107,9 @@ lessons:
 
           If you usually come off the phone a step higher, she is cleared. If you go in fine and come out flattened, time after time, the hunch has earned some attention.
 
-          Keep such trials to small things that are easy to undo. A chart is too thin a reason to leave a job or a person. And never stop or change a medicine because of one. Show the pattern to whoever prescribed it.
+          Keep such trials to small things that are easy to undo. Never stop or change a medicine because of a chart. Show the pattern to whoever prescribed it.
+
+          With someone who frightens or controls you, run no trial. You need no figures to take that seriously, and ‘When a relationship is harming you’ is the place to start.
   - id: what-your-mood-log-says-easing-off
     title: Digging up the seed to see how it’s doing
     minutes: 4

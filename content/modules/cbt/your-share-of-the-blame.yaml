@@ -64,7 +64,7 @@ lessons:
 
           Try supposing that it had all worked out. Would you now look back on the same choice as foolish? If you would call it sensible, or even brave, then what you are blaming yourself for is the ending.
 
-          Sometimes there was a plain warning and you waved it off. That gives you one particular thing to check in future, which is a good deal less than being unable to trust yourself.
+          Sometimes there was a plain warning and you waved it off. That gives you one particular thing to check in future, which is a good deal less than being unable to trust yourself. But if you trusted someone who went on to abuse you, no missed sign makes that your fault.
 
           Choose a regret of moderate size, and set this aside if it starts to flood you. The pocket version is to add ‘knowing what I know now’ whenever you say ‘I should have’.
       - type: exercise

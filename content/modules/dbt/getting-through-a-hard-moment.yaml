@@ -63,6 +63,10 @@ lessons:
           Diego stands holding his apron strings. Then he goes and counts tins in the store for ten minutes. He comes out as angry as he went in, with a job, and with the rota still to be taken up tomorrow. That is a complete success for this skill.
 
           Stopping has to be drilled on small things if it is to be there for big ones. Once today, as your hand goes towards your phone, freeze it for a count of three. And if you ever find that you are already mid-shout, you can stop there. Half a speech is less to clear up than a whole one.
+      - type: text
+        kind: caution
+        text: |
+          When the urge is to hurt yourself or another person, or to end your life, a pause is too little. Spend it opening ‘Need help now’.
       - type: exercise
         kind: record
         title: Your usual second problem
@@ -153,6 +157,8 @@ lessons:
         kind: caution
         text: |
           Keep it gentle, and ask a clinician before anything brisk, if you have heart or breathing trouble, tend to faint or are pregnant. The same goes for an eating disorder, or if exercise can become a compulsion for you. Never go on through pain, or past the point that brings a crash.
+
+          If you are thinking of suicide or self-harm, do not set off alone. Stay somewhere safe and reach a person through ‘Need help now’.
   - id: getting-through-a-hard-moment-cool-cloth
     title: What a damp flannel can do
     minutes: 4
@@ -185,4 +191,4 @@ lessons:
         thenPrompt: What will you use, and what plain thing will you do directly after?
       - type: text
         text: |
-          When moments like this come most days, or take hours to pass, ask a doctor or a therapist for support. Skills like these are also taught in person, with someone to help you practise.
+          When moments like this come most days, or take hours to pass, ask a doctor or a therapist for support. Skills like these are also taught in person, with someone to help you practise. A cloth is no answer to thoughts of suicide or self-harm, so take those to ‘Need help now’.

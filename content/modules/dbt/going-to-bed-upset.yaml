@@ -157,4 +157,4 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Going to bed in distress on most nights for a fortnight is more than a counting practice should be asked to carry. Tell a doctor or a therapist what your evenings are like.
+          Going to bed in distress on most nights for a fortnight is more than a counting practice should be asked to carry. Tell a doctor or a therapist what your evenings are like. If you are lying there thinking of suicide or self-harm, leave the numbers and open ‘Need help now’.

@@ -148,6 +148,8 @@ lessons:
       - type: text
         kind: caution
         text: |
-          An urge to get away from danger needs no waiting time. Go. If the urge is to harm yourself or end your life, use ‘Need help now’ straight away.
+          An urge to get away from danger needs no waiting time. Go.
+
+          Never use these checks on a thought of ending your life or harming yourself. Such a thought can feel calm and last for months, and that does not make it wise. Use ‘Need help now’ straight away.
 
           Talk to a doctor or a therapist if sudden decisions keep costing you money, work or people. Make it soon if they come with racing thoughts and little need for sleep.

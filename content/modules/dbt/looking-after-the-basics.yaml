@@ -62,6 +62,10 @@ lessons:
           There is no call to watch yourself all day. Ask about last night only when a reaction surprises you.
 
           If your nights are short because you are squeezing them, what you learn may be a reason to guard them. If you are trying to sleep and cannot, please do not add this to the pressure. ‘How sleep works’ is the place to start, and tired days can be handled in the meantime.
+      - type: text
+        kind: caution
+        text: |
+          If short nights leave you buzzing with ideas and not tired at all, ring a doctor that day. If they leave you sleepy, make not driving your first allowance.
       - type: exercise
         kind: prompts
         title: A sketch of you, under-slept
@@ -101,7 +105,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Follow any eating plan that a clinician has given you. If food brings fear, guilt or a sense of losing control, leave this exercise out and speak to a doctor.
+          Follow any eating plan that a clinician has given you. If food brings fear, guilt or a sense of losing control, leave this exercise out and speak to a doctor. See one as well about shakiness that keeps returning, or a bleakness that meals do not touch.
   - id: looking-after-the-basics-ignored-ache
     title: Chewing on the other side
     minutes: 5

@@ -18,7 +18,7 @@ lessons:
 
           That is what names are for. They let the mind close the case and move on. Most of the day this saves time, but it means that you deal largely in labels, and a label brings along everything you already believe about the thing.
 
-          Observing is the skill of staying with the raw material a little longer. It is the first thing taught in DBT’s version of mindfulness, because every other skill depends on noticing what is there.
+          Observing is the skill of staying with the raw material a little longer. It comes early in DBT’s version of mindfulness, because every other skill depends on noticing what is there.
       - type: text
         kind: example
         text: |
@@ -106,6 +106,10 @@ lessons:
           A description makes no attempt to look on the bright side. ‘I’m sure they loved it’ would be as much of an addition. And when something bad has happened, plain words will show it clearly: ‘He called me an idiot in front of two customers.’
 
           You will go on making guesses about people, as everyone must, and many will be right. The skill lies in knowing which parts are guesses. For an easy start, try it on a stranger in a photograph or a television with the sound off.
+      - type: text
+        kind: caution
+        text: |
+          If you have learned that a certain look comes before someone hurts or punishes you, trust what you have learned. You need no proof to get safe. ‘When a relationship is harming you’ can help.
       - type: exercise
         kind: record
         title: Tell it twice

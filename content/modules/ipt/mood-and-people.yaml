@@ -74,6 +74,8 @@ lessons:
           None of this is your fault, and acting cheerful would use strength you do not have. It is cheaper to supply a caption. Piotr writes, ‘I’ve been flat lately and it makes me go quiet. I was glad to be asked.’ His friend sends back a heart and not much else. But she invites him to the next thing.
 
           A caption need not reveal anything private. ‘Slow at replying, still pleased to hear from you’ does the job. Keep it for people who have been decent to you, since you owe nobody an account of your mood.
+
+          If you go quiet around someone because they scare or control you, there is no misunderstanding to clear up. Send no caption, and see ‘When a relationship is harming you’.
       - type: exercise
         kind: prompts
         title: Add a caption

@@ -18,7 +18,7 @@ lessons:
 
           Sorting people by closeness is how interpersonal therapy takes stock of a life. It is worth doing on paper because a low mood deals in totals, such as ‘nobody’ and ‘everyone’. Names are more exact.
 
-          Place people where they really are. A parent may belong in the street, and someone you know only through an online game may be in the kitchen. Close does not have to mean easy, either. The person you argue with most could be nearest of all. No one will see where you put them.
+          Place people where they really are. A parent may belong in the street, and someone you know only through an online game may be in the kitchen. Close does not have to mean easy, either. The person you argue with most could be nearest of all. You need never tell them where you put them.
       - type: exercise
         kind: record
         title: Who stands where
@@ -59,7 +59,7 @@ lessons:
           She sees that he gives a good deal, in a currency she had not been counting. She also finds that she still wishes he would ask how she is. And she notices that she has never once told him unprompted.
       - type: text
         text: |
-          All three of her findings can stand together. Seeing what someone does give need not talk you out of what you miss.
+          All three of her findings can stand together. Seeing what someone does give need not talk you out of what you miss. And being watched, threatened or controlled is never a gift, even when it is called love. For that, go to ‘When a relationship is harming you’.
 
           You may dislike the idea of keeping score with a person you love. The two sides do not have to match, and with a child or someone very ill they never will. The point is to know what this tie feeds in you and what it draws on. Then a vague tiredness after each visit becomes something you can put into words.
 

@@ -128,6 +128,8 @@ lessons:
 
           There is no code book here. Anger is not always fear in disguise, and it can be maddening to be told so when you have been wronged. Often the feeling on top is the true one. Only you can check, by asking what was there in the very first instant.
 
+          Whatever lies under someone else’s rage, it gives them no right to frighten you. If you live with that, turn to ‘When a relationship is harming you’.
+
           Next morning Tariq says, to the toaster more than to her, ‘I was frightened.’ She says, ‘You could have said that.’ She is still grounded.
       - type: exercise
         kind: prompts
