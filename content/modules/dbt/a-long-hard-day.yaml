@@ -112,7 +112,9 @@ lessons:
 
           If you pray, notice how different prayers leave you. Going round and round on ‘Why me?’ may wind you tighter. Asking for strength for the next hour, or for company in it, may sit differently. If religion has hurt you, leave it out entirely. A football chant has got people through a great deal.
 
-          Do not wait to be moved. On the worst days the words may feel like dry biscuit, and people who have prayed all their lives report the same. They say them anyway, and tie them to something that keeps coming round, like washing their hands or climbing the stairs.
+          Do not wait to be moved. On the worst days the words may feel like dry biscuit, and people who have prayed all their lives report the same. They say them anyway, in whatever pause the day offers, such as waiting for a kettle.
+
+          The words are there for company. If you feel you must repeat them, or get them exactly right, to stop something bad happening, leave this practice and mention that to a doctor.
 
           Say yours once today, at the speed you would use for a child.
   - id: a-long-hard-day-short-holiday

@@ -111,6 +111,10 @@ lessons:
         intro: Take something you have been failing to come to terms with, though not the rawest. Even striking out a single word changes a sentence.
         question: Write it as it sounds in your head. Then write it without the forecast. Then write it without the verdict as well.
         hint: One draft to a box. Stop sooner if it starts to overwhelm you.
+      - type: text
+        kind: caution
+        text: |
+          If the forecast says that there is no point in going on living, it needs more than a pencil through it. Let someone else hear it today. ‘Need help now’ shows who you can tell.
   - id: accepting-what-is-small-things
     title: Rain is good to practise on
     minutes: 4

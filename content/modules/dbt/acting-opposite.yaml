@@ -62,7 +62,7 @@ lessons:
 
           There is no need to leap to the far extreme. The reverse of hiding is being seen a bit, and a party would be overdoing it. He goes for the milk at four in the afternoon. He says, ‘Oh, not so bad,’ and hears about her knee. It takes six minutes, and it is the first thing in a fortnight to leave him slightly lighter.
 
-          For someone who cannot get out, the same move might be a voice message in place of a text, or a blind raised halfway.
+          For someone who cannot get out, the same move might be a voice message in place of a text, or a blind raised halfway. And if you have an illness in which effort brings a crash, ‘Don’t move’ may be your body speaking. That order is one to obey.
       - type: exercise
         kind: prompts
         title: Get the order exactly
@@ -183,4 +183,6 @@ lessons:
       - type: text
         kind: caution
         text: |
-          An urge to hurt yourself or to die is never one to follow. Go to ‘Need help now’. If past events have left you unable to tell safe from unsafe, work on that with a therapist before you go against any big fear.
+          An urge to hurt yourself or to die is never one to follow. Go to ‘Need help now’. Urges to go without food, or to check and wash again and again, can also pose as good instinct. Take those to a doctor.
+
+          If past events have left you unable to tell safe from unsafe, work on that with a therapist before you go against any big fear.

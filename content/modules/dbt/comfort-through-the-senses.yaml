@@ -178,3 +178,7 @@ lessons:
           - label: Something to hold
           - label: Something to smell, taste, see or hear
           - label: What the card will say
+      - type: text
+        kind: caution
+        text: |
+          A kit has its limits. If your bad nights ever bring thoughts of harming yourself, look at ‘Need help now’ today, and make it the first line on the card.

@@ -130,7 +130,7 @@ lessons:
 
           When you dread something, the future seems to stop there, and so the plans stop too. But a body that has been keyed up for days does not stand down because a door has shut behind you.
 
-          You may be jittery, tearful, giddy or suddenly empty. The self-control you were using is spent, and the reason for it has gone. This can happen even when things went well.
+          You may be jittery, tearful, giddy or suddenly empty. You have been holding yourself together, and the reason for doing so has gone. This can happen even when things went well.
       - type: text
         heading: Furnish the next hour
         text: |

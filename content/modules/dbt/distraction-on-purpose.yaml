@@ -28,7 +28,7 @@ lessons:
 
           So when a distraction fails, adjust it before you give up. If you can worry and do it at once, add a rule or speed up. If you keep getting stuck, drop a level.
 
-          All this is for times when the problem cannot be worked on yet, or you are too stirred up to work on it well. It gets you across a stretch of time, and that is all it has to do.
+          All this is for times when the problem cannot be worked on yet, or you are too stirred up to work on it well. It gets you across a stretch of time, and that is all it has to do. Thoughts of suicide or self-harm need a person more than a puzzle, and ‘Need help now’ will show you how to reach one.
       - type: exercise
         kind: rate
         title: Find your level
@@ -36,7 +36,7 @@ lessons:
         question: How much of your mind is it taking up?
         low: A corner
         high: All of it
-        task: For two minutes, name foods so that each begins with the last letter of the one before. Bread, date, egg. If that leaves room to worry, take turns between foods and places. If it is too hard, name any foods at all, quickly.
+        task: For two minutes, name animals so that each begins with the last letter of the one before. Cat, toad, donkey. If that leaves room to worry, take turns between animals and places. If it is too hard, name any animals at all, quickly.
   - id: distraction-on-purpose-other-way
     title: Three songs away from where you are
     minutes: 5

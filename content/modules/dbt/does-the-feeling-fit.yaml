@@ -102,9 +102,13 @@ lessons:
       - type: exercise
         kind: steps
         title: The rest of the film
-        intro: Think of something a fair feeling is pressing you to do. When you reach the last box, see whether you want to be there.
+        intro: Think of some everyday thing that a fair feeling is pressing you to do, like sending a sharp reply. When you reach the last box, see whether you want to be there.
         question: If you did it, what would happen first, and then what, and then what?
         hint: Put the exact act in the first box. Carry on at least as far as tomorrow.
+      - type: text
+        kind: caution
+        text: |
+          Two proposals should skip this test. When fear tells you to get away from danger, go. When any feeling proposes hurting yourself or someone else, do not play that film. Open ‘Need help now’.
   - id: does-the-feeling-fit-four-choices
     title: Four things to do about a barking dog
     minutes: 5
@@ -140,3 +144,7 @@ lessons:
           Esme is a soother, with three kinds of earplug. She puts a friendly note through the door. The owner finds a walker for two days of the week, which leaves five for the other methods.
 
           When feelings run too high for any of these on most days, and it has been that way for a month, bring it to a doctor or a therapist.
+      - type: text
+        kind: caution
+        text: |
+          Being afraid of someone in your life is no barking dog. It should not be soothed away or left to pass, and a friendly note may be unsafe. ‘When a relationship is harming you’ has other choices.

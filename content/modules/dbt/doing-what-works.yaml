@@ -39,6 +39,10 @@ lessons:
           - label: How it does work, going by the last five times
           - label: What I want out of it
           - label: What a newcomer would do, knowing only the second line
+      - type: text
+        kind: caution
+        text: |
+          A bus can be planned around. A person who scares or controls you will keep moving the timetable, and it is not your job to adjust better. ‘When a relationship is harming you’ is the guide for that.
   - id: doing-what-works-bureaucracy
     title: Your call is number fourteen in the queue
     minutes: 6
@@ -140,7 +144,9 @@ lessons:
 
           You can also look for a cheaper guard. He settles on wearing the aids at his dominoes club first, on a day he picks, telling no one. Whether he will wear them at home is still open.
 
-          Sometimes you will find that the danger is real and refusing is your best protection. Then you can keep your no, and know what it is for. If the question leads somewhere old and painful, put it down for today.
+          Sometimes you will find that the danger is real and refusing is your best protection. Then you can keep your no, and know what it is for. Where the danger is a person who bullies you into things, ‘When a relationship is harming you’ will be more use than this lesson.
+
+          If the question leads somewhere old and painful, put it down for today.
       - type: exercise
         kind: prompts
         title: Ask the guard
@@ -193,4 +199,6 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Never use this to make yourself put up with being mistreated. And if standoffs keep costing you jobs, care or people you love, that pattern is worth taking to a therapist.
+          Never use this to make yourself put up with being mistreated. A body that clenches around one person may have good cause, and ‘When a relationship is harming you’ takes that seriously.
+
+          If standoffs keep costing you jobs, care or people you love, that pattern is worth taking to a therapist.

@@ -63,7 +63,7 @@ lessons:
 
           Then stop, and let her answer. She may want to tell you about it at more length than you would like. Hearing that out is the second half of the apology.
 
-          If you cannot yet say it without the ‘but’, write both halves down here and wait a day.
+          If you cannot yet say it without the ‘but’, write both halves down here and wait a day. And if they have asked not to hear from you, leaving them in peace is the apology.
       - type: exercise
         kind: record
         title: A clean draft

@@ -116,6 +116,10 @@ lessons:
           - What did they say, and what did you notice?
           - What are two different things they might have been feeling?
           - How could you offer one of those so that it would be easy to wave away?
+      - type: text
+        kind: caution
+        text: |
+          There is one time to drop the mild words and not settle for ‘fine’. If you fear that someone is thinking of suicide, ask them plainly. Asking does not put the idea there. ‘Need help now’ can be used on their behalf.
   - id: helping-someone-feel-heard-makes-sense
     title: No wonder, after the week you’ve had
     minutes: 5

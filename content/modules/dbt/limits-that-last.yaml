@@ -108,6 +108,8 @@ lessons:
         kind: caution
         text: |
           Pushing here means nagging and sulks. Threats, violence and control are never something you trained into a person, and they are not to be waited out. Give way if that keeps you safe, and read ‘When a relationship is harming you’.
+
+          Nor should talk of suicide ever be ignored as one more push. Get them help through ‘Need help now’.
   - id: limits-that-last-stretching
     title: The sofa is yours until the ninth
     minutes: 5
@@ -156,6 +158,8 @@ lessons:
           However much you believe in limits, being handed one hurts. It comes with the news that something you did gladly has been a strain, perhaps for some time. It is natural to hear ‘less of this’ as ‘less of you’.
 
           Yet think what it takes to say such a thing. Her daughter has probably rehearsed it for weeks. People who are done with us seldom go to that trouble. They get busy and fade. Someone who tells you their limit is usually trying to find a way to keep you.
+
+          A request for no contact at all is different. Look for no hidden hope in it, and take them at their word.
       - type: exercise
         kind: choose
         title: Your first impulse

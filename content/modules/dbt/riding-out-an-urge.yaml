@@ -52,7 +52,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          This is for ordinary habits. Hunger is a need, so eat. If the urge is to harm yourself, do not sit and watch it. Open ‘Need help now’.
+          This is for ordinary habits. Hunger is a need, so eat. A heavy drinker should get a doctor’s advice before sitting out cravings, as a sudden stop can be dangerous. If the urge is to harm yourself, do not sit and watch it. Open ‘Need help now’.
   - id: riding-out-an-urge-four-corners
     title: An urge only quotes tonight’s prices
     minutes: 5
@@ -91,6 +91,10 @@ lessons:
           - label: Resisting, in the first ten minutes
             hint: Include what is horrible about it
           - label: Resisting, the next day or month
+      - type: text
+        kind: caution
+        text: |
+          Some things should not be priced up alone. Starving, making yourself sick, drugs and heavy drinking all belong with a doctor, who also needs to guide any stopping. If the urge is to hurt yourself, write no list of its good points. Go to ‘Need help now’.
   - id: riding-out-an-urge-delay
     title: Ask me again at twenty past
     minutes: 4
@@ -158,5 +162,5 @@ lessons:
           - Have breakfast food at night
           - Sleep with my head at the wrong end
           - Sing rude words to a respectable tune
-          - Draw on my own arm with a felt pen
+          - Give someone in the newspaper a moustache
           - Pull a face behind a closed door, and leave it at that

@@ -144,7 +144,7 @@ lessons:
       - type: exercise
         kind: choose
         title: Stop the clock early
-        intro: Think of something you keep doing and regretting. Look only at the moment straight after, before the regret arrived.
+        intro: Think of an everyday thing you keep doing and regretting, like snapping or putting off a call. Look only at the moment straight after, before the regret arrived.
         question: What did it get you?
         options:
           - A feeling eased or went numb
@@ -160,6 +160,10 @@ lessons:
           Finding a payoff does not mean that you planned it, or that you secretly want the trouble. This kind of learning goes on without your say. The cost to other people is still real, and still yours to deal with.
 
           What you gain is a job description. Whatever you try in place of the habit will have to meet the same need, and fairly fast. For Gamal that might be, ‘This scares me. Can we do ten minutes and then stop?’
+      - type: text
+        kind: caution
+        text: |
+          If the thing you keep doing is hurting yourself, leave this exercise and turn to ‘Need help now’. Trouble with eating, drink or drugs is best traced with a doctor or a therapist.
   - id: tracing-the-chain-two-links
     title: One early exit and one late one
     minutes: 5

@@ -94,7 +94,9 @@ lessons:
 
           Greta finds hers, the doorway, and for now she tells nobody. She still wants the pan washed. She has at least stopped believing that she lives with a man who slams doors for no reason.
 
-          If your stories always end with you to blame, the search runs the other way. What you leave out is probably their part, or your own good reasons. And keep this for ordinary disputes. Nothing you could find would justify someone threatening or hurting you.
+          If your stories always end with you to blame, the search runs the other way. What you leave out is probably their part, or your own good reasons.
+
+          Keep this for ordinary disputes. No missing piece would justify someone threatening, controlling or hurting you. If that is your story, stop searching it for your share, and open ‘When a relationship is harming you’.
       - type: exercise
         kind: choose
         title: The part on the cutting-room floor
@@ -170,4 +172,4 @@ lessons:
       - type: text
         kind: caution
         text: |
-          If your view of yourself or others often flips from wonderful to worthless, a therapist can help you steady it. See a doctor if it has seemed for a fortnight or more that nothing can ever improve.
+          If your view of yourself or others often flips from wonderful to worthless, a therapist can help you steady it. See a doctor if it has seemed for a fortnight or more that nothing can ever improve. Should that turn into not wanting to be alive, do not wait out the fortnight. Use ‘Need help now’.

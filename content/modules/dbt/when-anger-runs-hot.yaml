@@ -35,7 +35,7 @@ lessons:
         hint: Mark your last good step. Working backwards from the top can be easier.
       - type: text
         text: |
-          If you can find only one sign, watch for that one today. Someone who knows you well could probably supply the rest, provided you can ask calmly and say nothing but thanks.
+          If you can find only one sign, watch for that one today. Someone who knows you well could probably supply the rest, provided you can ask calmly and say nothing but thanks. Do not put that question to anyone who is scared of your temper. Their fear is reason enough to see a doctor or a therapist now.
   - id: when-anger-runs-hot-time-out
     title: Leaving the room without storming out
     minutes: 5
