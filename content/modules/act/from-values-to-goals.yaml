@@ -140,4 +140,4 @@ lessons:
         text: |
           Now read it over and ask if you are prepared to have all that for the sake of this goal. If the honest answer is no, it is far better to learn it today. Trim the goal until the answer changes. You might only ride past the garden and look.
 
-          Keep an eye out, too, for obstacles that are not inner at all. Having no bus fare is a problem to be solved, and no amount of greeting will shift it.
+          Keep an eye out, too, for obstacles that are not inner at all. Having no bus fare is a problem to be solved, and no amount of greeting will shift it. The same goes for weariness that comes from an illness and gets worse after effort. That calls for rest and a different plan.

@@ -40,7 +40,7 @@ lessons:
             pause: 4
           - say: Think of something that is bothering you a little. Notice where in your body it shows most.
             pause: 15
-          - say: If you drew round it, what shape would you get? Is it near the skin, or further in?
+          - say: Think of something about the house that has roughly its shape. A spoon, a sponge, a dinner plate.
             pause: 15
           - say: Guess its weight. A coin, an egg, a bag of flour.
             pause: 12
@@ -69,7 +69,7 @@ lessons:
     blocks:
       - type: text
         text: |
-          Watch people caught in the rain. They hunch their shoulders and screw up their faces, and they get exactly as wet as anyone else. They also arrive with a stiff neck.
+          Go about all day with a blister, and by evening your calf and hip are aching too. Nothing is wrong with either. They have been working since breakfast to keep you off one sore patch, which is as sore as ever.
 
           We do the same around a feeling. There is the thing itself, perhaps a hollow of disappointment in the stomach. Then there is a ring of effort around it. The belly is held in, the jaw is shut, and the breath goes carefully so as not to touch the sore place.
 

@@ -22,7 +22,7 @@ lessons:
 
           ‘I don’t know. I sort of lie there.’
 
-          It is maddening, and it is the whole truth. People who sleep well have no technique. Those with the most knowledge and the best discipline are generally the ones awake at three.
+          It is maddening, and it is the whole truth. People who sleep well have no technique. It is often the ones awake at three who have the most knowledge and the best discipline.
 
           Almost everything else in life gives way to effort, so when sleep goes wrong, you apply yourself. But trying is a waking activity. It means holding a goal in mind, doing something about it and checking how you are getting on.
 
@@ -90,7 +90,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Prescribed medicine and equipment, such as a breathing machine, are no part of this. Keep using them, and take any questions to whoever prescribed them.
+          Prescribed medicine and equipment, such as a breathing machine, are no part of this. Keep using them, and take any questions to whoever prescribed them. A steady bedtime that helps you manage bipolar disorder or epilepsy is no charm either, so hold on to it.
   - id: not-trying-to-sleep-quiet-rest
     title: Awake, warm and lying down
     minutes: 6
@@ -191,6 +191,6 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Never drive or use dangerous machinery when you are drowsy. Those plans should change. So should any that would set off a crash, if you have an illness that works that way.
+          Never drive or use dangerous machinery when you are drowsy. Those plans should change. So should any that would set off a crash, if you have an illness that works that way. With bipolar disorder or epilepsy, or in pregnancy, guarding your sleep may be wise. Check with a clinician before taking back anything that means later nights.
 
           See a doctor if poor sleep has spoiled your days for a month or more. Go sooner if you snore loudly, gasp in the night or nod off without meaning to, or if you are barely sleeping and feel full of energy.

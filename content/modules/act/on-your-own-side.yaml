@@ -142,6 +142,10 @@ lessons:
         intro: Picture one person, anywhere, who has your trouble tonight. Give them a room to be in. A couple of lines is a letter, and you can break off if it cuts too deep.
         questions:
           - What would you like them to know, from someone who knows what it is like?
+      - type: text
+        kind: caution
+        text: |
+          Some thoughts need real company. If yours are of ending your life, open ‘Need help now’. Do the same if you feel close to hurting a baby, after laying them down somewhere safe. A new parent who feels low or frightened on most days should tell a doctor or midwife.
   - id: on-your-own-side-practical
     title: Change the bulb you have been living without
     minutes: 4

@@ -85,6 +85,10 @@ lessons:
           Then stop, because you have probably picked the wrong thought. This suits the pompous, repetitive sort. It does not suit grief, or fear about something serious that is really happening. Nobody needs to hear ‘I miss her’ from a cartoon duck.
 
           People who were often mocked may dislike comic voices altogether. Comedy is optional. Saying the thought at half speed, quite gently, makes the same point, and takes one breath or two.
+      - type: text
+        kind: caution
+        text: |
+          This game is for thoughts you know to be your own. If you hear voices that others do not, talk to a doctor before experimenting with them. A thought of suicide should never be restyled and left to play. It is what ‘Need help now’ is for.
   - id: playing-with-words-i-cant
     title: Disobeying yourself with one finger
     minutes: 4
@@ -130,7 +134,7 @@ lessons:
         text: |
           You may have met the advice to write a thought down and burn it. That can be satisfying. The trouble is that your mind has kept a copy, and when the thought returns it looks as if you have failed. The ceremony also agrees that these words were too dangerous to have around.
 
-          Carrying it rehearses something closer to real life. Old thoughts tend to stay. What can change is where you keep them. Held against your nose, a scrap of paper blocks out the whole street. Pushed away at arm’s length, it uses up an arm. In a pocket it leaves you both hands, and you have not had to agree with it.
+          Carrying it rehearses something closer to real life. Old thoughts tend to stay. What can change is their rank. After a day among receipts and door keys, the words have become one more thing you happen to have on you. You have not had to agree with them, any more than you agree with a bus ticket.
 
           Choose a thought that pinches a bit, and save the worst for another time. If someone might find the paper, write only the first letter of each word. A whole day is not required. You could take it as far as the kettle and back.
       - type: exercise

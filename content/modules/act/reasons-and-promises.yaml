@@ -31,7 +31,7 @@ lessons:
         text: |
           She was not lying, and ‘excuses’ would be too harsh a word. Monday really was busy. A reason can be perfectly true and still not be what decided the matter. Quite often a flinch comes first, and the reason is sent along afterwards to make it respectable.
 
-          Some reasons should change your plans, of course. A fever is one. A fair test is whether you would have accepted it in advance, when you made the promise.
+          Some reasons should change your plans, of course. Fever, pain and the first signs of a crash in a long illness always count. With others, a fair test is whether you would have accepted them in advance, when you made the promise.
 
           For the rest, it is useful to know that the supply will never run out. There is no day coming on which your mind has nothing against it.
       - type: exercise
@@ -58,6 +58,8 @@ lessons:
           A promise can be kept on those terms. ‘I haven’t proved that I should, and I’m ringing.’ The committee will go on meeting in the background, and may still be at it while he tells you about his gutters.
 
           This would be a poor way to decide on a loan or a house move. It is for small things that you already thought through, on a clearer day. If nothing new has come to light since then, the debate is a repeat.
+
+          Never use it to hold yourself to eating less, or to exercising when you are hurt or spent. There the voice that objects is the one looking after you.
       - type: exercise
         kind: rate
         title: Act with the vote still open

@@ -138,3 +138,7 @@ lessons:
           Sometimes it marks you down. You might get through a wedding in perfect calm by spending it in the car park, and the old system would call that a good day. The new one notices that you missed the wedding.
 
           When your list comes out thin, treat it as a guide to the next occasion. Pick one thing you would like to be able to put on it, such as having spoken to the bride. And the next time someone asks how it went, see if you can get one event into your answer ahead of the bulletin.
+      - type: text
+        kind: caution
+        text: |
+          Pain or a crash in the days after an outing does belong in the score, and is a reason to do less. And if dread or low mood has been shrinking your life for a month or more, give the full bulletin to a doctor or a therapist. They will want to hear it.

@@ -78,10 +78,15 @@ lessons:
           - label: A seam in the day where it could fit
             hint: Five minutes before you go indoors is a real portion
           - label: How I will be out of reach
+            hint: Anyone who depends on you needs to be in safe hands first
           - label: The feeling I will have to put up with
       - type: text
         text: |
           Some days have no seam in them anywhere. If all yours are like that, you are short of help, and it would be unjust to call it poor discipline. ‘Letting people help’ may be of more use than anything about bedtime.
+      - type: text
+        kind: caution
+        text: |
+          Perhaps the night is your only freedom because someone polices your days. Claiming time from that person could be risky, so begin with ‘When a relationship is harming you’.
   - id: staying-up-for-me-time-reluctance
     title: The three seconds after the episode ends
     minutes: 6
