@@ -80,7 +80,9 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Use a petty annoyance, never someone who abused you. Stop if you feel panicky, blank or close to lashing out. If your anger already tends to spill over, ‘When anger runs hot’ is the better module.
+          Use a petty annoyance, never someone who abused you. Stop if you feel panicky, blank or close to lashing out. Skip the audio if you have a heart condition. Pain or pressure in your chest is never part of the practice, and needs emergency help.
+
+          If your anger already tends to spill over, ‘When anger runs hot’ is the better module.
       - type: audio
         title: Letting it be warm
         script:

@@ -36,7 +36,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Numbness can also come with physical illness, lasting low mood or some medicines. A doctor can help you sort out which, so ask one before drawing conclusions or changing anything you take.
+          Numbness can also come with physical illness, lasting low mood or some medicines. A doctor can help you sort out which, so ask one before drawing conclusions or changing anything you take. If you are tempted to hurt yourself so as to feel something, please turn to ‘Need help now’.
   - id: feeling-nothing-much-went-blank
     title: You were there until the pudding
     minutes: 5
@@ -69,6 +69,10 @@ lessons:
       - type: text
         text: |
           Sometimes the answer is noise, hunger or three hours of company, and there is nothing more to read into it. Some days have no join. One you do find is only a guess until you have seen it happen a few times.
+      - type: text
+        kind: caution
+        text: |
+          Jiro could remember the whole lunch. If pieces of your day are missing altogether, or you often feel unreal, do not hunt through them by yourself. Describe it to a doctor or a therapist first.
   - id: feeling-nothing-much-borrowing
     title: Moved by a cartoon robot
     minutes: 6

@@ -30,18 +30,17 @@ lessons:
           The two also need different care. Sadness can be given time and a quiet place. Shutdown is seldom helped by sitting and peering into it, and does better with small doses of activity, as in ‘Doing comes first’. Along the way you might lightly wonder whether you lost anything around the time it began. There may be no such thing.
       - type: exercise
         kind: choose
-        title: Which kind of down?
-        intro: This is only a way of describing today, and you may well have some of each. Picking one line is plenty.
-        question: What is yours like at the moment?
+        title: Dressing for today’s weather
+        intro: Think which brother you are nearer to today. You may well have some of each. The first three would suit João, and the rest Isidro.
+        question: What might you give yourself in the next few hours?
         options:
-          - I could say what I am missing
-          - It comes and goes
-          - I feel softer afterwards
-          - I would like some company
-          - It is the same all day
-          - It is about everything and nothing
-          - It has turned against me
-          - I want everyone to go away
+          - Ten quiet minutes with what I am missing
+          - A look at something that reminds me of it
+          - A word with someone who remembers it too
+          - One small job with a clear end
+          - A wash and something to eat
+          - A few minutes at an open door or window
+          - Being near other people, with no need to talk
       - type: text
         kind: caution
         text: |
@@ -84,7 +83,7 @@ lessons:
 
           He is ashamed. It looks as though he cared more for the fish.
 
-          The mind does not seem to file losses by date or size. It keeps them together by how they feel, so that lifting one stirs the others. And whatever could not be felt at the time is kept in good condition.
+          The mind does not seem to file losses by date or size. It may keep them together by how they feel, so that lifting one stirs the others. Plenty of people are steady after a death and have nothing stored up. For some, though, a part that found no room at the time turns up later.
 
           There are reasons why a small loss makes a good way in. A great one puts you on guard, and usually comes with a lot to organise. Nobody thinks to defend themselves against a goldfish. It may also be that life is steadier now, and you can at last afford it.
 

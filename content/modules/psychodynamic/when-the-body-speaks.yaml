@@ -80,7 +80,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Stop if you go dizzy, sick or foggy. A list like this cannot tell you the cause of a symptom, so take anything unfamiliar, such as a racing or uneven heartbeat, to a doctor.
+          Stop if you go dizzy, sick or foggy. A list like this cannot tell you the cause of a symptom, so take anything unfamiliar, such as a racing or uneven heartbeat, to a doctor. Pain or pressure in the chest, or a struggle for breath, means calling emergency services.
   - id: when-the-body-speaks-few-words
     title: If your jaw had one line
     minutes: 6

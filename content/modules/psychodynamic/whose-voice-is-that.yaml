@@ -37,6 +37,10 @@ lessons:
           - label: Who or where it faintly recalls
             hint: ‘No idea’ is common. Leave it blank and keep an ear open.
           - label: What I think of the slip, in my own words
+      - type: text
+        kind: caution
+        text: |
+          ‘Voice’ here is a way of talking about your own thoughts. If you hear it as a sound, or feel that someone is putting thoughts into your head, do not go looking for who. Tell a doctor soon, as there is good help for that.
   - id: whose-voice-is-that-protecting
     title: Getting in first
     minutes: 6
@@ -70,6 +74,10 @@ lessons:
         intro: Write to your critic about one thing it always goes on about. The letter could be a single question, left for it to think over.
         questions:
           - What do you suppose it is afraid would happen to you, and what should it know about your life now?
+      - type: text
+        kind: caution
+        text: |
+          A critic that rations your food is no guardian, whatever it claims, and a doctor should know about it. Do not write to one that wants you hurt or dead. Open ‘Need help now’ instead.
   - id: whose-voice-is-that-wanted
     title: Rewind five seconds
     minutes: 5
