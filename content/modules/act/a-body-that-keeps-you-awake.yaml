@@ -16,7 +16,9 @@ lessons:
         text: |
           You try the left side, then the left side with a knee up. You fold the pillow and unfold it. Each new arrangement is lovely for about twenty seconds, and then the ache finds you again.
 
-          Those twenty seconds keep the search going. They suggest that the right position exists and you very nearly had it. But almost any change brings a moment’s relief, merely by being a change. And after each one you run a check to see if it has worked, which means going over your body looking for discomfort. You always find some, and the looking keeps you alert.
+          Those twenty seconds keep the search going. They suggest that the right position exists and you very nearly had it. But almost any change brings a moment’s relief, merely by being a change.
+
+          And after each one you run a check to see if it has worked, which means going over your body looking for discomfort. You always find some, and the looking keeps you alert.
 
           On certain nights there is no comfortable position. There are only several fairly uncomfortable ones, in any of which a person might eventually drift off.
       - type: text

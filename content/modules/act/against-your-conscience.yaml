@@ -54,7 +54,9 @@ lessons:
 
           Taking all of it has a hidden appeal. If it was your fault, then by being quicker or cleverer you could stop it happening again. That can be easier to bear than knowing it will happen again on Monday, whatever you do.
 
-          The opposite story, that it is all the system, has a cost as well. If nothing is up to you, then you are a part in a machine, and there is no point in your being decent. Most people swing between the two. It is steadier to tell it with both in: what was settled before you arrived, and what you did with the options left.
+          The opposite story, that it is all the system, has a cost as well. If nothing is up to you, then you are a part in a machine, and there is no point in your being decent.
+
+          Most people swing between the two. It is steadier to tell it with both in: what was settled before you arrived, and what you did with the options left.
       - type: text
         kind: example
         text: |

@@ -18,7 +18,9 @@ lessons:
 
           There is still something to look at, because pain seldom comes alone.
 
-          Rosa wakes and her hip is bad. Before she is upright, she has gone through yesterday to find what she did wrong. She has pictured herself in ten years. She has called her body a useless lump, and resolved to clean the whole flat to show it who is in charge. When her daughter rings, she puts on a bright voice. By ten she is worn out, and only some of that is the hip.
+          Rosa wakes and her hip is bad. Before she is upright, she has gone through yesterday to find what she did wrong. She has pictured herself in ten years. She has called her body a useless lump, and resolved to clean the whole flat to show it who is in charge.
+
+          When her daughter rings, she puts on a bright voice. By ten she is worn out, and only some of that is the hip.
 
           Each of those responses is natural. Pain is built to make you drop everything and fight it, and with a hand on a hot stove that works. When pain stays for years, the same fight goes on daily with nothing to win. It becomes a second load, carried on top of the first.
       - type: exercise
@@ -101,7 +103,9 @@ lessons:
 
           That makes sense, and it has a cost. The body is also where warm water and clean sheets are felt. When you stop listening, the pain gets through anyway, since it shouts. It is the mild, pleasant news that is lost.
 
-          Distraction tries to swing the beam of attention off the pain, and it keeps swinging back. Here you leave the pain lit and make the beam wider. The useful word is ‘and’. My back is aching, and my hands are warm. Be careful that it does not turn into ‘but’, or ‘at least’. The warm hands make up for nothing. They are merely true as well.
+          Distraction tries to swing the beam of attention off the pain, and it keeps swinging back. Here you leave the pain lit and make the beam wider. The useful word is ‘and’. My back is aching, and my hands are warm.
+
+          Be careful that it does not turn into ‘but’, or ‘at least’. The warm hands make up for nothing. They are merely true as well.
       - type: exercise
         kind: rate
         title: Widen the beam
@@ -160,7 +164,9 @@ lessons:
 
           No single wait was unreasonable. They joined up without her noticing.
 
-          It can seem that you must choose between two camps. Either you fight for a cure, or you accept your lot and make the best of it. Put that way, taking up a language class looks like surrender. But you can chase the referral on Monday and go to the class on Tuesday. All you would be accepting is that this particular week has pain in it, and will not be given back to you later.
+          It can seem that you must choose between two camps. Either you fight for a cure, or you accept your lot and make the best of it. Put that way, taking up a language class looks like surrender.
+
+          But you can chase the referral on Monday and go to the class on Tuesday. All you would be accepting is that this particular week has pain in it, and will not be given back to you later.
 
           There is another fear, less often spoken. If you are seen enjoying yourself, people may decide it cannot be that bad. This does happen, and it is unjust. It helps to give clinicians the price along with the activity: ‘I went to a birthday lunch for an hour, and lay down for the rest of the day.’
 

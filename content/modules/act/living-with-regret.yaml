@@ -20,7 +20,9 @@ lessons:
 
           A thing you did has edges. You know what came of it, and there was often something to be done, such as saying sorry. A thing you did not do has no edges, because nothing happened. The mind is free to go on building. By now Rodrigo’s other life has a blue door, a sunburnt wife and no bad knees.
 
-          So the two ask for different handling. With a regret of doing, the pull is to flinch away, and it helps to stay long enough to see who was affected. With a regret of not doing, the pull is to move in and live there. It helps to notice that you are watching a film of your own making, and to ask what it keeps being about.
+          So the two ask for different handling. With a regret of doing, the pull is to flinch away, and it helps to stay long enough to see who was affected.
+
+          With a regret of not doing, the pull is to move in and live there. It helps to notice that you are watching a film of your own making, and to ask what it keeps being about.
 
           Either way you arrive at something you care for. Rodrigo winces because he minds about kindness. And in the film he is never sailing. He is always planing a long piece of wood.
 

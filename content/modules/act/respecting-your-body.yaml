@@ -107,7 +107,9 @@ lessons:
 
           You are making no forecast by it. Bodies go on changing, and this one needs something to wear on Wednesday.
 
-          It need not take money. Ronke begins by moving everything that does not fit into a bag on top of the cupboard, and has a short cry over a green dress. The rail looks bare, and nothing on it is against her. Weeks later, at a clothes swap, she asks herself what she used to like, before the only question was what would hide her. She had forgotten about stripes.
+          It need not take money. Ronke begins by moving everything that does not fit into a bag on top of the cupboard, and has a short cry over a green dress. The rail looks bare, and nothing on it is against her.
+
+          Weeks later, at a clothes swap, she asks herself what she used to like, before the only question was what would hide her. She had forgotten about stripes.
       - type: exercise
         kind: steps
         title: Clothes for the present tenant

@@ -73,7 +73,9 @@ lessons:
         text: |
           The mind tends to swap the question for a harsher one, about what people would say as things stand. It may add that nobody would write at all. Let that be said, and return to what you hope. A hope cannot be marked wrong.
 
-          Ramona lives alone and has been out of work with a bad back for two years. She stares at the empty box for a good while. In the end she invents a young woman, new to the building, who writes, ‘You were the first person here who learned my name.’ No such neighbour exists. But there is a man on the second floor whose name she has never asked.
+          Ramona lives alone and has been out of work with a bad back for two years. She stares at the empty box for a good while. In the end she invents a young woman, new to the building, who writes, ‘You were the first person here who learned my name.’
+
+          No such neighbour exists. But there is a man on the second floor whose name she has never asked.
 
           Check, too, that you would be glad to get your card. If you have spent your life being useful, the first draft may thank you for never complaining and never needing anything. Should that make your heart sink, write another. You might prefer to be thanked for being fun, or for showing someone that a person can say no.
 

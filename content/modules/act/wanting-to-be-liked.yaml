@@ -84,7 +84,9 @@ lessons:
 
           You are cold for the next hour and a half.
 
-          Having no preferences feels like a safe way to be liked, as there is nothing to object to. There is also not much to get hold of. People grow fond of particulars, of the friend who hates musicals and always wants the window seat. And someone who cares about you would enjoy pleasing you now and then. You are keeping that from them, while leaving them all the work of choosing.
+          Having no preferences feels like a safe way to be liked, as there is nothing to object to. There is also not much to get hold of. People grow fond of particulars, of the friend who hates musicals and always wants the window seat.
+
+          And someone who cares about you would enjoy pleasing you now and then. You are keeping that from them, while leaving them all the work of choosing.
 
           You probably know this already. What stops you is the few seconds after ‘I’d rather sit inside.’ There is a lurch, as if you had been rude, and you search their face. Then comes the urge to take it back: ‘But honestly, either’s fine.’
 

@@ -18,7 +18,9 @@ lessons:
 
           People may tell you that there is no sense in upsetting yourself over what you cannot change. They are treating the distress as an error. But the flood is real, and you have understood it correctly. To be hurt by harm to strangers is one of the better things about human beings.
 
-          What is new is the amount. That capacity grew up in small places, where you heard of a few troubles and could walk round with food. Now it is shown the worst thing that happened anywhere, every hour, and there is no door to walk to. The urge to help rises and has nowhere to go. After enough of that it may turn to dread, or go numb.
+          What is new is the amount. That capacity grew up in small places, where you heard of a few troubles and could walk round with food. Now it is shown the worst thing that happened anywhere, every hour, and there is no door to walk to.
+
+          The urge to help rises and has nowhere to go. After enough of that it may turn to dread, or go numb.
 
           If you treat the feeling as a fault, you have two choices, to harden or to be ashamed. Treated as care, it can be asked what it is about. ‘Everything is terrible’ is too large to do anything with. The detail that got through to you is more exact.
       - type: exercise
@@ -31,7 +33,9 @@ lessons:
           - How would you finish ‘This hurts because I care about’?
       - type: text
         text: |
-          Riku, who is twenty, has had a weight on him for months that he calls ‘the climate’. When he asks what it is about, he gets the frogs in the ditch behind his grandmother’s house, and how loud they used to be. He feels sadder than before, and less as though something is wrong with him. He rings her to ask if she has heard any this year.
+          Riku, who is twenty, has had a weight on him for months that he calls ‘the climate’. When he asks what it is about, he gets the frogs in the ditch behind his grandmother’s house, and how loud they used to be.
+
+          He feels sadder than before, and less as though something is wrong with him. He rings her to ask if she has heard any this year.
 
           For some readers the news is about home, and the people in it are their own. That is fear and grief at first hand, and deserves the support that any such blow would.
   - id: when-the-world-is-too-much-keeping-watch
@@ -76,7 +80,9 @@ lessons:
 
           Her mind is about right. Measured against the whole problem, anything one person does rounds down to nothing. If that is the test, the only sensible course is to lie awake.
 
-          There is a different question, which is what you want to be doing about it, given that you cannot fix it. That one has answers. They all involve choosing, and choosing hurts, because to take up one cause is to leave a hundred others. You have to trust that other people are standing in those, as you are in this. Caring about everything equally tends to mean touching none of it.
+          There is a different question, which is what you want to be doing about it, given that you cannot fix it. That one has answers. They all involve choosing, and choosing hurts, because to take up one cause is to leave a hundred others.
+
+          You have to trust that other people are standing in those, as you are in this. Caring about everything equally tends to mean touching none of it.
       - type: text
         heading: Why with others
         text: |
@@ -113,7 +119,9 @@ lessons:
 
           It may help to ask what you want for the people you are grieving over. Very likely it is this: an ordinary afternoon, with everyone present and something silly going on. If such afternoons are precious enough to mourn, it is hard to argue that the one in front of you should be thrown away.
 
-          You need not get rid of the sorrow first, or put it out of mind. Joy at such times comes with an ache in it. When the thought of the others arrives in the middle of a laugh, you can let it in, as you would a latecomer, and stay at the table. Qadir sings with a lump in his throat. His daughter spits on the cake a good deal in blowing it out.
+          You need not get rid of the sorrow first, or put it out of mind. Joy at such times comes with an ache in it. When the thought of the others arrives in the middle of a laugh, you can let it in, as you would a latecomer, and stay at the table.
+
+          Qadir sings with a lump in his throat. His daughter spits on the cake a good deal in blowing it out.
 
           People often defend pleasure as fuel for the struggle, and it is true that those who last in any cause tend to laugh a lot. But it does not have to earn its place that way. Start with something as slight as the sun on a wall, if a party is beyond you.
       - type: exercise

@@ -105,7 +105,9 @@ lessons:
           After five minutes he looks in. She is safe and he is not ready, so he wakes his partner, although it is not her turn.
       - type: text
         text: |
-          Walking away from someone in distress feels like the very thing a good carer would never do. That belief keeps people in the room past their limit. A few minutes of crying in a safe place will not damage them. Check every few minutes, and go back when your hands are slow again. If the cry is unusual or they seem ill, get medical advice straight away.
+          Walking away from someone in distress feels like the very thing a good carer would never do. That belief keeps people in the room past their limit. A few minutes of crying in a safe place will not damage them.
+
+          Check every few minutes, and go back when your hands are slow again. If the cry is unusual or they seem ill, get medical advice straight away.
       - type: exercise
         kind: plan
         title: Decided in daylight
