@@ -123,7 +123,9 @@ lessons:
       - type: text
         heading: Built to be carried
         text: |
-          Routines tend to break in a move because they were leaning on something, like a certain park or a free hour at seven. One that travels has to need almost nothing. Tie it to waking, eating or lying down, which happen on any shift and in any town. Make it quiet enough for a shared room. Be wary of resting it on one precious object that could be lost.
+          Routines tend to break in a move because they were leaning on something, like a certain park or a free hour at seven.
+
+          One that travels has to need almost nothing. Tie it to waking, eating or lying down, which happen on any shift and in any town. Make it quiet enough for a shared room. Be wary of resting it on one precious object that could be lost.
 
           What sets it apart from a habit is that it stands for something. Combing your hair with care might mean ‘I keep my dignity’. A prayer, or a few words in your first language, might mean ‘I come from somewhere’.
 

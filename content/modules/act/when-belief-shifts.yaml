@@ -52,7 +52,9 @@ lessons:
 
           Then a neighbour came home from hospital, and she found herself on his step with a pan. She could no longer have told you why one ought to visit the sick. She had chopped the onions anyway.
 
-          A belief says how things are. A value is a way you want to act. When you learn the two together, they seem to be one piece, and a crack in the first looks sure to bring down the second. Yet a belief needs to be true, while a value only needs to be chosen. You can go on caring about mercy or fairness with no proof in your pocket.
+          A belief says how things are. A value is a way you want to act. When you learn the two together, they seem to be one piece, and a crack in the first looks sure to bring down the second.
+
+          Yet a belief needs to be true, while a value only needs to be chosen. You can go on caring about mercy or fairness with no proof in your pocket.
       - type: text
         heading: Look at your best moments there
         text: |
@@ -134,7 +136,9 @@ lessons:
 
           You have pretended nothing. The urge to argue is still there, hot in the throat, and you are letting it be there while you do what you rang for.
 
-          There is a practical snag as well. The shared belief used to arrange your meetings. You saw each other weekly without anyone having to ask. Some of what feels like coldness may be two people who have never had to make a plan, each supposing that the other has gone off them. A photo or a one-line message can test that, when a call is more than you have in you.
+          There is a practical snag as well. The shared belief used to arrange your meetings. You saw each other weekly without anyone having to ask. Some of what feels like coldness may be two people who have never had to make a plan, each supposing that the other has gone off them.
+
+          A photo or a one-line message can test that, when a call is more than you have in you.
       - type: exercise
         kind: plan
         title: Ready for the usual remark

@@ -47,7 +47,9 @@ lessons:
 
           The second go had more care in it, and was probably worse.
 
-          When you first learn a skill, you talk yourself through it piece by piece. With practice the pieces join up, and run far faster than words can follow. Then comes a day when it really matters, and it seems reckless to leave it to habit. So the talking part of you steps back in to make sure. It breaks the movement into pieces again, and you perform like the beginner you were when it was last in charge.
+          When you first learn a skill, you talk yourself through it piece by piece. With practice the pieces join up, and run far faster than words can follow.
+
+          Then comes a day when it really matters, and it seems reckless to leave it to habit. So the talking part of you steps back in to make sure. It breaks the movement into pieces again, and you perform like the beginner you were when it was last in charge.
 
           This is why a wobble can snowball. Each slip seems to call for closer supervision.
       - type: text

@@ -113,7 +113,9 @@ lessons:
         text: |
           There are more lessons in this library than anyone needs. You are not meant to finish them, any more than you are meant to finish a pharmacy.
 
-          Whatever brought you here was somewhere else. You wanted to be easier with your children, perhaps, or to get out more, or to have your evenings back. None of that can take place on this screen. An app can tell when you open it, but it cannot see the afternoon you forgot about it because you were busy with something good. That afternoon may be the best sign there is.
+          Whatever brought you here was somewhere else. You wanted to be easier with your children, perhaps, or to get out more, or to have your evenings back. None of that can take place on this screen.
+
+          An app can tell when you open it, but it cannot see the afternoon you forgot about it because you were busy with something good. That afternoon may be the best sign there is.
 
           Leaving can be oddly hard. In here, things come in five-minute pieces and it is clear when you have done them right. Out there it is shapeless, and nobody says well done. You may also have come to feel that the daily lesson is what holds you together, and that missing it would tempt fate. That unease can go with you.
       - type: text

@@ -84,7 +84,9 @@ lessons:
         text: |
           For a whole half hour you were taken up with a quiz show, or a problem at work. Then you remembered, and felt as if you had left them somewhere.
 
-          That half hour was part of grieving. A death hands you two jobs. One is to miss the person. The other is to run a life that has changed, with its meals and bills and other people. Nobody can do both at once, so most of us go back and forth, often many times a day, with spells of doing neither. The time away is what makes it possible to return.
+          That half hour was part of grieving. A death hands you two jobs. One is to miss the person. The other is to run a life that has changed, with its meals and bills and other people.
+
+          Nobody can do both at once, so most of us go back and forth, often many times a day, with spells of doing neither. The time away is what makes it possible to return.
 
           Trouble is more likely when you are held at one end. You may keep so busy that the loss never gets a minute. Or any step back into life may feel so disloyal that you do not take it.
       - type: text
@@ -92,7 +94,9 @@ lessons:
         text: |
           The company you keep has a lot to do with which end you are at. Since his twin died, Yash, who is 22, finds that at home nobody speaks above a murmur. With his friends nobody mentions it at all. He had been angry with both.
 
-          It goes better when he starts using each for what it is. He looks at photographs with his mother after supper. Then he says, ‘I’m going out for a couple of hours, and I’ll look in when I’m back,’ and plays pool with people who insult him as they always have. One night it comes over him in the middle of a game. A friend stands outside with him until it eases, and they go back in.
+          It goes better when he starts using each for what it is. He looks at photographs with his mother after supper. Then he says, ‘I’m going out for a couple of hours, and I’ll look in when I’m back,’ and plays pool with people who insult him as they always have.
+
+          One night it comes over him in the middle of a game. A friend stands outside with him until it eases, and they go back in.
 
           You will not always get to choose the timing. But you can lean a little towards whichever side has been going short. Five minutes of it is a fair amount at first.
       - type: exercise
@@ -153,7 +157,9 @@ lessons:
 
           The edges of the day are where a relationship is most made of habit, and they are the hours when visitors have gone. You may hear their key, or feel them sit on the bed. That is common after a death.
 
-          There is no correct way to arrange things. Some people sleep on the other’s side, or with a jumper, or on the sofa with the radio on. It can also help to ask a living person to stand at one edge. Sid, widowed at 88, sends his granddaughter the word ‘up’ each morning, and she sends back the weather where she is. It replaces nothing. It means that somebody knows his day has begun.
+          There is no correct way to arrange things. Some people sleep on the other’s side, or with a jumper, or on the sofa with the radio on.
+
+          It can also help to ask a living person to stand at one edge. Sid, widowed at 88, sends his granddaughter the word ‘up’ each morning, and she sends back the weather where she is. It replaces nothing. It means that somebody knows his day has begun.
       - type: audio
         title: Last thing at night
         script:

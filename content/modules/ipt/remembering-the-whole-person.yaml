@@ -78,7 +78,9 @@ lessons:
 
           So these feelings are kept quiet, and each person believes that they are the only one. Sympathy itself becomes hard to take, because it seems to be meant for someone nicer.
 
-          It helps to finish the sentence. Relief is always relief that some particular thing has stopped. It may be their pain, or listening for a fall, or never knowing what state they would be in. You can be thankful that it is over and still want them back. If you sometimes wished for the end, so have very many people who sat by a bed, and the wish did not bring it.
+          It helps to finish the sentence. Relief is always relief that some particular thing has stopped. It may be their pain, or listening for a fall, or never knowing what state they would be in.
+
+          You can be thankful that it is over and still want them back. If you sometimes wished for the end, so have very many people who sat by a bed, and the wish did not bring it.
 
           Anger has its object too. He would not see a doctor. She left you with the debts, or left you at all. It need not be fair. It is the sort of thing that you would have taken up with them, and they have gone where you cannot.
       - type: text
@@ -116,7 +118,9 @@ lessons:
 
           It is worth adding, ‘I may cry, and I’d still like to hear.’ Otherwise they will stop at the first tear and feel that they have done harm.
 
-          Ylva writes to a man who worked on the ferries with her son. He takes three weeks to answer. Then he tells her that the boy used to do the safety announcement in the voice of a sports reporter, and was twice warned about it. She had thought of him as shy. It hurts a little that she never saw this, and she has read the message every day since.
+          Ylva writes to a man who worked on the ferries with her son. He takes three weeks to answer. Then he tells her that the boy used to do the safety announcement in the voice of a sports reporter, and was twice warned about it.
+
+          She had thought of him as shy. It hurts a little that she never saw this, and she has read the message every day since.
 
           Their version may differ from yours, and you can say if there are things that you would rather not know. Some people will not be ready to talk. If nobody is left who knew the person, tell one story to someone who would have liked them.
       - type: exercise

@@ -18,7 +18,9 @@ lessons:
 
           She found the invitation at the bottom of a school bag. She checked the date, replied, and moved the dentist. She found out what the other child likes, bought it, and saw that they were out of tape. She washed the dress on Thursday so that it would be dry. At ten to two she said, ‘You need to leave now.’
 
-          Most jobs at home have a part that can be seen and a longer part that cannot. Someone has to notice that the thing is needed, work out how, and keep it in mind until it is done. That part has no set hours, which is why it can go on at three in the morning. When it is done well, the only sign is that nothing goes wrong.
+          Most jobs at home have a part that can be seen and a longer part that cannot. Someone has to notice that the thing is needed, work out how, and keep it in mind until it is done.
+
+          That part has no set hours, which is why it can go on at three in the morning. When it is done well, the only sign is that nothing goes wrong.
 
           So two people can each believe honestly that they do half. One feels taken for granted and the other feels unjustly accused. A standing quarrel like that wears on the mood of both.
       - type: text
@@ -47,7 +49,9 @@ lessons:
         text: |
           Arguments about who does more can seldom be settled. Is an hour of driving a van worth an hour with a toddler? Does cooking count if you like it? Each of you was present for all of your own work and little of the other’s.
 
-          It is easier to measure what is left. When the paid work, the housework and the caring are done, how much time does each of you have to spend as you please? If that is about equal, the deal is probably fair enough, however the jobs are split. This also gets round the matter of who earns more, since it treats an hour of each life as worth the same.
+          It is easier to measure what is left. When the paid work, the housework and the caring are done, how much time does each of you have to spend as you please?
+
+          If that is about equal, the deal is probably fair enough, however the jobs are split. This also gets round the matter of who earns more, since it treats an hour of each life as worth the same.
 
           Count with care, because free time comes in different grades. Three hours in one piece is worth more than the same in scraps. Time when you can be called on at any moment is hardly free. And notice who announces that they are going out, and who has to ask.
       - type: text

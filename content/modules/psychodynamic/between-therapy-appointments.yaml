@@ -89,7 +89,9 @@ lessons:
 
           See what you do next. You might nod and say, ‘That’s interesting.’ You might bring only safe topics for a month, or find that you can no longer make Thursdays. Whatever it is, it may well be what you do when anyone hurts you.
 
-          That is why it is worth speaking up here. This is one of the few relationships in which the other person’s job includes hearing that they got it wrong. You do not have to look after them, or be fair, or be sure. A hurt that is voiced and then mended can be among the most useful things in a therapy, above all if you have never seen it done.
+          That is why it is worth speaking up here. This is one of the few relationships in which the other person’s job includes hearing that they got it wrong. You do not have to look after them, or be fair, or be sure.
+
+          A hurt that is voiced and then mended can be among the most useful things in a therapy, above all if you have never seen it done.
       - type: text
         kind: example
         text: |
@@ -121,7 +123,9 @@ lessons:
         text: |
           Everyone needs a holiday. Szymon says so when his therapist gives him the dates, and hopes that she has a lovely time. The next week he forgets his appointment, for the first time ever. By mid-August he is thinking that therapy is rather a racket.
 
-          It is embarrassing to mind. This is a professional, whom you see for under an hour a week. But you have been telling someone things that you tell nobody else, and they have listened closely. People get attached under those conditions. The adult in you understands about annual leave, while a younger part notes that she can do without you and has other people to go to.
+          It is embarrassing to mind. This is a professional, whom you see for under an hour a week. But you have been telling someone things that you tell nobody else, and they have listened closely. People get attached under those conditions.
+
+          The adult in you understands about annual leave, while a younger part notes that she can do without you and has other people to go to.
 
           That part seldom speaks directly. It may show as lateness, a flat last session or a sudden recovery. Some people feel mainly relief, and that is as worth saying as the rest.
 

@@ -14,7 +14,9 @@ lessons:
     blocks:
       - type: text
         text: |
-          The café is closing after nine years. The cook is not there, having found another job the week it was announced. One waiter has picked a furious row about the tip jar with the person he likes best. The other goes to put out the bins at four and does not come back. The owner is telling everybody that this isn’t goodbye, and has set up a group chat.
+          The café is closing after nine years.
+
+          The cook is not there, having found another job the week it was announced. One waiter has picked a furious row about the tip jar with the person he likes best. The other goes to put out the bins at four and does not come back. The owner is telling everybody that this isn’t goodbye, and has set up a group chat.
 
           They were all happy there. And each has found a way to miss the moment when you look at someone, and it is over, and you both know.
 

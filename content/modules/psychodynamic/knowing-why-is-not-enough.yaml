@@ -29,7 +29,9 @@ lessons:
           In July she stops halfway and says, ‘Sorry, did you want help?’ In August, with a bad cold, she is back to Sundays.
       - type: text
         text: |
-          Watching yourself do it feels like failure, though it is the first time that you have been present at the scene. And the late catches are what make the earlier ones possible. Each time you go back over an episode with some interest, you learn a little more of how it starts. For Simran there is a tightness in the hands, and before that a second of dread at the other person’s face.
+          Watching yourself do it feels like failure, though it is the first time that you have been present at the scene.
+
+          And the late catches are what make the earlier ones possible. Each time you go back over an episode with some interest, you learn a little more of how it starts. For Simran there is a tightness in the hands, and before that a second of dread at the other person’s face.
 
           Scolding spoils this. If every catch is followed by a telling-off, you will soon stop catching. A plain ‘there it was’ does the job, even with nothing written down.
       - type: exercise
@@ -112,7 +114,9 @@ lessons:
         text: |
           There is no moment when you feel the last one. Some time later it occurs to you that they have gone, or it never occurs to you at all.
 
-          Deep change is often like that. You expect to feel like a new person, and keep checking for it. But much of what alters is that certain things fail to take place. You send a message and do not reread it. Someone is short with you, and by lunch you have forgotten. There is nothing to notice, because your mind was on something else, and that is the very change.
+          Deep change is often like that. You expect to feel like a new person, and keep checking for it. But much of what alters is that certain things fail to take place. You send a message and do not reread it. Someone is short with you, and by lunch you have forgotten.
+
+          There is nothing to notice, because your mind was on something else, and that is the very change.
 
           Meanwhile every relapse is an event, with a date and a stomach ache. So the record you keep is bound to be unfair. You also move on to being bothered by the next thing, and feel about as dissatisfied as ever.
       - type: text

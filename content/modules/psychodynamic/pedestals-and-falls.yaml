@@ -83,7 +83,9 @@ lessons:
 
           The mark of this state is that it changes the past. You can recall the good times as facts, but you cannot feel that they were real.
 
-          Small children seem to see people this way, with a lovely mother and a horrid one who take turns. It is a long job to grasp that they are the same woman, and under enough hurt any of us can lose hold of it. Making her all bad is a relief. It is far more painful to be let down by someone who loves you, because then you still need her.
+          Small children seem to see people this way, with a lovely mother and a horrid one who take turns. It is a long job to grasp that they are the same woman, and under enough hurt any of us can lose hold of it.
+
+          Making her all bad is a relief. It is far more painful to be let down by someone who loves you, because then you still need her.
 
           The clearness feels like insight, and it urges you to act. If you can, send nothing final until you are able to remember one good thing with some warmth. You may still be angry then, and you will be angry with the whole person.
       - type: audio

@@ -109,6 +109,10 @@ lessons:
           - I think we’ll manage
           - Let’s look at the figures first
           - This can wait until morning
+      - type: text
+        kind: caution
+        text: |
+          Being called hysterical so that you will doubt yourself or keep quiet is no shared deal. If there is fear or control between you, turn to ‘When a relationship is harming you’.
   - id: people-who-get-under-your-skin-dose
     title: A teaspoon of your dreadful brother-in-law
     minutes: 5

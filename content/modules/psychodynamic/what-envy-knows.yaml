@@ -108,7 +108,9 @@ lessons:
         text: |
           Listen to how you deliver good news. Some people cannot let a piece of it out of the house without a complaint to go with it. The holiday was nice but it rained. They passed, but it was an easy year. The new love is lovely, though he snores.
 
-          This passes for modesty, and it can be closer to fear. Being envied is uncomfortable. A face you rely on goes still, and you feel the warmth drop. Many cultures have charms against that look. If you once had a parent, sister or best friend who went cold when you shone, you may have made a charm of your own. You damage the thing a little yourself, before anyone else can.
+          This passes for modesty, and it can be closer to fear. Being envied is uncomfortable. A face you rely on goes still, and you feel the warmth drop. Many cultures have charms against that look.
+
+          If you once had a parent, sister or best friend who went cold when you shone, you may have made a charm of your own. You damage the thing a little yourself, before anyone else can.
 
           It keeps you liked. But you hear your own account too, and after enough tellings it is the rain that you remember. Friends may also sense that they are being handled, as people too fragile for your happiness.
       - type: text

@@ -129,7 +129,9 @@ lessons:
 
           He says that the end is a bit out of true, and goes indoors feeling irritable.
 
-          You might expect a hungry person to fall on food. More often, those who went without something are poor at taking it. It comes from the wrong person and thirty years late. To accept it can feel like settling the claim for a fraction of what is owed. And it hurts, since tasting the thing shows you exactly what you missed, and how little it would have cost.
+          You might expect a hungry person to fall on food. More often, those who went without something are poor at taking it. It comes from the wrong person and thirty years late. To accept it can feel like settling the claim for a fraction of what is owed.
+
+          And it hurts, since tasting the thing shows you exactly what you missed, and how little it would have cost.
 
           So it gets brushed off, or never noticed, and you go on believing that there is none about.
       - type: text
