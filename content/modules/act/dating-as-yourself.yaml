@@ -59,7 +59,7 @@ lessons:
         text: |
           Yosef is 59 and has not been on a date since he was 24. He feels that he has no time to lose, and his first two meetings go like job interviews.
 
-          For the third he suggests an hour at a street market, which he wanted to visit anyway. He decides that his aim is to be good company and find out one thing she knows a lot about. Twice he catches himself wondering what his daughters would make of her. Each time he thinks, ‘That’s next year,’ and goes back to what she is saying about pickles.
+          For the third he suggests an hour at a street market, which he wanted to visit anyway. His aim is to be good company and find out one thing she knows a lot about. Twice he catches himself wondering what his daughters would make of her. Each time he thinks, ‘That’s next year,’ and goes back to what she is saying about pickles.
       - type: text
         text: |
           Wanting something lasting is nothing to hide, and you can say so early. The big questions get their turn. They are better answered from several evenings that you attended.

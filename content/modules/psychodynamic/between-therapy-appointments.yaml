@@ -154,7 +154,7 @@ lessons:
         text: |
           Three people each come out of therapy feeling awful, and each wonders about stopping.
 
-          The first has been talking about her brother, and is wrung out. She dreads some sessions. But she feels that the therapist is beside her in it, she knows roughly what they are trying to do, and when she once said ‘slow down’, he did. In the rest of her life, small things have begun to shift. This is what hard work tends to look like.
+          The first has been talking about her brother, and is wrung out. She dreads some sessions. But she feels that the therapist is beside her in it, she knows roughly what they are trying to do, and when she once said ‘slow down’, he did. Outside, small things have begun to shift. This is what hard work tends to look like.
 
           The second has been going for five months to someone pleasant. He wants practical help with leaving the house, and she asks about his childhood. He has said so twice, and nothing has altered. That sounds like a poor fit, which need be nobody’s fault. He can ask for a review, or for the name of someone who works differently.
 

@@ -76,7 +76,7 @@ lessons:
         text: |
           It sounds like a sad sort of forgery. You write, in another person’s voice, the answer that they are never going to give. What good is an apology that you made up yourself?
 
-          It will tell you nothing about them, and it lets them off nothing. Its use is that you have probably been waiting for these words for a long time without ever finding out what they are. ‘I want her to acknowledge it’ is a fog. To write the reply, you have to get it exact, and you will know when you have by your own reaction.
+          It will tell you nothing about them, and it lets them off nothing. Its use is that you have probably been waiting for these words for years without ever finding out what they are. ‘I want her to acknowledge it’ is a fog. To write the reply, you have to get it exact, and you will know when you have by your own reaction.
       - type: text
         heading: Three drafts
         text: |
