@@ -111,6 +111,10 @@ lessons:
           The man listens for an hour. Over the next month Tiago changes his mind three times, and never has to explain himself. To the relatives he says only that things are difficult at the shop.
 
           If you have already told the world, you can still go back to one or two and say what you need from here. Children, even grown ones, should not be made the confidant against a parent.
+      - type: text
+        kind: caution
+        text: |
+          If you are scared of what they would do on learning that you had talked, make a specialist service your first listener. ‘When a relationship is harming you’ explains how to reach one privately.
   - id: after-trust-is-broken-conduct
     title: Tears on the night, and what happens in March
     minutes: 5

@@ -52,7 +52,9 @@ lessons:
 
           This is a relationship, with someone you have only lately met, who cannot yet give much back. Like others, it often grows from getting to know the person. Meanwhile, what reaches your baby is being fed, held and answered. That care counts in full, whatever you feel while giving it.
 
-          The snag is that shame makes you step back. Ulrich passed his daughter to his wife whenever she cried, since his wife seemed to have the feeling. So he got less practice, and felt more of a visitor. At two months he took over the morning wash. For weeks it was a chore. One day he heard himself tell a nurse, with some heat, that she prefers the other shoulder.
+          The snag is that shame makes you step back. Ulrich passed his daughter to his wife whenever she cried, since his wife seemed to have the feeling. So he got less practice, and felt more of a visitor.
+
+          At two months he took over the morning wash. For weeks it was a chore. One day he heard himself tell a nurse, with some heat, that she prefers the other shoulder.
 
           If the distance troubles you or is not shifting, tell your baby’s nurse or a doctor. They hear it often, and low mood, which can be treated, is a common cause.
       - type: audio

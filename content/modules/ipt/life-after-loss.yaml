@@ -161,7 +161,9 @@ lessons:
         text: |
           You can bring the dead along and introduce them. A person worth knowing will make room. In return, try to let the newcomer be themselves, since they will lose any contest with a memory.
 
-          Others may tell you it is too soon, or high time. They have their own feelings about the loss, and you can hear those without obeying them. You may never want another partner or best friend, and that can be a whole life too. If you do want company, expect the pang to come with you the first several times. Today, it would be something to leave one invitation unrefused.
+          Others may tell you it is too soon, or high time. They have their own feelings about the loss, and you can hear those without obeying them.
+
+          You may never want another partner or best friend, and that can be a whole life too. If you do want company, expect the pang to come with you the first several times. Today, it would be something to leave one invitation unrefused.
       - type: exercise
         kind: choose
         title: Room for both

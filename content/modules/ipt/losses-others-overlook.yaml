@@ -51,7 +51,9 @@ lessons:
 
           An animal often takes people with them, too. When Zoltan’s old greyhound died, he stopped going to the park, and so lost six or seven daily chats. He knew those people only by their dogs’ names.
 
-          After a month he went and sat on the bench, feeling foolish with no lead to hold. The woman with the beagle looked at the space beside him and sat straight down. He told her what he had told nobody, that he thought he had left it too late to call the vet. She said that with her last one she had always feared it was too soon.
+          After a month he went and sat on the bench, feeling foolish with no lead to hold. The woman with the beagle looked at the space beside him and sat straight down.
+
+          He told her what he had told nobody, that he thought he had left it too late to call the vet. She said that with her last one she had always feared it was too soon.
 
           That doubt is very common where you had to decide, or where money decided. You were choosing for someone who could not tell you. It tends to ease a little when said to a person who has stood in the same room.
       - type: audio
