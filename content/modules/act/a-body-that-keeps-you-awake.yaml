@@ -30,7 +30,9 @@ lessons:
 
           Quentin has an arthritic shoulder. His one change is a cushion to rest the arm on. The first night he takes the idea too far, and lies like a soldier on parade, hating it. The second night he allows himself to move whenever he has let two urges pass. Quite often he loses count.
 
-          Do move for pain that is sharp or building, or for numbness, and keep to any advice you have been given about turning or position. Legs that crawl and demand to be moved most evenings are worth describing to a doctor, as there may be a treatable cause.
+          Do move for pain that is sharp or building, or for numbness, and keep to any advice you have been given about turning or position. If you are shifting because it is hard to breathe lying down, sit up and get medical help now.
+
+          Legs that crawl and demand to be moved most evenings are worth describing to a doctor, as there may be a treatable cause.
       - type: exercise
         kind: plan
         title: Tonight’s one change
@@ -105,7 +107,7 @@ lessons:
         text: |
           A good companion also makes no promises. ‘You’ll drop off soon’ sets up another disappointment. ‘This is rotten, and I’m staying’ can be said all night and remain true. When you are too sore to move, that sentence and a hand laid somewhere that does not hurt can be the entire visit.
 
-          Such a companion would also know when to fetch help. If symptoms break your sleep several nights a week, or a new pain wakes you, tell a doctor. And if a night turns to despair, ‘Need help now’ is there at any hour.
+          Such a companion would also know when to fetch help. If symptoms break your sleep several nights a week, or a new pain wakes you, tell a doctor. For chest pain, sudden severe pain or a struggle to breathe, ring emergency services without waiting for morning. And if a night turns to despair, ‘Need help now’ is there at any hour.
       - type: exercise
         kind: steps
         title: The night round

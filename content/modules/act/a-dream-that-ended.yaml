@@ -30,11 +30,15 @@ lessons:
       - type: exercise
         kind: prompts
         title: Asking without deciding
-        intro: Nothing you write here ends anything. Take whichever question you can face.
+        intro: Hold one ambition in mind, and take whichever question you can face. Your answers commit you to nothing.
         questions:
-          - If nobody would ever know or ask, would you carry on?
-          - What would you have to feel on the first morning after stopping?
+          - If nobody would ever know or ask, would you keep working towards it?
+          - What would you have to feel on the first morning after setting it aside?
           - If next year brought no breakthrough, would you still be glad to have spent it this way?
+      - type: text
+        kind: caution
+        text: |
+          All this is about whether to keep a goal. If it is life itself that you feel like giving up on, leave these questions and reach someone through ‘Need help now’.
   - id: a-dream-that-ended-its-due
     title: Missing a place you never lived
     minutes: 6
@@ -63,7 +67,7 @@ lessons:
         title: To the one who first had the idea
         intro: Write to yourself as you were when the dream was new. Tears are to be expected, but stop and find company if you feel yourself going under.
         questions:
-          - What were they right to want, and what would you like to thank them for trying?
+          - What were they right to want, and what do you like about them that you mean to keep?
       - type: text
         kind: caution
         text: |

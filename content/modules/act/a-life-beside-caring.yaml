@@ -27,18 +27,18 @@ lessons:
           Rosemary has been making up for that second ever since. She turned down a day centre place, because a woman who could feel that had no right to it. She is more exhausted as a result, and the thought comes more often.
 
           The other way is to let it be one of the things that cross a tired mind. You might say, ‘There’s the wish-it-were-over thought,’ with no defence and no sentence passed. It can even serve as a gauge. When it comes daily, you are probably running very short of something.
-      - type: exercise
-        kind: prompts
-        title: Said once, here
-        intro: You may write ‘that thought’ and not spell it out. If this leaves you shaken, put it away and do something with your hands.
-        questions:
-          - At what times of day, or during which tasks, does your unsayable thought come?
-          - What are you most short of at those times?
-          - If another carer confessed the same thing to you, what would you say?
       - type: text
         kind: caution
         text: |
           A passing wish differs from an urge or a plan. If you think of ending their life or your own, use ‘Need help now’ at once. If you have been rough, or fear you will be, see that they are safe, step away and ring a doctor or care service today.
+      - type: exercise
+        kind: prompts
+        title: Read the gauge
+        intro: The thought itself can stay off the page. If this leaves you shaken, put it away and do something with your hands.
+        questions:
+          - At what times of day, or during which tasks, do you most long to be somewhere else?
+          - What are you most short of at those times?
+          - If another carer told you how much they sometimes resent it, what would you say?
   - id: a-life-beside-caring-chosen
     title: You never applied for this post
     minutes: 5
@@ -110,6 +110,10 @@ lessons:
         intro: Agree beforehand what would be worth a phone call, so that a quiet phone can be trusted.
         ifPrompt: At what point in a break do you usually give in?
         thenPrompt: What will you say to the guilt, and what will you stay and do?
+      - type: text
+        kind: caution
+        text: |
+          Needing care gives nobody the right to threaten you or forbid you to go out. If it is fear that keeps you in, more than guilt, read ‘When a relationship is harming you’ before you test it.
   - id: a-life-beside-caring-thread
     title: When ‘How are you?’ gets an answer about someone else
     minutes: 4

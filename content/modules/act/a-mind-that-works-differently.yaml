@@ -111,7 +111,7 @@ lessons:
 
           He now has the files down from seven until nine each evening, whatever state the kitchen is in. He does lose track of time, so he eats first and has a lamp on a timer. Being able to count on tomorrow’s session makes it much easier to stop.
 
-          If an interest is eating your sleep or your rent, try limits like these before you think of giving it up.
+          If an interest is eating your sleep or your rent, try limits like these before you think of giving it up. A sudden passion that comes with racing energy and little need for sleep is different, and a doctor should hear of it promptly.
 
           Sharing it is a way of being fond of someone. He has learned to ask, ‘Do you want the one-minute version or the ten?’ His niece usually takes the one. A man in Norway, whom he has never met, always wants the ten.
       - type: exercise

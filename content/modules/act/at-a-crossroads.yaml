@@ -49,6 +49,10 @@ lessons:
 
           Do what a person who had decided would do, short of anything real. Look up the bus you would catch. Draft the message without an address in it. Walk round your present life as someone who is leaving it, or keeping it. Sign nothing, and do not try it out on anyone whose hopes are involved.
       - type: text
+        kind: caution
+        text: |
+          Never rehearse leaving someone who frightens or monitors you, as a search or a draft could be found. ‘When a relationship is harming you’ describes safer planning. And if the choice on your mind is whether to stay alive, stop here and open ‘Need help now’.
+      - type: text
         kind: example
         text: |
           Wolfgang, sixty-three, has had an offer for his shoe repair shop. On Tuesday he has sold. He feels wonderful until about eleven. Then he finds himself giving a customer a long explanation of how to look after her boots when he is gone.
@@ -125,7 +129,7 @@ lessons:
 
           She cannot tell whether the thought is true. She goes back to what she wrote on the day she resigned: ‘I want to be useful when it counts.’ That is still so. She decides that the question can be reopened in June, and that until then it can ride along unanswered. Then she asks someone to practise with her.
 
-          Committing leaves you free to change course on real news. The test is whether you have learned something, or are only feeling again what you felt before.
+          Committing leaves you free to change course on real news. The test is whether you have learned something, or are only feeling again what you felt before. Being mistreated always counts as news, whatever you promised.
 
           If you have yet to choose, you might practise on lunch. Order without being sure, and do not look at the other plates.
       - type: exercise

@@ -138,7 +138,7 @@ lessons:
         question: How willing are you to be a late beginner at it?
         low: I could not bear to be
         high: Late, and willing
-        task: Say ‘It’s too late’ over and over, in an ordinary voice. While you are saying it, make one move towards the thing. Look up a class, learn one word or only write its name on a scrap of paper.
+        task: Say ‘My mind says it’s too late to learn this’ a few times, in an ordinary voice. While you are saying it, make one move towards the thing. Look up a class, learn one word or only write its name on a scrap of paper. Leave off if the words start to drag you down.
       - type: text
         kind: caution
         text: |

@@ -59,7 +59,7 @@ lessons:
 
           Leaving it open is different from being told that it is a phase. No answer would be the wrong one, and if you do know, you need not pretend to doubt. A word can be a great relief, and you may use one for now and change it later. Other people’s wish for an announcement sets no deadline.
 
-          If the checking itself takes hours and feels more like dread than curiosity, a therapist can help with that. Avoid anyone who offers to change your sexuality or gender identity, which does not work and does harm.
+          If the checking itself takes hours and feels more like dread than curiosity, even ‘Did I like that?’ can become one more check. Leave it unasked, and see a therapist about the checking. Avoid anyone who offers to change your sexuality or gender identity, which does not work and does harm.
       - type: exercise
         kind: rate
         title: A day off from the inquiry

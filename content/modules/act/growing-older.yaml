@@ -46,7 +46,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Do not let age explain away your health. Lasting low mood, memory changes, falls, pain and tiredness all deserve a doctor’s attention, and often have causes that can be treated.
+          Do not let age explain away your health. Lasting low mood, memory changes, falls, pain and tiredness all deserve a doctor’s attention, and often have causes that can be treated. If ‘I’m a nuisance’ has become ‘They would be better off if I were gone’, use ‘Need help now’ today.
   - id: growing-older-fewer-things
     title: From eleven dishes to one
     minutes: 5

@@ -107,3 +107,7 @@ lessons:
         intro: Take the thing that came to mind while you were reading, even if it seems too small.
         question: What will you do about it today, this week and before the month is out?
         hint: Today’s part might be saying it aloud to one person.
+      - type: text
+        kind: caution
+        text: |
+          If time feels short because you have been thinking of suicide, or the visit you have in mind is really a goodbye, please go to ‘Need help now’ before you plan anything.

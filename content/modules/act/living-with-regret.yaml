@@ -88,6 +88,8 @@ lessons:
           The mind’s first draft is usually a vow with ‘never’ in it. I will never trust anyone, or never let anyone down again. Such vows aim at not feeling this way twice, and the surest way to keep them is to do nothing at all. A usable commitment names something you will do, in a situation you are going to meet.
 
           To find it, look for the point where things turned. What were you unwilling to feel right then?
+
+          Ask that only of choices you were free to make. If you froze or gave way because you were in danger, the wrong was someone else’s, and you have no lesson to learn from it.
       - type: text
         kind: example
         text: |
@@ -122,6 +124,8 @@ lessons:
           It may be more useful to think of forgiveness as something you do each time the memory calls. You admit what happened. You let it hurt. You decline to start the punishment, and you go back to what you were doing. Like washing, it is no less real for needing to be repeated.
 
           This also gets round the question of whether you deserve it, which could be argued for ever. And it claims nothing from anyone you hurt. They keep their own right to be angry.
+
+          Keep this for things you did. Abuse or an attack can leave you feeling guilty too, but there you have nothing to be forgiven for.
 
           Rukhsana does it by the bus stop, in about the time it takes to find her pass. She expects to be doing it for years, and it is getting quicker.
       - type: audio

@@ -114,6 +114,10 @@ lessons:
           - What is the one sentence you most want to hear?
           - Who else knows it to be true, counting yourself?
           - If you knew for certain it would never come, what would you stop putting off?
+      - type: text
+        kind: caution
+        text: |
+          The after-effects of abuse are nothing you are holding on to, and a therapist can help with them. Do not go seeking an apology from someone you fear. If they are still in your life, ‘When a relationship is harming you’ comes first.
   - id: putting-down-a-grudge-standing-for
     title: Keep the principle and lose the opponent
     minutes: 4

@@ -80,13 +80,17 @@ lessons:
           Check, too, that you would be glad to get your card. If you have spent your life being useful, the first draft may thank you for never complaining and never needing anything. Should that make your heart sink, write another. You might prefer to be thanked for being fun, or for showing someone that a person can say no.
 
           When a whole card will not come, look for the verb alone. Listened, stayed, taught and noticed are all things that can be done before tonight.
+      - type: text
+        kind: caution
+        text: |
+          Put the card aside if you cannot picture being here to receive it, or feel that people would be better off without you. That needs a living voice today, and ‘Need help now’ can lead you to one.
   - id: the-long-view-calendar
     title: What a stranger would make of your diary
     minutes: 5
     blocks:
       - type: text
         text: |
-          Suppose a stranger were handed a full record of your last seven days, and asked to guess what you hope to be remembered for. They might say, ‘Answering promptly.’
+          Suppose a stranger were handed a full record of your last seven days, and asked to guess what you most care about. They might say, ‘Answering promptly.’
 
           That would be a little unfair. Most hours go on earning, chores, illness or sleep, and you did not choose that. The hours spent on a thing are a poor measure of love for it. So leave the totals alone and ask something narrower. Does the thing you would most like to be thanked for appear anywhere at all?
 

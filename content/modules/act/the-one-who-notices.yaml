@@ -40,6 +40,8 @@ lessons:
           For a moment there are two things in the kitchen, a harsh sentence and a tired man listening to it. The sentence has not been disproved. But a man who is listening can do other things as well, and he puts on more rice.
 
           Try the question once or twice today at some dull moment, while a kettle boils or a page loads. It is easier to find under strain when you have been there in peace.
+
+          Leave it alone if you already tend to feel unreal or outside yourself, or if your thoughts can seem to be someone else’s. Stepping back may add to that. Handle something solid instead, and let a doctor know what it is like.
   - id: the-one-who-notices-ages
     title: You were there at nine, and you are here now
     minutes: 6
@@ -54,7 +56,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Use bland, everyday memories, and miss out any age you would rather not visit. This morning and last week work as well as childhood. If something distressing surfaces, end the practice and look about you.
+          Use bland, everyday memories, and miss out any age you would rather not visit. This morning and last week work as well as childhood. If something distressing surfaces, end the practice and look about you. Do the same if you begin to feel like a stranger to yourself.
       - type: audio
         title: The same seat
         script:

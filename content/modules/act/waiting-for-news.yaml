@@ -90,7 +90,7 @@ lessons:
         text: |
           Given a button that skipped to the day of the result, most people would press it. The time between seems like packing material. You do not plan anything for it, since you could not enjoy it properly, and so it fills up with waiting.
 
-          There is an odd thing about these days, though. If the news is good, you will wish you had not lost them. If it is bad, they were the last stretch before things got harder, and you will wish the same. You do not need to know the result to know that.
+          These days are still yours, though. If the news is good, you may be glad that they held something besides fear. If it is bad, you may be glad of the very same thing. That much can be settled without knowing the result.
 
           This is no order to treasure every moment. You will be distracted and short-tempered, and you may read the same page four times. The question is what is worth doing even with half your mind.
 

@@ -67,6 +67,8 @@ lessons:
         text: |
           Expect the people you left off to be as loud as ever. When one pipes up, you might say who it is: ‘That’s the man from the two dates.’ There is no need to prove him wrong. He may truly dislike the coat.
 
+          It is different when someone enforces their opinion, and you would be afraid to come home in the wrong clothes. Defying them could be unsafe, so begin with ‘When a relationship is harming you’.
+
           Rudo’s list for clothes comes to herself and her friend Bea. She sends a photo, and Bea says that it makes her look like a lifeboat. Rudo considers this seriously, and finds that she would like to look like a lifeboat.
   - id: wanting-to-be-liked-preference
     title: I don’t mind, whatever you want

@@ -64,7 +64,9 @@ lessons:
 
           One morning he runs into an old teammate on the platform, and they argue about football the whole way. He does get a twinge. It comes and goes, with nobody to meet it.
 
-          This does not mean that nerves explain every symptom. Infections, food, hormones and illness can all start the loop, and it can run alongside a diagnosed condition. You cannot order a bowel to be calm, either. The parts within reach are the checking and the forecast. ‘That’s a twinge, and most of them come to nothing’ sends a different message back down.
+          This does not mean that nerves explain every symptom. Infections, food, hormones and illness can all start the loop, and it can run alongside a diagnosed condition. So get examined, as Omid did, and go back if anything changes. Severe belly pain needs emergency care.
+
+          You cannot order a bowel to be calm. The parts within reach are the checking and the forecast. ‘That’s a twinge, and most of them come to nothing’ sends a different message back down.
 
           For today, you might do no more than notice one time when you check.
       - type: exercise

@@ -75,7 +75,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          If lying down brings panic, or memories of something real, leave this experiment until you have a therapist’s help. After a very short night, find another way to travel than driving.
+          If lying down brings panic, or memories of something real, leave this experiment until you have a therapist’s help. Ask your clinician before moving bedtime if you are pregnant or have bipolar disorder or epilepsy. After a very short night, find another way to travel than driving.
   - id: after-a-bad-dream-invented-scene
     title: A daydream with you as the director
     minutes: 6
@@ -143,7 +143,7 @@ lessons:
           - You wake choking or gasping.
           - They began with a change in medicine, or in how much you drink.
 
-          The last three need a doctor in particular, because the cause may be physical. Do not stop a medicine by yourself. And if the nights leave you thinking of ending your life, open ‘Need help now’ without waiting for an appointment.
+          The last three need a doctor in particular, because the cause may be physical. Stopping a medicine or heavy drinking suddenly can be dangerous, so ask first. And if the nights leave you thinking of ending your life, open ‘Need help now’ without waiting for an appointment.
       - type: text
         heading: You can keep the plot to yourself
         text: |

@@ -104,6 +104,8 @@ lessons:
         kind: caution
         text: |
           An honest caller will let you take your time. If someone hurries you towards a payment, a password or a code, hang up. Contact the organisation yourself, on a number you already trust.
+
+          These lines are for clerks and ordinary callers. If the name you dread on the screen belongs to someone who threatens you or keeps tabs on you, do not practise on them. Read ‘When a relationship is harming you’.
   - id: calls-and-forms-wrong-answer
     title: Stuck for a month at question nine
     minutes: 5

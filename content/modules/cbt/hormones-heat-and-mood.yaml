@@ -38,7 +38,7 @@ lessons:
 
           Her aunt is 49, with periods that come when they please. Her chart shows no monthly shape at all, and at first she thinks it was a waste of ink. Then she sees that nearly every low day follows a night broken by heat. In midlife, or if you do not bleed, sleep and symptoms may tell you more than dates.
 
-          A third person might find that they are low all month, and somewhat lower before a period. That matters, because waiting for it to pass would be the wrong plan. It is worth showing to a doctor.
+          A third person might find that they are low all month, and somewhat lower before a period. That matters, because waiting for it to pass would be the wrong plan. It is worth showing to a doctor. And if your worst days frighten you, go now, with however little is on the chart.
 
           The chart belongs to you. Finding a rhythm in your anger gives nobody the right to wave away what you were angry about.
   - id: hormones-heat-and-mood-lighter-days
@@ -62,6 +62,8 @@ lessons:
           Treat the forecast as you would a chance of rain. Some months the dip never comes, and there is no need to go looking for it. If your timing is irregular, keep a lighter day ready to use when the first signs show.
 
           As for the sudden certainty that you must resign or move house, write it down and read it in a week. If it still looks true then, it deserves your attention.
+
+          One kind of thought should never be left for a week. If the dip makes you want to die or to hurt yourself, open ‘Need help now’ that day, however sure you are that hormones are behind it.
       - type: exercise
         kind: choose
         title: A favour for the person you will be

@@ -18,7 +18,7 @@ lessons:
 
           Nikhil starts going to bed at two. He is asleep in ten minutes, and he wakes at ten feeling like a new man. Orla tries the same hours and lies awake as usual. Her sleep is thin and broken wherever she puts it.
 
-          Inside each of us is a clock that sets when we can sleep. Some run later than others. This is partly inherited, and it tends to be at its latest around the age of twenty. For a few hours before your natural bedtime, the clock works hard to keep you alert. Nikhil has been lying down in the brightest part of his day.
+          Inside each of us is a clock that sets when we can sleep. Some run later than others. This is partly inherited, and it tends to be at its latest around the age of twenty. For a few hours before your natural bedtime, the clock works hard to keep you alert. Nikhil has been lying down in the most wide-awake part of his day.
       - type: text
         heading: Why the difference matters
         text: |

@@ -20,7 +20,7 @@ lessons:
 
           Olive drove daily for thirty years, until she had a wave of panic on a bridge. She could talk a learner through that bridge perfectly. What she dreads is the feeling coming back.
 
-          Telling Nuno to face his fear would be reckless, because he needs lessons. Lessons would do little for Olive, who needs chances to find out that she can feel afraid and still drive well.
+          Telling Nuno to face his fear would be reckless, because he needs lessons. Lessons would do little for Olive. She needs safe chances, planned with a therapist, to find out that she can feel nervous and still drive well.
       - type: text
         heading: Telling which is yours
         text: |
@@ -127,7 +127,7 @@ lessons:
 
           Expect to feel worse at first, as though you were being careless. Percy tries it from one village to the next, about four minutes. He looks up twice. On the way home he manages longer, and sees a river he had not known was there.
 
-          All this assumes an ordinary, competent driver. If someone is drunk, drowsy, racing or using their phone, your fear is right. Get out when it is safe, and find another way home.
+          All this assumes an ordinary, competent driver. If someone is drunk, drowsy, racing or using their phone, your fear is right. Get out when it is safe, and find another way home. Driving to scare you on purpose is abuse, and ‘When a relationship is harming you’ says where to take that.
       - type: exercise
         kind: choose
         title: Resign from one post

@@ -49,7 +49,7 @@ lessons:
     blocks:
       - type: text
         text: |
-          This one starts with a minute or two of listening. It works best in daylight, or at an hour when you feel at ease at home.
+          This one starts with a minute or two of listening. It works best in daylight, or at an hour when you feel at ease at home. Skip it if you sometimes hear voices.
       - type: audio
         title: Counting the noises
         script:
@@ -80,6 +80,10 @@ lessons:
         intro: This is for the small, familiar noises of a home you know to be secure.
         ifPrompt: Which sound usually sets you listening?
         thenPrompt: What will you call it, and what will you turn back to?
+      - type: text
+        kind: caution
+        text: |
+          Voices that nobody else hears, or noises that seem to carry messages for you, are worth taking to a doctor soon. They will have met this before, and there is help for it.
   - id: uneasy-after-dark-by-degrees
     title: From every light on to one small lamp
     minutes: 5

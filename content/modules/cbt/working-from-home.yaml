@@ -24,7 +24,7 @@ lessons:
         text: |
           The commute had a destination and a fixed time, and it came before the work. A walk for its own sake has none of those, so it loses to every email. The replacement stands a better chance if you build them back in.
 
-          Pascal stops keeping bread in the flat. Now he has to fetch a roll if he wants breakfast, and the laptop stays shut until he is back. It is seven minutes each way. After two weeks he notices that the heavy spell he used to get before lunch has thinned out.
+          Pascal learns that the rolls come out of the bakery’s oven at eight. He takes to fetching one warm, and the laptop stays shut until he is back. It is seven minutes each way. After two weeks he notices that the heavy spell he used to get before lunch has thinned out.
 
           It may feel like stealing time from work. That time used to be yours, or at least the bus company’s, and the job has quietly taken it over.
 

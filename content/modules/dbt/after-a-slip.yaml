@@ -37,6 +37,8 @@ lessons:
         kind: caution
         text: |
           After a break from alcohol or drugs, an amount you once managed can kill. Call emergency services for anyone hard to wake or breathing slowly. If you are back to heavy daily drinking or sedatives, see a doctor before stopping, as doing so suddenly is dangerous. For a return to self-harm, use ‘Need help now’.
+
+          Do not use this lesson on eating, where strict bans can do harm. ‘Eating and feelings’ takes a different approach.
   - id: after-a-slip-innocent-choices
     title: ‘I only went that way for the bread’
     minutes: 5
@@ -88,7 +90,9 @@ lessons:
 
           Nuru had every right to be proud. His mistake was about where the success came from. He thought he had become a different person, when he was the same person with three good arrangements. Both things can be so at once: you have really changed, and the change is still resting on something.
 
-          Supports need not all stay for ever. Retire them one at a time, on purpose, after talking it over with someone who remembers how things were. Be most suspicious of any wish to test yourself. People who have lost interest in a thing seldom feel a need to prove it.
+          Supports need not all stay for ever. Retire them one at a time, on purpose, after talking it over with someone who remembers how things were. Any treatment is a matter for whoever prescribes it.
+
+          Be most suspicious of any wish to test yourself. People who have lost interest in a thing seldom feel a need to prove it. With drink or drugs a test can be fatal, because your body no longer handles what it used to.
 
           If you are in a good run now, a couple of lines about why you began may be worth a lot to you in a few months.
       - type: exercise

@@ -45,6 +45,12 @@ lessons:
           - I am picturing their face as they read it
           - I do not want anyone to talk me out of it
           - I have been drinking
+      - type: text
+        kind: caution
+        text: |
+          A message asking for help should go at once. If you are in danger or thinking of suicide, tell someone now, or open ‘Need help now’.
+
+          And where a slow reply would be punished, answer in whatever way keeps you safe. ‘When a relationship is harming you’ is about living under that pressure.
   - id: before-you-hit-send-purpose
     title: Two hundred words about a drill
     minutes: 5

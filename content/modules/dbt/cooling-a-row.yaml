@@ -70,7 +70,7 @@ lessons:
         intro: Two or three rules are as many as an angry person can remember.
         question: Which would you be willing to be held to?
         options:
-          - No threats to end things during a row
+          - No threats to split up during a row
           - No name-calling or mimicking
           - Nothing serious after ten at night
           - Not while either of us is driving or has been drinking

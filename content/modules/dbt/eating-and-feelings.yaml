@@ -113,7 +113,7 @@ lessons:
         text: |
           For twenty years, a man has kept a secret from everyone he knows. Some nights, something takes over and he eats in a kind of trance, unable to stop. He is 52 and heavily built, and he drives a delivery van. It has never crossed his mind that the words ‘eating problem’ could apply to him. He thinks they are for teenage girls.
 
-          Trouble with eating comes in every age, sex and size of body, and mostly it cannot be seen. Nearly everyone who has it believes that they are not bad enough to deserve help.
+          Trouble with eating comes in every age, sex and size of body, and mostly it cannot be seen. Many people who have it believe that they are not ill enough to deserve help.
 
           An app cannot say what is going on for you. But it is time to talk to someone if eating often feels out of your control, or if you hide it or try to cancel it out. The same is true if rules and fears about food are taking up much of your day.
 

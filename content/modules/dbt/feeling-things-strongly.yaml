@@ -137,7 +137,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Doctors and therapists can be misled by a good front too. If keeping yours up leaves you unable to eat properly, wash or sleep, book a visit and describe your worst recent day.
+          Doctors and therapists can be misled by a good front too. If keeping yours up leaves you unable to eat properly, wash or sleep, book a visit and describe your worst recent day. If it is hiding thoughts of suicide, go to ‘Need help now’, however well you look.
   - id: feeling-things-strongly-recovery-time
     title: The wedding takes three days
     minutes: 4

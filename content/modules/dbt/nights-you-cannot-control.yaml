@@ -44,6 +44,8 @@ lessons:
         kind: caution
         text: |
           Two rules stay. Do not drive when you are drowsy. And never doze with a baby on a sofa or in an armchair, which is very dangerous for them. A midwife or nurse can go through safer sleeping with you.
+
+          Broken or shifted sleep carries extra risk with bipolar disorder or epilepsy. If you have either, or are pregnant, tell your clinician about these nights soon, and plan any new hours with them.
   - id: nights-you-cannot-control-settling
     title: Back in bed, and still on duty
     minutes: 5
@@ -146,6 +148,6 @@ lessons:
         text: |
           Wambui has turned her disabled brother twice a night for three years, and is tired of hearing that it will pass. She reviews her list on the first of each month. Ironing went long ago. Dinner is the same four meals. She has told her friends that she reads every message and answers hardly any.
 
-          She tried dropping her Sunday service too, found that she missed it badly, and put it back. She still minds about the state of the garden.
+          She tried dropping church too, found that she missed it badly, and put it back. She still minds about the state of the garden.
 
           There is a limit to what trimming can do, and past it you need another pair of hands. See a doctor if you cannot sleep even when you get the chance, or have felt low or on edge for two weeks. After a birth, confusion, strange beliefs or feeling no need of sleep call for emergency care.

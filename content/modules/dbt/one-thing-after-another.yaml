@@ -142,3 +142,7 @@ lessons:
         low: I want to climb the walls
         high: Quite comfortable
         task: Spend three minutes on something that solves nothing. Shuffle cards, doodle or watch the street. When you start hunting for a problem, come back to it.
+      - type: text
+        kind: caution
+        text: |
+          A lull between someone’s rages is a different kind of quiet, and your watchfulness there is up to date. Keep it, and look at ‘When a relationship is harming you’ when you have some privacy.

@@ -96,6 +96,8 @@ lessons:
           She gets about two thirds of it back. The sale boots cannot be returned, and she decides to wear them instead of keeping them as a reproach. For the gap that remains, she rings the electricity company before the payment is due.
 
           Beware of two things afterwards. A refund can feel like a windfall, and ask to be spent. And a vow to buy nothing nice for a year tends to end in another afternoon like the first.
+
+          If the spree was out of character, and came with racing thoughts or hardly needing sleep, ring a doctor before you start on the returns.
       - type: exercise
         kind: steps
         title: The salvage list

@@ -62,6 +62,10 @@ lessons:
         intro: Most of us have one favourite way of going cold.
         ifPrompt: What do you feel like doing when you have been passed over?
         thenPrompt: What would you do on a normal day with these people, and can do again?
+      - type: text
+        kind: caution
+        text: |
+          An urge to back away from someone who scares or controls you is a sound one, so do not work against it. You owe them no fresh warmth. ‘When a relationship is harming you’ fits that better.
   - id: the-sting-of-being-left-out-pattern
     title: One missed invitation, or a habit of forgetting you?
     minutes: 5

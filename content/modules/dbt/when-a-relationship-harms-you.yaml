@@ -37,9 +37,9 @@ lessons:
       - type: text
         heading: If you are unsure
         text: |
-          Nearly everyone in this position thinks theirs is not bad enough to count. You may have shouted back, or there may be long good spells. Neither rules it out. You need no label to talk to a domestic abuse service, and ‘Need help now’ lists such lines for some countries. For today, noticing is plenty.
+          Many people in this position think theirs is not bad enough to count. You may have shouted back, or there may be long good spells. Neither rules it out. You need no label to talk to a domestic abuse service, and ‘Need help now’ lists such lines for some countries. For today, noticing is plenty.
 
-          Some things call for urgent help. These include threats to kill you, themselves or anyone else, any use of a weapon, being followed, and violence that is getting worse. Any pressure on your neck needs emergency medical care, even if it left no mark.
+          Some things call for urgent help. These include threats to kill you, themselves or anyone else, any use of a weapon, being followed, and violence that is getting worse. Any pressure on your neck needs emergency medical care, even if it left no mark. So does any blow during pregnancy.
   - id: when-a-relationship-harms-you-communication
     title: There was never a right way to put it
     minutes: 5
@@ -62,7 +62,7 @@ lessons:
 
           Meanwhile, set aside this app’s lessons on asking, refusing and holding firm where this person is concerned. Standing your ground can raise the danger, and so can telling them that they are abusive. If going quiet or agreeing gets you through an evening, there is no shame in it.
 
-          Couples counselling is generally advised against here, since what you say in the room can be punished at home. Look for someone to see on your own.
+          Couples counselling is generally advised against here, since what you say in the room can be punished at home. Look for someone to talk to on your own, such as a domestic abuse worker. You will find lines for some countries under ‘Need help now’.
       - type: exercise
         kind: choose
         title: Jobs you could privately resign from
@@ -111,7 +111,9 @@ lessons:
       - type: text
         kind: caution
         text: |
-          A written log can help, and can be dangerous if found. An abuse service can advise on keeping one. There is no need to go back over frightening events now. If they start crowding in, stop and name what you can see around you.
+          A written log can help, and can be dangerous if found. An abuse service can advise on keeping one, and ‘Need help now’ may have a line for your country. If you are in danger, ring emergency services.
+
+          There is no need to go back over frightening events now. If they start crowding in, stop and name what you can see around you.
       - type: exercise
         kind: rate
         title: A reliable witness
