@@ -122,6 +122,8 @@ lessons:
         kind: caution
         text: |
           See a doctor about pain, bleeding, trouble with erections, or a marked change in desire. Health and medicines can both play a part. If the subject keeps causing distress, a qualified sex therapist can see you alone or together.
+
+          A partner who uses ‘normal’ to wear you down, or makes you afraid to refuse, has gone beyond a difference in desire. ‘When a relationship is harming you’ is about that.
   - id: closeness-without-pressure-words
     title: Four years of not mentioning the ear thing
     minutes: 5

@@ -54,6 +54,10 @@ lessons:
           When Yiannis tries this, on his third week between jobs, he finds it mostly in his forearms. They want to lift something that somebody needs lifted. He had been offering them comedy clips.
 
           Some lives really are short of things to do, through illness or lack of money, and looking closely will not alter that. It can show you which lack is biting, so that whatever effort you have goes to the right place.
+      - type: text
+        kind: caution
+        text: |
+          Some restlessness needs a doctor quickly. Ring one today if you cannot keep still and it began with a new medicine or dose, or if your thoughts are racing and you hardly need sleep.
   - id: flat-and-restless-flicker
     title: Two per cent interested
     minutes: 4

@@ -46,7 +46,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          A union, tenants’ group or free legal advice service may know of rights you have. If dread stops you sleeping or eating for a couple of weeks, see a doctor or a community clinic. You can ask first what they keep private.
+          A union, tenants’ group or free legal advice service may know of rights you have. If dread stops you sleeping or eating for a couple of weeks, see a doctor or a community clinic. Go too if the tiredness is new or growing, as it can have a bodily cause. You can ask first what they keep private.
   - id: living-with-temporary-horizon
     title: You can see as far as the end of March
     minutes: 5

@@ -77,7 +77,7 @@ lessons:
         question: What will you go and look at, or listen to?
         options:
           - The moon or the clouds, from the door
-          - The highest view I can safely get to
+          - A wide stretch of sky over a park or field
           - The oldest tree or building nearby
           - Moss, frost or a feather, very close up
           - A great many voices singing together

@@ -100,7 +100,9 @@ lessons:
 
           The doubt will still come. Alarms have been known to fail, and no amount of checking takes that chance to nothing. Handing over means lying there with a sliver of ‘what if’, and with no idea what time it is.
 
-          Yesenia, who has the first bus to catch to a hospital appointment, puts hers in a saucepan on the floor and tells it, ‘Your shift.’ She wakes three times. Twice she thinks ‘not my job’ and stays put. Once she looks. If you cannot leave it alone all night, letting one urge pass is how it starts.
+          Yesenia has to catch the first bus to a hospital appointment. She puts her phone in a saucepan on the floor and tells it, ‘Your shift.’ She wakes three times. Twice she thinks ‘not my job’ and stays put. Once she looks. If you cannot leave it alone all night, letting one urge pass is how it starts.
+
+          A broken night and a dawn start can leave you too sleepy to drive safely, so have a lift or a bus in reserve.
       - type: exercise
         kind: rate
         title: Off duty

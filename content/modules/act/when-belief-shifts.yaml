@@ -99,6 +99,10 @@ lessons:
           Ask what the choice is serving. Do you keep it because you love something in it, or because you dread what happens if you miss? Have you dropped it because it is finished for you, or because it makes you cry?
 
           Often you can only find out by doing it once and paying attention. Treat the result as good for this season. People take things up again after twenty years. And where a rite is reserved for believers, sitting that part out can be your way of respecting it.
+      - type: text
+        kind: caution
+        text: |
+          Where being seen to skip a practice could get you threatened or turned out, keeping it up for safety is a sound reason. Let any change be an inward one for now, and read ‘When a relationship is harming you’ in private.
       - type: exercise
         kind: choose
         title: For the next time it comes round

@@ -37,6 +37,8 @@ lessons:
           Seo-yeon interprets in court. She used to shut herself in the toilets trying to get calm, and would come out having not looked at her list of terms. These days she takes stock in a few words, such as ‘jittery, bit slow’. Then she asks what a jittery, slow interpreter should do. Usually it is to take fuller notes and ask for a repeat sooner.
 
           How you feel can make some difference, and you may not be at your very best. But if you have seven tenths of yourself available, you can give all seven to the job, or spend three of them looking for the rest.
+
+          All this is about nerves and off days. Pain, faintness or real illness is a reason to stop and be seen, however big the occasion.
   - id: when-it-counts-supervising
     title: Why you forget how to walk when people are looking
     minutes: 5

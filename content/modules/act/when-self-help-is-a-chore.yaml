@@ -32,7 +32,7 @@ lessons:
       - type: exercise
         kind: prompts
         title: If the builders left today
-        intro: Suppose that you were going to stay roughly as you are, for good.
+        intro: Suppose that your character were going to stay roughly as it is. This is about tasks you have set yourself, so leave any treatment out of it.
         questions:
           - Which of your practices would you keep because you like having them?
           - What have you been putting off until you are sorted out?
@@ -61,6 +61,10 @@ lessons:
           Learning is worth a lot, and reading for comfort is no crime. But some knowledge only comes from the attempt, as with swimming. Your first try is likely to be far below the level of your understanding, and a tenth book will widen that gap.
 
           You could set a rate of exchange, such as one thing tried for each thing read. That applies to this lesson too. The try can be tiny, so long as it happens outside your head.
+      - type: text
+        kind: caution
+        text: |
+          If the talk you keep putting off is with someone who frightens or controls you, holding back may be good judgement. Advice on speaking up was not written for that, and ‘When a relationship is harming you’ was.
       - type: exercise
         kind: plan
         title: Before the next one
@@ -102,16 +106,16 @@ lessons:
       - type: text
         heading: Check by appointment
         text: |
-          It does matter how you are. A brief note once a day, looked over every few weeks, will tell you more than hourly readings. If even the mood log here feeds the habit, give it a rest.
+          It does matter how you are. A brief note once a day, looked over every few weeks, will tell you more than hourly readings. If even the mood log here feeds the habit, give it a rest, unless a professional has asked you to keep one.
 
-          And if a month of honest effort finds you no better, or worse, take that to a doctor or a therapist. Self-help has limits, and reaching them says nothing about how hard you tried.
+          And if a few weeks find you no better, take that to a doctor or a therapist. Go sooner if you are getting worse. Self-help has limits, and reaching them says nothing about how hard you tried.
   - id: when-self-help-is-a-chore-closing
-    title: This lesson would like you to leave
+    title: This lesson would like you to put the phone down
     minutes: 3
     blocks:
       - type: text
         text: |
-          There are more lessons in this library than anyone needs. You are not meant to finish them, any more than you are meant to finish a pharmacy.
+          There are more lessons in this library than anyone needs. You are not meant to finish them, any more than you are meant to finish a dictionary.
 
           Whatever brought you here was somewhere else. You wanted to be easier with your children, perhaps, or to get out more, or to have your evenings back. None of that can take place on this screen.
 
@@ -132,10 +136,10 @@ lessons:
         text: |
           What you go to need not be special or improving. Ordinary is best, and there is no call to do it mindfully or to report back. If it is the middle of the night, or you are unwell, it might be turning the pillow over and listening to the rain.
 
-          Everything will be here when you want it, whether that is tomorrow or next winter. Any treatment you have agreed with a professional is another matter, so keep to that.
+          Everything will be here when you want it, whether that is tomorrow or next winter. Any treatment you have agreed with a professional is another matter, so keep to that. And if you are here because you do not feel safe with yourself, please stay, and open ‘Need help now’.
       - type: exercise
         kind: steps
-        title: The way out
-        intro: If you already know where you are going, leave this blank and go.
+        title: Back to your day
+        intro: If something ordinary is already calling, leave this blank and see to it.
         question: After you put the phone down, what are your next two moves?
         hint: For example, find my shoes, then knock next door.

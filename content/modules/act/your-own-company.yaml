@@ -49,7 +49,7 @@ lessons:
 
           There is nothing wrong with voices for company. The cost comes when the whole evening has to be built round not feeling one thing. She cannot read, or have a bath, or even ring a friend, because each has a quiet moment in it where the ache might get in.
 
-          If you can bear the ache for two minutes, you get those choices back. It may be no smaller afterwards. It hurts because people matter to you, and you would not want that part removed.
+          Bearing the ache for two minutes is a way to start getting those choices back. It may be no smaller afterwards. It hurts because people matter to you, and you would not want that part removed.
       - type: audio
         title: Sitting down with the ache
         script:

@@ -87,7 +87,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          When blame turns into feeling that you deserve to suffer or die, please go to ‘Need help now’ without waiting.
+          If you did have some part in what happened, that is too heavy to carry alone, and a therapist can hear it. When blame turns into feeling that you deserve to suffer or die, please go to ‘Need help now’ without waiting.
   - id: a-sudden-loss-asked-how
     title: When the first thing they say is ‘What happened?’
     minutes: 5

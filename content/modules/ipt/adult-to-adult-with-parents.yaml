@@ -188,4 +188,4 @@ lessons:
       - type: text
         kind: caution
         text: |
-          If time with a parent leaves you low or shaken for days, or thinking about the past brings up things you cannot put down, a therapist is the person to take that to.
+          If time with a parent leaves you low or shaken for days, or thinking about the past brings up things you cannot put down, a therapist is the person to take that to. Don’t open up to a parent who frightens you or uses what you tell them against you. ‘When a relationship is harming you’ fits that better.

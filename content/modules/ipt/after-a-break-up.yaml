@@ -72,6 +72,10 @@ lessons:
           - I feel guilty, and need to say so without being argued with
           - I am relieved, and ashamed of the relief
           - We both agreed, and it still hurts
+      - type: text
+        kind: caution
+        text: |
+          On either side, the first weeks can bring thoughts of suicide. If they come to you, go to ‘Need help now’ and get someone to be with you.
   - id: after-a-break-up-contact
     title: Judge the message by the morning after
     minutes: 5

@@ -186,7 +186,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          If you have hardly slept for many nights, or need alcohol to face the bedroom, tell a doctor. Should the night bring thoughts of dying to be with them, open ‘Need help now’.
+          If you have hardly slept for many nights, or need alcohol to face the bedroom, tell a doctor. Do the same if what you hear or see frightens you, or tells you to do things. Should the night bring thoughts of dying to be with them, open ‘Need help now’.
   - id: after-a-death-more-support
     title: ‘Of course I’m like this. She died.’
     minutes: 5

@@ -167,7 +167,7 @@ lessons:
           Now she says, ‘That sound takes you back, doesn’t it? I did that. Ask me anything.’ Her face burns, and she stays in the room. Once she brings it up first, as they pass the date when it came out. They are a year on, and it is not yet certain that they will last.
       - type: text
         text: |
-          If there is more to tell, say so now, because each late discovery sets the clock back to nothing. After that, be dull and reliable in small matters. None of it buys forgiveness, and they remain free to leave. If they have asked you to stay away, patience means staying away.
+          If something important is still hidden, and you are safe with them, sooner is kinder, because each late discovery sets the clock back. After that, be dull and reliable in small matters. None of it buys forgiveness, and they remain free to leave. If they have asked you to stay away, patience means staying away.
 
           Your shame does need a hearing, from a friend who will neither excuse nor flog you. When you have no good words in you, ‘I’m listening’ will serve.
       - type: exercise
@@ -179,4 +179,4 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Nothing you did entitles anyone to hit, threaten or isolate you. If amends have turned into that, see ‘When a relationship is harming you’. Where you are both safe but the same scene has repeated for months, a therapist who works with couples or families is worth finding.
+          Nothing you did entitles anyone to hit, threaten or isolate you. If you fear that, or it has begun, confess nothing more and see ‘When a relationship is harming you’. Where you are both safe but the same scene has repeated for months, a therapist who works with couples or families is worth finding.

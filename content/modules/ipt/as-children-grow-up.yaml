@@ -158,6 +158,10 @@ lessons:
       - type: text
         text: |
           It will slip out sometimes. ‘Sorry, you didn’t ask’ repairs a good deal, and is an easier habit to start with than silence.
+      - type: text
+        kind: caution
+        text: |
+          Holding your tongue should be something you choose. If you do it because your son or daughter scares you, or presses you for money, read ‘When a relationship is harming you’.
   - id: as-children-grow-up-home-again
     title: Twenty-eight, and back in the small bedroom
     minutes: 5

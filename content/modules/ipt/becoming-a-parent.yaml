@@ -42,6 +42,10 @@ lessons:
           - label: What I miss from before
           - label: Anything good that was never in the picture
           - label: Who could hear this without panicking
+      - type: text
+        kind: caution
+        text: |
+          When there have been no good minutes for a couple of weeks, or you feel a failure most of the time, tell a doctor or your baby’s nurse. If you think of harming yourself or the baby, go straight to ‘Need help now’.
   - id: becoming-a-parent-slow-bond
     title: Looking after a small stranger
     minutes: 6
@@ -56,7 +60,7 @@ lessons:
 
           At two months he took over the morning wash. For weeks it was a chore. One day he heard himself tell a nurse, with some heat, that she prefers the other shoulder.
 
-          If the distance troubles you or is not shifting, tell your baby’s nurse or a doctor. They hear it often, and low mood, which can be treated, is a common cause.
+          If the distance troubles you or is not shifting, tell your baby’s nurse or a doctor. They hear it often, and low mood, which can be treated, is a common cause. Feeling that the baby would be better off without you needs help the same day, through ‘Need help now’.
       - type: audio
         title: Finding out who this is
         script:

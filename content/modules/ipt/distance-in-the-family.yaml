@@ -61,6 +61,8 @@ lessons:
           That possibility makes it very hard to rest. There is always one more letter that might do it. But to someone who has asked for distance, each approach shows that they have not been heard. If they have said no contact, keeping to it is the one message that can still get through. That includes gifts, calling round and going through other people.
 
           If they have not said so, you might write once, briefly, with no defence in it. Say that you would listen whenever they wished, and then leave it with them.
+
+          Send nothing to someone who has frightened you, or who uses silence to bring you to heel. ‘When a relationship is harming you’ is the better guide there.
       - type: text
         heading: Where the rest of it can go
         text: |
@@ -77,9 +79,9 @@ lessons:
         kind: prompts
         letter: true
         title: Kept here, unsent
-        intro: Since it will never arrive, it has no need to persuade. Two lines will do. Stop if you find yourself pleading or sinking.
+        intro: Since it will never arrive, it has no need to persuade. Two lines will do. Stop if you find yourself pleading, sinking or saying goodbye.
         questions:
-          - What would you like to tell them about today, and what do you wish for them?
+          - What small piece of this week’s news would you have liked to tell them?
       - type: text
         kind: caution
         text: |
@@ -195,3 +197,7 @@ lessons:
         low: Nobody at all
         high: Solidly backed
         task: Go over the past year for anyone who fed you, fetched you, remembered a date or asked you for a real favour. Pick one. Think of a small thing you could offer to be counted on for.
+      - type: text
+        kind: caution
+        text: |
+          Be slow to lean on anyone who calls you family within weeks and then wants you to drop other people. If you have come to fear displeasing them, ask them for nothing and look at ‘When a relationship is harming you’.

@@ -18,7 +18,7 @@ lessons:
 
           Any other change of this size would be allowed two sides. Someone emigrating can say that they will miss their friends, and nobody thinks they should cancel. There is also a lopsidedness to pregnancy. You know exactly what you are giving up, down to the lie-ins. What you are getting is someone you have not met.
 
-          Mixed feelings are common in planned pregnancies, in surprises and in partners. After an earlier loss, you may not dare to be glad. None of this is a forecast of the parent you will be. The harm comes mostly from hiding it, since you then feel alone in the middle of all the congratulations.
+          Mixed feelings are common in planned pregnancies, in surprises and in partners. After an earlier loss, you may not dare to be glad. None of this is a forecast of the parent you will be. Hiding it is often the hardest part, since you then feel alone in the middle of all the congratulations.
       - type: text
         kind: example
         text: |
@@ -46,6 +46,8 @@ lessons:
         kind: caution
         text: |
           Depression and anxiety can start before a birth. If either of you is low or on edge most days for two weeks, tell a midwife or doctor. For thoughts of self-harm, use ‘Need help now’.
+
+          Keep your doubts from anyone who would punish you for them or force your choice. You can ask to see the midwife alone, and read ‘When a relationship is harming you’.
   - id: expecting-a-baby-telling-fears
     title: Say it before the blood pressure cuff goes on
     minutes: 6
@@ -87,6 +89,8 @@ lessons:
           A visible pregnancy seems to cancel the usual manners. You are huge, or too small. Hands arrive. A woman at the bus stop wants you to know what happened to her niece.
 
           People who tell frightening stories are often still getting over them, and your shape has reminded them. They deserve a listener, and it does not have to be you. Bear in mind as well that uneventful births make poor stories, so you are hearing a skewed sample. As for your size, the person who measures you at the clinic is the one to ask.
+
+          Tell that person, too, if remarks about your body are changing how you eat or waking an old struggle with food.
 
           The usual mistake is to wait politely for a gap. By then you have heard it. It is easier on both of you to come in early, with a hand up and a friendly face. ‘Oh, save it until after I’ve had mine.’
 

@@ -140,6 +140,8 @@ lessons:
         kind: caution
         text: |
           If you have been low or sleepless for weeks, or memories of what you left keep breaking in, see a doctor. You can ask for an interpreter and ask what is kept confidential. Groups that support migrants or students often know where care is free.
+
+          Go to such a group first if the truth could bring threats from home, or if someone here holds your passport or your wages. ‘When a relationship is harming you’ explains how to seek help privately.
   - id: far-from-home-going-back
     title: A visitor in your own street
     minutes: 5

@@ -54,7 +54,7 @@ lessons:
 
           You may be waiting to feel that you belong before you presume to help. It tends to work the other way round. Guests are looked after, and members are relied on, so the quickest way across is to be relied on for something.
 
-          A job gives you a reason to be there in the ten minutes before and after, which is when people really talk. It gives others a reason to learn your name. And on a low evening, when you are sure that nobody would miss you, it supplies a plain reply, which is that you have the key to the cupboard.
+          A job gives you a reason to be there in the ten minutes before and after, which is when people really talk. It gives others a reason to learn your name. And on a low evening, when you doubt that it matters whether you turn up, it supplies a plain reply, which is that you have the key to the cupboard.
       - type: text
         heading: Pick one with people in it
         text: |
@@ -136,7 +136,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          If you have stopped wanting to hear from anyone, or most days feel pointless, tell a doctor. Ask for a home visit or a call. Many therapists also work by phone.
+          If you have stopped wanting to hear from anyone, or most days feel pointless, tell a doctor. Ask for a home visit or a call. Many therapists also work by phone. And if it is a person who keeps you in, or turns your friends away, read ‘When a relationship is harming you’ when you are on your own.
   - id: finding-somewhere-to-belong-generations
     title: An address book full of crossings-out
     minutes: 5

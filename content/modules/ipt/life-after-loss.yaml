@@ -99,6 +99,10 @@ lessons:
         intro: Look only as far as the nearest date. Where a whole plan is beyond you, name one person who should know that it is coming.
         ifPrompt: Which day is on its way, and which hour of it do you expect to be hardest?
         thenPrompt: What will you do at that hour, and who will you have told?
+      - type: text
+        kind: caution
+        text: |
+          If a date is coming that you are not sure you can live through, don’t wait for it to arrive. Use ‘Need help now’ today, and arrange not to be alone then.
   - id: life-after-loss-family
     title: One of you weeps and one builds a fence
     minutes: 6

@@ -35,6 +35,8 @@ lessons:
           One day she adds a sentence. ‘About the same. I miss her, though.’ The first person she tries it on says that at least she still has her. The second, whose husband had a stroke, says, ‘Yes. It’s lonely, isn’t it?’ Teresa now knows whom to ring.
 
           You may also catch yourself wishing it were over. A great many loving people do. It is a wish for the strain to end, theirs and yours, and it has no power to hurry anything. That one can stay unspoken until you have found your second person.
+
+          Thinking of doing something to end their life, or your own, is different and cannot wait. Take that to ‘Need help now’.
   - id: losing-someone-slowly-connecting
     title: A visit with no questions in it
     minutes: 5
@@ -145,4 +147,4 @@ lessons:
       - type: text
         kind: caution
         text: |
-          If you can no longer sleep or eat properly even in the calm spells, see a doctor on your own account. Hospice teams often support relatives well before a death.
+          When a call finds you half asleep or shaking, let someone else drive. If you can no longer sleep or eat properly even in the calm spells, see a doctor on your own account. Hospice teams often support relatives well before a death.

@@ -100,6 +100,10 @@ lessons:
           If going out is not possible, a call booked for ten minutes after they leave can do the same job. And should you find that you enjoy the peace, your children lose nothing by it.
 
           The return needs some slack as well. Children often come back rude, wild or silent, because they are changing worlds too. By itself that says little about either home. Food and no questions is a good first half hour.
+      - type: text
+        kind: caution
+        text: |
+          With an ex who has threatened or controlled you, the doorstep can be a dangerous place. Hand over through another adult or somewhere supervised, and keep your plans for afterwards to yourself. ‘When a relationship is harming you’ points to people who can help arrange it.
       - type: exercise
         kind: steps
         title: From packing the bag to an hour after

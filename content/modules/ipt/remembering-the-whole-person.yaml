@@ -36,6 +36,10 @@ lessons:
         intro: Give each a few words. You can leave out the death altogether, and if pictures of it force their way in, stop for today.
         question: What were the chapters of your time together, from the beginning?
         hint: The first one may be all you want to do for now. Think who might like to hear it.
+      - type: text
+        kind: caution
+        text: |
+          If scenes from the end are still breaking into your days or dreams after a month or so, tell a doctor or a therapist. There is help meant for exactly that.
   - id: remembering-the-whole-person-difficult
     title: The saint they buried is nobody you knew
     minutes: 5
@@ -141,7 +145,7 @@ lessons:
 
           A bond can be kept through a place, an object or a prayer. It can also be carried in how you live. You knew this person so well that you can still work out what they would say, and so you can go on consulting them.
 
-          Since it is still a relationship, it can be a good or a bad one. The thing to ask is whether it sends you back towards the living with something, or keeps you from them.
+          Since it is still a relationship, it can be a good or a bad one. The thing to ask is whether it sends you back towards the living with something, or keeps you from them. If wanting to be near them ever becomes wanting to die, please turn to ‘Need help now’.
       - type: text
         kind: example
         text: |

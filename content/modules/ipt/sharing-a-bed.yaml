@@ -123,7 +123,7 @@ lessons:
         text: |
           The cry comes, or the bell from your father-in-law’s room. Two people lie very still, each working out whose turn it is. One gets up, with feeling. The other lies listening until they come back.
 
-          Taking turns sounds fair, but it means that both of you are woken every time. Sleep in scraps does much less for you than the same amount in one piece. It is often better to cut the night in two, so that each has four or five hours of being truly off.
+          Taking turns sounds fair, but it means that both of you are woken every time. Sleep in scraps does much less for you than the same amount in one piece. It is often better to cut the night in two, so that each has four or five hours of being truly off, plus whatever sleep they can get on duty.
 
           Off has to mean out of earshot, as far as your home allows. It also means that the one on duty does not come in to ask where things are, and the one off duty does not call out advice. Agree beforehand what is serious enough to wake them for.
 
@@ -144,6 +144,8 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Never doze with a baby on a sofa or in an armchair. Put them on their back in their own cot first. If you cannot sleep even when you are off duty, or feel hopeless, see a doctor promptly.
+          Never doze with a baby on a sofa or in an armchair. Put them on their back in their own cot first, in the same room as whoever is on duty.
+
+          Anyone who has bipolar disorder or epilepsy, or is pregnant, should ask a doctor before taking a night watch or moving their sleep. If you cannot sleep even when you are off duty, or feel hopeless, see a doctor promptly.
 
           Should you be frightened to wake your partner, or to leave them in charge, read ‘When a relationship is harming you’.

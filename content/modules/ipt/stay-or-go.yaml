@@ -126,6 +126,10 @@ lessons:
           The main unknowns are usually where each of you would live, what money and debts there are, and how children would be cared for. A visa, a pension or help with a disability may hang on the relationship as well. The law differs widely from place to place, and unmarried partners often have fewer rights than they suppose.
 
           A friend’s divorce is a poor guide. Look for a free advice service, a law clinic or an official website. What friends can tell you is something else you need to know, such as who has a spare bed.
+      - type: text
+        kind: caution
+        text: |
+          If your partner frightens you, checks your phone or keeps you from the accounts, signs of leaving could put you in danger. Type nothing below, since answers are saved, and search only from a device that they cannot reach. ‘When a relationship is harming you’ covers privacy and specialist help.
       - type: exercise
         kind: steps
         title: Questions that have answers
@@ -140,10 +144,6 @@ lessons:
           To her surprise she goes home feeling warmer towards her husband. He has stopped looking like a jailer. She has not made up her mind, but she has begun to say what she thinks at dinner.
 
           The news can also be bad. Money does trap people, and it is no failure of nerve to be held by it. Even then, a figure gives you something to plan towards. Find things out, but take advice before you move out or shift shared money.
-      - type: text
-        kind: caution
-        text: |
-          If your partner checks your phone or keeps you from seeing the accounts, search from a device that they cannot reach. ‘When a relationship is harming you’ covers privacy and specialist help.
   - id: stay-or-go-ending
     title: Why a soft maybe is the crueller goodbye
     minutes: 7

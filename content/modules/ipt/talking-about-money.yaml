@@ -49,7 +49,7 @@ lessons:
         text: |
           A hidden debt takes a lot of looking after. You have to reach the post first and keep your phone face down. You go vague when holidays come up. The person you are hiding it from feels the distance, and may be imagining something quite different.
 
-          Most people intend to tell once they have paid it down. Meanwhile it grows. If it touches someone else’s home, plans or name, they need to know, and hearing it from you is far better than finding a letter.
+          Most people intend to tell once they have paid it down. Meanwhile it grows. If it touches someone else’s home, plans or name, and they are safe to tell, hearing it from you is far better than finding a letter.
 
           At the last moment there comes a strong urge to round down. You name half, to see how they take it. This is the costliest mistake available. They will get over the shock, ask ‘Is that everything?’ and believe you. The other half then has to come out as a fresh lie.
 

@@ -33,7 +33,7 @@ lessons:
         text: |
           Say each time whether the news may be passed on, because people honestly do not know. Someone may be hurt to have heard late. ‘I wasn’t ready’ is all the reason required.
 
-          If you have only lately found out, choose the first person and let everyone else wait.
+          If you have only lately found out, choose the first person and let everyone else wait. Anyone who might use the news to hurt or control you can be left out, however closely related. Tell your medical team about that fear, and see ‘When a relationship is harming you’.
       - type: exercise
         kind: record
         title: Who hears what
@@ -87,7 +87,7 @@ lessons:
 
           Their distress is a fair response to caring about you, and most adults can bear it. They do need comfort. It can come from somebody who is less in the thick of it than you are.
 
-          Veda’s mother rings every night and weeps. Veda has started improving her blood results for her. At last she says, ‘Mum, I know you’re frightened. I can’t be the one who helps you with that. Will you ring Auntie first, and then ring me and tell me about the neighbours?’
+          Veda’s mother rings every night and weeps. Veda has started making her blood results sound better than they are. At last she says, ‘Mum, I know you’re frightened. I can’t be the one who helps you with that. Will you ring Auntie first, and then ring me and tell me about the neighbours?’
 
           Her mother is wounded, and for a few days very formal. She still cries sometimes. Veda has learnt to wait and say, ‘I know,’ and has found that it passes without her doing anything.
 
@@ -135,6 +135,10 @@ lessons:
           Others can block this without meaning to. They stop telling you their troubles, which seem too small beside yours. You may have to say, ‘I’m sick of my news. Give me yours, and don’t leave out the moaning.’
 
           None of this is rent. You would deserve looking after if you could give nothing whatever, and there will be days like that. The reason to look is that it feels better to be in a relationship than at the receiving end of one. It does not stop Titus missing the ladder.
+      - type: text
+        kind: caution
+        text: |
+          If you have begun to think that people would be better off without you, or of stopping treatment to spare them, skip the exercise. Open ‘Need help now’ and tell your medical team today. That thought often comes with depression, which can be treated however ill you are.
       - type: exercise
         kind: rate
         title: What went the other way

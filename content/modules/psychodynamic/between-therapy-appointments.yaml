@@ -49,7 +49,7 @@ lessons:
 
           Many people in therapy have such a thing. It may be a debt, or how much they drink, or something about sex. Often it gets harder as time passes, because you have come to like this person and they seem to think well of you.
 
-          But their good opinion cannot do you much good while you are thinking, ‘You wouldn’t say that if you knew.’ The one thing left out drains the value from all the rest.
+          Therapy can help without your telling everything. But it is hard to take in someone’s good opinion while you are thinking, ‘You wouldn’t say that if you knew.’
       - type: text
         heading: Talk about the not telling
         text: |
@@ -164,7 +164,9 @@ lessons:
         text: |
           The amount of pain is a poor guide. Between the first two, the best test is to voice your doubt and see what happens to it. It is fair to ask yourself whether you always want to leave at about this point. It is also fair to decide that you are right. You can stop without your therapist’s agreement.
 
-          The third needs no test, and no discussion with him.
+          Getting steadily worse is never something to sit out as hard work. Tell your therapist or a doctor, and use ‘Need help now’ if you feel unsafe.
+
+          The third person needs no test, and no discussion with her therapist.
       - type: text
         kind: caution
         text: |

@@ -63,7 +63,7 @@ lessons:
         text: |
           She can still be asked to lay the table. The difference is that he can ask in an ordinary voice, once the rest of the feeling has gone to the boy it belongs to.
 
-          You may find no link, and there is no need to dig for one. Knowing your sore spot is useful by itself, since you can tell yourself ‘this is my one’ and go slower.
+          You may find no link, and there is no need to dig for one. Knowing your sore spot is useful by itself, since you can tell yourself ‘this is my one’ and go slower. If the anger ever feels close to your hands, see that your child is safe, leave the room and open ‘Need help now’.
       - type: exercise
         kind: prompts
         title: Your particular one

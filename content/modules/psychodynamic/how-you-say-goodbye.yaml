@@ -29,9 +29,11 @@ lessons:
           The style often dates from partings in which you had no say. Perhaps your family moved without warning, or people went and were not spoken of. It may have been the best that could be done then.
 
           Its cost falls partly on others, who tend to read it as not caring. The rest falls on you, since the end is when people say what you meant to them. The owner had written a card for the waiter who did the bins. It is still in her bag.
+
+          Getting away from someone you fear is different. Going without a word may be the safest way there is, and ‘When a relationship is harming you’ says how to plan it.
       - type: exercise
         kind: choose
-        title: Your way out
+        title: When a job or a visit ends
         intro: Think of two or three ordinary endings, and leave deaths aside. If none comes, watch how you finish your next call.
         question: What do you tend to do?
         options:
@@ -68,7 +70,7 @@ lessons:
       - type: exercise
         kind: prompts
         title: Ask someone who was there
-        intro: Pick something finished that you now shrug about. The witness is you, halfway through it.
+        intro: Pick something finished that you now shrug about, and nothing that you left because it was harming you. The witness is you, halfway through it.
         questions:
           - What do you say about it these days?
           - What would you have said on a good day, before you knew that it would end?
@@ -141,3 +143,7 @@ lessons:
         intro: Look for one that is coming anyway in the next week or two.
         ifPrompt: What is finishing, and at what point would you normally duck out?
         thenPrompt: What will you say or do to stay for the last minute of it?
+      - type: text
+        kind: caution
+        text: |
+          If you have been saying goodbyes or parting with your things because you are thinking of suicide, leave this practice. Open ‘Need help now’, and let someone know today.

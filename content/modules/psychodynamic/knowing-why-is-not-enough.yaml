@@ -40,6 +40,10 @@ lessons:
         intro: Take a pattern that you understand well, and the last time it happened.
         question: What were its stages, from the first faint sign to the point where you noticed?
         hint: The step right before you noticed is the one to listen for in future.
+      - type: text
+        kind: caution
+        text: |
+          A pattern that puts you or anyone else in danger, such as lashing out or driving after drink, cannot be left to change at this pace. Take it to a doctor or a therapist now.
   - id: knowing-why-is-not-enough-feels-false
     title: Fold your arms the other way
     minutes: 4
@@ -61,6 +65,10 @@ lessons:
           The next time he says, ‘It’s rough, to be honest,’ and leaves off the punchline. This feels false too, like standing there in a hat. But the words are his and they are accurate. Driving home, he notices that he is less tired than he usually is after company.
 
           So ask whether what you said was true, and how you were the next day. How natural it felt at the time will be the last thing to change.
+      - type: text
+        kind: caution
+        text: |
+          With some people, the sense that you are about to be in trouble is correct. If the old way protects you from someone who scares or controls you, keep it for now and see ‘When a relationship is harming you’.
       - type: exercise
         kind: rate
         title: Wear it in

@@ -27,6 +27,8 @@ lessons:
           People hold back for fear that writing a thing makes it their real opinion. But the rude version is no more the whole truth than the polite one. It is the part that has not had a turn. Often, once it is down, something quite different follows it. Soo-jin’s next line is, ‘I had so much to tell them.’
 
           Make the privacy real. If anyone goes through your phone or your things, use paper and destroy it afterwards.
+
+          Put the pen down if the page turns into an attack on you. Should it bring up a wish to die, that needs a person to hear it, and ‘Need help now’ shows where to find one.
       - type: exercise
         kind: rate
         title: Three unread minutes
@@ -60,7 +62,7 @@ lessons:
         kind: prompts
         letter: true
         title: What I didn’t say
-        intro: Choose something that you can think about without being swamped. Leave aside anyone who abused or terrified you, and stop if you feel shaky or unreal.
+        intro: Choose something that you can think about without being swamped. Leave aside anyone who abused or terrified you, and stop if you feel shaky or unreal. If it starts to read like your last words to them, stop writing and open ‘Need help now’.
         questions:
           - Start with their name and ‘I never told you’. What comes next, and what goes in the postscript?
       - type: text
@@ -93,7 +95,7 @@ lessons:
       - type: exercise
         kind: record
         title: The answer you would like
-        intro: Write as them, to you, about a hurt of bearable size. They are not allowed the word ‘but’.
+        intro: Write as them, to you, about a hurt of bearable size. Pick nobody who abused you or whom you fear. They are not allowed the word ‘but’.
         fields:
           - label: How they would begin
             hint: Use the name you would like to be called
@@ -147,7 +149,7 @@ lessons:
       - type: exercise
         kind: plan
         title: A date with an old letter
-        intro: Use a letter in your Vault, or any old diary page or draft. You could agree with yourself to read only the first paragraph.
+        intro: Use a letter in your Vault, or an old diary page or draft. Leave shut anything that you wrote in a crisis or about a trauma. You could agree with yourself to read only the first paragraph.
         ifPrompt: When will enough time have passed, and what sort of day should it be?
         thenPrompt: What will you read, and what will you look for in it?
       - type: text

@@ -16,7 +16,7 @@ lessons:
         text: |
           It might be a lover, a teacher or a new friend. You have met a handful of times, and the world has been repainted. You save up things to tell them. You feel that with this person near, you could finally be who you were meant to be.
 
-          Enjoy it. Most close bonds begin with some overrating, and few would get started without it.
+          Enjoy it. Most close bonds begin with some overrating, and few would get started without it. Only go slowly with anything hard to undo, like lending money or moving in, above all if they are hurrying you.
 
           But notice how little you know. You have perhaps a dozen facts, and yet the portrait is complete. The rest of the paint came from you. That makes it a poor guide to them and a very good guide to what you have been missing.
 

@@ -67,6 +67,12 @@ lessons:
           People do sometimes make digs. Even then, a dig goes deepest where you already agree.
 
           Taking the verdict back is no fun, since it turns a grievance into a sadness. But ‘I feel useless without work’ is something that a father might be able to answer. Scott has not said it yet. He has got as far as thinking it, on the stairs, with the hot water running.
+      - type: text
+        kind: caution
+        text: |
+          Someone who keeps belittling you, then says that it is all in your head, is no projection of yours. If you feel afraid or controlled, skip this and read ‘When a relationship is harming you’.
+
+          See a doctor soon if you hear remarks that others cannot, or feel sure that strangers are talking about you.
       - type: exercise
         kind: rate
         title: Return to sender
@@ -132,7 +138,7 @@ lessons:
           He decides that a teaspoon of this would be having a preference. When his wife next asks which way they should walk, he says, ‘By the river.’ He feels like a tyrant as far as the bridge. She has not noticed anything.
       - type: text
         text: |
-          Expect your gauge to be off in the same way. After a long ban, the smallest dose feels huge, so go by other people’s faces more than by your guilt. If it is too strong even so, take it in private, where nobody is affected.
+          Expect your gauge to be off in the same way. After a long ban, the smallest dose feels huge, so go by what a fair friend would say more than by your guilt. If it is too strong even so, take it in private, where nobody is affected.
 
           You may never like the person. But people often find that the charge goes out of it once they are getting a little of their own. Some months on, Shakil watches the rice go and thinks only that the man is rather greedy. He has already had seconds.
       - type: exercise
@@ -144,4 +150,6 @@ lessons:
       - type: text
         kind: caution
         text: |
+          Try no dose at all on a person who makes you pay for having wishes. With them, your wariness is accurate, and ‘When a relationship is harming you’ will be more use.
+
           If nearly everyone has been getting on your nerves for weeks, or your temper is costing you work or friends, see a doctor or a therapist. Constant irritation can come with low mood, pain or poor sleep.

@@ -118,7 +118,7 @@ lessons:
         text: |
           After years of illness, Sunil is having a good spell. At his support group he finds himself hunting for symptoms to mention. He has begun leaving his bicycle round the corner.
 
-          One week he tells the member he trusts most, ‘I’ve been well since April, and I’m loving it.’ She is silent for a bit. ‘I could kill you,’ she says. ‘Where have you been riding?’
+          One week he tells the member he trusts most, ‘I’ve been well since April, and I’m loving it.’ She is silent for a bit. ‘I’m sick with envy,’ she says. ‘Where have you been riding?’
       - type: text
         text: |
           She did envy him, and they were both still there afterwards. That is the thing a lifetime of playing down never lets you learn.
