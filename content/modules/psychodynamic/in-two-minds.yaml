@@ -32,6 +32,10 @@ lessons:
           Usually we count only one side as a wish and call the other a weakness. Lowri says, ‘I want to go, but I’m a coward.’ It is nearer the truth to say, ‘I want to be somewhere nobody knows me, and I want to be where everybody does.’
 
           That does not settle it. It does end the hunt for an answer that costs nothing, and she can stop insulting herself. Try your own sentence with ‘and’ in the middle. If that is all you do, you have the main part.
+      - type: text
+        kind: caution
+        text: |
+          If what you are torn about is whether to go on living, please do not weigh it up alone on a page. Open ‘Need help now’ and let someone hear it.
       - type: exercise
         kind: record
         title: Both ends of the rope
@@ -62,6 +66,8 @@ lessons:
           The hearing has to be honest. If you listen only so as to win, you will get the presentable answers again. Agree beforehand that nothing has to change today. You may even find that the objection is right.
 
           More often it can be given terms. He starts wearing the aids on walks with one grandson, and leaves them out for the dinners.
+
+          Some terms should not be settled in private. If the side that says no is refusing food or a treatment you need, or defending heavy drinking, let a doctor hear its reasons with you.
       - type: exercise
         kind: prompts
         letter: true
@@ -93,7 +99,7 @@ lessons:
       - type: exercise
         kind: rate
         title: Withdraw the order
-        intro: Choose something optional that you keep telling yourself to do.
+        intro: Choose something optional that you keep telling yourself to do, like a hobby or a cupboard. Meals, treatment and anything else that keeps you safe stay as they are.
         question: How hard are your heels dug in?
         low: Not at all
         high: Nothing would move me

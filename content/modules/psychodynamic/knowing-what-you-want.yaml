@@ -123,6 +123,10 @@ lessons:
           A daydream is made to please an audience of one, so wishes get into it that you would never state. They come in costume, though. The way in is to find the few seconds that you replay, and ask what you get to feel there. That feeling can often be had in a smaller size.
 
           If you don’t daydream, borrow a scene from a film you keep going back to.
+      - type: text
+        kind: caution
+        text: |
+          This is about daydreams you enjoy. Upsetting thoughts that barge in are not secret wishes. And if dreams of getting away have turned into thoughts of dying, open ‘Need help now’.
       - type: audio
         title: Pause it there
         script:
@@ -148,10 +152,6 @@ lessons:
           - label: The moment I replay
           - label: What I get to feel in it
           - label: Where a crumb of that might be had this week
-      - type: text
-        kind: caution
-        text: |
-          This is about daydreams you enjoy. Upsetting thoughts that barge in are not secret wishes. And if dreams of getting away have turned into thoughts of dying, open ‘Need help now’.
   - id: knowing-what-you-want-owning
     title: A wish is allowed to stay a wish
     minutes: 5
@@ -162,7 +162,7 @@ lessons:
 
           Popular advice makes this worse, with its talk of following your dreams. It leaves only two respectable choices, to act or to stop wanting.
 
-          There is a third. You can know a wish, feel its full size, and decide against it or decide nothing. Any life that has been chosen is surrounded by others that were wanted too. Wishing harms no one, and only what you do is open to judgement.
+          There is a third. You can know a wish, feel its full size, and decide against it or decide nothing. Any life that has been chosen is surrounded by others that were wanted too. Longing for the sea takes nothing from your family.
 
           A wish you have owned may even be less likely to run away with you. The disowned ones tend to leak. They come out as sourness towards people who have the thing, or as a sudden rash move that seems to come from nowhere.
       - type: text
@@ -176,11 +176,15 @@ lessons:
           The sadness is the real price, and may be what the not knowing was for. Still, ‘I want it and I am staying’ has a person in it who is making a choice. That can feel quite different from being stuck.
 
           Most of us attach a ‘but’ so quickly that the first half is never heard. Try leaving a gap. Use a very minor wish if the large one is too tender, and stop if it swamps you.
+      - type: text
+        kind: caution
+        text: |
+          A wish to die, or to hurt yourself or someone else, is not for this exercise, and is too heavy to carry alone. Take it to ‘Need help now’. Leave out cravings too, and any wish to be thinner, as dwelling on those can feed them.
       - type: exercise
         kind: rate
         title: A sentence with no ‘but’
-        intro: Think of something you want and have no plan to pursue. Nothing will be decided here.
-        question: How risky does it feel to admit it?
-        low: Harmless
+        intro: Think of something you would like to have in your life, such as a place or a pastime, and have no plan to pursue. Nothing will be decided here.
+        question: How big a thing does it feel to admit it?
+        low: Quite small
         high: As if everything would have to change
         task: Say or think ‘I want’, then the thing, then a full stop. Let twenty seconds pass before you allow any objections in.

@@ -193,3 +193,5 @@ lessons:
         kind: caution
         text: |
           Someone who depends on your care still needs it, and ‘Becoming a carer’ is about sharing that load. If looking after others has you missing meals, sleep or your own medical care, tell a doctor how much you are carrying.
+
+          Do not try this on anyone who turns nasty when they are not waited on. ‘When a relationship is harming you’ is written for life with such a person.

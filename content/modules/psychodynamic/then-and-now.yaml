@@ -31,6 +31,10 @@ lessons:
           You do not have to know where the extra comes from. Noticing that there is some can be enough to keep a letter unsent.
 
           Check plainer causes too, such as pain or a bad night. And the fiftieth slight about your accent hurts more than the first because it is still going on.
+      - type: text
+        kind: caution
+        text: |
+          People who are being mistreated are often told that they overreact. If someone scares or belittles you, the whole of the feeling may belong to today. Leave the dividing and read ‘When a relationship is harming you’.
       - type: exercise
         kind: record
         title: Today’s share and the remainder

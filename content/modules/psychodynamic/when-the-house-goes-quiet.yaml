@@ -32,7 +32,9 @@ lessons:
         text: |
           There was nothing for Kaveh to solve. Many feelings ask only to be noticed by the person they belong to. That takes a sentence, such as ‘That hurt more than I let on.’ If you find yourself building a case or planning replies, you have gone past hearing it, and the rest can wait for daylight.
 
-          The longer-term answer is to offer an earlier slot. A couple of empty minutes, well before bed, gives the day’s leftovers somewhere else to go. If you are reading this in the night, give the feeling a one-word name and leave the plan until morning. Anything that grows as you look at it is best not looked at alone.
+          The longer-term answer is to offer an earlier slot. A couple of empty minutes, well before bed, gives the day’s leftovers somewhere else to go. If you are reading this in the night, give the feeling a one-word name and leave the plan until morning.
+
+          If a feeling grows as you look at it, stop and put a light on. And if the night has brought thoughts of suicide or self-harm, those should not wait for morning. Go to ‘Need help now’.
       - type: exercise
         kind: plan
         title: An earlier slot
