@@ -14,7 +14,7 @@ lessons:
     blocks:
       - type: text
         text: |
-          ‘Busy today.’ The other person can see that it is busy. They are standing in the same queue. As a piece of news it is worthless, and it has started more friendships than any clever line.
+          ‘Busy today.’ The other person can see that it is busy. They are standing in the same queue. As a piece of news it is worthless, and yet plenty of friendships have begun with no more.
 
           A first remark is really a question, and the question is ‘Shall we talk?’ It needs to be easy to answer and easy to let drop.
 
@@ -132,7 +132,7 @@ lessons:
         text: |
           Watch a sociable person join a group and you will see that they do very little. They come up to the edge and look at whoever is speaking. They laugh when the others laugh. For a minute or so they say nothing at all, and somebody shifts to make room.
 
-          Shy people go through exactly the same minute, and believe that they are being ignored. Many leave at about forty seconds.
+          Shy people go through exactly the same minute, and believe that they are being ignored. They may slip away moments before the circle would have opened.
 
           That wait is how joining works. A group in mid-story cannot stop to welcome you, and would be put out if it had to. By listening, you show that you have come to share what is going on. When you do speak, keep to their subject and keep it small. ‘Wait, whose van was it?’ is plenty.
       - type: text

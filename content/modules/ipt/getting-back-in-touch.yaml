@@ -149,3 +149,7 @@ lessons:
           In February no tree comes for nine days, and the friend rings to see what has happened. Lamin had not realised that he was also giving someone a way to notice.
 
           You could send your first one now, or in the morning if it is late. When even that is too heavy, let a friend send things, and count looking at them as your half.
+      - type: text
+        kind: caution
+        text: |
+          A friend can miss what a silence means. If things get so bad that you think of suicide or self-harm, do not wait for anyone to notice. Say it in words, and use ‘Need help now’.

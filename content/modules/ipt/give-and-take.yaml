@@ -29,7 +29,7 @@ lessons:
           The second has had a hard spring, and got a great deal of Kirra’s time. That seems right. But she was well by June, and she knew about the dog. She sent a sad face and then asked Kirra to look over a job application. Thinking back, the year before was much the same.
       - type: text
         text: |
-          One of these friendships is uneven in its habits, and the other in its care. The first might be eased by a sentence, such as ‘It would make my day if you rang me for once.’ The second deserves more thought. Years of coming last with someone can teach you that last is your place.
+          One of these friendships is uneven in its habits, and the other in its care. The first might be eased by a sentence, such as ‘It would make my day if you rang me sometimes.’ The second deserves more thought. Years of coming last with someone can teach you that last is your place.
 
           Allow for what each person has to give. A friend who is ill may be handing you most of what they have. Check as well whether they knew that your turn had come.
 
@@ -44,6 +44,10 @@ lessons:
           - label: What they did
           - label: What they bring that I tend not to count
           - label: Whether this looks like a season or a pattern
+      - type: text
+        kind: caution
+        text: |
+          No amount of generosity balances being threatened or controlled. If that is part of the year, skip the sums, ask this friend for nothing, and turn to ‘When a relationship is harming you’.
   - id: give-and-take-the-listener
     title: Fifty minutes on them and five on you
     minutes: 5
@@ -172,7 +176,7 @@ lessons:
 
           At that point, the more useful question is what you have lost. Go through it in particulars, including the parts that were never easy. Tell one other person, in the words you would use for any grief. Mute the photographs. The good years did happen, and the ending does not reach back and make them false.
 
-          Writing to the friend, with no thought of sending it, can supply the goodbye that you were not given. Stop partway if it becomes too much.
+          Writing to the friend, with no thought of sending it, can give you the say that you never had. Stop partway if it becomes too much. If the hurt has led to thoughts of dying or harming yourself, leave the letter unwritten and go to ‘Need help now’.
       - type: exercise
         kind: prompts
         letter: true

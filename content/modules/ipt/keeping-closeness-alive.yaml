@@ -40,6 +40,10 @@ lessons:
         intro: Everyone has a typical way of bidding. Think of one person’s.
         ifPrompt: What do they tend to say, send or do when they want a bit of you?
         thenPrompt: What is the least you could do that would count as an answer?
+      - type: text
+        kind: caution
+        text: |
+          Insults and threats are not badly wrapped bids, and more attention from you will not stop them. If you dare not miss one of this person’s remarks, see ‘When a relationship is harming you’.
   - id: keeping-closeness-alive-doorways
     title: The first minute after the key in the door
     minutes: 4
@@ -68,6 +72,10 @@ lessons:
         title: Rearrange one doorway
         intro: Pick a hello or a goodbye that has worn thin. Include touch only if you both like it.
         question: What would you like to happen first, second and third?
+      - type: text
+        kind: caution
+        text: |
+          For some people the sound of that key brings fear. If it does for you, the cause is nothing in how you say hello, so do not propose a new routine. Read ‘When a relationship is harming you’ when you have some privacy.
   - id: keeping-closeness-alive-their-kind-of-care
     title: All those flowers, and she wanted the tap fixed
     minutes: 5
@@ -137,6 +145,8 @@ lessons:
           That is worth doing, because people often start hiding their happiness from someone who is struggling. They mean it kindly, and it leaves you with only half of them.
 
           If you fumbled it at the time, you can go back. ‘I didn’t make enough of your news’ is a pleasure to hear even a week late, and it fits in a text.
+
+          You owe no such amends to a person who punishes you for too little applause, or who spoils your own good news on purpose. ‘When a relationship is harming you’ is about treatment like that.
       - type: exercise
         kind: record
         title: A second go at their good news

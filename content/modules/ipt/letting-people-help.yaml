@@ -119,6 +119,10 @@ lessons:
           Some people never do come back to it. That tells you about their range, and it is worth trying a second person before you give up on true answers.
 
           If the true answer has been ‘bad’ nearly every day for two weeks, make a doctor one of the people who hears it.
+      - type: text
+        kind: caution
+        text: |
+          With a person who stores up your low moments to use against you, ‘fine’ is a sensible answer, and ‘When a relationship is harming you’ may be of more use. If the true answer is that you think about ending your life, open ‘Need help now’ without waiting to be asked.
   - id: letting-people-help-one-job
     title: Cashing in ‘let me know if you need anything’
     minutes: 4

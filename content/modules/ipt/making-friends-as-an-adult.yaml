@@ -101,6 +101,8 @@ lessons:
           Some people have no room, and some will not take to you, as you do not take to everyone. Either way, greet them as usual next time. Going cold turns a missed coffee into a lost acquaintance, and can spoil the class for you too.
 
           If a reply is stinging now, ‘No problem’ is all you need send. Think about the rest another day.
+
+          Do not ask again if the person mocks you for asking, or makes you pay for their company by obeying them. ‘When a relationship is harming you’ describes where that can lead.
       - type: exercise
         kind: prompts
         title: Read it again, plainly
@@ -162,6 +164,8 @@ lessons:
           Agree what happens when one of you cannot come. The simplest rule is that you skip it and the next one stands, with no hunting for another date.
 
           Some lives cannot hold a fixed slot, and some people feel trapped by one. In that case, or if it seems too bold, settle only the next date before saying goodbye.
+
+          Offer a regular slot only to someone you could cancel on without fear. If a new friend already demands to know where you are, look at ‘When a relationship is harming you’.
       - type: exercise
         kind: choose
         title: Something that could repeat

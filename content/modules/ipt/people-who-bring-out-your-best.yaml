@@ -43,7 +43,7 @@ lessons:
         text: |
           There is one thing about yourself that you can never observe, which is what a place is like without you. You do not hear anyone ask where you have got to. You are not there when someone reads your message twice.
 
-          So everybody underrates how much they figure in other lives, and people hardly ever put them right. Think of those whose presence you quietly count on. You have probably told none of them.
+          So it is easy to underrate how much you figure in other lives, and people will hardly ever put you right. Think of those whose presence you quietly count on. You have probably told none of them.
 
           Since it goes unsaid, you have to look at conduct. Mattering shows in small adjustments that other people make because you exist. They keep something to tell you. They buy the biscuits you like. They may even be annoyed with you for cancelling, which nobody is about a person who makes no difference.
       - type: text
@@ -58,7 +58,9 @@ lessons:
         text: |
           ‘Anyone would have done’ is the usual way of throwing out this evidence. Nearly every bond begins with whoever happened to be there, and then it becomes you in particular.
 
-          Mattering a little to a few people may be less than you long for. It is still a place to start from. When you spot a sign, you could answer it, by turning up again or saying that you noticed. If you cannot find any today, keep the list in mind for a week before you decide.
+          Mattering a little to a few people may be less than you long for. It is still a place to start from. When you spot a sign, you could answer it, by turning up again or saying that you noticed.
+
+          You may find none today. Low mood hides such memories, and some lives offer few chances to make them. An empty list is no measure of your worth.
       - type: exercise
         kind: choose
         title: Signs you figure in someone’s day
@@ -72,6 +74,7 @@ lessons:
           - Someone told me their news
           - Someone grumbled that they never see me
           - An animal waited for me
+          - None comes to mind today, so I will keep a lookout
       - type: text
         kind: caution
         text: |

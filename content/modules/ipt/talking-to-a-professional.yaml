@@ -18,13 +18,13 @@ lessons:
 
           Things slide slowly, and each week is compared only with the one before. Low mood also has a vote, and it always says that others need the appointment more. So your own sense of deserving help is a poor guide.
 
-          Plainer measures serve better. Has it been there most days for two weeks or more? Is it getting in the way of eating, sleeping, working or being with people? Have you tried sensible things and got no better? A yes to any of those is reason to talk to a doctor or a therapist. Wanting to is also reason enough.
+          Plainer measures serve better. Trouble that has hung about for a couple of weeks is worth taking to a doctor or a therapist. So is anything that gets in the way of eating, sleeping, work or company, or that your own efforts have not shifted. There is no mark to reach, and wanting to go is reason enough.
       - type: text
         kind: caution
         text: |
           Some things should not wait. If you are thinking of suicide, or of harming yourself or someone else, open ‘Need help now’. In immediate danger, call your emergency services.
 
-          Get medical help today if you have stopped eating or drinking, are going days with almost no sleep, or have begun to hear or see things that others do not.
+          Get medical help today if you are taking hardly any food or water, are going days with almost no sleep, or have begun to hear or see things that others do not.
       - type: text
         heading: Borrow a longer view
         text: |
@@ -94,7 +94,7 @@ lessons:
       - type: exercise
         kind: record
         title: A note to take in
-        intro: This is not sent to anyone. You can read from it or show the screen.
+        intro: Nobody checks this, and the app does not pass it to your doctor. You can read from it or show the screen.
         fields:
           - label: The main trouble, and since when
           - label: What a bad day is like, and how many I have in a week

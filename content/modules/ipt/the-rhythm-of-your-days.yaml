@@ -66,6 +66,10 @@ lessons:
         intro: Follow an ordinary day from waking to bed.
         question: What happens, in order, and who or what decides the time of each thing?
         hint: Mark any that used to have a timekeeper and have lost it.
+      - type: text
+        kind: caution
+        text: |
+          Illness can also change when you wake, so mention a large shift to a doctor. With epilepsy or bipolar disorder, or in pregnancy, get advice before a new timekeeper alters your hours of sleep.
   - id: the-rhythm-of-your-days-morning-contact
     title: Being expected at half past eight
     minutes: 4
@@ -135,6 +139,8 @@ lessons:
           Households have their own version. Bedtime is often the first moment two people are alone, so that is when the money or the teenager gets discussed. It may take a fixed slot elsewhere before either of you can leave the subject alone at night.
 
           And sometimes late is the only time there is, with shifts or a family overseas. You may decide that the call is worth the hour of sleep. Then at least you will know why you are awake, and can spend the last five minutes on something soothingly dull.
+
+          That hour costs more if you are pregnant, or live with bipolar disorder or epilepsy, so ask your clinician before making a habit of it. And if you are drowsy next day, do not drive.
   - id: the-rhythm-of-your-days-upheaval
     title: One fixed point in an upside-down week
     minutes: 5
@@ -163,4 +169,6 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Never drive when short sleep has left you drowsy. If you start needing far less sleep while feeling unusually fast, high or irritable, contact a doctor that day. See one too if sleep or mood has not settled a few weeks after life has.
+          A fixed morning should not mean night after night of short sleep, and never drive while drowsy. Anyone who is pregnant, or has epilepsy or bipolar disorder, should plan late nights or a change of time zone with their clinician.
+
+          If you start needing far less sleep while feeling unusually fast, high or irritable, contact a doctor that day. See one too if sleep or mood has not settled a few weeks after life has.

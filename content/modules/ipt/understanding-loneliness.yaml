@@ -73,7 +73,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          If you have nearly stopped going out, or have begun to feel that people in general mean you harm, talk to a doctor. Loneliness is a proper thing to bring to an appointment.
+          If you have nearly stopped going out, or have begun to feel that people in general mean you harm, talk to a doctor. Loneliness is a proper thing to bring to an appointment. If it has made life seem not worth living, ‘Need help now’ shows you where to find someone to talk to.
   - id: understanding-loneliness-circumstances
     title: Where everybody went
     minutes: 5
