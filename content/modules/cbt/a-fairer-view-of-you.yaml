@@ -51,7 +51,7 @@ lessons:
         text: |
           Harsh beliefs tend to come with two boxes. There is good enough, which means flawless, and there is useless, which holds everything else. One slip moves you from the first to the second.
 
-          Before reading on, try measuring yourself a different way. Choose one quality you mark yourself down on, such as being capable or being a decent friend.
+          Before reading on, try measuring yourself a different way. Choose one quality you mark yourself down on, such as being capable or being a decent friend. Keep looks and weight out of it, and do not try to score your worth as a whole.
       - type: exercise
         kind: rate
         title: Mark both ends first

@@ -83,7 +83,11 @@ lessons:
 
           The usual response is to try the same kind of book as before, for as long as before, last thing at night. It goes badly, and you leave it for a month. Every attempt ends in defeat, so the sight of the book starts to put you off.
 
-          Stamina is more likely to come back the way it does in a leg. You find what you can do now, do a little less than that most days, and add to it slowly. Stopping while it is still going well matters, because that is the memory you bring to the next try.
+          After a low or strained time, stamina is more likely to come back the way it does in a leg. You find what you can do now, do a little less than that most days, and add to it slowly. Stopping while it is still going well matters, because that is the memory you bring to the next try.
+      - type: text
+        kind: caution
+        text: |
+          If mental effort makes you ill a day or two later, as it can with ME or long Covid, building up like this could set you back. Follow ‘Good days and crashes’ in its place.
       - type: exercise
         kind: rate
         title: One easy page
@@ -101,7 +105,7 @@ lessons:
 
           By the second month she is on six pages, with a drop back to two during a cold. One morning she finds that she has read past her marker without meaning to.
 
-          Listening to a book counts, and larger print can help. If mental effort makes you ill the next day, do not keep adding. ‘Good days and crashes’ is the better guide for that.
+          Listening to a book counts, and larger print can help. If the trouble with reading is new or getting worse, have a doctor look into it, and get your eyes tested.
   - id: a-foggy-head-clearest-hour
     title: Spending your best hour on the washing-up
     minutes: 4

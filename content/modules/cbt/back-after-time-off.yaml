@@ -58,6 +58,8 @@ lessons:
           ‘Take it easy and see how you go’ is kindly meant, and it is a poor plan. It leaves you to announce, in the middle of a busy shift, that you have had enough. Few people can do that in their first week back.
 
           Waiting until you are completely well has its own problem. Some of the stamina for a job only comes from doing it. A gradual return lets you rebuild it there, in stages that were agreed while everyone was calm.
+
+          This does not hold for every illness. If effort brings a crash a day or two later, a timetable of rising hours can do harm. Tell your doctor before agreeing to one, and see ‘Good days and crashes’.
       - type: text
         kind: example
         text: |
@@ -118,13 +120,15 @@ lessons:
           What she had not prepared for was the friend who said nothing at all. It hurt, until she learned he had been trying to spare her.
 
           If even one line feels like too many, ask a workmate to put it about beforehand that you would like a plain hello.
+
+          These lines are for ordinary nosiness. If someone corners you, or threatens to spread what they know, get backing from a manager or a union, and read ‘When a relationship is harming you’.
   - id: back-after-time-off-no-debt
     title: Trying to pay back your sick leave
     minutes: 5
     blocks:
       - type: text
         text: |
-          The risky week is often the third. You are over the first nerves and feeling better than you expected. You are due to leave at two, but everyone else is flat out, and they covered for you all that time. You stay until four. Someone says it is good to have the old you back.
+          Say it is your third week back. You are over the first nerves and feeling better than you expected. You are due to leave at two, but everyone else is flat out, and they covered for you all that time. You stay until four. Someone says it is good to have the old you back.
 
           Underneath is the idea that you have run up a debt. It is worth asking what the terms are. How many extra hours would clear it? Who would tell you when it was paid? A debt with no figure can never be settled, and you will go on paying until you drop.
 

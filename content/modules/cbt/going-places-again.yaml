@@ -55,7 +55,11 @@ lessons:
 
           Myles believes that at the back of the supermarket his legs will give way. He goes at a quiet hour and stands by the milk for three minutes, holding on to nothing. His legs feel like water. They also go on holding him up. He is still frightened when he leaves, but he now knows that feeling weak and falling are separate things.
 
-          Name your own prediction before you go in. The second aisle may be far enough for a first visit. If you bolt, wait outside a while and see whether you can go back in briefly. You can play this in one ear the first few times, and then go without it.
+          Name your own prediction before you go in. The second aisle may be far enough for a first visit. If you bolt, wait outside a while and see whether you can go back in briefly. You can play the audio in one ear the first few times, and then go without it.
+      - type: text
+        kind: caution
+        text: |
+          This is for familiar feelings that a doctor has checked. Keep any walking aid or medical item you need, and do it seated if you are pregnant, prone to fainting or made ill by standing. Chest pain or severe breathlessness needs emergency help.
       - type: audio
         title: Staying by the shelves
         script:
@@ -67,7 +71,7 @@ lessons:
             pause: 12
           - say: Pick something off the shelf and find out where it was made.
             pause: 20
-          - say: If the urge to leave is here, let it be as loud as it likes. You do not have to calm down.
+          - say: If the urge to leave is here, let it be as loud as it likes. You do not have to calm down. But if this feels unlike your usual fear, sit down and ask for help.
             pause: 30
           - say: Think of what you predicted. Is it happening, or does it feel as though it is about to?
             pause: 20
@@ -80,10 +84,6 @@ lessons:
         questions:
           - Where will you stay, for how long, and what does fear say will happen?
           - What would the shop’s camera have recorded?
-      - type: text
-        kind: caution
-        text: |
-          This is for familiar feelings that a doctor has checked. Keep any walking aid or medical item you need, and sit down if you are prone to fainting. Chest pain or severe breathlessness needs emergency help.
   - id: going-places-again-one-more-stop
     title: When the doors close
     minutes: 5
@@ -110,6 +110,10 @@ lessons:
           Sooner or later there will be an unplanned halt between stops. Nobody enjoys the first one. It asks the same thing of you as the rest of the ride, for a few minutes more.
 
           Know how you will get home, and keep to routes and hours that anyone would think safe.
+      - type: text
+        kind: caution
+        text: |
+          Ride out only the waves you know, once a doctor has looked into them. For chest pain, severe breathlessness, faintness or anything new, tell the driver or a passenger and get medical help. If outings bring a crash in the days after, do not keep adding stops.
       - type: exercise
         kind: steps
         title: Your line, stop by stop
@@ -129,7 +133,9 @@ lessons:
 
           ‘You did have one, by the lifts. I held your coat and it went off.’
 
-          Merle has not been out without her husband for three years. He has no medical training. In all that time, his whole treatment has been to stand nearby and say, ‘All right?’ Every wave of fear she has had, she has got through with her own body. But he was there, so he gets the credit.
+          Merle has not been out without her husband for three years. Her doctor has looked into the turns and found them to be panic.
+
+          Her husband has no medical training. In all that time, his whole treatment has been to stand nearby and say, ‘All right?’ Every wave of fear she has had, she has got through with her own body. But he was there, so he gets the credit.
 
           A companion is often what makes going out possible at all, and there is no shame in that. The cost is that your confidence is kept in someone else’s pocket.
       - type: text
@@ -141,7 +147,7 @@ lessons:
 
           It turns out that he finds it hard as well. He has got used to worrying, and to being needed. They have to talk about that.
 
-          Keep any help that you need because of a disability or illness. If you have no companion, the same steps work for a voice on the phone.
+          Have your own turns checked before you try this, above all if you have ever fallen or blacked out. Keep any help that you need because of a disability or illness. If you have no companion, the same steps work for a voice on the phone.
       - type: exercise
         kind: choose
         title: The next gap

@@ -95,7 +95,7 @@ lessons:
       - type: audio
         title: Two minutes with nothing to follow
         script:
-          - say: Lie or lean somewhere that holds you up. This is no use to anyone driving. Eyes can be open or covered, and you can turn me off at any time.
+          - say: Lie or lean somewhere that holds you up. Do not listen while driving. Eyes can be open or covered, and you can turn me off at any time.
             pause: 10
           - say: Let the surface take the weight of your head.
             pause: 25

@@ -24,9 +24,12 @@ lessons:
           - A drink puts that right, or you need one early in the day.
           - It takes far more than it used to.
           - You have had withdrawal or a seizure before.
-          - You are pregnant, have a long-term illness, or take anything that makes you drowsy.
 
           If you are unsure, ask anyway. Try to be seen within days, and until then do not stop abruptly or design a schedule of your own.
+
+          In pregnancy, no amount is known to be safe. If you are pregnant and drink only a little, now and then, you can stop at once. If you drink more than that, or have any of those signs, ring a midwife or a doctor today.
+
+          A long-term illness, or taking anything that makes you drowsy, is also a reason to ask soon, however little you drink.
       - type: text
         kind: caution
         text: |
@@ -56,7 +59,7 @@ lessons:
       - type: exercise
         kind: record
         title: Last night and today
-        intro: Do one entry now, and the same on paper around noon each day for a week. Drink as you normally would. On a rushed day, put down two numbers, the drinks and the mood.
+        intro: Do one entry now, and the same on paper around noon each day for a week. Take the week as it comes, and never have a drink for the sake of the notes. On a rushed day, put down two numbers, the drinks and the mood.
         fields:
           - label: What I drank yesterday, with sizes
             hint: Go by what left the bottle. ‘None’ is an entry too.
@@ -71,11 +74,11 @@ lessons:
 
           After one glass, her mornings look the same as after none. After two or more she is awake at four, and scores about three points lower. One bad day followed no drink at all, and was entirely due to her brother.
 
-          Seven days cannot prove a cause, and hard days may lead to drinking as well as follow it. You may see no link. Either way, keeping the record commits you to nothing.
+          Seven days cannot prove a cause, and hard days may lead to drinking as well as follow it. You may see no link, though a good morning does not show that an amount is harmless. Either way, keeping the record commits you to nothing.
       - type: text
         kind: caution
         text: |
-          If you drink heavily or daily, do not add a dry night for the sake of comparison. Stopping suddenly can be dangerous. Take the record to a doctor first.
+          If you drink heavily or daily, do not add a dry night for the sake of comparison. Stopping suddenly can be dangerous. Take the record to a doctor first. If you are pregnant, or wake shaky or sweating, skip the week of notes and get medical advice today.
   - id: looking-at-your-drinking-expectations
     title: Relaxed before it could have reached you
     minutes: 5
@@ -118,7 +121,7 @@ lessons:
         text: |
           You meant to have two. Looking back, you cannot find the moment when you changed your mind. Someone bought a round, someone topped you up, and one appeared while you were in the toilet.
 
-          In company, the next drink comes unless you act. And you are asked to act quickly, in front of people, after taking something that weakens resolve. So do the deciding at home. ‘I’ll take it easy’ will not survive. You need a number, and the name of what you will have after that.
+          In company, the next drink comes unless you act. And you are asked to act quickly, in front of people, after taking something that weakens resolve. So do the deciding at home. ‘I’ll take it easy’ will not survive. You need a number, which may be none, and the name of what you will have after that.
 
           Asking for something goes down better than refusing. An offer is mostly a friendly gesture, and ‘Yes please, a lime and soda’ lets the person make it. Answer at once, as hesitation sounds like a wish to be persuaded. Go easy on reasons too, since people will helpfully solve them.
       - type: text

@@ -91,7 +91,7 @@ lessons:
         text: |
           When a choice stays hard for a long time, it is often because the options are close. The gap between them may be much smaller than the gap between either one and limbo.
 
-          Waiting is sometimes right. You may be due a test result, or be too low or newly bereaved to trust your judgement. The check is whether you can name what you are waiting for, and roughly when it will come. Ask, too, when you last learned anything new. If it was months ago, more time is unlikely to bring more.
+          Waiting is sometimes right. You may be due a test result, or be too low, too elated or too newly bereaved to trust your judgement. The check is whether you can name what you are waiting for, and roughly when it will come. Ask, too, when you last learned anything new. If it was months ago, more time is unlikely to bring more.
 
           You could also decide to stay as you are, and shut the question for a year. That is a real choice, and it would let you plant the bulbs.
       - type: exercise

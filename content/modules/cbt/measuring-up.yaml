@@ -30,7 +30,7 @@ lessons:
       - type: exercise
         kind: record
         title: Who else was there?
-        intro: Go back to the last time you came off worse in your own head.
+        intro: Go back to the last time you came off worse at something in your own head. Choose a skill, since ranking bodies tends to feed the worry. ‘You and the mirror’ is the place for that.
         fields:
           - label: Who I picked, and on what
           - label: Any head start they had

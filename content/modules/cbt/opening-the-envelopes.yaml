@@ -26,7 +26,7 @@ lessons:
         script:
           - say: You will need your eyes open and your hands free, so this cannot be done while driving. You may call a halt after any letter.
             pause: 4
-          - say: Have the pile or the inbox in front of you. A thumping heart is to be expected. You can begin with it thumping.
+          - say: Have the pile or the inbox in front of you. You may well be nervous, and you can begin while you are. If you feel unwell, leave it for today.
             pause: 8
           - say: Open the top one and lay it flat.
             pause: 20
@@ -48,7 +48,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Anything that mentions court, losing your home, collectors visiting or a supply being cut off should go to a free debt adviser within a day or so. Ask even if the date has passed, as there are often still options.
+          Anything that mentions court, losing your home, collectors visiting or a supply being cut off should go to a free debt adviser within a day or so. Ask even if the date has passed, as there are often still options. If a letter leaves you feeling that you cannot go on, put the pile down and open ‘Need help now’.
   - id: opening-the-envelopes-real-figures
     title: ‘Thousands’ is not a number
     minutes: 7
@@ -70,6 +70,10 @@ lessons:
           Copy them down as a clerk would for a stranger. Each line will try to tell you its story, about what you bought or who let you down. Those can be heard another time.
 
           Put what you really spend on living, and resist writing what you think you should. If it comes to more than you have coming in, you have found a gap that willpower was never going to close.
+      - type: text
+        kind: caution
+        text: |
+          Debt can make it seem that there is no way out. There are recognised ways through even very large ones. If you have thoughts of suicide, before or after seeing the figure, leave the sums. Go to ‘Need help now’ and get someone to be with you.
       - type: exercise
         kind: record
         title: The guess and the figures
@@ -81,10 +85,6 @@ lessons:
           - label: What comes in each month
           - label: What it costs to live each month
             hint: Housing, food, power, travel, care
-      - type: text
-        kind: caution
-        text: |
-          Debt can make it seem that there is no way out. There are recognised ways through even very large ones. If seeing the figure brings thoughts of suicide, stop, go to ‘Need help now’ and get someone to be with you.
   - id: opening-the-envelopes-narrow-beam
     title: Why you can’t see past Friday
     minutes: 5

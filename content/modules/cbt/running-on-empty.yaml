@@ -109,6 +109,10 @@ lessons:
           Notice, too, whether you spend your rest telling yourself what you should be doing. That keeps the working part of you at its desk.
 
           Better rest has its limits. If each day takes more than any evening could put back, you have not failed at resting. The day needs to change.
+      - type: text
+        kind: caution
+        text: |
+          Tiredness that no rest touches can be a sign of illness, so see a doctor if it lasts. If being active leaves you worse over the next day or two, lying still is the right kind of rest for you.
   - id: running-on-empty-proposal
     title: Give your manager something to say yes to
     minutes: 6

@@ -53,7 +53,7 @@ lessons:
 
           At the end of a night you have been awake for many hours, and your body clock is near its low point. In that state the brain can drop into sleep for a few seconds without asking. Cold air and music do not prevent it, and a short, familiar road is no protection.
 
-          The safest journey is one where someone else drives. If you must, decide before you start whether you are fit to. Heavy eyelids or constant yawning mean no. Sleep first somewhere safe, or get a lift. If it comes on while you are moving, pull over as soon as you safely can. The same goes for a bicycle.
+          The safest journey is one where someone else drives. If you have to drive yourself, decide before you start whether you are fit to. Heavy eyelids or constant yawning mean no. Sleep first somewhere safe, or get a lift. If it comes on while you are moving, pull over as soon as you safely can. The same goes for a bicycle.
 
           Mallory now takes the bus after her first night, which is her worst, and whenever she is in doubt. It adds half an hour and she resents it. She has asked the warehouse for a room to nap in.
       - type: text
@@ -61,7 +61,9 @@ lessons:
         text: |
           Once you are safely home, the problem turns round. Your body clock is starting its day, and with each hour you stay up it gets harder to sleep for long. You may feel a second wind, and think you could fit in the shopping. That hour tends to come off your sleep, since you will wake at much the same time anyway.
 
-          So make the way from door to bed short and dim. Have something small to eat, so that hunger does not wake you. Skip alcohol, which breaks up sleep later. Dark glasses can help if you are a passenger, but never wear them for this when driving, as the light is helping to keep you awake.
+          So make the way from door to bed short and dim. Have something small to eat, so that hunger does not wake you. Alcohol breaks up sleep later, though if you drink heavily or daily, see a doctor before stopping.
+
+          Dark glasses can help if you are a passenger, but never wear them for this when driving, as the light is helping to keep you awake.
 
           Most of it is easier if it is set up the evening before. Drawing the bedroom curtains as you leave for work takes five seconds, and is a good place to begin.
       - type: exercise
@@ -130,13 +132,15 @@ lessons:
           For years Marnie, who works nights on a ferry, counted this as her first day off. She booked family lunches for it, snapped at everyone, and lay awake deciding that her life was a mess.
 
           Now she marks it on the calendar with a grey line, as a day that belongs to the job. She gets up at one, walks slowly to the harbour and has soup. The bleak feeling still arrives at about four. She knows it by now, and makes no decisions until she has slept. The lunch has moved to the day after.
+      - type: text
+        kind: caution
+        text: |
+          Short sleep and sudden changes of timing carry extra risk in pregnancy, epilepsy and bipolar disorder. If one of those applies, get medical advice before trying this.
+
+          See a doctor, too, if you nod off at work or on the road, or if poor sleep or low mood lasts through your time off. Some people never adjust to nights, and a doctor can support a change of hours.
       - type: exercise
         kind: plan
         title: Your turnaround day
         intro: Keep it free of driving, machinery and anything important. Bodies differ, so adjust the times over a few rotas.
         ifPrompt: When does your next run of nights end, and when will the alarm go that day?
         thenPrompt: What will get you into daylight, and what will you move to another day?
-      - type: text
-        kind: caution
-        text: |
-          Short sleep and sudden changes of timing carry extra risk in pregnancy, epilepsy and bipolar disorder, so get medical advice before trying this. See a doctor, too, if you nod off at work or on the road, or if poor sleep or low mood lasts through your time off. Some people never adjust to nights, and a doctor can support a change of hours.

@@ -144,4 +144,4 @@ lessons:
       - type: text
         kind: caution
         text: |
-          If you are dropping courses or refusing jobs to avoid speaking, or need a drink to do it, consider a therapist. This fear is among those they treat most often.
+          If you are dropping courses or refusing jobs to avoid speaking, or need a drink to do it, consider a therapist. It is a common fear, and they will have met it before.

@@ -77,7 +77,7 @@ lessons:
         text: |
           Often you cannot tell yet. Luckily the first move is the same for both, which is to keep up your ordinary arrangements as far as you can. Setting a date saves you from testing your mood every hour.
 
-          If it does prove to be a slide, you have caught it knowing things you did not know the first time. And nothing has to last for weeks to count if you feel unsafe. For any thought of suicide or self-harm, open ‘Need help now’ today.
+          If it does prove to be a slide, you have caught it knowing things you did not know the first time, and can take it to a doctor early. Feeling unsafe counts from the first day. For any thought of suicide or self-harm, open ‘Need help now’ straight away.
   - id: staying-well-one-page
     title: Instructions for a reader who won’t want them
     minutes: 7
@@ -112,7 +112,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          A sound rule for the last box is to contact a doctor or a therapist if two weeks of following the page bring no change. Go sooner if you are barely eating or sleeping. Add ‘Need help now’ for any time your safety is in doubt.
+          A sound rule for the last box is to contact a doctor or a therapist if two weeks of following the page bring no change. Ring the same day if you are barely eating or sleeping, feel unusually speeded up, or are unsure what is real. Add ‘Need help now’ for any time your safety is in doubt.
   - id: staying-well-monthly-review
     title: Fifteen minutes on the day the rent goes out
     minutes: 4
@@ -132,7 +132,7 @@ lessons:
           - What did I handle better than I once would have?
           - What is coming next month that could be hard?
 
-          Finish with one adjustment at most. Some lapsed things can stay lapsed, because you have outgrown them.
+          Finish with one adjustment at most. Some lapsed things can stay lapsed, because you have outgrown them. Treatment is the exception. Any change to that is a question for the person who provides it, however well you feel.
 
           Meera holds hers in the launderette on rent day. Most months she has nothing to report and is done before the rinse. In the fifth month she notices that she has taken the stairs at work ever since the lift juddered. She had been calling it exercise. She rides the lift the next morning, while it is still a small matter.
 

@@ -182,4 +182,6 @@ lessons:
       - type: text
         kind: caution
         text: |
-          If it feels as though your life is over, or you think of harming yourself, open ‘Need help now’ straight away. If you are afraid of what someone at home will do, tell a staff member first. See a doctor or a student counsellor if you are still unable to eat, sleep or face people after a couple of weeks.
+          If it feels as though your life is over, or you think of harming yourself, open ‘Need help now’ straight away. If you are afraid of what someone at home will do, tell a staff member first, and look at ‘When a relationship is harming you’.
+
+          See a doctor or a student counsellor if you are still unable to eat, sleep or face people after a couple of weeks.

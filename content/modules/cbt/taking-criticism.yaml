@@ -87,6 +87,10 @@ lessons:
           You may still choose to follow a preference, if it belongs to whoever is paying. You can do that without agreeing that you were wrong.
 
           Malia now sends a message when she sets off, and the recipe stays as it is. When a full sort is beyond you, cross out the guess about your character and leave the rest for another day.
+      - type: text
+        kind: caution
+        text: |
+          Daily put-downs from someone who frightens or controls you are not feedback, and you need not sift them for a grain of truth. ‘When a relationship is harming you’ will serve you better.
   - id: taking-criticism-owning-an-error
     title: Say what happened, say the fix, then stop
     minutes: 5

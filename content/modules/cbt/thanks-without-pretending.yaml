@@ -111,6 +111,10 @@ lessons:
           Matthias put the second message through his neighbour’s door, and heard nothing for nine days. He wished he had never written it. Then the neighbour, passing at the gate, said ‘Got your note,’ went red, and talked about the weather for much longer than usual.
 
           Plenty of people are clumsy at being thanked, and some never reply. Count it as done once it is delivered. Pick someone who is safe and welcome in your life, and let this be no reason to reopen a contact you closed.
+      - type: text
+        kind: caution
+        text: |
+          When every kindness only makes you feel guilty, or you have felt no warmth for anyone in weeks, tell a doctor or a therapist. If you think others would be better off without you, or you want to thank people as a way of saying goodbye, do not write this note. Please open ‘Need help now’.
       - type: exercise
         kind: prompts
         letter: true
@@ -118,7 +122,3 @@ lessons:
         intro: The app sends nothing. You can copy it out later, say a line of it in passing, or keep it to yourself.
         questions:
           - What exactly did this person do, and what difference did it make that they never saw?
-      - type: text
-        kind: caution
-        text: |
-          When every kindness only makes you feel guilty, or you have felt no warmth for anyone in weeks, tell a doctor or a therapist. If you have started to think of yourself as a burden that others would be better without, please open ‘Need help now’.

@@ -78,6 +78,8 @@ lessons:
       - type: text
         kind: caution
         text: |
+          Fit the light round the sleep you already get. Rising earlier for it is something to check with a clinician if you have epilepsy or bipolar disorder, or are expecting a baby.
+
           Speak to a doctor before trying a light therapy lamp. This matters most if you have bipolar disorder or an eye condition, or take anything that makes you sensitive to light.
   - id: the-darker-months-winter-versions
     title: What was the fishing really for?

@@ -45,7 +45,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Memories of something terrible that really happened are a different matter, and a therapist can help with those. For thoughts of suicide or self-harm, go to ‘Need help now’.
+          Memories of something terrible that really happened are a different matter, and a therapist can help with those. For thoughts of suicide or self-harm, go to ‘Need help now’. Go there at once, too, if harming someone starts to seem right, or a voice tells you to. After a birth, confusion or strange new beliefs are a medical emergency.
   - id: thoughts-you-did-not-ask-for-wanting-or-causing
     title: Try to break a light bulb by thinking
     minutes: 5
@@ -55,6 +55,10 @@ lessons:
           Two beliefs can turn a passing thought into a torment. One says that thinking a thing makes it more likely to happen. The other says that if you thought it, some part of you must want it.
 
           Most people have a touch of the first. They would prefer not to say ‘I hope the plane doesn’t crash’ at the airport. It is a belief that can be tried out, on something that does not matter.
+      - type: text
+        kind: caution
+        text: |
+          Skip the test if you feel certain that your mind controls events, or that thoughts are being put into it, and tell a doctor today. Thoughts of ending your life, or of harm that you feel drawn towards, belong with ‘Need help now’.
       - type: exercise
         kind: rate
         title: Do your worst to a lamp
@@ -94,7 +98,7 @@ lessons:
       - type: audio
         title: Leaving it unfinished
         script:
-          - say: Have your eyes open, and something simple to do with your hands. It must not be driving. You can give this up at any moment.
+          - say: Have your eyes open, and something simple to do with your hands. Never do this while driving. You can give this up at any moment.
             pause: 8
           - say: Let a small nagging thought come to mind. It could be that you put a wrong word in a message.
             pause: 10
@@ -128,13 +132,13 @@ lessons:
       - type: text
         kind: caution
         text: |
-          Get help today if any part of you wants to die or to hurt someone, or you have begun to prepare. The same goes if voices are telling you to act, or you have recently given birth and feel confused or out of touch with reality.
+          Get help straight away if any part of you wants to die or to hurt someone, or you have begun to prepare. The same goes if voices are telling you to act, or you have recently given birth and feel confused or out of touch with reality.
 
           Use ‘Need help now’, or emergency services if anyone is in danger. If you cannot tell which kind yours is, ask there too.
       - type: text
         heading: Telling someone about the unwanted kind
         text: |
-          You might now want to reread those lines and test your feelings against them, again and again. If so, it is time to hand the question over. See a doctor or a therapist if the thoughts take an hour a day, or have you avoiding people or places. Ask for someone who knows about obsessive-compulsive problems, which respond to treatment.
+          You might now want to reread those lines and test your feelings against them, again and again. If so, it is time to hand the question over. See a doctor or a therapist if the thoughts keep distressing you, eat into your day or have you avoiding people or places. Ask for someone who knows about obsessive-compulsive problems, which often ease with treatment.
 
           Mack, 26, stopped visiting his grandmother because of pictures of hurting her. For two years he was sure that anyone he told would call the police. In the end he passed a note across the desk.
 

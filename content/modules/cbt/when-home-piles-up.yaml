@@ -134,7 +134,9 @@ lessons:
           He had been right that she would notice. He had been wrong about what she would make of it.
       - type: text
         text: |
-          Choose your person with care, and pass over anyone who has shamed you before. Tell them whether you want company or a hand, since uninvited cleaning can feel worse than a remark. Mention the mess once. Repeated apologies keep you both looking at it.
+          Choose your person with care, and pass over anyone who has shamed you before. Keep the door shut to someone who scares you, or who would use what they saw as a hold on you. ‘When a relationship is harming you’ can help there.
+
+          Tell your visitor whether you want company or a hand, since uninvited cleaning can feel worse than a remark. Mention the mess once. Repeated apologies keep you both looking at it.
 
           Try not to clean all night beforehand, or you will only learn that people accept you after a night’s cleaning. You can keep some doors closed. A video call with the room showing is a smaller way in.
       - type: exercise

@@ -38,11 +38,13 @@ lessons:
         question: How sure do you feel that something was going on?
         low: Not sure at all
         high: Completely sure
-        task: Say what happened in one sentence that your partner would agree was accurate. Then go through the other things you have been picturing, and after each one say, ‘I did not see that.’
+        task: Say what happened in one sentence, keeping to what you saw and heard. Then go through the other things you have been picturing, and after each one say, ‘I did not see that.’
       - type: text
         kind: caution
         text: |
           If jealousy ever brings you close to threatening or hurting someone, get away from them and use ‘Need help now’. See a doctor or a therapist if it fills hours of your day, or no evidence can shake it.
+
+          A partner who keeps denying what you plainly did see is another problem, and ‘When a relationship is harming you’ deals with it.
   - id: when-jealousy-bites-checking
     title: Finding nothing never feels like enough
     minutes: 5
@@ -106,6 +108,10 @@ lessons:
           - What are you afraid their past says about you?
           - What do the two of you have now that needs no comparing?
           - What will you stop asking or looking up?
+      - type: text
+        kind: caution
+        text: |
+          Shaming or grilling a partner about their past does them real harm. If it is being done to you, fuller answers will not end it, and you can find support through ‘When a relationship is harming you’.
   - id: when-jealousy-bites-saying-it
     title: ‘I got jealous tonight’ is a hard sentence
     minutes: 6

@@ -65,7 +65,7 @@ lessons:
         text: |
           Mireille scrolls back through her own searches from the night before. The first is ‘eyelid twitch’. The top answer said tiredness and coffee, and she did not stop there.
 
-          The third is ‘eyelid twitch serious’. The sixth has the name of a disease in it. By the ninth she is searching ‘misdiagnosed’, and has noticed a weakness in her hand that she read about in the seventh.
+          The third is ‘eyelid twitch serious’. The sixth has the name of a disease in it. By the ninth she is searching ‘misdiagnosed’, and is testing herself for a sign that she first heard of in the seventh.
 
           She had thought she was gathering facts. But she had told the machine what to bring her, and it had.
       - type: text
@@ -172,7 +172,7 @@ lessons:
       - type: text
         heading: Which fits more of the facts?
         text: |
-          Trying to prove that you are not ill has no end. It is easier to ask which account explains more. Massimo’s tingling is worse after reading about it. Before the feet it was a mole, and the mole stopped mattering the week the feet began. A nerve disease would hardly have cured his mole.
+          Trying to prove that you are not ill has no end. It is easier to ask which account explains more. Massimo’s tingling is worse after reading about it. Before the feet it was a mole, which a doctor had found harmless. It stopped mattering the week the feet began. Fear moves house like that.
 
           He does not have to be convinced. He agrees to behave for two weeks as though the problem is fear, while keeping the review his doctor has booked. He can have the old account back afterwards if he wants it.
 
@@ -181,6 +181,8 @@ lessons:
         kind: caution
         text: |
           Use this only for something a doctor has assessed, and keep to any treatment or follow-up. You can have an illness and a fear of illness together. If the worry takes up hours of your day, ask about seeing a therapist who treats health anxiety.
+
+          End the trial and go back if the symptom spreads or changes. Sudden weakness, chest pain or a struggle to breathe always means emergency help.
       - type: exercise
         kind: record
         title: Side by side

@@ -28,7 +28,7 @@ lessons:
 
           A likely danger usually has a dull fix that can be finished. You fit the cover, check the smoke alarm or teach the crossing. A vivid one tends to ask for endless vigilance, and is never satisfied.
 
-          Maya gets a rigid cover put on the pond. She teaches her son to check with her before going anywhere with anyone, even someone he knows. The van still visits at night. She tells herself, ‘That’s the picture again,’ and she has stopped reading about the case.
+          Maya gets a rigid cover put on the pond, and agrees with his grandfather that an adult stays in the garden with him. She teaches her son to check with her before going anywhere with anyone, even someone he knows. The van still visits at night. She tells herself, ‘That’s the picture again,’ and she has stopped reading about the case.
       - type: exercise
         kind: prompts
         title: Move the effort
@@ -53,7 +53,7 @@ lessons:
 
           But a child draws conclusions from being rescued. This must be dangerous, and Dad thinks I can’t do it. He also misses the practice, so each year he really is further behind, and the help looks more needed.
 
-          Parents do not create a nervous nature. More often a nervous child draws this help out of a caring adult, and nobody notices when it has been outgrown.
+          None of this means that you made your child nervous. Often a nervous child draws this help out of a caring adult, and nobody notices when it has been outgrown.
       - type: exercise
         kind: choose
         title: Help that may be past its date
@@ -129,7 +129,7 @@ lessons:
 
           Say it once or twice and then stop, as long persuading suggests there is something to debate. If you cannot honestly say ‘you can do it’, make the task smaller until you can.
 
-          First, though, ask what the fear is about, and listen. A child who dreads one particular person or place may have good reason.
+          First, though, make sure that they are not ill. Then ask what the fear is about, and listen. A child who dreads one particular person or place may have good reason.
       - type: exercise
         kind: record
         title: Both halves, in your words

@@ -44,7 +44,7 @@ lessons:
       - type: text
         kind: caution
         text: |
-          If you get stuck there, or your distress keeps climbing, leave the mirror and go to another room. This is better tried with a therapist in that case.
+          If you get stuck there, or your distress keeps climbing, leave the mirror and go to another room. When mirrors have that strong a hold, leave this experiment until you can do it with a therapist.
   - id: you-and-the-mirror-retakes
     title: Was the twentieth photo any better?
     minutes: 5
@@ -148,14 +148,11 @@ lessons:
         text: |
           ‘I’m not bad enough yet’ keeps a great many people from care. They have a picture of who gets an eating disorder, and they are too old, too large or too male to match it. Or they spend hours a day on one feature, and think a doctor would call them vain.
 
-          These problems come at every size and age, and most cannot be seen from outside. A better guide is how much of your life they take. An app cannot tell you what you have, but any of the following deserves a doctor’s time.
+          These problems come at every size and age, and often cannot be seen from outside. A better guide is how much of your life they take. The rules about food get tighter, or eating comes to feel out of control. Meals have to be made up for, and an injury no longer earns a rest.
 
-          - Thoughts about food or looks fill an hour or more of most days.
-          - Your rules about eating keep tightening, or eating feels out of control.
-          - You do things to make up for having eaten, or cannot rest from exercise when hurt.
-          - You miss work, meals with others or daylight so as not to be seen.
-          - You keep seeking cosmetic fixes, and the relief never lasts.
-          - You hide how much of this goes on, or someone close is worried.
+          Worry about looks can spread in the same way. A person stays in so as not to be seen, or goes from one cosmetic fix to the next. Often they hide how much time it takes.
+
+          An app cannot tell you what you have, and there is no score to reach. If it troubles you, or someone who loves you, it deserves a doctor’s time.
 
           There are specialist treatments both for eating problems and for consuming worry about appearance. They tend to go better when started early. Self-help alone is a poor match, as tracking and goals can get turned into more rules.
       - type: text
@@ -173,6 +170,6 @@ lessons:
       - type: exercise
         kind: plan
         title: An opening sentence
-        intro: This is only for planning your words, and nobody reads or responds to it. If none of the signs fit, write what you would say should that change.
+        intro: This is only for planning your words, and nobody reads or responds to it. If you see no need at present, write what you would say should that change.
         ifPrompt: When could you next speak to a doctor, or to someone who would help you reach one?
         thenPrompt: What will you say first, and what will you ask for?

@@ -14,7 +14,7 @@ lessons:
     blocks:
       - type: text
         text: |
-          Your phone reports a daily total, and you feel a pang of shame. But that total adds a call with your sister to a bus timetable, a novel and an hour of strangers arguing. It is like being told the weight of everything you ate.
+          Your phone reports a daily total, and you feel a pang of shame. But that total adds a call with your sister to a bus timetable, a novel and an hour of strangers arguing. It is like judging your post by how much it weighs.
 
           Trying to shrink the whole number seldom lasts, because some of it is doing you good. If you are housebound or far from home, it may be most of your company.
 
@@ -127,7 +127,7 @@ lessons:
       - type: audio
         title: The back page
         script:
-          - say: This is for when you have been scrolling, so you will not be driving. There is no need to shut your eyes, and you can cut it short.
+          - say: This is for the sofa or the bed. Never play it while driving. There is no need to shut your eyes, and you can cut it short.
             pause: 3
           - say: Rest the phone on something, and take your hand off it.
             pause: 6
@@ -150,4 +150,4 @@ lessons:
       - type: text
         kind: caution
         text: |
-          When scrolling takes most of your nights, or is the only way you can bear your thoughts, a doctor or a therapist can help with what lies under it.
+          When scrolling takes most of your nights, or is the only way you can bear your thoughts, a doctor or a therapist can help with what lies under it. If it is holding off thoughts of suicide or self-harm tonight, keep hold of the phone and go to ‘Need help now’.
