@@ -17,6 +17,14 @@ describe('the real library', () => {
     expect(faults).toEqual([]);
   });
 
+  test('has 271 modules', () => {
+    expect(modules).toHaveLength(271);
+  });
+
+  test('has 1,175 lessons', () => {
+    expect(modules.flatMap(({ lessons }) => lessons)).toHaveLength(1175);
+  });
+
   test('has a module for every file in its folder', () => {
     const visibleFiles = filesIn(LIBRARY_FOLDER).filter((name) => !/(^|\/)\./.test(name));
 

@@ -176,8 +176,8 @@ lessons:
           - label: My usual flare, and how long it lasts
           - label: What I drop, and who helps
           - label: What seems to ease it, and what makes it worse
-          - label: "To ask: which signs mean I should call, and whom?"
-          - label: "To ask: how should I start again afterwards?"
+          - label: 'To ask: which signs mean I should call, and whom?'
+          - label: 'To ask: how should I start again afterwards?'
           - label: A true sentence to read in the middle of one
             hint: Such as what happened with the last three
       - type: text

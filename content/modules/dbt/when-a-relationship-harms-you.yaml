@@ -27,6 +27,8 @@ lessons:
           So look at what you do to prevent trouble. There may be very few rows, because you have become so good at heading them off.
 
           A pattern of frightening or controlling someone is abuse, with or without hitting. It includes pressure into sex, and keeping you from money, papers, medicine or friends. It can come from a partner, a parent, a grown child or a carer. It happens to people of every gender.
+
+          A boss, a landlord or a therapist can misuse their power in the same way. There, a union, an advice service or their regulator may be the place to start.
       - type: exercise
         kind: prompts
         title: What it takes to keep the peace
