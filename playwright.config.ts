@@ -9,6 +9,10 @@ export default defineConfig({
   // The first page waits for Metro to bundle the app.
   timeout: 600_000,
   expect: { timeout: 30_000 },
+  projects: [
+    { name: 'checks' },
+    { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
+  ],
   use: {
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },

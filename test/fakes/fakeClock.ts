@@ -1,7 +1,7 @@
 import { createListeners } from './listeners';
 
 /** A Friday morning, in whatever zone the tests run in. */
-export const START = '2027-01-08T09:00';
+const START = '2027-01-08T09:00';
 
 /** Runs like a real clock from `start`, and can be moved. */
 export function fakeClock(start = START) {

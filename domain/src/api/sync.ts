@@ -20,7 +20,7 @@ export const rawRecord = z.object({
 });
 
 /** `token` names the newest push that the phone has heard of. A restored server won't know it. */
-export const cursor = z.object({ seq: z.int().min(0), token: z.uuid().nullable() });
+const cursor = z.object({ seq: z.int().min(0), token: z.uuid().nullable() });
 
 /** POST /sync, which stores the changes and answers with the page that follows the cursor. */
 export const syncRequest = z.object({
