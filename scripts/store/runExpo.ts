@@ -1,10 +1,11 @@
 import { execFile } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-export const ROOT = resolve(import.meta.dirname, '../..');
+/** npm runs every script from here. The benchmark compiles this file, so its own path won't do. */
+export const ROOT = process.cwd();
 
 /** Made-up store settings, and nothing that would have Expo call its own servers. */
 const SETTINGS = {
