@@ -7,7 +7,7 @@ import { Rings } from '../../ui/Rings';
 import { useLocalQuery } from '../../useLocalQuery';
 import { useToday } from '../../useNow';
 import { describeMonth } from '../progress/describeMonth';
-import { monthOf } from '../progress/month';
+import { monthOf } from '../mood/year/month';
 import { readMonth } from '../progress/readMonth';
 
 const FRESH_MONTH = 'Whatever you do for yourself this month will gather here.';

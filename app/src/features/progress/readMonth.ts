@@ -2,7 +2,7 @@ import type { Reader } from '../../db/database';
 import { type CompassWeek, listWeeksBetween } from '../compass/snapshotStorage';
 import { listCompletionsBetween, type StoredCompletion } from '../moments/momentStorage';
 import { type DailyMood, listDailyMoods } from '../mood/moodStorage';
-import { daysOf } from './month';
+import { daysOf } from '../mood/year/month';
 import {
   type FinishedLesson,
   listLessonsFinishedBetween,

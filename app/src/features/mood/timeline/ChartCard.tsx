@@ -8,22 +8,26 @@ import { Text } from '../../../ui/Text';
 import { useLocalQuery } from '../../../useLocalQuery';
 import { useToday } from '../../../useNow';
 import { listDailyMoods } from '../moodStorage';
+import { YearView } from '../year/YearView';
 import { describeChart } from './describeChart';
 import { MoodChart } from './MoodChart';
 
-const SPANS = [7, 30, 90].map((days) => ({ value: days, label: `${days} days` }));
+type Span = number | 'year';
 
-export function ChartCard() {
+const SPANS: { value: Span; label: string }[] = [
+  ...[7, 30, 90].map((days) => ({ value: days, label: `${days} days` })),
+  { value: 'year', label: 'Year' },
+];
+
+function RecentDays({ dayCount }: { dayCount: number }) {
   const today = useToday();
-  const [dayCount, setDayCount] = useState(7);
   const from = shiftDay(today, 1 - dayCount);
   const days = useLocalQuery(['dailyMoods', from, today], (db) => listDailyMoods(db, from, today), {
     keepsPrevious: true,
   });
 
   return (
-    <Card gap={16}>
-      <Segments label="Chart range" options={SPANS} chosen={dayCount} onChoose={setDayCount} />
+    <>
       {days.isSuccess && days.data.length > 0 && (
         <Stack gap={8}>
           <MoodChart days={days.data} from={from} dayCount={dayCount} />
@@ -42,6 +46,16 @@ export function ChartCard() {
       ) : (
         <UnreadState query={days} />
       )}
-    </Card>
+    </>
+  );
+}
+
+export function ChartCard() {
+  const [span, setSpan] = useState<Span>(7);
+  return (
+    <Stack gap={12}>
+      <Segments label="Chart range" options={SPANS} chosen={span} onChoose={setSpan} />
+      <Card gap={16}>{span === 'year' ? <YearView /> : <RecentDays dayCount={span} />}</Card>
+    </Stack>
   );
 }

@@ -11,7 +11,7 @@ import { useLocalQuery } from '../../../useLocalQuery';
 import { TrailList } from '../../compass/history/TrailList';
 import { MoodChart } from '../../mood/timeline/MoodChart';
 import { SharePdfButton } from '../../report/SharePdfButton';
-import { daysOf, nameMonth } from '../month';
+import { daysOf, nameMonth } from '../../mood/year/month';
 import { monthReport } from './monthReport';
 import { type MonthSummary, readMonthSummary } from './readMonthSummary';
 

@@ -3,7 +3,7 @@ import { html } from '../../report/html';
 import { moodChart } from '../../report/moodChart';
 import { bulleted, reportPage, reportSection } from '../../report/reportPage';
 import type { NamedReport } from '../../report/shareReport';
-import { daysOf, nameMonth } from '../month';
+import { daysOf, nameMonth } from '../../mood/year/month';
 import type { MonthSummary } from './readMonthSummary';
 
 export function monthReport(summary: MonthSummary): NamedReport {

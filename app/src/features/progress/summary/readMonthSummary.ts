@@ -4,7 +4,7 @@ import { countInWords } from '../../../ui/inWords';
 import type { StoredCompletion } from '../../moments/momentStorage';
 import { allMoments } from '../../moments/practices/allMoments';
 import { describeMonth } from '../describeMonth';
-import { daysOf } from '../month';
+import { daysOf } from '../../mood/year/month';
 import { listCommonTags } from '../progressStorage';
 import { type MonthRecords, readMonth } from '../readMonth';
 import type { Streak } from '../streaks';

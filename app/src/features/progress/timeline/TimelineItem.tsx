@@ -6,7 +6,7 @@ import { Card } from '../../../ui/Card';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { nameMonth } from '../month';
+import { nameMonth } from '../../mood/year/month';
 import { MomentStop } from './MomentStop';
 import type { TimelineRow } from './readTimelinePage';
 import { Stop } from './Stop';

@@ -1,7 +1,7 @@
 import type { Reader } from '../../../db/database';
 import { findWeekBefore } from '../../compass/snapshotStorage';
 import { describeMonth } from '../describeMonth';
-import { daysOf, monthOf } from '../month';
+import { daysOf, monthOf } from '../../mood/year/month';
 import { findActiveDayBefore } from '../progressStorage';
 import { readMonth } from '../readMonth';
 import { type Milestone, milestonesOf } from './milestones';
