@@ -1,1 +1,9 @@
-export const briefScreens = {};
+import { BriefPreviewScreen } from './BriefPreviewScreen';
+import { BriefScreen } from './BriefScreen';
+import { ChooseEntriesScreen } from './entries/ChooseEntriesScreen';
+
+export const briefScreens = {
+  Brief: BriefScreen,
+  BriefEntries: ChooseEntriesScreen,
+  BriefPreview: BriefPreviewScreen,
+};

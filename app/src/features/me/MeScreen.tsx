@@ -7,6 +7,7 @@ import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
+import { BriefCard } from './BriefCard';
 import { CompassCard } from './CompassCard';
 import { MoodWeekCard } from './MoodWeekCard';
 import { MyJourneyCard } from './MyJourneyCard';
@@ -19,6 +20,7 @@ export function MeScreen() {
         <CompassCard />
         <MyJourneyCard />
         <MoodWeekCard />
+        <BriefCard />
       </Stack>
       <Section title="For harder times">
         <List>

@@ -4,11 +4,14 @@ import { LEVELS, MOODS, nearestLevel } from '../mood/moodScale';
 import type { DailyMood } from '../mood/moodStorage';
 import { type Html, html } from './html';
 import { moodLine } from './moodLine';
-import { timeAxis } from './timeAxis';
+import { type TimeAxis, timeAxis } from './timeAxis';
 
 const WIDTH = 660;
-const HEIGHT = 168;
-const PLOT = { left: 52, width: 584, top: 10, levelHeight: 30 };
+const HEIGHT = 148;
+const PLOT = { left: 60, width: 576, top: 10, levelHeight: 26 };
+
+/** The hardest and lightest moods of a day that had more than one. */
+export type Spread = { localDate: string; lowest: number; highest: number };
 
 function xOf(place: number): string {
   return (PLOT.left + place * PLOT.width).toFixed(1);
@@ -24,8 +27,17 @@ function gridLine(level: Level): Html {
     <path d="M${PLOT.left} ${y} H${WIDTH}" stroke="${ink.hairline}" />`;
 }
 
+function spreadBar({ localDate, lowest, highest }: Spread, axis: TimeAxis): Html {
+  return html`<path d="M${xOf(axis.placeOf(localDate))} ${yOf(lowest)} V${yOf(highest)}" />`;
+}
+
 /** Takes what `listDailyMoods` gives for the same range, which can be a day, a year or longer. */
-export function moodChart(days: DailyMood[], from: string, to: string): Html {
+export function moodChart(
+  days: DailyMood[],
+  from: string,
+  to: string,
+  spreads: Spread[] = [],
+): Html {
   const axis = timeAxis(from, to);
   const { isWeekly, points } = moodLine(days, axis);
   const dotRadius = Math.max(1.8, Math.min(6, 150 / axis.dayCount));
@@ -39,18 +51,21 @@ export function moodChart(days: DailyMood[], from: string, to: string): Html {
     const x = xOf(axis.placeOf(localDate));
     return html`<circle cx="${x}" cy="${yOf(mean)}" r="${dotRadius}" fill="${fill}" />`;
   });
+  const bars = isWeekly ? [] : spreads.map((spread) => spreadBar(spread, axis));
   const dates = axis.ticks.map(({ localDate, label }) => {
-    return html`<text x="${xOf(axis.placeOf(localDate))}" y="${HEIGHT - 10}">${label}</text>`;
+    return html`<text x="${xOf(axis.placeOf(localDate))}" y="${HEIGHT - 8}">${label}</text>`;
   });
 
   return html`<div class="chart together">
     <svg viewBox="0 0 ${WIDTH} ${HEIGHT}" stroke-linejoin="round">
       ${LEVELS.map(gridLine)}
+      <g class="bars" stroke-width="${dotRadius * 1.5}">${bars}</g>
       <g stroke="${ink.outline}" stroke-width="0.5">${isWeekly ? [dots, line] : [line, dots]}</g>
-      <g text-anchor="middle">${dates}</g>
+      <g class="dates" text-anchor="middle">${dates}</g>
     </svg>
     <p class="quiet">
-      Each dot is one day. ${isWeekly && 'The line follows each week as a whole.'}
+      Each dot is one day, on the whole. ${isWeekly && 'The line follows the weeks.'}
+      ${bars.length > 0 && 'A bar runs from that day’s hardest mood to its lightest.'}
     </p>
   </div>`;
 }

@@ -13,10 +13,12 @@ type Report = {
   kind: string;
   title: string;
   body: Html;
+  /** Rules of its own, which follow the shared ones. */
+  style?: Html;
 };
 
 /** A whole document, ready to preview or to share. */
-export function reportPage({ kind, title, body }: Report): Html {
+export function reportPage({ kind, title, body, style }: Report): Html {
   return html`<!doctype html>
     <html lang="en-GB">
       <head>
@@ -24,7 +26,7 @@ export function reportPage({ kind, title, body }: Report): Html {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta http-equiv="Content-Security-Policy" content="${LOADS_NOTHING}" />
         <title>${kind}: ${title}</title>
-        ${printStyle}
+        ${printStyle} ${style}
       </head>
       <body>
         <header>
