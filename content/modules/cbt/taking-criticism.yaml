@@ -71,7 +71,7 @@ lessons:
         title: Sort one piece of feedback
         intro: Choose something mild and at least a day old. Use the words that were really said, since memory tends to sharpen them. Some boxes may stay empty.
         fields:
-          - label: True
+          - label: 'True'
             hint: A fair witness would agree.
           - label: Partly true, rewritten at its proper size
           - label: Taste
