@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Concern } from '@self-care/domain/concerns';
 import { useMutation } from '@tanstack/react-query';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -8,6 +7,7 @@ import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { useLeave } from '../../ui/useLeave';
 import { useAnnounceSave } from '../../useAnnounceSave';
 import { useSettings } from '../../useSettings';
 import { ConcernPicker } from './ConcernPicker';
@@ -16,7 +16,7 @@ import { changeConcerns } from './plan/planStorage';
 export function ConcernsScreen() {
   const { clock } = useServices();
   const { db } = useMember();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const announceSave = useAnnounceSave();
   const saved = useSettings().data?.concerns ?? [];
   const [chosen, setChosen] = useState<Concern[]>(saved);
@@ -25,7 +25,7 @@ export function ConcernsScreen() {
     mutationFn: () => changeConcerns(db, chosen, clock.now()),
     onSuccess() {
       announceSave('Your path has been redrawn.');
-      navigation.goBack();
+      leave();
     },
   });
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import { formatDay } from '../../dates';
@@ -9,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Stack } from '../../ui/Stack';
 import { UnreadState } from '../../ui/States';
+import { useLeave } from '../../ui/useLeave';
 import { useAnnounceSave } from '../../useAnnounceSave';
 import { useLocalQuery } from '../../useLocalQuery';
 import { completeLesson, findProgress, type LessonFacts } from '../journey/progressStorage';
@@ -17,7 +17,7 @@ import { ReadOnlyNotice } from '../subscription/ReadOnlyNotice';
 export function LessonEnding({ facts, canWrite }: { facts: LessonFacts; canWrite: boolean }) {
   const { clock } = useServices();
   const { db } = useMember();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const announceSave = useAnnounceSave();
   const progress = useLocalQuery(['progress', facts.lessonId], (reader) =>
     findProgress(reader, facts.lessonId),
@@ -26,7 +26,7 @@ export function LessonEnding({ facts, canWrite }: { facts: LessonFacts; canWrite
     mutationFn: () => completeLesson(db, facts, clock.now()),
     onSuccess() {
       announceSave('Lesson finished.');
-      navigation.goBack();
+      leave();
     },
   });
 

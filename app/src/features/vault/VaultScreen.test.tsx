@@ -76,6 +76,23 @@ test('a Vault whose key reads null asks for the phrase, and opens only with the 
   expect(await screen.findByText('Still here')).toBeOnTheScreen();
 });
 
+test('a phrase that is accepted while help is open leaves help open', async () => {
+  const phone = await openVault();
+  const checking = Promise.withResolvers();
+  const { open } = phone.cipher;
+  phone.cipher.open = (...sealed) => checking.promise.then(() => open(...sealed));
+  await press('Recovery phrase');
+  await press(/Check your phrase/);
+  await type('Recovery phrase', phone.phrase.join(' '));
+  await press('Use this phrase');
+  await press('Need help now');
+
+  checking.resolve();
+
+  await screen.findByText(/That phrase is right/);
+  expect(await screen.findByText('Are you safe right now?')).toBeOnTheScreen();
+});
+
 test('a new phrase is not shown to someone who fails the phone’s own check', async () => {
   const phone = await openVault();
   phone.biometrics.answer = false;

@@ -1,7 +1,8 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { Screen } from '../../../ui/Screen';
 import { UnreadState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
+import { useLeave } from '../../../ui/useLeave';
 import { useLocalQuery } from '../../../useLocalQuery';
 import { useToday } from '../../../useNow';
 import { findWeek } from '../snapshotStorage';
@@ -11,7 +12,7 @@ import { WeekDetail } from './WeekDetail';
 
 export function CompassWeekScreen({ route }: StaticScreenProps<{ weekStart: string }>) {
   const { weekStart } = route.params;
-  const navigation = useNavigation();
+  const leave = useLeave();
   const week = useLocalQuery(['compassWeek', weekStart], (db) => findWeek(db, weekStart));
 
   return (
@@ -21,7 +22,7 @@ export function CompassWeekScreen({ route }: StaticScreenProps<{ weekStart: stri
       {week.data && (
         <>
           <WeekDetail week={week.data} />
-          <DeleteWeekButton weekStart={weekStart} onDeleted={navigation.goBack} />
+          <DeleteWeekButton weekStart={weekStart} onDeleted={leave} />
         </>
       )}
     </Screen>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { EntryContent } from '@self-care/domain/vault/entryContent';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { ScrollView, StyleSheet, TextInput } from 'react-native';
@@ -10,6 +9,7 @@ import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
 import { GUTTER, MIN_TARGET, typeStyles } from '../../../ui/tokens';
+import { useLeave } from '../../../ui/useLeave';
 import type { EntrySlot } from '../entries/entry';
 import { KindLabel } from '../KindLabel';
 import { RetryNotice } from '../RetryNotice';
@@ -29,14 +29,14 @@ type Props = { slot: EntrySlot; content: EntryContent; isNew?: boolean };
 
 export function EntryEditor({ slot, content, isNew }: Props) {
   const colors = useColors();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const announceKept = useAnnounceKept();
   const { draft, change, state, flush, isTooLarge } = useEntryDraft(slot, content);
   const prompts = PROMPTS[draft.type];
 
   async function finish(): Promise<void> {
-    if (!(await flush()) || !navigation.isFocused()) return;
-    navigation.goBack();
+    if (!(await flush())) return;
+    leave();
     if (state.status !== 'untouched') announceKept();
   }
 

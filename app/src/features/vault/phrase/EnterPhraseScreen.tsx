@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useMember } from '../../../member';
@@ -8,6 +7,7 @@ import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { showToast } from '../../../ui/toast';
+import { useLeave } from '../../../ui/useLeave';
 import { enterPhrase } from '../keys/recovery';
 import { readTypedPhrase } from '../keys/recoveryPhrase';
 import { useVault } from '../useVault';
@@ -25,7 +25,7 @@ const OUTCOMES = {
 export function EnterPhraseScreen() {
   const vault = useVault();
   const { syncNow } = useMember();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const [typed, setTyped] = useState('');
 
   async function tryPhrase(): Promise<keyof typeof OUTCOMES> {
@@ -62,7 +62,7 @@ export function EnterPhraseScreen() {
           label="Use this phrase"
           disabled={typed.trim() === ''}
           isBusy={enter.isPending}
-          onPress={() => enter.mutate(undefined, { onSuccess: () => navigation.goBack() })}
+          onPress={() => enter.mutate(undefined, { onSuccess: leave })}
         />
       }
     >

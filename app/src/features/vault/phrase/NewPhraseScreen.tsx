@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
@@ -9,6 +9,7 @@ import { Icon } from '../../../ui/Icon';
 import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { useLeave } from '../../../ui/useLeave';
 import { useAnnounceSave } from '../../../useAnnounceSave';
 import { adoptPhrase } from '../keys/recovery';
 import { createPhrase } from '../keys/recoveryPhrase';
@@ -23,7 +24,7 @@ export function NewPhraseScreen({ route }: StaticScreenProps<{ purpose: Purpose 
   const { title, paragraphs, action, done } = PURPOSES[purpose];
   const { biometrics, random } = useServices();
   const vault = useVault();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const announceSave = useAnnounceSave();
   const [phrase] = useState(() => createPhrase(random));
   const [step, setStep] = useState<'explain' | 'show' | 'confirm'>('explain');
@@ -46,7 +47,7 @@ export function NewPhraseScreen({ route }: StaticScreenProps<{ purpose: Purpose 
         phrase={phrase}
         isBusy={adopt.isPending}
         onBack={() => setStep('show')}
-        onConfirmed={() => adopt.mutate(undefined, { onSuccess: () => navigation.goBack() })}
+        onConfirmed={() => adopt.mutate(undefined, { onSuccess: leave })}
       />
     );
   }

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../../services';
 import { showToast } from '../../../ui/toast';
+import { useLeave } from '../../../ui/useLeave';
 import type { Entry } from '../entries/entry';
 import { deleteEntry } from '../entries/writeEntries';
 import { useVault } from '../useVault';
@@ -10,11 +10,11 @@ import { useVault } from '../useVault';
 export function useDeleteEntry(entry: Entry): () => Promise<void> {
   const { dialogs } = useServices();
   const vault = useVault();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const remove = useMutation({
     mutationFn: () => deleteEntry(vault, entry),
     onSuccess() {
-      if (navigation.isFocused()) navigation.goBack();
+      leave();
       showToast('Entry deleted.');
     },
   });
