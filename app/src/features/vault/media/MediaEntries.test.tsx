@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { textOf } from '../../../../../test/fakes/bytes';
-import { press } from '../../../../../test/support/actions';
+import { leaveAppFor, press } from '../../../../../test/support/actions';
+import { setEntitlement } from '../../../../../test/support/sharedServer';
 import { openVault, startEntry, startRecording } from '../../../../../test/support/vaultScreens';
 
 const views = (count) => Array.from({ length: count }, (_, index) => `view ${index + 1}`);
@@ -96,6 +97,35 @@ test('a photo that met a full disk is held until there is room', async () => {
   await press('Try again');
 
   expect(await screen.findByTestId('photo of a garden')).toBeOnTheScreen();
+});
+
+test('an entry cannot be edited until the photos being added to it are in', async () => {
+  const phone = await openVault({ type: 'photo', title: 'Holiday', photos: views(1) });
+  const processing = Promise.withResolvers();
+  const taken = await phone.photos.take();
+  phone.photos.take = () => processing.promise;
+  await press(/Holiday/);
+
+  await press('Take a photo');
+  await screen.findByRole('button', { name: 'Add some words', disabled: true });
+  processing.resolve(taken);
+
+  await screen.findByRole('button', { name: 'Open photo 2 of 2' });
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Add some words' })).toBeEnabled());
+});
+
+test('after a lapse, a photo and a recording still download and open', async () => {
+  const phone = await openVault({ recordings: ['my voice'], photos: ['a beach'] });
+  await screen.findByText('Synced');
+  phone.files.contents.clear();
+  await setEntitlement(phone.email, 'expired');
+  await leaveAppFor(phone, { seconds: 5 });
+  await screen.findByText(/read-only/);
+
+  await press(/Journal entry/);
+
+  expect(await screen.findByTestId('photo of a beach')).toBeOnTheScreen();
+  expect((await play(phone)).words).toBe('my voice');
 });
 
 test('an entry takes ten photos, and then names the limit', async () => {

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
@@ -20,6 +20,13 @@ import { useVault } from '../useVault';
 const MAX_PHOTOS = 10;
 const LIMIT = `You can add up to ${MAX_PHOTOS} photos to an entry. For more, start another.`;
 
+const ADDING = ['addingPhotos'];
+
+/** Another change begun meanwhile would not know of the photos, and would split the entry in two. */
+export function useIsAddingPhotos(): boolean {
+  return useIsMutating({ mutationKey: ADDING }) > 0;
+}
+
 /** With no entry, the first photos make one. */
 type Props = { entry: ReadableEntry | null; onKept?(entryId: string): void };
 
@@ -31,6 +38,7 @@ export function AddPhotos({ entry, onKept }: Props) {
   const room = MAX_PHOTOS - (entry?.content.photos.length ?? 0);
 
   const keep = useMutation({
+    mutationKey: ADDING,
     mutationFn: (picked: Photo[]) => keepPhotos(vault, entry, picked.slice(0, room)),
     onSuccess(entryId, picked) {
       announceKept();
@@ -40,6 +48,7 @@ export function AddPhotos({ entry, onKept }: Props) {
     },
   });
   const pick = useMutation({
+    mutationKey: ADDING,
     async mutationFn(source: 'camera' | 'library') {
       const picked = await (source === 'camera' ? photos.take() : photos.choose(room));
       setIsDenied(picked === 'denied');

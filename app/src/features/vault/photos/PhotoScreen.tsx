@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { canShare, type StoredPhoto } from '@self-care/domain/vault/entryContent';
 import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
@@ -8,24 +8,27 @@ import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
 import { Row } from '../../../ui/Stack';
 import { EmptyState, UnreadState } from '../../../ui/States';
+import { useLeave } from '../../../ui/useLeave';
 import type { ReadableEntry } from '../entries/entry';
 import { findEntry } from '../entries/readEntries';
 import { KINDS } from '../kinds';
 import { removePhoto } from '../media/keepMedia';
 import { useShareFile } from '../media/useShareFile';
 import { useVault, useVaultQuery } from '../useVault';
+import { useIsAddingPhotos } from './AddPhotos';
 import { PhotoPager } from './PhotoPager';
 
 function PhotoActions({ entry, photo }: { entry: ReadableEntry; photo: StoredPhoto }) {
   const { dialogs } = useServices();
   const vault = useVault();
-  const navigation = useNavigation();
+  const leave = useLeave();
+  const isAddingPhotos = useIsAddingPhotos();
   const share = useShareFile(photo.path, 'jpg');
   const remove = useMutation({
     async mutationFn() {
       const isLast = entry.content.photos.length === 1;
       await removePhoto(vault, entry, photo);
-      if (isLast && navigation.isFocused()) navigation.goBack();
+      if (isLast) leave();
     },
   });
 
@@ -52,7 +55,7 @@ function PhotoActions({ entry, photo }: { entry: ReadableEntry; photo: StoredPho
         icon={Trash}
         color="care"
         label="Delete this photo"
-        disabled={remove.isPending}
+        disabled={remove.isPending || isAddingPhotos}
         onPress={confirmRemoving}
       />
     </Row>

@@ -19,7 +19,7 @@ import { useCanWrite } from '../../subscription/useAccess';
 import type { ReadableEntry } from '../entries/entry';
 import { describeStamp } from '../entries/wording';
 import { KindLabel } from '../KindLabel';
-import { AddPhotos } from '../photos/AddPhotos';
+import { AddPhotos, useIsAddingPhotos } from '../photos/AddPhotos';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { SyncLabel } from '../SyncLabel';
 import { Recordings } from '../voice/Recordings';
@@ -59,12 +59,14 @@ export function EntryPage({ entry }: { entry: ReadableEntry }) {
   const { type, text, photos, recordings } = entry.content;
   const navigation = useNavigation();
   const canWrite = useCanWrite();
+  const isAddingPhotos = useIsAddingPhotos();
   const hasText = plainTextOf(text).trim() !== '';
 
   const editButton = (
     <Button
       icon={PenLine}
       label={hasText ? 'Edit' : 'Add some words'}
+      disabled={isAddingPhotos}
       onPress={() => navigation.navigate('EditVaultEntry', { id: entry.id })}
     />
   );
