@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fakeClock } from '../../../../test/fakes/fakeClock';
 import { openTab, passTime, press, type } from '../../../../test/support/actions';
 import { checkInAt } from '../../../../test/support/compass';
 import { renderApp } from '../../../../test/support/renderApp';
@@ -73,6 +74,17 @@ test('a check-in that was begun still saves after access has run out', async () 
 
   await screen.findByText(/Week saved/);
   expect(await bodiesOn(phone, 'compass_snapshots')).toMatchObject([{ note: 'In time' }]);
+});
+
+test('a check-in begun on Sunday night belongs to that week, though saved after midnight', async () => {
+  const phone = await openCheckIn({ clock: fakeClock('2027-01-10T23:58') });
+  await press('Further: Rest');
+  await passTime(phone, { minutes: 5 });
+
+  await press('Save this week');
+
+  await screen.findByText(/Week saved/);
+  expect(await bodiesOn(phone, 'compass_snapshots')).toMatchObject([{ localDate: '2027-01-10' }]);
 });
 
 test('with eight values, setting one aside opens the check-in', async () => {

@@ -30,7 +30,8 @@ export function CheckIn({ compass, draft, setDraft, onSaved }: Props) {
   const placed = placeValues(compass, draft);
 
   const save = useMutation({
-    mutationFn: () => saveCheckIn(db, placed, draft.note, clock.now()),
+    // One begun on Sunday night is about that week, even if it is saved after midnight.
+    mutationFn: () => saveCheckIn(db, placed, draft.note, draft.begunAt ?? clock.now()),
     onSuccess(weekStart) {
       haptics.tap();
       onSaved();
@@ -38,9 +39,18 @@ export function CheckIn({ compass, draft, setDraft, onSaved }: Props) {
     },
   });
 
+  function change({ rings, note }: Partial<Draft>): void {
+    const now = clock.now();
+    setDraft((current) => ({
+      rings: { ...current.rings, ...rings },
+      note: note ?? current.note,
+      begunAt: current.begunAt ?? now,
+    }));
+  }
+
   function move({ valueId }: PlacedValue, ring: Ring): void {
     haptics.tap();
-    setDraft((current) => ({ ...current, rings: { ...current.rings, [valueId]: ring } }));
+    change({ rings: { [valueId]: ring } });
   }
 
   return (
@@ -68,7 +78,7 @@ export function CheckIn({ compass, draft, setDraft, onSaved }: Props) {
         multiline
         limit={MAX_NOTE_LENGTH}
         value={draft.note}
-        onChangeText={(note) => setDraft((current) => ({ ...current, note }))}
+        onChangeText={(note) => change({ note })}
       />
     </CompassFrame>
   );

@@ -5,9 +5,9 @@ import { MIDDLE_RING, type PlacedValue, ringOf } from '../rings';
 export const MAX_NOTE_LENGTH = 1000;
 
 /** `rings` holds the values that have been moved, by id. */
-export type Draft = { rings: Record<string, Ring>; note: string };
+export type Draft = { rings: Record<string, Ring>; note: string; begunAt: Date | null };
 
-export const UNTOUCHED: Draft = { rings: {}, note: '' };
+export const UNTOUCHED: Draft = { rings: {}, note: '', begunAt: null };
 
 /** A dot starts where it was last time, and a new value starts half-way. */
 export function placeValues({ values, latest }: Compass, draft = UNTOUCHED): PlacedValue[] {
