@@ -24,12 +24,10 @@ import { type Obstacle, obstacleOf } from './keys/writingKey';
 import { useVault, useVaultQuery } from './useVault';
 
 export type EarlierAnswers = {
-  /** Opens with `navigate('VaultEntry', { id })`. */
-  id: string;
+  entry: ReadableEntry;
   localDate: string;
   /** As saved, blank ones too. Once edited in the Vault, it is the whole text with no label. */
   answers: Answer[];
-  isEditedInVault: boolean;
 };
 
 export type LessonAnswers = {
@@ -44,25 +42,19 @@ export type LessonAnswers = {
   /** Call it on every change. It saves within a second, and on leaving the screen or the app. */
   save(draft: LessonDraft): void;
   /**
-   * Sends later saves to an earlier entry, for a form that was filled in from it. With null, or an
-   * entry that was edited in the Vault, they go to a new one.
+   * Sends later saves to the entry that the form was filled in from, or with null to a new one.
+   * It takes the entry as it was then, so that a change pulled since is not saved over.
    */
-  resume(id: string | null): void;
+  resume(entry: ReadableEntry | null): void;
   /** When `failed`, show its `problem` and offer `flush`. Leaving the screen then asks first. */
   state: SaveState;
   flush(): Promise<boolean>;
 };
 
-function answersOf({ id, content: { localDate, text, lesson } }: ReadableEntry): EarlierAnswers {
-  if (lesson && !lesson.isEditedInVault) {
-    return { id, localDate, answers: lesson.answers, isEditedInVault: false };
-  }
-  return {
-    id,
-    localDate,
-    answers: [{ label: '', text: plainTextOf(text) }],
-    isEditedInVault: true,
-  };
+function answersOf(entry: ReadableEntry): EarlierAnswers {
+  const { localDate, text, lesson } = entry.content;
+  if (lesson && !lesson.isEditedInVault) return { entry, localDate, answers: lesson.answers };
+  return { entry, localDate, answers: [{ label: '', text: plainTextOf(text) }] };
 }
 
 export function useLessonAnswers(lessonId: string): LessonAnswers {
@@ -82,10 +74,9 @@ export function useLessonAnswers(lessonId: string): LessonAnswers {
     schedule(() => write(draft));
   }
 
-  function resume(id: string | null): void {
+  function resume(entry: ReadableEntry | null): void {
     void flush();
-    const entry = entries?.find((each) => each.id === id && !each.content.lesson?.isEditedInVault);
-    writer.current = createLessonWriter(vault, lessonId, entry ?? null);
+    writer.current = createLessonWriter(vault, lessonId, entry);
   }
 
   return { earlier, query, obstacle: query.data?.obstacle ?? null, save, resume, state, flush };

@@ -26,7 +26,7 @@ export function ExerciseForm(props: ExerciseProps & { earlier: EarlierAnswers[] 
     questions.map((label, index) => ({ label, text: all[index] ?? '' }));
 
   function change(index: number, text: string): void {
-    if (!hasBegun.current) answers.resume(resumed?.id ?? null);
+    if (!hasBegun.current) answers.resume(resumed?.entry ?? null);
     hasBegun.current = true;
 
     const next = texts.map((old, each) => (each === index ? text : old));

@@ -2,7 +2,6 @@ import { expect, test } from 'vitest';
 import { openAttempt } from './attempt';
 
 const answered = (label, text) => ({
-  id: text,
   localDate: '2027-01-08',
   answers: [{ label, text }],
 });
