@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useMember } from '../../member';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
+import { LoadingState } from '../../ui/States';
 import { Title } from '../../ui/Title';
 import { startLesson } from '../journey/progressStorage';
 import { AuthorshipNote } from '../library/AuthorshipNote';
@@ -14,6 +15,7 @@ import { AudioCard } from './audio/AudioCard';
 import { ExerciseCard } from './exercise/ExerciseCard';
 import { LessonEnding } from './LessonEnding';
 import type { KeptLesson } from './lessonStorage';
+import { ModuleLinks } from './ModuleLinks';
 import { TextBlock } from './TextBlock';
 import { useReadingPlace } from './useReadingPlace';
 
@@ -25,7 +27,7 @@ function useCanFinishWriting(): boolean {
   return couldWrite;
 }
 
-export function LessonReader({ module, lesson, place }: KeptLesson) {
+export function LessonReader({ module, lesson, links, place }: KeptLesson) {
   const { db } = useMember();
   const canWrite = useCanFinishWriting();
   const answers = useLessonAnswers(lesson.id);
@@ -39,19 +41,25 @@ export function LessonReader({ module, lesson, place }: KeptLesson) {
     if (canWrite) start();
   }, [canWrite, start]);
 
-  function renderBlock(block: Block, index: number) {
+  function renderBlock(block: Block) {
     switch (block.type) {
       case 'text':
-        return <TextBlock key={index} block={block} framework={framework} />;
+        return <TextBlock block={block} framework={framework} />;
       case 'audio':
-        return <AudioCard key={index} block={block} moduleId={module.id} />;
+        return <AudioCard block={block} moduleId={module.id} />;
       case 'exercise':
-        return <ExerciseCard key={index} exercise={block} answers={answers} canWrite={canWrite} />;
+        return <ExerciseCard exercise={block} answers={answers} canWrite={canWrite} />;
     }
   }
 
   // Earlier answers change the page's length, so its place cannot be found without them.
-  if (!answers.earlier && !answers.query.isError) return <Screen isBare />;
+  if (!answers.earlier && !answers.query.isError) {
+    return (
+      <Screen isBare>
+        <LoadingState />
+      </Screen>
+    );
+  }
 
   return (
     <Screen scroller={scroller}>
@@ -63,7 +71,12 @@ export function LessonReader({ module, lesson, place }: KeptLesson) {
         />
         <AuthorshipNote />
       </Stack>
-      {lesson.blocks.map(renderBlock)}
+      {lesson.blocks.map((block, index) => (
+        <Stack key={index} gap={12}>
+          {renderBlock(block)}
+          <ModuleLinks modules={links[index] ?? []} />
+        </Stack>
+      ))}
       <LessonEnding facts={facts} canWrite={canWrite} />
     </Screen>
   );

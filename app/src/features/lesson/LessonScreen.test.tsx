@@ -1,12 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { leaveAppFor, press, setOnline, type } from '../../../../test/support/actions';
-import { anExercise, hostRecording } from '../../../../test/support/library';
+import {
+  aLesson,
+  aModule,
+  anExercise,
+  catchUpOnLessons,
+  hostRecording,
+  publishTo,
+} from '../../../../test/support/library';
 import { openNextLesson, publishLesson, renderLesson } from '../../../../test/support/openLesson';
 import { launch, relaunch, renderApp } from '../../../../test/support/renderApp';
 import { setEntitlement } from '../../../../test/support/sharedServer';
 import { bodiesOn } from '../../../../test/support/twoPhones';
-import { setUpVault, textsOn } from '../../../../test/support/vault';
+import { countDecryptions, rewrite, setUpVault, textsOn } from '../../../../test/support/vault';
 import { listRecords } from '../../db/readRecords';
 import { cachedAccount, refreshAccount } from '../subscription/accountStorage';
 import { listLessonEntries } from '../vault/entries/readEntries';
@@ -109,6 +116,40 @@ test('carrying on changes the same entry, and starting afresh makes another', as
   await waitFor(async () =>
     expect(await textsOn(phone)).toEqual(['What happened?\nA row at work', 'What happened?\nRain']),
   );
+});
+
+test('an answer that changes underneath an open lesson is not saved over', async () => {
+  const phone = await launch(await answerAndClose('A row'));
+  await openNextLesson();
+  const [{ id }] = await listLessonEntries(phone.vault, 'lamp');
+  await rewrite(phone, id, 'From another phone');
+  const decryptions = countDecryptions(phone);
+  await leaveAppFor(phone, { seconds: 5 });
+  await waitFor(() => expect(decryptions()).toBeGreaterThan(0));
+
+  await type('What happened?', 'A row at work');
+
+  await screen.findByText('Saved in your Vault');
+  expect(await textsOn(phone)).toEqual(['From another phone', 'What happened?\nA row at work']);
+});
+
+test('a module that a lesson names opens from it in one tap', async () => {
+  const caution = { type: 'text', kind: 'caution', text: 'If so, read ‘Staying safe’.' };
+  const library = [
+    aModule('Rest', { lessons: [aLesson('Lamp', [caution, anExercise()])] }),
+    aModule('Staying safe', { level: 3 }),
+  ];
+  await renderApp({
+    prepare(phone) {
+      publishTo(phone, library);
+      return catchUpOnLessons(phone);
+    },
+  });
+  await openNextLesson();
+
+  await press(/^Staying safe/);
+
+  expect(await screen.findByRole('heading', { name: 'Staying safe' })).toBeOnTheScreen();
 });
 
 test('after a new version rewords the exercise, the old answer shows under its old question', async () => {

@@ -2,12 +2,19 @@ import type { PublishedModule } from '@self-care/domain/api/content';
 import type { Lesson } from '@self-care/domain/content/moduleSchema';
 import type { Database, Reader } from '../../db/database';
 import { findProgress } from '../journey/progressStorage';
-import { isWithdrawn } from '../library/store/catalogue';
+import { isWithdrawn, listOtherModules, type ModuleName } from '../library/store/catalogue';
 import { findKeptModule } from '../library/store/keptModules';
+import { modulesNamedIn } from './namedModules';
 
 export type LessonAddress = { moduleId: string; lessonId: string };
-/** `place` is where to resume, as a share of the page's length, which outlasts a new text size. */
-export type KeptLesson = { module: PublishedModule; lesson: Lesson; place: number };
+export type KeptLesson = {
+  module: PublishedModule;
+  lesson: Lesson;
+  /** For each block, the other modules that it names. */
+  links: ModuleName[][];
+  /** Where to resume, as a share of the page's length, which outlasts a new text size. */
+  place: number;
+};
 type Found = ({ status: 'kept' } & KeptLesson) | { status: 'missing' } | { status: 'withdrawn' };
 
 /** A finished lesson opens at the top. */
@@ -35,5 +42,8 @@ export async function findLesson(
   const module = await findKeptModule(db, moduleId);
   const lesson = module?.lessons.find(({ id }) => id === lessonId);
   if (!module || !lesson) return { status: 'missing' };
-  return { status: 'kept', module, lesson, place: await readPlace(db, lessonId) };
+
+  const others = await listOtherModules(db, moduleId);
+  const links = lesson.blocks.map((block) => modulesNamedIn(block, others));
+  return { status: 'kept', module, lesson, links, place: await readPlace(db, lessonId) };
 }

@@ -65,6 +65,12 @@ export async function hasCatalogue(db: Reader): Promise<boolean> {
   return (await catalogueRevision.read(db)) !== null;
 }
 
+export type ModuleName = Pick<ModuleSummary, 'id' | 'title'>;
+
+export function listOtherModules(db: Reader, moduleId: string): Promise<ModuleName[]> {
+  return db.all('SELECT id, title FROM catalogue_modules WHERE id <> ?', [moduleId]);
+}
+
 export async function isWithdrawn(
   db: Reader,
   moduleId: string,
