@@ -2,8 +2,8 @@ import { localDateOf } from '@self-care/domain/localTime';
 import type { LessonProgress } from '@self-care/domain/records/lessonProgress';
 import { derivedId } from '@self-care/domain/sync/derivedId';
 import type { Database, Reader, Transaction } from '../../db/database';
+import { readIdSecret } from '../../db/idSecret';
 import { listRecords, type Stored } from '../../db/readRecords';
-import { readSettings } from '../../db/settings';
 import { saveRecord } from '../../db/writeRecords';
 import { revisePlan } from './plan/planStorage';
 
@@ -24,8 +24,7 @@ export function progressIdOf(idSecret: string, lessonId: string): string {
 }
 
 async function saveProgress(tx: Transaction, progress: LessonProgress): Promise<void> {
-  const { idSecret } = await readSettings(tx);
-  if (!idSecret) throw new Error('Lessons come after onboarding, which makes the secret.');
+  const idSecret = await readIdSecret(tx);
   await saveRecord(tx, 'lesson_progress', progressIdOf(idSecret, progress.lessonId), progress);
 }
 

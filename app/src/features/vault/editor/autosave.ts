@@ -1,4 +1,5 @@
 import { explain } from '../../../memberError';
+import { createObservable } from '../../../observable';
 
 /** Counted from the first unsaved change, so that steady typing cannot put a save off. */
 const SAVE_AFTER_MS = 400;
@@ -19,16 +20,10 @@ export type Autosave = {
 };
 
 export function createAutosave(): Autosave {
-  const listeners = new Set<() => void>();
-  let state: SaveState = { status: 'untouched' };
+  const state = createObservable<SaveState>({ status: 'untouched' });
   let waiting: Save | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let latestRun = Promise.resolve(true);
-
-  function setState(next: SaveState): void {
-    state = next;
-    for (const listener of listeners) listener();
-  }
 
   async function saveWaiting(): Promise<boolean> {
     const save = waiting;
@@ -36,11 +31,11 @@ export function createAutosave(): Autosave {
     waiting = null;
     try {
       await save();
-      setState({ status: waiting ? 'saving' : 'saved' });
+      state.set({ status: waiting ? 'saving' : 'saved' });
       return true;
     } catch (error) {
       waiting ??= save;
-      setState({ status: 'failed', problem: explain(error) });
+      state.set({ status: 'failed', problem: explain(error) });
       return false;
     }
   }
@@ -56,13 +51,11 @@ export function createAutosave(): Autosave {
     schedule(save) {
       waiting = save;
       timer ??= setTimeout(flush, SAVE_AFTER_MS);
-      if (state.status === 'untouched' || state.status === 'saved') setState({ status: 'saving' });
+      const { status } = state.get();
+      if (status === 'untouched' || status === 'saved') state.set({ status: 'saving' });
     },
     flush,
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState: state.get,
+    subscribe: state.subscribe,
   };
 }
