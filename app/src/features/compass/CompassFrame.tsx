@@ -5,24 +5,29 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import type { PageProps } from '../../ui/Page';
 import { Screen } from '../../ui/Screen';
+import { useIsLargeText } from '../../ui/theme';
 
 type Props = Pick<PageProps, 'title' | 'hint' | 'footer' | 'children'>;
 
 /** Whatever state the Compass is in, its history and its values are one tap away. */
 export function CompassFrame({ title = 'Living Compass', children, ...page }: Props) {
   const navigation = useNavigation();
-  const historyButton = (
-    <IconButton
-      icon={RotateCcwClock}
-      label="Compass history"
-      color="primary"
-      onPress={() => navigation.navigate('CompassHistory')}
-    />
-  );
+  // Large text leaves no room for it between Back and the help button.
+  const isHistoryInHeader = !useIsLargeText();
+  const history = {
+    label: 'Compass history',
+    icon: RotateCcwClock,
+    onPress: () => navigation.navigate('CompassHistory'),
+  };
 
   return (
-    <Screen {...page} title={title} leading={historyButton}>
+    <Screen
+      {...page}
+      title={title}
+      leading={isHistoryInHeader && <IconButton {...history} color="primary" />}
+    >
       {children}
+      {!isHistoryInHeader && <Button {...history} variant="outlined" />}
       <Button
         label="Your values"
         icon={PenLine}

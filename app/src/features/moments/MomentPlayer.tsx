@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Row, Stack } from '../../ui/Stack';
+import { useIsLargeText } from '../../ui/theme';
 import { CATEGORIES, type Moment } from './moment';
 import { Passage } from './player/Passage';
 import { startPlayback } from './player/playback';
@@ -31,6 +32,8 @@ export function MomentPlayer(props: Props) {
   const hasEnded = status === 'ended';
   const passage = hasEnded ? moment.closing : (moment.steps[step] ?? '');
   const caution = step === 0 ? CATEGORIES[moment.category].caution : undefined;
+  // Large text fills the screen, and would push Pause out of sight while the timer runs.
+  const hasControlsFirst = useIsLargeText();
   const voice = useVoice(passage, status === 'paused' || isCovered);
 
   const complete = useEffectEvent(() => props.onComplete?.());
@@ -43,9 +46,12 @@ export function MomentPlayer(props: Props) {
     props.onPaceChange?.(!isSelfPaced);
   }
 
+  const controls = <PlayerControls playback={playback} send={send} />;
+
   return (
     <Stack style={styles.player}>
       <PlayerProgress title={moment.title} playback={playback} />
+      {hasControlsFirst && !hasEnded && controls}
       <Passage text={passage} caution={caution} status={status} />
       {hasEnded ? (
         <Stack gap={12}>
@@ -58,7 +64,7 @@ export function MomentPlayer(props: Props) {
         </Stack>
       ) : (
         <Stack gap={12}>
-          <PlayerControls playback={playback} send={send} />
+          {!hasControlsFirst && controls}
           <Row gap={8} wraps style={styles.options}>
             <Chip label="My own pace" isChosen={isSelfPaced} onPress={switchPace} />
             <Chip label="Read aloud" isChosen={voice.isOn} onPress={voice.toggle} />

@@ -6,6 +6,7 @@ import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { useNow } from '../../useNow';
 import { CompassPrompt } from '../compass/checkIn/CompassPrompt';
 import { CurrentStepCard } from '../compass/step/SmallStepCard';
@@ -20,16 +21,20 @@ import { SuggestedMomentCard } from './SuggestedMomentCard';
 export function TodayScreen() {
   const navigation = useNavigation();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   // Someone awake at 3 a.m. needs comfort before a check-in or a lesson.
   const leadsWithMoment = isSmallHours(now.getHours());
 
   return (
     <Screen
       hasRings
+      // Large text leaves no room for the date beside the help button.
       leading={
-        <Text variant="label" color="textMuted">
-          {format(now, 'EEEE d\u00A0MMMM')}
-        </Text>
+        !isLargeText && (
+          <Text variant="label" color="textMuted">
+            {format(now, 'EEEE d\u00A0MMMM')}
+          </Text>
+        )
       }
       title={greetingAt(now.getHours())}
     >

@@ -1,6 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '../../../ui/Chip';
-import { GUTTER } from '../../../ui/tokens';
+import { ChipStrip } from '../../../ui/ChipStrip';
 import { useLocalQuery } from '../../../useLocalQuery';
 import { FRAMEWORKS } from '../frameworks';
 import { readShelfContents, type Shelf, type ShelfContents } from '../store/browseQueries';
@@ -29,28 +27,11 @@ export function ShelfFilters({ shelf, chosen, onChoose }: Props) {
   if (filters.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Show"
-      showsHorizontalScrollIndicator={false}
-      style={styles.edgeToEdge}
-      contentContainerStyle={styles.chips}
-    >
-      {[NO_FILTER, ...filters].map((filter) => (
-        <Chip
-          key={filter.label}
-          role="radio"
-          label={filter.label}
-          isChosen={filter.label === chosen.label}
-          onPress={() => onChoose(filter)}
-        />
-      ))}
-    </ScrollView>
+    <ChipStrip
+      label="Show"
+      options={[NO_FILTER, ...filters]}
+      isChosen={({ label }) => label === chosen.label}
+      onChoose={onChoose}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  edgeToEdge: { marginHorizontal: -GUTTER },
-  chips: { gap: 8, paddingHorizontal: GUTTER },
-});

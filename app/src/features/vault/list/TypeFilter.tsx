@@ -1,9 +1,10 @@
 import type { EntryType } from '@self-care/domain/vault/entryContent';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { ChipStrip } from '../../../ui/ChipStrip';
 import { Segments } from '../../../ui/Segments';
-import { GUTTER } from '../../../ui/tokens';
 import { ENTRY_TYPES, KINDS } from '../kinds';
 
+const WIDTH_FOR_ALL_FIVE = 375;
 const OPTIONS = [
   { value: null, label: 'All' },
   ...ENTRY_TYPES.map((type) => ({ value: type, label: KINDS[type].filterName })),
@@ -11,22 +12,18 @@ const OPTIONS = [
 
 type Props = { chosen: EntryType | null; onChoose(type: EntryType | null): void };
 
-/** It scrolls on a phone too narrow to give all five a thumb's width. */
 export function TypeFilter({ chosen, onChoose }: Props) {
+  const { width, fontScale } = useWindowDimensions();
+  const choice = { label: 'Kind of entry', options: OPTIONS };
+
+  if (width / fontScale >= WIDTH_FOR_ALL_FIVE) {
+    return <Segments {...choice} chosen={chosen} onChoose={onChoose} />;
+  }
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.edgeToEdge}
-      contentContainerStyle={styles.content}
-    >
-      <Segments label="Kind of entry" options={OPTIONS} chosen={chosen} onChoose={onChoose} />
-    </ScrollView>
+    <ChipStrip
+      {...choice}
+      isChosen={({ value }) => value === chosen}
+      onChoose={({ value }) => onChoose(value)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  edgeToEdge: { marginHorizontal: -GUTTER },
-  content: { flexDirection: 'column', flexGrow: 1, minWidth: 375, paddingHorizontal: GUTTER },
-});

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Memo } from '../../../device/audio/memo';
 import { explain } from '../../../memberError';
 import { Button } from '../../../ui/Button';
@@ -15,6 +15,7 @@ import { keepMemo } from '../media/keepMedia';
 import { PermissionNotice } from '../PermissionNotice';
 import { RetryNotice } from '../RetryNotice';
 import { useAnnounceKept } from '../useAnnounceKept';
+import { useIsNarrow } from '../useIsNarrow';
 import { useVault } from '../useVault';
 import { LevelMeter } from './LevelMeter';
 import { useMemoRecorder } from './useMemoRecorder';
@@ -29,6 +30,7 @@ function captionOf(isRecording: boolean, seconds: number): string {
 export function NewMemo({ onKept }: { onKept(entryId: string): void }) {
   const vault = useVault();
   const announceKept = useAnnounceKept();
+  const isNarrow = useIsNarrow();
   const keep = useMutation({
     mutationFn: (memo: Memo) => keepMemo(vault, memo),
     onSuccess(_nothing, { entryId }) {
@@ -47,24 +49,25 @@ export function NewMemo({ onKept }: { onKept(entryId: string): void }) {
       <Button icon={Mic} label="Start recording" onPress={start} />
     );
   return (
-    <Screen
-      title={KINDS.voice.name}
-      hint="Up to ten minutes. If a call comes or you leave, what you’ve said is kept."
-      footer={!keep.isError && button}
-    >
+    <Screen title={KINDS.voice.name} footer={!keep.isError && button}>
       {isDenied && <PermissionNotice device="microphone" />}
       {keep.isError && (
         <RetryNotice message={explain(keep.error)} onRetry={() => keep.mutate(keep.variables)} />
       )}
       <Stack align="center" style={styles.stage}>
-        <Rings size={240}>
-          <Text variant="display">{formatDuration(seconds)}</Text>
-        </Rings>
+        <View accessible role="timer" aria-label={`${formatDuration(seconds)} recorded`}>
+          <Rings size={isNarrow ? 168 : 240}>
+            <Text variant="display">{formatDuration(seconds)}</Text>
+          </Rings>
+        </View>
         <LevelMeter levels={levels} />
         <Text variant="label" color={isRecording ? 'primary' : 'textMuted'} aria-live="polite">
           {captionOf(isRecording, seconds)}
         </Text>
       </Stack>
+      <Text variant="caption" color="textMuted" align="center">
+        Up to ten minutes. If a call comes or you leave, what you’ve said is kept.
+      </Text>
     </Screen>
   );
 }

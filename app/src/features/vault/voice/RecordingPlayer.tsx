@@ -63,7 +63,7 @@ export function RecordingPlayer({ recording, name, onPlay }: Props) {
         </Stack>
       </Row>
       {(play.isError || state === 'failed') && (
-        <Text variant="caption" color="care" role="alert">
+        <Text variant="caption" color="care" role="alert" aria-live="polite">
           {play.isError ? explain(play.error) : 'This phone couldn’t play the recording.'}
         </Text>
       )}
