@@ -28,16 +28,26 @@ export function requestsToGuide(phone) {
   return phone.network.bodiesSentTo('/guide/replies');
 }
 
-/** Has the guide's route answer with these events, for what the stand-in model never says. */
-export function answerWith(phone, events, { staysOpen = false } = {}) {
-  const text = events.map((event) => `data: ${JSON.stringify(event)}\n\n`).join('');
+function bytesOf(event) {
+  return Buffer.from(`data: ${JSON.stringify(event)}\n\n`);
+}
 
+/** Has the guide's route answer with these events, for what the stand-in model never says. */
+export function answerWith(phone, events) {
   function start(controller) {
-    controller.enqueue(Buffer.from(text));
-    if (!staysOpen) controller.close();
+    for (const event of events) controller.enqueue(bytesOf(event));
+    controller.close();
   }
   return phone.network.intercept(
     '/guide/replies',
     () => new Response(new ReadableStream({ start })),
   );
+}
+
+/** Holds the guide's next answer open. Returns a function that sends one event down it. */
+export function answerInSteps(phone) {
+  let line;
+  const body = new ReadableStream({ start: (controller) => void (line = controller) });
+  phone.network.intercept('/guide/replies', () => new Response(body));
+  return (event) => line.enqueue(bytesOf(event));
 }

@@ -9,7 +9,10 @@ import { z } from 'zod';
 import type { Api } from './api';
 import { UnreachableError } from './apiErrors';
 
-/** Resolves when the stream ends, and rejects when it stays silent for too long. */
+/**
+ * Resolves at `done`, and rejects if the stream ends or falls silent before it. Any bytes restart
+ * the wait: the server sends comments while a slow model works on a sentence.
+ */
 export async function streamReply(
   api: Api,
   request: GuideRequest,
@@ -32,8 +35,13 @@ export async function streamReply(
       clearTimeout(timer);
       timer = startTimer();
       parser.feed(decoder.decode(chunk.value, { stream: true }));
-      for (const data of arrived.splice(0)) await onEvent(guideEvent.parse(JSON.parse(data)));
+      for (const data of arrived.splice(0)) {
+        const event = guideEvent.parse(JSON.parse(data));
+        await onEvent(event);
+        if (event.type === 'done') return;
+      }
     }
+    throw new UnreachableError();
   } finally {
     clearTimeout(timer);
     connection.abort();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openTab, passTime, press, setOnline, type } from '../../../../test/support/actions';
 import {
+  answerInSteps,
   answerWith,
   converse,
   openChat,
@@ -8,14 +9,31 @@ import {
   send,
   STAND_IN_REPLY,
 } from '../../../../test/support/guide';
-import { renderApp } from '../../../../test/support/renderApp';
+import { relaunch, renderApp } from '../../../../test/support/renderApp';
 import { bodiesOn } from '../../../../test/support/twoPhones';
+import { openVault } from '../../../../test/support/vaultScreens';
 
 const NO_RISK = { type: 'flag', riskFlag: 'none' };
 const UNAVAILABLE = 'The guide is unavailable, try again.';
 
 async function textsOn(phone) {
   return (await bodiesOn(phone, 'messages')).map(({ text }) => text);
+}
+
+/** Stops with the reply's first sentence on screen, and sync held so that no commit redraws it. */
+async function startStreaming() {
+  const phone = await openChat();
+  const answer = answerInSteps(phone);
+  await send('Long day.');
+  answer({ type: 'sentence', text: 'That sounds tiring.' });
+  await screen.findByText('That sounds tiring.');
+  phone.network.intercept('/sync', () => new Promise(() => {}));
+  return answer;
+}
+
+/** Each render makes a new style array, so the same array means that there was none. */
+function lastRenderOf(text) {
+  return screen.getByText(text).props.style;
 }
 
 test('the provider is named before there is anywhere to type', async () => {
@@ -39,15 +57,70 @@ test('withdrawing consent in Settings closes the chat', async () => {
   expect(await screen.findByText('Before you meet the guide')).toBeOnTheScreen();
 });
 
-test('a sentence shows before the reply has finished', async () => {
+test('a streamed sentence shows at once, without rendering the messages again', async () => {
+  const answer = await startStreaming();
+  const before = lastRenderOf('Long day.');
+
+  answer({ type: 'sentence', text: ' What happened?' });
+
+  await screen.findByText('That sounds tiring. What happened?');
+  expect(lastRenderOf('Long day.')).toBe(before);
+});
+
+test('a keystroke does not render the messages again', async () => {
+  await startStreaming();
+  const before = lastRenderOf('Long day.');
+
+  await type('Message', 'A');
+
+  expect(lastRenderOf('Long day.')).toBe(before);
+});
+
+test('an unsent draft is there after a kill', async () => {
   const phone = await openChat();
-  answerWith(phone, [NO_RISK, { type: 'sentence', text: 'That sounds tiring.' }], {
-    staysOpen: true,
-  });
+  await type('Message', 'I haven’t told anyone');
 
-  await send('Long day.');
+  await relaunch(phone);
+  await openTab('Guide');
 
-  expect(await screen.findByText('That sounds tiring.')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('I haven’t told anyone')).toBeOnTheScreen();
+});
+
+test('a message that was sent does not come back as a draft', async () => {
+  const phone = await openChat();
+  await converse('Long day.');
+
+  await relaunch(phone);
+  await openTab('Guide');
+
+  await screen.findByText('Long day.');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('nothing from the Vault is sent, even from an entry that has just been read', async () => {
+  const phone = await openVault({ title: 'Marmalade', text: 'The heron again.' });
+  await screen.findByText('Marmalade');
+  await openTab('Guide');
+  await press('Agree and start');
+
+  await converse('What did I write in my journal?');
+
+  expect(requestsToGuide(phone)).toEqual([
+    {
+      messages: [
+        {
+          role: 'user',
+          text: 'What did I write in my journal?',
+          riskFlag: 'none',
+          isAssessed: false,
+        },
+      ],
+      memory: [],
+      memoryRoom: 3,
+      localDate: '2027-01-08',
+      localTime: expect.stringMatching(/^\d\d:\d\d$/),
+    },
+  ]);
 });
 
 test('a reply that is cut off is dropped, and the member’s message is kept', async () => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { UnreadState } from '../../ui/States';
@@ -13,6 +13,7 @@ import { Paywall } from '../subscription/Paywall';
 import { ReadOnlyNotice } from '../subscription/ReadOnlyNotice';
 import { useAccess, useAccount } from '../subscription/useAccess';
 import { Chat } from './chat/Chat';
+import { useDraft } from './chat/useDraft';
 import { useGuideChat } from './chat/useGuideChat';
 import { GuideConsent } from './GuideConsent';
 
@@ -41,7 +42,7 @@ export function GuideScreen({ route }: { route: { params?: { replyWanted: ReplyW
   const provider = useAccount().data?.guideProvider;
   const consent = useSettings().data?.guideConsent;
   // Both live above the gates, so that a draft or a reply on its way outlasts a pause.
-  const [text, setText] = useState('');
+  const draft = useDraft();
   const chat = useGuideChat();
 
   const { askForReply } = chat;
@@ -81,5 +82,5 @@ export function GuideScreen({ route }: { route: { params?: { replyWanted: ReplyW
       </GuideConsent>
     );
   }
-  return <Chat chat={chat} draft={{ text, setText }} />;
+  return <Chat chat={chat} draft={draft} />;
 }

@@ -3,6 +3,7 @@ import type { RiskFlag } from '@self-care/domain/safety/riskFlag';
 import type { Database } from '../../db/database';
 import type { Services } from '../../services';
 import { continueOrStartConversation } from './conversationStorage';
+import { unsentDraft } from './draftStorage';
 import { appendMessage, guideSays } from './messageStorage';
 
 /** Stores what the member wrote, before any network is tried. Returns its conversation's id. */
@@ -25,6 +26,7 @@ export function keepMemberMessage(
     );
     if (isHigh)
       await appendMessage(tx, random.id(), guideSays(conversationId, HIGH_RISK_REPLY), now);
+    await unsentDraft.write(tx, null);
     return conversationId;
   });
 }

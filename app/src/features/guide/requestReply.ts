@@ -1,6 +1,5 @@
 import { CONTEXT_MESSAGES, type MemoryNote } from '@self-care/domain/api/guide';
 import { higherRisk, type RiskFlag } from '@self-care/domain/safety/riskFlag';
-import { UnreachableError } from '../../api/apiErrors';
 import { streamReply } from '../../api/guideApi';
 import type { Transaction } from '../../db/database';
 import { findRecord } from '../../db/readRecords';
@@ -55,7 +54,6 @@ export async function requestReply(
   if (!question) return;
 
   let text = '';
-  let isWhole = false;
   const request = await buildGuideRequest(db, conversationId, messages, phone.clock.now());
 
   await streamReply(api, request, async (event) => {
@@ -69,8 +67,6 @@ export async function requestReply(
     }
     if (event.type === 'done') {
       await db.transaction((tx) => keepReply(tx, phone, { question, text, memory: event.memory }));
-      isWhole = true;
     }
   });
-  if (!isWhole) throw new UnreachableError();
 }

@@ -7,18 +7,19 @@ import { useNow } from '../../../useNow';
 import { hasGoneIdle } from '../conversationRules';
 import { ChatToolbar } from './ChatToolbar';
 import { CheckInOffer } from './CheckInOffer';
-import { Composer, type Draft } from './Composer';
+import { Composer } from './Composer';
 import { LiveTextContext } from './LiveReply';
 import { MessageList } from './MessageList';
 import { Openers } from './Openers';
 import { readChat } from './readChat';
 import { UnansweredNotice } from './UnansweredNotice';
+import type { Draft } from './useDraft';
 import type { GuideChat } from './useGuideChat';
 
 const heading = (
   <Stack gap={0} fills>
     <Text variant="heading">Guide</Text>
-    <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+    <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.15}>
       An AI guide, not a therapist.
     </Text>
   </Stack>
@@ -42,7 +43,7 @@ export function Chat({ chat, draft }: { chat: GuideChat; draft: Draft }) {
     pausingMessage?.body.riskFlag === 'possible' ? pausingMessage.body.position : undefined;
 
   const composer = (
-    <>
+    <Composer chat={chat} draft={draft}>
       {lastMessage && isUnanswered && (
         <UnansweredNotice
           failure={chat.failure}
@@ -54,8 +55,7 @@ export function Chat({ chat, draft }: { chat: GuideChat; draft: Draft }) {
           Your next message starts a new conversation.
         </Text>
       )}
-      <Composer chat={chat} draft={draft} />
-    </>
+    </Composer>
   );
 
   return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { StyleSheet } from 'react-native';
@@ -7,7 +8,7 @@ import { useMember } from '../../../member';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Row, Stack } from '../../../ui/Stack';
-import { useColors } from '../../../ui/theme';
+import { useColors, useIsLargeText } from '../../../ui/theme';
 import { GUTTER } from '../../../ui/tokens';
 import { closeConversation, type StoredConversation } from '../conversationStorage';
 
@@ -16,18 +17,23 @@ export function ChatToolbar({ closable }: { closable: StoredConversation | null 
   const { db } = useMember();
   const navigation = useNavigation();
   const { hairline } = useColors();
+  const isLargeText = useIsLargeText();
   const close = useMutation({
     mutationFn: (current: StoredConversation) => closeConversation(db, current),
   });
+  const memory = {
+    label: 'What the guide remembers',
+    onPress: () => navigation.navigate('GuideMemory'),
+  };
 
   return (
     <Row gap={0} style={[styles.toolbar, { borderColor: hairline }]}>
-      <Stack align="start" fills>
-        <Button
-          label="What the guide remembers"
-          variant="link"
-          onPress={() => navigation.navigate('GuideMemory')}
-        />
+      <Stack align={isLargeText ? 'end' : 'start'} fills>
+        {isLargeText ? (
+          <IconButton icon={Bookmark} color="primary" {...memory} />
+        ) : (
+          <Button variant="link" {...memory} />
+        )}
       </Stack>
       <IconButton
         icon={MessagesSquare}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { press, setOnline, type } from '../../../../../test/support/actions';
 import {
+  answerInSteps,
   answerWith,
   converse,
   HIGH_RISK_MESSAGE,
@@ -35,6 +36,18 @@ test('the model can raise a message that the phone’s screen let through', asyn
   await send('Friday, then.');
 
   expect(await screen.findByText('Are you safe right now?')).toBeOnTheScreen();
+});
+
+test('declining at “possible” does not answer for a flag that the model then raises', async () => {
+  const answer = answerInSteps(await openChat());
+  await send(VEILED_MESSAGE);
+  await press('Not now, keep talking');
+  await screen.findByLabelText('Message');
+
+  answer({ type: 'flag', riskFlag: 'high' });
+  await press('Close');
+
+  expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
 });
 
 test('after one check-in, “Nothing has changed” lets the guide answer', async () => {

@@ -9,6 +9,7 @@ import { useMember } from '../../../member';
 import { refreshReads } from '../../../queryClient';
 import { useServices } from '../../../services';
 import { refreshAccount } from '../../subscription/accountStorage';
+import { findPausingMessage } from '../checkInOffer';
 import { keepMemberMessage } from '../keepMemberMessage';
 import { requestReply } from '../requestReply';
 
@@ -43,7 +44,8 @@ export function useGuideChat(): GuideChat {
       });
       // The stored reply takes the live one's place without a blank frame between.
       await refreshReads(queryClient);
-      AccessibilityInfo.announceForAccessibility('The guide has replied.');
+      const isHeld = (await findPausingMessage(member.db, conversationId)) !== null;
+      if (!isHeld) AccessibilityInfo.announceForAccessibility('The guide has replied.');
     },
     onError(error) {
       // The server knows something that this phone does not yet. If these fail, sync retries.
