@@ -68,6 +68,27 @@ test('grounding opens signed out and offline', async () => {
   expect(await screen.findByText(/Stay as you are/)).toBeOnTheScreen();
 });
 
+test('someone worried about another person gets advice and numbers, with no questions', async () => {
+  await openHelpSignedOut();
+
+  await press('I’m worried about someone else');
+
+  expect(await screen.findByText('Ask them directly')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Call 911/ })).toBeOnTheScreen();
+});
+
+test('a safety contact can be called without answering a question', async () => {
+  const sister = { name: 'My sister', phone: '555 0100' };
+  const phone = await renderApp({
+    prepare: ({ save }) => save('safety_contacts', 'sister', sister),
+  });
+  await press('Need help now');
+
+  await press(/Call My sister/);
+
+  expect(phone.links.opened).toEqual(['tel:5550100']);
+});
+
 test('tier 1 leads to the guide', async () => {
   await renderApp();
   await checkIn('Not sure', 'No');

@@ -1,5 +1,6 @@
 import type { Tier } from '@self-care/domain/records/crisisCheck';
 import { useMachine } from '@xstate/react';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Leaf from 'lucide-react-native/icons/leaf';
 import { type ReactNode, useEffect, useState } from 'react';
 import { List, ListRow } from '../../ui/List';
@@ -12,10 +13,12 @@ import { checkInMachine, type CheckInResult } from './checkIn/checkInMachine';
 import { SafeQuestion, ThoughtsQuestion } from './checkIn/Questions';
 import { Tier2 } from './checkIn/Tier2';
 import { Tier3 } from './checkIn/Tier3';
+import { ForSomeoneElse } from './ForSomeoneElse';
 import { HelpPage } from './HelpPage';
 import { AbuseLines, OtherLineRows } from './lines/Numbers';
 import { RegionList } from './lines/RegionList';
 import { RegionRow } from './lines/RegionRow';
+import { ContactRows } from './PersonalHelp';
 
 type Props = {
   onClose(): void;
@@ -41,8 +44,8 @@ export function HelpFlow(props: Props) {
     onNothingChanged,
     onOpenGuide,
   } = props;
-  const [aside, setAside] = useState<'grounding' | 'region' | null>(null);
-  const [{ value: step, context }, send] = useMachine(
+  const [aside, setAside] = useState<'grounding' | 'region' | 'someoneElse' | null>(null);
+  const [checkIn, send] = useMachine(
     checkInMachine.provide({
       actions: {
         record: ({ context: { answers, tier, hasAcknowledgedLines } }) =>
@@ -54,15 +57,17 @@ export function HelpFlow(props: Props) {
   );
   useEffect(hideToast, []);
 
+  const { value: step, context } = checkIn;
   const ground = () => setAside('grounding');
   const leaveAside = () => setAside(null);
   const isAsking = step === 'askingIfSafe' || step === 'askingAboutThoughts';
-  const stepBack = step === 'askingAboutThoughts' ? () => send({ type: 'back' }) : undefined;
+  const stepBack = checkIn.can({ type: 'back' }) ? () => send({ type: 'back' }) : undefined;
 
   if (aside) {
     return (
       <HelpPage key={aside} onBack={leaveAside} onClose={onClose}>
         {aside === 'region' && <RegionList onChosen={leaveAside} />}
+        {aside === 'someoneElse' && <ForSomeoneElse />}
         {aside === 'grounding' && <MomentPlayer moment={groundingForHelp} onFinish={leaveAside} />}
       </HelpPage>
     );
@@ -84,6 +89,14 @@ export function HelpFlow(props: Props) {
       )}
       {step === 'tier3' && <Tier3 />}
       <List>
+        {(step === 'askingIfSafe' || step === 'tier0') && (
+          <ListRow
+            icon={HandHeart}
+            title="I’m worried about someone else"
+            onPress={() => setAside('someoneElse')}
+          />
+        )}
+        {isAsking && <ContactRows />}
         {isAsking && <OtherLineRows />}
         <ListRow
           icon={Leaf}

@@ -9,7 +9,7 @@ import { useSystemBack } from '../../ui/useSystemBack';
 type Props = { onBack?(): void; onClose(): void; children: ReactNode };
 
 export function HelpPage({ onBack, onClose, children }: Props) {
-  useSystemBack(onBack);
+  useSystemBack(onBack ?? onClose);
   return (
     <Page
       leading={onBack ? <BackButton onPress={onBack} /> : <Text variant="heading">Help</Text>}

@@ -30,7 +30,9 @@ function Question({ text, children }: { text: string; children: ReactNode }) {
         <FirstLineRows />
       </List>
       <Stack gap={12}>
-        <Text variant="title">{text}</Text>
+        <Text variant="title" aria-live="polite">
+          {text}
+        </Text>
         {children}
         <Text variant="caption" color="textMuted">
           Your answers only choose what you see next. Nobody is alerted.

@@ -56,3 +56,13 @@ test('“Nothing has changed” after tier 3 is tier 3 again', () => {
     recorded: [3],
   });
 });
+
+test('a “No” tapped by mistake can be taken back', () => {
+  const events = [safe('yes'), thoughts('no'), { type: 'back' }, thoughts('withPlan')];
+
+  expect(checkIn(events).shown).toBe('tier3');
+});
+
+test.each(['withoutPlan', 'withPlan'])('there is no going back from thoughts: %s', (answer) => {
+  expect(checkIn([safe('yes'), thoughts(answer), { type: 'back' }]).shown).toMatch(/^tier/);
+});

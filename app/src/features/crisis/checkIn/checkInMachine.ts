@@ -71,8 +71,9 @@ export const checkInMachine = setup({
       ],
     },
     backWithGuide: { entry: ['record', 'returnToGuide'] },
-    tier0: { entry: 'record' },
-    tier1: { entry: 'record' },
+    // A slip, or a double tap on the first question, can answer the second with a no.
+    tier0: { entry: 'record', on: { back: 'askingAboutThoughts' } },
+    tier1: { entry: 'record', on: { back: 'askingAboutThoughts' } },
     tier2: {
       entry: 'record',
       on: { acknowledgeLines: { actions: [assign({ hasAcknowledgedLines: true }), 'record'] } },

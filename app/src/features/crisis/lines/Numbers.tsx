@@ -62,7 +62,7 @@ export function AbuseLines() {
   return (
     <Section
       title="Domestic abuse"
-      hint="If someone close to you frightens, controls or hurts you."
+      hint="For anyone who is frightened, controlled or hurt by someone close to them."
     >
       <List>
         <LineRows lines={lines} />
