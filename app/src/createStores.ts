@@ -16,12 +16,17 @@ export function createStores(services: Services): Stores {
 
   function whileSignedIn(member: OpenedMember): RunningSync {
     const stopRefreshing = member.db.onCommit(() => refreshReads(queryClient));
+    // Permissions and biometrics change in the phone's own settings, where nothing commits.
+    const stopWatchingReturns = services.appState.onChange(
+      (state) => state === 'active' && refreshReads(queryClient),
+    );
     const work = startBackgroundWork(services, member);
 
     return {
       syncNow: work.syncNow,
       stop() {
         stopRefreshing();
+        stopWatchingReturns();
         work.stop();
         queryClient.clear();
       },

@@ -1,6 +1,10 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { explain } from './memberError';
 import { showToast } from './ui/toast';
+
+// By default a screen hears of a change on a timer. The second of two quick taps could get there
+// first, find its button still enabled, and save or send twice.
+notifyManager.setScheduler(queueMicrotask);
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

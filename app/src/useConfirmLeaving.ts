@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useServices } from './services';
 
@@ -22,6 +22,7 @@ export function useConfirmLeaving(hasChanges: boolean): () => void {
 
   return () => {
     isFinished.current = true;
-    navigation.goBack();
+    // With no target this would close whatever is on top, such as help opened during a slow save.
+    navigation.dispatch({ ...CommonActions.goBack(), target: navigation.getState()?.key });
   };
 }

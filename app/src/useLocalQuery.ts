@@ -24,7 +24,8 @@ export function useLocalQuery<Data>(
   return useQuery({
     queryKey: [id, ...key],
     queryFn: () => read(db),
-    subscribed: useIsFocused(),
+    // Not `subscribed`: the data would be dropped behind another screen, and a form with it.
+    enabled: useIsFocused(),
     placeholderData: keepsPrevious ? keepPreviousData : undefined,
   });
 }
@@ -60,7 +61,6 @@ export function usePagedQuery<Row>(
     initialPageParam: null as Row | null,
     getNextPageParam: (page) => (hasMore(page) ? page.at(-1) : undefined),
     select: joinPages<Row>,
-    // Not `subscribed`, which would drop the pages, and the member's place, behind another screen.
     enabled: useIsFocused(),
     // Otherwise, opening the list again would reread every page that was once scrolled through.
     gcTime: 0,

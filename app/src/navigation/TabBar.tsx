@@ -30,13 +30,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View role="tablist" style={[styles.bar, look]}>
-      {TABS.map(({ name, icon }) => {
+      {TABS.map(({ name, icon }, index) => {
         const isCurrent = state.routes[state.index]?.name === name;
         const ink = isCurrent ? 'primary' : 'textMuted';
         return (
           <Touchable
             key={name}
             role="tab"
+            // VoiceOver has no word for the `tab` role.
+            accessibilityHint={`Tab ${index + 1} of ${TABS.length}`}
             aria-selected={isCurrent}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}

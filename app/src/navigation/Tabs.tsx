@@ -2,11 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { GuideScreen } from '../features/guide/GuideScreen';
 import { JourneyScreen } from '../features/journey/JourneyScreen';
-import { IsHiddenContext } from '../features/lock/LockGate';
 import { MeScreen } from '../features/me/MeScreen';
 import { useReminderTaps } from '../features/reminders/useReminderTaps';
 import { TodayScreen } from '../features/today/TodayScreen';
 import { VaultScreen } from '../features/vault/VaultScreen';
+import { IsHiddenContext } from '../ui/useInViewCheck';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 

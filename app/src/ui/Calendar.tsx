@@ -50,6 +50,7 @@ export function Calendar({ chosen, latest, onChoose }: Props) {
             variant="caption"
             color="textMuted"
             align="center"
+            maxFontSizeMultiplier={1.6}
             style={styles.cell}
           >
             {name}

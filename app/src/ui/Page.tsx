@@ -8,9 +8,13 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Rings } from './Rings';
 import { Row, Stack } from './Stack';
+import { LargestScaleContext } from './Text';
 import { useColors } from './theme';
 import { Title } from './Title';
 import { GUTTER } from './tokens';
+
+/** As in the system's own bars. Any larger, and the help button would squeeze out the rest. */
+const LARGEST_HEADER_SCALE = 1.3;
 
 export type PageProps = {
   /** The two ends of the pinned header. */
@@ -37,7 +41,7 @@ function BareBody({ footer, children }: PageProps) {
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View style={styles.fill}>{children}</View>
       {footer && (
-        <Stack gap={8} style={styles.footer}>
+        <Stack gap={8} style={[styles.footer, styles.shrinks]}>
           {footer}
         </Stack>
       )}
@@ -87,12 +91,14 @@ export function Page({ leading, trailing, isBare, hasRings, isAboveTabs, ...body
   return (
     <View style={[styles.page, look]}>
       {hasRings && <Rings size={440} ink={colors.glow} style={styles.rings} />}
-      <Row gap={8} spreads style={styles.header}>
-        <Row gap={0} style={styles.leading}>
-          {leading}
+      <LargestScaleContext value={LARGEST_HEADER_SCALE}>
+        <Row gap={8} spreads style={styles.header}>
+          <Row gap={0} style={styles.leading}>
+            {leading}
+          </Row>
+          <View style={styles.shrinks}>{trailing}</View>
         </Row>
-        <View style={styles.trailing}>{trailing}</View>
-      </Row>
+      </LargestScaleContext>
       {isBare ? <BareBody {...body} /> : <ScrollingBody {...body} />}
     </View>
   );
@@ -107,7 +113,7 @@ const styles = StyleSheet.create({
   rings: { position: 'absolute', top: -190, left: -190 },
   header: { minHeight: 64, paddingHorizontal: GUTTER, paddingVertical: 8 },
   leading: { flex: 1, minWidth: 36 },
-  trailing: { flexShrink: 1 },
+  shrinks: { flexShrink: 1 },
   content: { ...listPadding, flexGrow: 1, gap: 24 },
   footer: { paddingHorizontal: GUTTER, paddingVertical: 12 },
 });

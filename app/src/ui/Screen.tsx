@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { use } from 'react';
 import { Keyboard } from 'react-native';
 import { BackButton } from './BackButton';
@@ -18,7 +18,7 @@ export function Screen({ leading, onBack, ...page }: Props) {
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const isPushed = useRoute().name !== 'Home' && !isTab;
   const goBack = onBack ?? (isPushed ? navigation.goBack : undefined);
-  useSystemBack(useIsFocused() ? onBack : undefined);
+  useSystemBack(onBack);
 
   function openHelp(): void {
     Keyboard.dismiss();

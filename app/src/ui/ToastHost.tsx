@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Row } from './Stack';
@@ -9,6 +10,7 @@ import { duration, GUTTER, MIN_TARGET, radius } from './tokens';
 import { Touchable } from './Touchable';
 
 const CLEAR_OF_TABS = 88;
+const CLEAR_OF_KEYBOARD = 12;
 
 type NoteProps = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -43,12 +45,17 @@ const config = { note: (params: NoteProps) => <Note {...params} /> };
 
 /** Toasts sit at the bottom, since the help button is at the top. */
 export function ToastHost() {
+  const aboveTabs = useSafeAreaInsets().bottom + CLEAR_OF_TABS;
+  // The library avoids the keyboard on iOS alone. On Android it would hide a failed save.
+  const aboveKeyboard =
+    useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0)) + CLEAR_OF_KEYBOARD;
+
   return (
     <Toast
       config={config}
       type="note"
       position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + CLEAR_OF_TABS}
+      bottomOffset={Math.max(aboveTabs, aboveKeyboard)}
       animationConfig={{ type: 'timing', duration: duration.fade }}
     />
   );

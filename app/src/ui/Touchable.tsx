@@ -1,14 +1,12 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import {
-  Animated,
   Pressable,
   type PressableProps,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { duration, MIN_TARGET } from './tokens';
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+import { MIN_TARGET } from './tokens';
 
 type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   onPress(): void;
@@ -18,21 +16,25 @@ type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
 
 /** What every control is built on: big enough for a thumb, and it dims while pressed. */
 export function Touchable({ onPress, style, role = 'button', disabled, ...rest }: Props) {
-  const [opacity] = useState(() => new Animated.Value(1));
-
-  function fadeTo(toValue: number): void {
-    Animated.timing(opacity, { toValue, duration: duration.press, useNativeDriver: true }).start();
-  }
-
   return (
-    <AnimatedPressable
+    <Pressable
       role={role}
       disabled={disabled}
       onPress={() => onPress()}
-      onPressIn={() => fadeTo(0.6)}
-      onPressOut={() => fadeTo(1)}
-      style={[{ minHeight: MIN_TARGET }, style, { opacity: disabled ? 0.45 : opacity }]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TARGET },
+  // Not Animated: once that has driven a view's opacity, iOS ignores the one that React sets.
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+});

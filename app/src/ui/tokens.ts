@@ -47,4 +47,4 @@ export type Space = 0 | 4 | 8 | 12 | 16 | 20 | 24 | 32 | 48;
 export const GUTTER = 20;
 export const MIN_TARGET = 48;
 export const radius = { badge: 8, field: 16, card: 24, round: 999 };
-export const duration = { press: 120, fade: 240 };
+export const duration = { fade: 240 };

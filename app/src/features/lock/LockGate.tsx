@@ -5,15 +5,13 @@ import { usePreferences } from '../../preferences';
 import { useServices } from '../../services';
 import { Rings } from '../../ui/Rings';
 import { useColors } from '../../ui/theme';
+import { IsHiddenContext } from '../../ui/useInViewCheck';
 import { LockScreen } from './LockScreen';
 
 const LOCK_AFTER_MS = 60_000;
 
 /** Tells the lock that the member has just proved who they are. */
 export const UnlockContext = createContext(() => {});
-
-/** True while the lock or the switcher's cover is over the app. */
-export const IsHiddenContext = createContext(false);
 
 function wasAwayTooLong(leftAt: Date, now: Date): boolean {
   const awayMs = now.getTime() - leftAt.getTime();

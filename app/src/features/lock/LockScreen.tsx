@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 import { MemberContext } from '../../member';
 import { useServices } from '../../services';
@@ -27,7 +27,6 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
   const { biometrics } = useServices();
   const queryClient = useQueryClient();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
-  const closeHelp = useCallback(() => setIsHelpOpen(false), []);
 
   const { mutate: askToUnlock } = useMutation({
     async mutationFn() {
@@ -38,13 +37,14 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
   useEffect(() => {
     Keyboard.dismiss();
     hideToast();
-    queryClient.removeQueries({ type: 'inactive' });
+    // A covered screen keeps its data, or the form on it would unmount with what was typed.
+    queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
     askToUnlock();
   }, [askToUnlock, queryClient]);
   // Left alone, Back would work the screens that are hidden underneath.
-  useSystemBack(isHelpOpen ? closeHelp : BackHandler.exitApp);
+  useSystemBack(isHelpOpen ? undefined : BackHandler.exitApp);
 
-  if (isHelpOpen) return <LockedHelp onClose={closeHelp} />;
+  if (isHelpOpen) return <LockedHelp onClose={() => setIsHelpOpen(false)} />;
   return (
     <Page
       trailing={<HelpButton onPress={() => setIsHelpOpen(true)} />}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { passTime, press, type, waitUntilGone } from '../../../../test/support/actions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { bodiesOn, notesOn } from '../../../../test/support/twoPhones';
@@ -92,4 +92,28 @@ test('an open sheet still saves after access has run out', async () => {
   await saveAndReturn();
 
   expect(await notesOn(phone)).toEqual(['Just in time']);
+});
+
+test('a double tap on a face saves one mood', async () => {
+  const phone = await renderApp();
+
+  await press('Low');
+  await press('Low');
+
+  expect(await bodiesOn(phone, 'mood_entries')).toHaveLength(1);
+});
+
+test('a deletion that finishes while help is open leaves help open', async () => {
+  const phone = await openSheet();
+  const confirmation = Promise.withResolvers();
+  phone.dialogs.answer = confirmation.promise;
+  await press('Delete this mood');
+  await press('Need help now');
+
+  confirmation.resolve(true);
+
+  await waitFor(() =>
+    expect(screen.queryByText('This mood', { includeHiddenElements: true })).toBeNull(),
+  );
+  expect(screen.getByText('Are you safe right now?')).toBeOnTheScreen();
 });

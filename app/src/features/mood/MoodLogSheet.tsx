@@ -32,8 +32,17 @@ export function MoodLogSheet({ route }: StaticScreenProps<{ entry: StoredMood }>
   useEffect(hideToast, []);
 
   const remove = useMutation({
-    mutationFn: () => deleteMoodEntry(db, opened.id),
-    onSuccess: leave,
+    async mutationFn() {
+      const isSure = await dialogs.confirm({
+        title: 'Delete this mood?',
+        message: 'Its tags and note go with it.',
+        action: 'Delete',
+        isDestructive: true,
+      });
+      if (!isSure) return;
+      await deleteMoodEntry(db, opened.id);
+      leave();
+    },
   });
   const save = useMutation({
     mutationFn: (body: MoodEntry) => editMoodEntry(db, opened, body),
@@ -47,17 +56,8 @@ export function MoodLogSheet({ route }: StaticScreenProps<{ entry: StoredMood }>
     setDraft((current) => ({ ...current, ...changes }));
   const { entry, timeProblem } = readDraft(draft, opened.body, clock.now(), locale.uses24HourClock);
 
-  async function confirmDeleting(): Promise<void> {
-    const question = {
-      title: 'Delete this mood?',
-      message: 'Its tags and note go with it.',
-      action: 'Delete',
-    };
-    if (await dialogs.confirm({ ...question, isDestructive: true })) remove.mutate();
-  }
-
   const deleteButton = (
-    <Button label="Delete this mood" variant="link" tone="care" onPress={confirmDeleting} />
+    <Button label="Delete this mood" variant="link" tone="care" onPress={remove.mutate} />
   );
 
   if (!canWrite) {

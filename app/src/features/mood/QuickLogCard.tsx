@@ -3,6 +3,7 @@ import { localStampOf } from '@self-care/domain/localTime';
 import type { Level } from '@self-care/domain/records/moodEntry';
 import { useMutation } from '@tanstack/react-query';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMember } from '../../member';
 import { useServices } from '../../services';
@@ -17,6 +18,8 @@ import { useCanWrite } from '../subscription/useAccess';
 import { describeMood } from './describeMood';
 import { MoodPicker } from './MoodPicker';
 import { addMoodEntry, deleteMoodEntry, findLatestMoodOn } from './moodStorage';
+
+const DOUBLE_TAP_MS = 400;
 
 function LatestMoodRow() {
   const { locale } = useServices();
@@ -42,6 +45,7 @@ export function QuickLogCard() {
   const { db } = useMember();
   const canWrite = useCanWrite();
   const announceSave = useAnnounceSave();
+  const lastTap = useRef<{ mood: Level; at: number } | null>(null);
 
   const undo = useMutation({ mutationFn: (id: string) => deleteMoodEntry(db, id) });
   const log = useMutation({
@@ -54,10 +58,18 @@ export function QuickLogCard() {
       announceSave('Mood saved.', { label: 'Undo', onPress: () => undo.mutate(id) }),
   });
 
+  function logUnlessDoubleTap(mood: Level): void {
+    const previous = lastTap.current;
+    const at = clock.now().getTime();
+    lastTap.current = { mood, at };
+    if (previous?.mood === mood && Math.abs(at - previous.at) < DOUBLE_TAP_MS) return;
+    log.mutate(mood);
+  }
+
   return (
     <Card gap={8}>
       <Text variant="heading">How are you right now?</Text>
-      <MoodPicker disabled={!canWrite} onChoose={log.mutate} />
+      <MoodPicker disabled={!canWrite} onChoose={logUnlessDoubleTap} />
       {canWrite && <LatestMoodRow />}
     </Card>
   );

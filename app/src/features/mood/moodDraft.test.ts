@@ -37,3 +37,15 @@ test('a note of 280 emoji fits', () => {
 
   expect(edit(moodAt('2027-03-09 08:00', 3), { note }).entry.note).toBe(note);
 });
+
+test.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])(
+  'a mood moved to 3 November in %s is on 3 November',
+  (zone) => {
+    vi.stubEnv('TZ', zone);
+
+    const { entry } = edit(moodAt('2027-03-09 00:30', 3), { localDate: '2026-11-03' });
+
+    expect(entry.localDate).toBe('2026-11-03');
+    expect(new Date(entry.loggedAt).getDate()).toBe(3);
+  },
+);

@@ -39,12 +39,12 @@ const STEPS = [
   {
     id: 'lock',
     title: 'Keep it to yourself',
-    hint: 'A lock helps if other people use your phone. Help stays open without it.',
+    hint: 'A lock helps if other people use your phone. Help is never locked.',
   },
 ] as const;
 
 /** `onLeave` is for someone who opened a new account by mistake. */
-export function OnboardingScreen({ onLeave }: { onLeave?(): void }) {
+export function OnboardingScreen({ onLeave }: { onLeave(): void }) {
   const { clock, random } = useServices();
   const { db } = useMember();
   const navigation = useNavigation();
@@ -91,7 +91,7 @@ export function OnboardingScreen({ onLeave }: { onLeave?(): void }) {
           <FirstLineRows />
         </List>
       )}
-      {step.id === 'region' && onLeave && (
+      {step.id === 'region' && (
         <Button label="Use another account" variant="link" onPress={onLeave} />
       )}
       {step.id === 'concerns' && <ConcernPicker chosen={concerns} onChange={setConcerns} />}

@@ -43,7 +43,7 @@ export function SafetyContactScreen({ route }: StaticScreenProps<{ contact?: Sto
 
   async function confirmRemoving(id: string): Promise<void> {
     const isSure = await dialogs.confirm({
-      title: `Remove ${original.name}?`,
+      title: 'Remove this contact?',
       message: 'They will no longer appear on the help screen.',
       action: 'Remove',
       isDestructive: true,

@@ -38,7 +38,11 @@ export function SafetyPlanItemScreen({
   const canSave = safetyPlanItem.shape.text.safeParse(text.trim()).success;
 
   async function confirmRemoving(id: string): Promise<void> {
-    const question = { title: 'Remove this line?', message: original, action: 'Remove' };
+    const question = {
+      title: 'Remove this line?',
+      message: 'The rest of your plan stays.',
+      action: 'Remove',
+    };
     if (await dialogs.confirm({ ...question, isDestructive: true })) remove.mutate(id);
   }
 

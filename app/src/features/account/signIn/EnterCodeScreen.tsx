@@ -42,7 +42,7 @@ export function EnterCodeScreen({ email, onBack }: { email: string; onBack(): vo
         label="Six-digit code"
         value={code}
         onChangeText={setCode}
-        onSubmitEditing={() => signIn.mutate()}
+        onSubmitEditing={() => !signIn.isPending && signIn.mutate()}
         error={error}
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -53,7 +53,7 @@ export function SignInScreen() {
         label="Email address"
         value={typed}
         onChangeText={setTyped}
-        onSubmitEditing={() => sendCode.mutate()}
+        onSubmitEditing={() => !sendCode.isPending && sendCode.mutate()}
         error={error}
         inputMode="email"
         autoComplete="email"

@@ -9,6 +9,7 @@ import { LegalLinks } from '../../../ui/LegalLinks';
 import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme';
 import { EmergencyCard } from './EmergencyCard';
 
 /** Raise this when either agreement's meaning changes. It is stored with each acceptance. */
@@ -19,6 +20,7 @@ export function WelcomeScreen() {
   const { clock } = useServices();
   const { changePreferences } = usePreferences();
   const { height, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [acceptsDisclaimer, setAcceptsDisclaimer] = useState(false);
   const [acceptsHealthData, setAcceptsHealthData] = useState(false);
 
@@ -31,6 +33,9 @@ export function WelcomeScreen() {
 
   const acceptsBoth = acceptsDisclaimer && acceptsHealthData;
   const mayHideBoxes = height / fontScale < HEIGHT_THAT_SHOWS_ALL;
+  const agreeButton = (
+    <Button label="Agree and continue" disabled={!acceptsBoth} onPress={agree.mutate} />
+  );
   const footer = (
     <>
       {mayHideBoxes && !acceptsBoth && (
@@ -38,7 +43,7 @@ export function WelcomeScreen() {
           There are two boxes to tick first.
         </Text>
       )}
-      <Button label="Agree and continue" disabled={!acceptsBoth} onPress={agree.mutate} />
+      {agreeButton}
     </>
   );
 
@@ -48,7 +53,7 @@ export function WelcomeScreen() {
       leading={<Text variant="heading">Self Care</Text>}
       title="A steady place for the hard days."
       hint="Notice your moods, talk things through and keep a private journal. No ads, no tracking."
-      footer={footer}
+      footer={!isLargeText && footer}
     >
       <Stack gap={8}>
         <EmergencyCard />
@@ -63,6 +68,7 @@ export function WelcomeScreen() {
             isChecked={acceptsHealthData}
             onChange={setAcceptsHealthData}
           />
+          {isLargeText && agreeButton}
           <LegalLinks />
         </Stack>
       </Stack>
