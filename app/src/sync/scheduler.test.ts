@@ -60,6 +60,19 @@ test('a save does not cut that wait short', async () => {
   expect(startedAt).toEqual([0, 5000]);
 });
 
+test('a wake that yields to failures waits for the retry, even if it came during the run', async () => {
+  const { scheduler, startedAt } = schedulerThat(() =>
+    new Promise((resolve) => setTimeout(resolve, 500)).then(fail),
+  );
+  scheduler.wakeUnlessFailing();
+  await vi.advanceTimersByTimeAsync(100);
+
+  scheduler.wakeUnlessFailing();
+  await vi.advanceTimersByTimeAsync(6000);
+
+  expect(startedAt).toEqual([0, 5500]);
+});
+
 test('nothing runs after a stop', async () => {
   const { scheduler, startedAt } = schedulerThat(fail);
   scheduler.wake();

@@ -7,6 +7,8 @@ export type Scheduler = {
   runNow(): Promise<void>;
   /** Starts a run. If it fails, it is tried again later. */
   wake(): void;
+  /** Neither of these two cuts short the wait after a failure. */
+  wakeUnlessFailing(): void;
   wakeWhenQuiet(): void;
   stop(): void;
 };
@@ -56,6 +58,9 @@ export function createScheduler(work: () => Promise<void>): Scheduler {
   return {
     runNow,
     wake,
+    wakeUnlessFailing() {
+      latestRun.then(wake, () => undefined);
+    },
     wakeWhenQuiet() {
       const isBackingOff = failures > 0;
       if (!isBackingOff) wakeIn(QUIET_MS);

@@ -1,10 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { MAX_SYNC_RECORDS } from '@self-care/domain/api/sync';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openTab, press, setOnline, waitUntilGone } from '../../../test/support/actions';
 import { openChat, send, STAND_IN_REPLY } from '../../../test/support/guide';
 import { moodNoted } from '../../../test/support/moods';
 import { launch, renderApp } from '../../../test/support/renderApp';
-import { signedInPhone } from '../../../test/support/signedInPhone';
+import { onboardedPhone, signedInPhone } from '../../../test/support/signedInPhone';
 import { markFailed } from '../db/writeRecords';
+import { startSync } from './startSync';
+
+/** A phone that has yet to sync, of a member whose history fills more than a page. */
+async function newPhoneWithLongHistory() {
+  const old = await onboardedPhone();
+  for (let n = 0; n < MAX_SYNC_RECORDS; n++)
+    await old.save('mood_entries', `mood-${n}`, moodNoted(''));
+  await old.sync();
+  return signedInPhone({ email: old.email });
+}
 
 test('a mood saved offline says so, and syncs on reconnecting', async () => {
   const phone = await renderApp();
@@ -61,4 +72,40 @@ test('a second phone shows the same mood and conversation', async () => {
   await openTab('Guide');
   expect(await screen.findByText('It has been a long week.')).toBeOnTheScreen();
   expect(screen.getByText(STAND_IN_REPLY)).toBeOnTheScreen();
+});
+
+test('a new phone can use Today while its second page is still on the way', async () => {
+  const phone = await newPhoneWithLongHistory();
+  const laterPages = Promise.withResolvers();
+  phone.network.intercept('/sync', (send, { body }) =>
+    JSON.parse(body).cursor.seq === 0 ? send() : laterPages.promise.then(send),
+  );
+  await launch(phone);
+
+  await press('Good');
+
+  expect(await screen.findByText(/^Good at/)).toBeOnTheScreen();
+  laterPages.resolve();
+});
+
+test('a pull that is under way asks for no more pages once sync has stopped', async () => {
+  const phone = await newPhoneWithLongHistory();
+  const sync = startSync(phone, phone);
+  phone.network.intercept('/sync', (send) => send().finally(sync.stop));
+
+  await expect(sync.syncNow()).rejects.toThrow();
+
+  expect(phone.network.bodiesSentTo('/sync')).toHaveLength(1);
+});
+
+test('setting the clock back does not put off the next check of the account', async () => {
+  const phone = await signedInPhone();
+  const listChecks = () => phone.network.requests.filter(({ path }) => path === '/account');
+  const sync = startSync(phone, phone);
+  await sync.syncNow();
+
+  phone.clock.advance({ hours: -24 });
+
+  await waitFor(() => expect(listChecks()).toHaveLength(2));
+  sync.stop();
 });

@@ -4,8 +4,10 @@ import type { Services } from '../services';
 import { showToast } from '../ui/toast';
 import { runSync } from './runSync';
 import { createScheduler } from './scheduler';
+import { stoppableApi } from './stoppableApi';
 import { isEverythingSynced } from './syncStorage';
 import { uploadMedia } from './uploadMedia';
+import { wakeAfterSaves } from './wakeAfterSaves';
 
 const ACCOUNT_REFRESH_MS = 60 * 60_000;
 const SOMETHING_FAILED = 'Something couldn’t sync. It is safe on this phone.';
@@ -13,14 +15,15 @@ const SOMETHING_FAILED = 'Something couldn’t sync. It is safe on this phone.';
 /** Syncs at launch, after a member's save, on reconnecting and on returning to the app. */
 export function startSync(
   { network, appState, clock, files }: Services,
-  member: OpenedMember,
+  opened: OpenedMember,
 ): RunningSync {
+  const member = { ...opened, api: stoppableApi(opened.api) };
   let wasOffline = false;
-  let accountDueAt = 0;
+  let accountCheckedAt = 0;
 
   async function syncRecords(): Promise<void> {
     const { pushed, failed } = await runSync(member, files);
-    media.wake();
+    media.wakeUnlessFailing();
     if (failed > 0) showToast(SOMETHING_FAILED);
 
     if (!wasOffline || !(await isEverythingSynced(member.db))) return;
@@ -34,7 +37,7 @@ export function startSync(
   }
 
   async function syncAccount(): Promise<void> {
-    accountDueAt = clock.now().getTime() + ACCOUNT_REFRESH_MS;
+    accountCheckedAt = clock.now().getTime();
     await refreshAccount(member, clock);
   }
 
@@ -43,31 +46,33 @@ export function startSync(
   const media = createScheduler(syncMedia);
   const account = createScheduler(syncAccount);
 
-  function wakeBoth(): void {
+  function wakeAll(): void {
     account.wake();
     records.wake();
+    media.wake();
   }
 
   const subscriptions = [
-    member.db.onCommit((author) => {
-      if (author === 'member') records.wakeWhenQuiet();
-    }),
+    wakeAfterSaves(member.db, appState, records),
     network.onChange(() => {
-      if (network.isOnline()) wakeBoth();
+      if (network.isOnline()) wakeAll();
       else wasOffline = true;
     }),
     appState.onChange((state) => {
-      if (state === 'active') wakeBoth();
+      if (state === 'active') wakeAll();
     }),
     clock.onTick(() => {
-      if (clock.now().getTime() >= accountDueAt) account.wake();
+      // Either way, or a clock that was set back would put the next check off.
+      const elapsed = Math.abs(clock.now().getTime() - accountCheckedAt);
+      if (elapsed >= ACCOUNT_REFRESH_MS) account.wake();
     }),
   ];
-  wakeBoth();
+  wakeAll();
 
   return {
     syncNow: records.runNow,
     stop() {
+      member.api.stop();
       records.stop();
       media.stop();
       account.stop();
