@@ -1,11 +1,14 @@
 import type { BodyOf, CollectionName } from '@self-care/domain/records/collections';
 import { conflictCopyId } from '@self-care/domain/sync/derivedId';
 import { compareVersions, type Version } from '@self-care/domain/sync/version';
+import { MemberError } from '../memberError';
 import type { Transaction } from './database';
-import { findVersion, type RecordKey } from './readRecords';
+import { findRecord, findVersion, type RecordKey } from './readRecords';
 
 export const TOO_LARGE_TO_SYNC =
   'This is over the 1 MB limit, so it stays on this phone. Shorten it to sync it.';
+const CHANGED_ELSEWHERE =
+  'This has changed on another phone, so it wasn’t deleted. Open it again to see what’s new.';
 
 /** The record as an editor last saw it. */
 export type Opened = { id: string; version: Version };
@@ -58,6 +61,18 @@ export async function deleteRecord(
   await saveRecord(tx, collection, id, null);
 }
 
+/** The editor's record if that is unchanged, and otherwise its copy, which may not exist yet. */
+async function findOwnId(
+  tx: Transaction,
+  collection: CollectionName,
+  { id, version }: Opened,
+): Promise<string> {
+  const current = await findVersion(tx, collection, id);
+  if (current === null || compareVersions(current, version) === 'same') return id;
+  // Where sync already moved this editor's text to a conflict copy, this is that same copy.
+  return findOwnId(tx, collection, { id: conflictCopyId(id, version), version });
+}
+
 /**
  * Saves from an open editor. If a change was pulled underneath it, the text goes to a copy.
  * An editor that stays open passes the result to its next save.
@@ -68,13 +83,18 @@ export async function saveEdit<Name extends CollectionName>(
   opened: Opened,
   body: BodyOf<Name>,
 ): Promise<Opened> {
-  const current = await findVersion(tx, collection, opened.id);
-  if (current === null || compareVersions(current, opened.version) === 'same') {
-    return saveRecord(tx, collection, opened.id, body);
-  }
-  // Where sync already moved this editor's text to a conflict copy, this is that same copy.
-  const copy = { id: conflictCopyId(opened.id, opened.version), version: opened.version };
-  return saveEdit(tx, collection, copy, body);
+  return saveRecord(tx, collection, await findOwnId(tx, collection, opened), body);
+}
+
+/** Deletes what an open editor shows, and never a change that was pulled underneath it. */
+export async function deleteOpened(
+  tx: Transaction,
+  collection: CollectionName,
+  opened: Opened,
+): Promise<void> {
+  const ownId = await findOwnId(tx, collection, opened);
+  if (await findRecord(tx, collection, ownId)) return deleteRecord(tx, collection, ownId);
+  if (await findRecord(tx, collection, opened.id)) throw new MemberError(CHANGED_ELSEWHERE);
 }
 
 export function markFailed(tx: Transaction, key: RecordKey, problem: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { moodNoted } from '../../../test/support/moods';
 import { bodiesOn, notesOn, syncAll, twoPhones } from '../../../test/support/twoPhones';
-import { saveEdit } from '../db/writeRecords';
+import { deleteOpened, saveEdit } from '../db/writeRecords';
 
 /** Both phones change one record while apart. The first reaches the server first. */
 async function conflict(collection, id, firstBody, secondBody) {
@@ -61,6 +61,19 @@ test('pausing memory wins even when it reaches the server second', async () => {
   expect(await bodiesOn(a, 'settings')).toEqual([{ name, value: true }]);
 });
 
+test('a pause that met an equal one still beats the other phone’s resuming', async () => {
+  const name = 'memoryPaused';
+  const [a, b] = await twoPhones();
+  await a.save('settings', name, { name, value: true });
+  await a.sync();
+  await a.save('settings', name, { name, value: false });
+  await b.save('settings', name, { name, value: true });
+
+  await syncAll(b, a);
+
+  expect(await bodiesOn(b, 'settings')).toEqual([{ name, value: true }]);
+});
+
 test('for an ordinary setting the server’s stands', async () => {
   const name = 'theme';
 
@@ -90,4 +103,31 @@ test('an open editor carries on in the conflict copy of its own earlier save', a
   await a.db.transaction((tx) => saveEdit(tx, 'mood_entries', opened, moodNoted('editor')));
 
   expect(await notesOn(a)).toEqual(['editor', 'other phone']);
+});
+
+function pressDelete({ db }, opened) {
+  return db.transaction((tx) => deleteOpened(tx, 'mood_entries', opened));
+}
+
+test('an open editor does not delete a change pulled underneath it', async () => {
+  const [a, b] = await twoPhones();
+  const opened = await a.save('mood_entries', 'one', moodNoted('first'));
+  await syncAll(a, b);
+  await b.save('mood_entries', 'one', moodNoted('other phone'));
+  await syncAll(b, a);
+
+  await expect(pressDelete(a, opened)).rejects.toThrow('changed on another phone');
+
+  expect(await notesOn(a)).toEqual(['other phone']);
+});
+
+test('an open editor deletes the conflict copy of its own earlier save', async () => {
+  const [a, b] = await twoPhones();
+  const opened = await a.save('mood_entries', 'one', moodNoted('editor'));
+  await b.save('mood_entries', 'one', moodNoted('other phone'));
+  await syncAll(b, a);
+
+  await pressDelete(a, opened);
+
+  expect(await notesOn(a)).toEqual(['other phone']);
 });

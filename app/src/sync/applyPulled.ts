@@ -28,7 +28,8 @@ async function settleConflict(
   const isSameContent = JSON.stringify(localBody) === JSON.stringify(pulled.body);
   const resolution = onConflict(local.body, pulled.body);
 
-  if (isSameContent || resolution.keep === 'server') {
+  // A choice that wins is saved again even over its equal, which another phone may have undone.
+  if (resolution.keep === 'server' || (resolution.keep === 'both' && isSameContent)) {
     await putRecord(tx, pulled, 'synced');
     return 'settled';
   }

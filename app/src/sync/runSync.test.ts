@@ -134,6 +134,17 @@ test('a phone refills a server that was restored from an old backup', async () =
   expect(await notesOn(b)).toEqual(['after the restore', 'before the restore']);
 });
 
+test('a server that never knows the cursor ends the run, so that sync backs off', async () => {
+  const phone = await signedInPhone();
+  phone.network.intercept('/sync', (send) =>
+    phone.network.requests.length < 10 ? Response.json({ status: 'unknownCursor' }) : send(),
+  );
+
+  await expect(phone.sync()).rejects.toThrow();
+
+  expect(phone.network.requests).toHaveLength(2);
+});
+
 test('an edit to a record that a newer app has changed fails, and overwrites nothing', async () => {
   const phone = await signedInPhone();
   const body = { ...moodNoted('newer'), weather: 'rain' };

@@ -1,5 +1,6 @@
 import { FIRST_CURSOR, type SyncPage, type SyncResponse } from '@self-care/domain/api/sync';
 import { compareVersions } from '@self-care/domain/sync/version';
+import { UnreachableError } from '../api/apiErrors';
 import { postSync } from '../api/syncApi';
 import type { Transaction } from '../db/database';
 import { entriesInFlight } from '../db/entriesInFlight';
@@ -14,7 +15,7 @@ import { listQueue, queueEverything, syncCursor } from './syncStorage';
 import { type Batch, type Failure, takeBatch } from './takeBatch';
 import { applyNewlyReadable, applyOrKeepRaw } from './unreadableRecords';
 
-type SyncOutcome = { pushed: number; failed: number };
+type SyncOutcome = { pushed: number; failed: number; hasStartedOver: boolean };
 export type Line = Pick<OpenedMember, 'db' | 'api'>;
 
 function rejectedOf(batch: Batch, page: SyncPage): Failure[] {
@@ -73,6 +74,9 @@ async function runPass(line: Line, files: Files, outcome: SyncOutcome): Promise<
     const batch = await takeBatch(db, queue);
     const page = await send(line, batch);
     if (page.status === 'unknownCursor') {
+      // A server that keeps forgetting would be sent everything again and again, with no pause.
+      if (outcome.hasStartedOver) throw new UnreachableError();
+      outcome.hasStartedOver = true;
       await db.transaction(startOver, 'background');
       return true;
     }
@@ -92,7 +96,7 @@ async function runPass(line: Line, files: Files, outcome: SyncOutcome): Promise<
 }
 
 export async function runSync(line: Line, files: Files): Promise<SyncOutcome> {
-  const outcome = { pushed: 0, failed: 0 };
+  const outcome = { pushed: 0, failed: 0, hasStartedOver: false };
   await applyNewlyReadable(line.db);
 
   let needsPass = true;

@@ -9,11 +9,13 @@ import { IS_HELD_BACK } from './mediaQueue';
 
 export const syncCursor = phoneState<Cursor>('syncCursor');
 
+const IS_READY_TO_SEND = `sync_state = 'local' AND NOT ${IS_HELD_BACK}`;
+
 export async function listQueue(db: Reader): Promise<RecordKey[]> {
   // SQLite uses the partial index only where the query repeats its condition.
   const keys = await db.all<RecordKey>(
     `SELECT collection, record_id AS id FROM sync_records
-     WHERE sync_state <> 'synced' AND sync_state = 'local' AND NOT ${IS_HELD_BACK}`,
+     WHERE sync_state <> 'synced' AND ${IS_READY_TO_SEND}`,
   );
   return collectionNames.flatMap((name) => keys.filter((key) => key.collection === name));
 }
@@ -26,10 +28,11 @@ export async function isEverythingSynced(db: Reader): Promise<boolean> {
 export async function findSyncRecord(
   db: Reader,
   { collection, id }: RecordKey,
+  condition = 'TRUE',
 ): Promise<SyncRecord | null> {
   const [row] = await db.all<{ version: string; body: string | null }>(
     `SELECT version, body FROM sync_records LEFT JOIN ${collection} ON id = record_id
-     WHERE collection = ? AND record_id = ?`,
+     WHERE collection = ? AND record_id = ? AND ${condition}`,
     [collection, id],
   );
   if (!row) return null;
@@ -39,6 +42,11 @@ export async function findSyncRecord(
     version: JSON.parse(row.version) as SyncRecord['version'],
     body: JSON.parse(row.body ?? 'null') as SyncRecord['body'],
   };
+}
+
+/** Null if it has been settled since it was listed, or has gained a file that must go first. */
+export function findReadyRecord(db: Reader, key: RecordKey): Promise<SyncRecord | null> {
+  return findSyncRecord(db, key, IS_READY_TO_SEND);
 }
 
 /** Stores a record under the version that it already has. */

@@ -3,7 +3,7 @@ import type { SyncRecord } from '@self-care/domain/sync/readRecord';
 import type { Reader } from '../db/database';
 import type { RecordKey } from '../db/readRecords';
 import { TOO_LARGE_TO_SYNC } from '../db/writeRecords';
-import { findSyncRecord } from './syncStorage';
+import { findReadyRecord } from './syncStorage';
 import { hasUnreadableVersion } from './unreadableRecords';
 
 /** One more record of the largest size still fits in a request after this. */
@@ -18,11 +18,13 @@ export async function takeBatch(db: Reader, queue: RecordKey[]): Promise<Batch> 
   const batch: Batch = { changes: [], unsendable: [] };
   const encoder = new TextEncoder();
   let batchBytes = 0;
+  let taken = 0;
 
-  while (batch.changes.length < MAX_SYNC_RECORDS && batchBytes < FULL_BATCH_BYTES) {
-    const key = queue.shift();
-    const record = key && (await findSyncRecord(db, key));
-    if (!record) break;
+  for (const key of queue) {
+    if (batch.changes.length === MAX_SYNC_RECORDS || batchBytes >= FULL_BATCH_BYTES) break;
+    taken += 1;
+    const record = await findReadyRecord(db, key);
+    if (!record) continue;
 
     const bytes = encoder.encode(JSON.stringify(record)).length;
     if (bytes > MAX_BODY_BYTES) {
@@ -34,5 +36,6 @@ export async function takeBatch(db: Reader, queue: RecordKey[]): Promise<Batch> 
       batchBytes += bytes;
     }
   }
+  queue.splice(0, taken);
   return batch;
 }

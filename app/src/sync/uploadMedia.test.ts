@@ -1,3 +1,4 @@
+import { MAX_SYNC_RECORDS } from '@self-care/domain/api/sync';
 import { expect, test } from 'vitest';
 import { textOf } from '../../../test/fakes/bytes';
 import { moodNoted } from '../../../test/support/moods';
@@ -17,7 +18,9 @@ import { entriesInFlight } from '../db/entriesInFlight';
 import { retryRecord } from '../db/writeRecords';
 import { findEntry } from '../features/vault/entries/readEntries';
 import { deleteEntry } from '../features/vault/entries/writeEntries';
+import { keepPhotos } from '../features/vault/media/keepMedia';
 import { readMedia } from '../features/vault/media/readMedia';
+import { runSync } from './runSync';
 import { isEverythingSynced } from './syncStorage';
 
 const cutOff = () => Promise.reject(new Error('The connection was lost.'));
@@ -62,6 +65,22 @@ test('an entry is not pushed ahead of its file', async () => {
   phone.network.intercept('/media/file', cutOff);
 
   await expect(phone.sync()).rejects.toThrow();
+
+  expect(await textsOn(await syncedPhone(phone))).toEqual([]);
+});
+
+test('an entry that gains a photo while it is in the queue waits for that photo', async () => {
+  const phone = await phoneWithVault();
+  const entry = await addEntry(phone);
+  for (let n = 0; n < MAX_SYNC_RECORDS; n++)
+    await phone.save('mood_entries', `ahead-${n}`, moodNoted(''));
+  const stop = phone.network.intercept('/sync', async (send) => {
+    stop();
+    await keepPhotos(phone.vault, entry, await phone.photos.choose(1));
+    return send();
+  });
+
+  await runSync(phone, phone.files);
 
   expect(await textsOn(await syncedPhone(phone))).toEqual([]);
 });
@@ -167,6 +186,15 @@ test('deleting an entry while its upload is being refused leaves nothing stuck',
   expect(await isEverythingSynced(phone.db)).toBe(true);
 });
 
+test('deleting an entry just before its file is sent is no setback', async () => {
+  const { phone, memo } = await phoneWithMemo();
+  phone.network.intercept('/media/uploads', (send) => deleteEntry(phone.vault, memo).then(send));
+
+  await phone.sync();
+
+  expect(await isEverythingSynced(phone.db)).toBe(true);
+});
+
 test('editing an entry does not send its files again', async () => {
   const { phone, id } = await phoneWithMemo();
   await phone.sync();
@@ -187,6 +215,19 @@ test('a file that a push reports missing is sent again', async () => {
 
   phone.files.contents.clear();
   expect(textOf(await readMedia(phone.vault, path))).toBe('my voice');
+});
+
+test('a phone that only pulls an entry still sends the file that the server lacks', async () => {
+  const { phone: holder, id, path } = await phoneWithMemo();
+  const other = await recoveredPhone(holder);
+  await ownServerFor(holder);
+  other.server.url = holder.server.url;
+  await rewrite(other, id, 'a note');
+  await other.sync();
+
+  await holder.sync();
+
+  expect(textOf(await readMedia(other.vault, path))).toBe('my voice');
 });
 
 test('until a missing file has gone again, its entry is not synced', async () => {

@@ -1,3 +1,4 @@
+import type { Api } from '../api/api';
 import { RefusedError } from '../api/apiErrors';
 import { uploadFile } from '../api/mediaApi';
 import type { Transaction } from '../db/database';
@@ -13,14 +14,22 @@ const LASTING_REFUSALS = ['tooLarge', 'storageFull', 'mediaRefused', 'invalidReq
 /** After this many, the trouble is the connection or the server, and not one entry. */
 const MAX_SETBACKS = 3;
 
+/** A file that this phone has lost, or removes meanwhile, must not strand the entry's words. */
+async function uploadIfHeld(api: Api, files: Files, path: string): Promise<void> {
+  const place = placeOf(files, path);
+  const bytes = await files.sizeOf(place);
+  if (bytes === null) return;
+  try {
+    await uploadFile(api, files, { path, place, bytes });
+  } catch (error) {
+    const isStillHeld = (await files.sizeOf(place)) !== null;
+    if (isStillHeld) throw error;
+  }
+}
+
 async function uploadFilesOf({ db, api }: Line, files: Files, entryId: string): Promise<void> {
   const paths = await listUnsentFiles(db, entryId);
-  for (const path of paths) {
-    const place = placeOf(files, path);
-    const bytes = await files.sizeOf(place);
-    // A file that this phone has lost shows as missing. It must not strand the entry's words.
-    if (bytes !== null) await uploadFile(api, files, { path, place, bytes });
-  }
+  for (const path of paths) await uploadIfHeld(api, files, path);
   await db.transaction((tx) => markFilesSent(tx, paths), 'background');
 }
 

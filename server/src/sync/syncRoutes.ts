@@ -4,6 +4,7 @@ import {
   syncRequest,
   type SyncResponse,
 } from '@self-care/domain/api/sync';
+import type { BodyOf } from '@self-care/domain/records/collections';
 import type { SignedInApp } from '../auth/requireSession.ts';
 import { listMissing } from '../media/mediaVolume.ts';
 import type { Services } from '../services.ts';
@@ -13,13 +14,20 @@ import { readChanges } from './readChanges.ts';
 import { unsealRecord } from './sealedRecord.ts';
 
 type SyncServices = Pick<Services, 'db' | 'mediaDir' | 'now'>;
+type Unsealed = { collection: string; json: string };
 
 const UNKNOWN_CURSOR: SyncResponse = { status: 'unknownCursor' };
 
 /** Each record was checked and written as JSON on its way in, so it is only spliced in here. */
-function pageJson(page: Omit<SyncPage, 'records'>, recordsAsJson: string[]): string {
+function pageJson(page: Omit<SyncPage, 'records'>, records: Unsealed[]): string {
   const otherFields = JSON.stringify(page).slice(1, -1);
-  return `{${otherFields},"records":[${recordsAsJson.join(',')}]}`;
+  return `{${otherFields},"records":[${records.map(({ json }) => json).join(',')}]}`;
+}
+
+function mediaPathsIn({ collection, json }: Unsealed): string[] {
+  if (collection !== 'vault_entries') return [];
+  const { body } = JSON.parse(json) as { body: BodyOf<'vault_entries'> | null };
+  return body?.mediaPaths ?? [];
 }
 
 /** Sync never checks entitlement, so nothing that a member wrote is ever stranded. */
@@ -37,9 +45,16 @@ export function addSyncRoutes(app: SignedInApp, services: SyncServices): void {
 
     const { cursor, hasMore } = page;
     const rejections = [...unreadable, ...overflow];
-    const mediaPaths = changes.flatMap((change) => change.mediaPaths);
+    const records = page.records.map((record) => ({
+      ...record,
+      json: unsealRecord(member, record),
+    }));
+    // The one phone that still holds a file may only ever pull the entry that names it.
+    const mediaPaths = [
+      ...changes.flatMap((change) => change.mediaPaths),
+      ...records.flatMap(mediaPathsIn),
+    ];
     const missingMedia = await listMissing(mediaDir, mediaPaths);
-    const records = page.records.map((record) => unsealRecord(member, record));
     reply.type('application/json');
     return pageJson({ status: 'ok', rejections, missingMedia, cursor, hasMore }, records);
   });
