@@ -8,7 +8,12 @@ const BILLING_CONTINUES = html`<aside>
 </aside>`;
 
 function alertOf(problem: string | undefined): Html {
-  return problem ? html`<p role="alert">${problem}</p>` : html``;
+  return problem ? html`<p id="problem" role="alert">${problem}</p>` : html``;
+}
+
+/** The focus scrolls a small screen down to the problem, and has a screen reader say it. */
+function attributesFor(problem: string | undefined): Html {
+  return problem ? html`autofocus aria-invalid="true" aria-describedby="problem"` : html``;
 }
 
 export function addressPage(email: string, problem?: string): Page {
@@ -30,6 +35,7 @@ export function addressPage(email: string, problem?: string): Page {
         autocapitalize="none"
         spellcheck="false"
         required
+        ${attributesFor(problem)}
       />
       ${alertOf(problem)}
       <button>Email me a code</button>
@@ -48,7 +54,14 @@ export function codePage(email: string, problem?: string): Page {
     <form method="post" action="/delete-account">
       <input type="hidden" name="email" value="${email}" />
       <label for="code">Six-digit code</label>
-      <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required />
+      <input
+        id="code"
+        name="code"
+        inputmode="numeric"
+        autocomplete="one-time-code"
+        required
+        ${attributesFor(problem)}
+      />
       ${alertOf(problem)}
       <button class="deletes">Delete my account</button>
     </form>
@@ -61,7 +74,7 @@ export const DELETED_PAGE: Page = {
   content: html`<p>
       Nobody can sign in to it now. Your records and files are being erased, which usually takes
       minutes, and they leave our backups within 30 days. A phone that is still signed in erases its
-      copy when the app next connects.
+      copy when the app next connects. On one that was signed out, remove the app to erase it.
     </p>
     ${BILLING_CONTINUES}`,
 };

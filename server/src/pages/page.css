@@ -95,6 +95,8 @@ button {
 
 input {
   margin-top: 0.5rem;
+  /* Brings a problem into view along with its field. */
+  scroll-margin-bottom: 10rem;
   border: 1px solid var(--outline);
   border-radius: 1rem;
   background: var(--surface);
