@@ -4,6 +4,7 @@ import { openTestDatabase } from '../../../../test/server/openTestDatabase.ts';
 import { startPlayStore } from '../../../../test/server/standIns/startPlayStore.ts';
 import { createTokenIssuer } from '../../../../test/server/standIns/tokenIssuer.ts';
 import { workThroughJobs } from '../../../../test/server/workThroughJobs.ts';
+import { credentialsOf } from './googleStore.ts';
 
 const db = await openTestDatabase();
 const FEBRUARY = '2027-02-10T12:00:00.000Z';
@@ -43,6 +44,12 @@ async function notify(notification = about(purchase), claims = {}, signer = unde
 async function entitlementOf(someone = member) {
   return (await someone.account()).entitlement;
 }
+
+test('asking for our own access token has a time limit', () => {
+  const { transporter } = credentialsOf({ email: 'play@example.com', key: 'unused' });
+
+  expect(transporter.defaults.timeout).toBe(10_000);
+});
 
 describe('a receipt', () => {
   test('gives access to its end', async () => {

@@ -19,7 +19,9 @@ type Credentials = InstanceType<typeof auth.OAuth2>;
 type Options = PushOptions & { productId: string; credentials: Credentials };
 
 export function credentialsOf(serviceAccount: { email: string; key: string }): Credentials {
-  return new auth.JWT({ ...serviceAccount, scopes: [SCOPE] });
+  // The API client's timeout does not cover this one's request for an access token.
+  const transporterOptions = { timeout: TIMEOUT_MS };
+  return new auth.JWT({ ...serviceAccount, scopes: [SCOPE], transporterOptions });
 }
 
 function nullIfUnknown(error: Error & { status?: number }): null {
