@@ -16,9 +16,12 @@ test.each([
   expect(emailAddress.parse(address)).toBe(address);
 });
 
-test.each(['a@mu\u0308ller.de', 'ａ＠müller．ｄｅ'])('%j is a@müller.de', (typed) => {
-  expect(emailAddress.parse(typed)).toBe('a@müller.de');
-});
+test.each(['a@mu\u0308ller.de', 'ａ＠müller．ｄｅ', '\u202da@müller.de\u202c'])(
+  '%j is a@müller.de',
+  (typed) => {
+    expect(emailAddress.parse(typed)).toBe('a@müller.de');
+  },
+);
 
 test.each([
   '',
@@ -37,7 +40,16 @@ test.each([
   expect(() => emailAddress.parse(text)).toThrow('Enter one email address');
 });
 
-test.each(['012345', '012 345', '012-345', ' 012\u00a0345\n'])('%j is the code 012345', (text) => {
+test.each([
+  '012345',
+  '012 345',
+  '012-345',
+  ' 012\u00a0345\n',
+  '\u200e012345\u200b',
+  '０１２３４５',
+  '٠١٢٣٤٥',
+  '۰۱۲۳۴۵',
+])('%j is the code 012345', (text) => {
   expect(signInCode.parse(text)).toBe('012345');
 });
 

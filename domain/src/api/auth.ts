@@ -16,17 +16,27 @@ function isOneAddress(text: string): boolean {
   );
 }
 
-export const emailAddress = z
-  .string()
-  .normalize('NFKC')
+/** Text copied from a contact card or an email can carry marks of direction and zero-width spaces. */
+function withoutInvisibles(text: string): string {
+  return text.replace(/\p{Cf}/gu, '');
+}
+
+/** A number pad set to Arabic or Persian types digits of its own. Both sets start at hex …0. */
+function withWesternDigits(text: string): string {
+  return text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
+const typedText = z.string().normalize('NFKC').overwrite(withoutInvisibles);
+
+export const emailAddress = typedText
   .trim()
   .toLowerCase()
   .max(254, { error: NOT_ONE_ADDRESS, abort: true })
   .refine(isOneAddress, NOT_ONE_ADDRESS);
 
 /** A pasted code may hold spaces or a hyphen. */
-export const signInCode = z
-  .string()
+export const signInCode = typedText
+  .overwrite(withWesternDigits)
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'The code has six digits.');
 
