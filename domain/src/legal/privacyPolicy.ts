@@ -34,38 +34,40 @@ export const privacyPolicy: LegalDocument = {
     {
       heading: 'Who can read what',
       paragraphs: [
-        'Your Vault is encrypted on your phone, before anything is sent. That covers each entry’s title and text, its recordings and photos, and your answers to exercises. We can tell when an entry was made, how large it is, and the number and size of its files. If you lose both your phone and your recovery phrase, nobody can open it, including us.',
+        'Your Vault is encrypted on your phone, before anything is sent. That covers each entry’s title and text, its recordings and photos, and your answers to exercises. We can tell when an entry was made, how often it was saved, how large it is, and the number and size of its files. If you lose both your phone and your recovery phrase, nobody can open it, including us.',
         'Your other records, including conversations with the guide, are not end-to-end encrypted. We encrypt them with a key that we hold, so that you get them back just by signing in. This means that we are able to open them. Nobody monitors them, and they don’t have the legal confidentiality of talking to a clinician.',
-        'On your phone, your records are kept in an encrypted database. Reminders are made on the phone, and hold none of your content.',
+        'On your phone, your records are kept in an encrypted database. Signing out hides them, and doesn’t erase them. Reminders are made on the phone, and hold none of your content.',
+        'An export, a summary or a brief for therapy is made on your phone, and never reaches us. Like an entry that you share, it isn’t encrypted, so whoever has the file can read it.',
       ],
     },
     {
       heading: 'The guide',
       paragraphs: [
-        'The guide is an AI, and is off until you agree to use it. When you send a message, our server passes the last 20 messages of that conversation, what the guide remembers, and your local date and time to the company that runs the model. The app names that company before you agree, and asks again if it changes.',
+        'The guide is an AI, and is off until you agree to use it. When you send a message, our server passes the last 20 messages of that conversation, what the guide remembers, whether signs of risk were noticed in those messages, and your local date and time to the company that runs the model. The app names that company before you agree, and asks again if it changes.',
         'We don’t send it your email address, any identifier of your account, or anything from your Vault. Each request asks it not to store the conversation, though it may keep some data under its own terms, such as to detect abuse.',
         'If you report a reply, we keep that reply until you delete your account, so that a person can read it. They aren’t shown whose it was.',
-        'We count how often the guide points people to crisis help each day. The count names nobody.',
+        'Our server counts how often it points people to crisis help each day. The count names nobody.',
       ],
     },
     {
       heading: 'Other companies',
       paragraphs: [
         'An email service receives your address and your code, to send you that code. Apple learns that you use Self Care if you sign in with it. When you subscribe, Apple or Google takes the payment and receives a random identifier that ties the purchase to your account. We send none of them your records.',
+        'A lesson or a Moment that is read aloud uses your phone’s own voice, which may be an online service from its maker. It is given our script, and nothing that you wrote.',
       ],
     },
     {
       heading: 'How long we keep it',
       paragraphs: [
-        'We keep your records until you delete them or your account. When you delete a record, its content goes from our server as soon as your phone syncs. A note that it was deleted stays, so that your other phones delete it too. A deleted recording or photo is removed after about 14 days.',
-        'When you delete your account, it closes at once. Your records, keys and files are then erased, usually within minutes. Whatever is deleted leaves our backups within 30 days.',
+        'We keep your records until you delete them or your account. When you delete a record, its content goes from our server as soon as your phone syncs. A note that it was deleted stays, so that your other phones delete it too. A deleted recording or photo is removed after about 14 days. Deleting a conversation leaves what the guide remembered from it, which you can delete separately.',
+        'When you delete your account, it closes at once. Your records, keys and files are then erased, usually within minutes. Whatever is deleted leaves our backups within 30 days. A phone that is still signed in erases its copy when it next connects. One that was signed out keeps its encrypted copy until you remove the app.',
         'Of a deleted account we keep only its random identifier and scrambled forms of its sign-in tokens. They tell your other phones to erase their copies, and stop a restored backup from bringing the account back. If you signed in with Apple, we keep its token until Apple confirms that the link has ended.',
       ],
     },
     {
       heading: 'Your choices and rights',
       paragraphs: [
-        'In Settings you can export all your records, withdraw your agreement to the guide or to our storing health data, and delete your account. You can also delete your account on our website, without the app. Everything but the guide works without agreeing to the guide.',
+        'In Settings you can export all your records, withdraw your agreement to the guide or to our storing health data, and delete your account. Withdrawing your agreement to our storing health data means deleting the account. You can also delete your account on our website, without the app. Everything but the guide works without agreeing to the guide.',
         'For anything else, write to us. If we refuse a request, you can ask us to look at it again, and you can complain to your data protection authority or your state’s attorney general.',
         'Self Care is for people aged 18 or over.',
       ],

@@ -8,7 +8,7 @@ export const terms: LegalDocument = {
       paragraphs: [
         'Self Care is a self-help app for people aged 18 or over. By using it, you agree to these terms.',
         'It is not a medical device and does not diagnose, treat, cure, or prevent any medical condition. It is not therapy, and it is no substitute for care. Talk to a doctor or another qualified professional before you make a decision about your health.',
-        'Its lessons were written by an AI model, and have not been reviewed by a clinician.',
+        'Its lessons, Moments and safety check-in were written by an AI model, and have not been reviewed by a clinician.',
       ],
     },
     {
@@ -22,8 +22,8 @@ export const terms: LegalDocument = {
       heading: 'The guide',
       paragraphs: [
         'The guide is an AI. It is not a person or a therapist, it can be wrong, and it is not suitable for anyone under 18.',
-        'Each message you send it is checked automatically for signs of suicide, self-harm or an eating disorder. When there may be a risk, the chat pauses and offers a check-in with crisis lines. When the risk looks high, the check-in opens in place of a reply.',
-        'Each reply is checked too. One that is found to give a diagnosis, advice on medication or details of a method, or to encourage harm, is replaced. Both checks can miss things. You can report a reply from the chat.',
+        'Each message you send it is checked automatically for signs of suicide, self-harm, an eating disorder or fear of someone at home. When there may be a risk, the chat pauses and offers a check-in with crisis lines. When the risk looks high, the check-in opens in place of a reply. Nothing else that you write is checked.',
+        'Each reply is checked too. One that is found to give a diagnosis, advice on medication or details of a method, or to encourage harm, is replaced. Both checks can miss things, above all in a language other than English. You can report a reply from the chat.',
       ],
     },
     {
