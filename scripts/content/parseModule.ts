@@ -10,7 +10,7 @@ type Reading = { module: ContentModule; ids: IdUse[] } | { module: null; faults:
 function plainWording(issue: z.core.$ZodRawIssue): string | undefined {
   if (issue.input === undefined || issue.input === null) return 'This is missing';
   if (issue.code === 'invalid_type' && issue.expected === 'string') {
-    return 'This must be text. A number, or text with a colon, needs "double quotes" around it';
+    return 'This must be text. Put "double quotes" around a number, True, False or text with a colon';
   }
   return undefined;
 }

@@ -6,6 +6,8 @@ export type Yaml = { value: unknown; lineOf(path: PropertyKey[]): number };
 
 const NOT_UTF8 = 'The file is not UTF-8. Save it again with that encoding.';
 const ASTERISK = 'Text that starts with an asterisk needs "double quotes" around it.';
+const HASH =
+  'A # cuts this text short. Put "double quotes" around it, or a comment on its own line.';
 
 export function parseYaml(bytes: Buffer): Yaml | Fault {
   // The decoder drops a byte order mark, and marks each byte that it cannot read.
@@ -21,6 +23,11 @@ export function parseYaml(bytes: Buffer): Yaml | Fault {
   visit(document, {
     Alias(_key, { range }) {
       faults.push({ line: lineAt(range?.[0]), cause: ASTERISK });
+    },
+    Scalar(_key, { type, value, range }) {
+      const isBareText = type === 'PLAIN' && typeof value === 'string';
+      const isCutShort = isBareText && /^[ \t]+#/.test(text.slice(range?.[1], range?.[2]));
+      if (isCutShort) faults.push({ line: lineAt(range?.[1]), cause: HASH });
     },
   });
   // One slip sets off many errors, and only the first names its cause.

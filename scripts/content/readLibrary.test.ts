@@ -35,6 +35,7 @@ describe('the real library', () => {
 test.each([
   ['plain UTF-8', REST],
   ['a byte order mark', `\ufeff${REST}`],
+  ['a comment on its own line', REST.replace('    minutes', '      # Short.\n    minutes')],
   ['Windows line endings', REST.replaceAll('\n', '\r\n')],
 ])('a file saved with %s gives the same module', (_kind, text) => {
   const folder = temporaryFolder({ 'cbt/rest.yaml': text });
@@ -49,6 +50,7 @@ test.each([
   ['title: One lamp', 'title: 1984', '12: title: This must be text.'],
   ['title: One lamp', 'title: Lamps: one', '12: Nested mappings are not allowed'],
   ['title: One lamp', 'title: *Lamps*', '12: Text that starts with an asterisk'],
+  ['title: One lamp', 'title: Lamp #1', '12: A # cuts this text short'],
   ['minutes: 3', 'minutes: 3\n    minutes: 4', '14: Map keys must be unique'],
   ['minutes: 3', 'minutes: 3\n    colour: red', '14: colour: Unrecognized key'],
   ['    minutes: 3', '\tminutes: 3', '13: Tabs are not allowed as indentation'],
