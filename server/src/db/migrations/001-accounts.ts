@@ -32,12 +32,6 @@ export const accounts: Migration = {
         failures timestamptz[] not null
       );
       create index on sign_in_codes (expires_at);
-
-      create table entitlements (
-        user_id uuid primary key references users on delete cascade,
-        status text not null check (status in ('trial', 'active')),
-        until timestamptz not null
-      );
     `.execute(db);
   },
 };

@@ -5,9 +5,6 @@ export const media: Migration = {
   async up(db) {
     await sql`
       alter table users add record_bytes bigint not null default 0;
-      update users set record_bytes = (
-        select coalesce(sum(length(sealed)), 0) from records where user_id = users.id
-      );
 
       create table media_files (
         path text collate "C" primary key,

@@ -6,9 +6,6 @@ export const subscriptions: Migration = {
     await sql`
       alter table users add purchase_id uuid not null unique default gen_random_uuid();
 
-      -- No store ever vouched for one of its rows.
-      drop table entitlements;
-
       create table subscriptions (
         store text not null check (store in ('apple', 'google')),
         id text not null,
