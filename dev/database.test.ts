@@ -2,7 +2,6 @@ import { userInfo } from 'node:os';
 import { Client } from 'pg';
 import { expect, test, vi } from 'vitest';
 import { reserveDatabaseName } from '../test/server/openTestDatabase.ts';
-import { startDeadService } from '../test/server/startDeadService.ts';
 import { databaseUrlOf } from '../test/server/testDatabases.ts';
 import { prepareDevDatabase } from './database.ts';
 import { devDatabaseUrl, queryOnce } from './localPostgres.ts';
@@ -32,14 +31,6 @@ test('an existing database keeps what it holds', async () => {
   const url = await prepareDevDatabase();
 
   expect(await queryOnce(url, 'select * from kept')).toEqual([{ value: 1 }]);
-});
-
-test('when nothing answers, it says so in one sentence', async () => {
-  vi.stubEnv('DATABASE_URL', `postgresql://me@${await startDeadService()}/self_care_dev`);
-
-  await expect(prepareDevDatabase()).rejects.toMatchObject({
-    message: 'No PostgreSQL server answers at DATABASE_URL: start it, or correct the address.',
-  });
 });
 
 test('when PostgreSQL refuses, it passes on the reason', async () => {

@@ -1,5 +1,6 @@
 import { userInfo } from 'node:os';
 import { DatabaseError, escapeIdentifier } from 'pg';
+import { explainFailure, reasonRefused } from '../server/src/db/explainFailure.ts';
 import { migrate } from '../server/src/db/migrate.ts';
 import { devDatabaseUrl, queryOnce, siblingUrl } from './localPostgres.ts';
 import { logErrors } from './logErrors.ts';
@@ -8,19 +9,24 @@ const NO_SUCH_DATABASE = '3D000';
 
 /** One sentence that says what to do about a failure to reach or create the database. */
 function adviceFor(error: unknown): string {
-  const reason = error instanceof Error ? error.message : '';
-  // Asked for a password that it lacks, pg gives up before the server can refuse it.
-  const wasRefused = error instanceof DatabaseError || reason.includes('password');
+  if (process.env.DATABASE_URL) return explainFailure(error);
 
-  if (process.env.DATABASE_URL) {
-    if (wasRefused) return `PostgreSQL refused DATABASE_URL (${reason}).`;
-    return 'No PostgreSQL server answers at DATABASE_URL: start it, or correct the address.';
-  }
-
+  const reason = reasonRefused(error);
   const createRole = `sudo -u postgres createuser --createdb ${userInfo().username}`;
-  if (wasRefused)
-    return `PostgreSQL refused (${reason}): run \`${createRole}\`, or set DATABASE_URL.`;
+  if (reason) return `PostgreSQL refused (${reason}): run \`${createRole}\`, or set DATABASE_URL.`;
   return 'No PostgreSQL server answers on this machine: start one, or set DATABASE_URL.';
+}
+
+function failWithAdvice(cause: unknown): never {
+  throw new Error(adviceFor(cause), { cause });
+}
+
+export async function requirePostgres(): Promise<void> {
+  try {
+    await queryOnce(siblingUrl(devDatabaseUrl(), 'postgres'), 'select 1');
+  } catch (error) {
+    failWithAdvice(error);
+  }
 }
 
 async function createIfMissing(url: string): Promise<void> {
@@ -37,11 +43,7 @@ async function createIfMissing(url: string): Promise<void> {
 
 /** Creates the database if it is missing, and migrates it. */
 export async function prepareDatabase(url: string): Promise<void> {
-  try {
-    await createIfMissing(url);
-  } catch (cause) {
-    throw new Error(adviceFor(cause), { cause });
-  }
+  await createIfMissing(url).catch(failWithAdvice);
   await migrate(url, logErrors);
 }
 

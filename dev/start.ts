@@ -1,17 +1,19 @@
 import concurrently from 'concurrently';
-import { z } from 'zod';
-import { listenSettings, readEnvironment } from '../server/src/environment.ts';
+import { listenSettings, port, readEnvironment } from '../server/src/environment.ts';
 import { runCommand } from '../server/src/runCommand.ts';
 import { prepareDevDatabase } from './database.ts';
 import { TEST_SIGN_IN } from './fakes/fakeAuth.ts';
+import { requireFreePorts } from './requireFreePorts.ts';
 
 const startSettings = listenSettings.extend({
-  PHONE_PORT: z.coerce.number().default(8081),
-  PREVIEW_PORT: z.coerce.number().default(8082),
+  PHONE_PORT: port.default(8081),
+  PREVIEW_PORT: port.default(8082),
 });
 
 await runCommand(async () => {
   const { HOST, PORT, PHONE_PORT, PREVIEW_PORT } = readEnvironment(startSettings, process.env);
+  await requireFreePorts(HOST, { PORT, PHONE_PORT });
+  await requireFreePorts('localhost', { PREVIEW_PORT });
   await prepareDevDatabase();
 
   const isLoopback = HOST === '127.0.0.1' || HOST === 'localhost';

@@ -29,9 +29,3 @@ test('with one bad file, it publishes none of the good ones', async () => {
   expect(stderr).toMatch(/cbt\/nap\.yaml:1: .*\nNothing was published\.\n$/);
   expect(await queryOnce(url, 'select id from modules')).toEqual([]);
 });
-
-test('on a database that no server has set up, it says what to do', async () => {
-  const { stderr } = await publish(await createTestDatabase('template0'), REST);
-
-  expect(stderr).toContain('Start the server once first.');
-});

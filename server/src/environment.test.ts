@@ -42,10 +42,12 @@ test.each([
   ['GUIDE_BASE_URL', 'model.invalid'],
   ['TRUSTED_PROXIES', 'everyone'],
   ['MEDIA_DIR', 'not/mounted'],
+  ['MEDIA_DIR', 'package.json'],
   ['APP_STORE_KEY', 'AuthKey_ABC.p8'],
   ['APP_STORE_APP_ID', 'com.example.selfcare'],
   ['APP_STORE_ROOTS', 'AppleRootCA-G3.cer'],
   ['GOOGLE_SERVICE_ACCOUNT', '{"private_key":"secret"'],
+  ['GOOGLE_SERVICE_ACCOUNT', '{"client_email":"play@example.com","private_key":"cut short"}'],
   ['PORT', 'eighty'],
   ['PORT', '70000'],
 ])('%s=%s is refused by name, without being quoted', (name, value) => {

@@ -1,7 +1,8 @@
 import { createSecretKey } from 'node:crypto';
-import { statSync } from 'node:fs';
+import { accessSync, constants, statSync } from 'node:fs';
 import { z } from 'zod';
 import { KEY_BYTES } from './keys/masterKey.ts';
+import { readWith } from './readWith.ts';
 import { storeSettings } from './storeSettings.ts';
 
 const KEY_FORMAT = `must be ${KEY_BYTES} bytes in base64, as from \`openssl rand -base64 32\``;
@@ -19,13 +20,13 @@ const proxy = z.union(
 );
 
 /** The server never makes it, since a missing one is most likely a volume that is not mounted. */
-const existingFolder = z
-  .string()
-  .refine(
-    (path) => statSync(path, { throwIfNoEntry: false })?.isDirectory(),
-    'must be a folder that exists',
-  );
+function readFolder(path: string): string {
+  if (!statSync(path).isDirectory()) throw new Error('Not a folder');
+  accessSync(path, constants.W_OK);
+  return path;
+}
 
+export const port = z.coerce.number(PORT_FORMAT).pipe(z.int(PORT_FORMAT).min(0).max(65_535));
 export const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http(s):// address' });
 
 /** What it takes to open members' data, for the server and for an operator's commands alike. */
@@ -43,7 +44,7 @@ export const guideSettings = z.object({
 
 export const listenSettings = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number(PORT_FORMAT).pipe(z.int(PORT_FORMAT).min(0).max(65_535)).default(4000),
+  PORT: port.default(4000),
 });
 
 export const serverSettings = z.object({
@@ -51,7 +52,7 @@ export const serverSettings = z.object({
   ...guideSettings.shape,
   ...listenSettings.shape,
   ...storeSettings.shape,
-  MEDIA_DIR: existingFolder,
+  MEDIA_DIR: readWith(readFolder, 'must be a folder that exists, and that this user can write to'),
   OPERATOR_NAME: z.string(),
   OPERATOR_EMAIL: z.string().includes('@', 'must be an email address'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),

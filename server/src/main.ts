@@ -1,6 +1,7 @@
 import { buildServer } from './buildServer.ts';
 import { openDatabase } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
+import { requireConnection } from './db/requireDatabase.ts';
 import { readEnvironment, serverSettings } from './environment.ts';
 import { waitForStopSignal } from './http/closeGracefully.ts';
 import { errorLine, logToConsole as log } from './log.ts';
@@ -17,9 +18,10 @@ process.on('uncaughtException', (error) => {
 await runCommand(async () => {
   const settings = readEnvironment(serverSettings, process.env);
   const databaseUrl = settings.DATABASE_URL;
+  await using db = openDatabase(databaseUrl, log);
+  await requireConnection(db);
   await migrate(databaseUrl, log);
 
-  await using db = openDatabase(databaseUrl, log);
   const services = createProductionServices(settings, db);
   const app = await buildServer(services);
 

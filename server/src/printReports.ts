@@ -1,6 +1,7 @@
 // Prints the replies that members reported, and daily counts of crisis referrals and app errors.
-// Run it with the server's DATABASE_URL and MASTER_KEY: node server/src/printReports.ts
+// Run it with the server's DATABASE_URL and MASTER_KEY: npm run reports
 import { openDatabase } from './db/database.ts';
+import { requireTables } from './db/requireDatabase.ts';
 import { dataSettings, readEnvironment } from './environment.ts';
 import { listErrorReports } from './errorReports/errorReportQueries.ts';
 import { listReferralCounts } from './guide/referralQueries.ts';
@@ -23,6 +24,7 @@ function totalOf(rows: { count: number }[]): number {
 await runCommand(async () => {
   const settings = readEnvironment(dataSettings, process.env);
   await using db = openDatabase(settings.DATABASE_URL, logToConsole);
+  await requireTables(db);
   await checkMasterKey(db, settings.MASTER_KEY);
 
   const reports = await listReports(db, settings.MASTER_KEY);

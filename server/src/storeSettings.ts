@@ -1,17 +1,6 @@
 import { createPrivateKey, type KeyObject, X509Certificate } from 'node:crypto';
 import { z } from 'zod';
-
-/** A setting that is usable only if `read` takes it without throwing. */
-function readWith<Value>(read: (text: string) => Value, format: string) {
-  return z.string().transform((text, context) => {
-    try {
-      return read(text);
-    } catch {
-      context.addIssue(format);
-      return z.NEVER;
-    }
-  });
-}
+import { readWith } from './readWith.ts';
 
 /** Many hosts hold a setting on one line, where a line break has to be written as `\n`. */
 function withLineBreaks(text: string): string {
@@ -31,6 +20,8 @@ function readCertificates(text: string): Buffer[] {
 function readServiceAccount(text: string): { email: string; key: string } {
   const file = z.object({ client_email: z.string(), private_key: z.string() });
   const { client_email, private_key } = file.parse(JSON.parse(text));
+  // Google's client would not read the key until a member's first purchase.
+  createPrivateKey(private_key);
   return { email: client_email, key: private_key };
 }
 

@@ -31,7 +31,10 @@ export const productionEnvironment = {
   APP_STORE_KEY: SELF_MADE_KEY,
   APP_STORE_ROOTS: ANY_CERTIFICATE,
   GOOGLE_PACKAGE_NAME: 'com.example.selfcare',
-  GOOGLE_SERVICE_ACCOUNT: JSON.stringify({ client_email: 'play@example.com', private_key: 'none' }),
+  GOOGLE_SERVICE_ACCOUNT: JSON.stringify({
+    client_email: 'play@example.com',
+    private_key: SELF_MADE_KEY,
+  }),
   GOOGLE_PUSH_AUDIENCE: 'self-care',
   GOOGLE_PUSH_ACCOUNT: 'push@example.com',
 };
