@@ -1,13 +1,12 @@
 import { expect, test } from 'vitest';
 import { callServer } from '../test/server/callServer.ts';
 import { moduleYaml } from '../test/server/modules.ts';
-import { reserveDatabaseName } from '../test/server/openTestDatabase.ts';
+import { createTestDatabase } from '../test/server/openTestDatabase.ts';
 import { LOOPBACK_URL, runNode } from '../test/server/runNode.ts';
 import { startDeadService } from '../test/server/startDeadService.ts';
-import { databaseUrlOf } from '../test/server/testDatabases.ts';
 import { temporaryFolder } from '../test/server/temporaryFolder.ts';
 
-const SHARED_DATABASE = databaseUrlOf(reserveDatabaseName());
+const SHARED_DATABASE = await createTestDatabase();
 
 function runDevServer({ DATABASE_URL = SHARED_DATABASE, yaml = moduleYaml('rest') } = {}) {
   const CONTENT_DIR = temporaryFolder({ 'cbt/rest.yaml': yaml });

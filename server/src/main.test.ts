@@ -1,6 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import { mkdtempDisposable } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { FIRST_CURSOR } from '@self-care/domain/api/sync';
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { buildTestServer, newEmail } from '../../test/server/buildTestServer.ts';
 import { callServer } from '../../test/server/callServer.ts';
 import { databaseHolds } from '../../test/server/databaseHolds.ts';
@@ -8,7 +11,7 @@ import { createTestDatabase, openOwnDatabase } from '../../test/server/openTestD
 import { productionEnvironment } from '../../test/server/productionEnvironment.ts';
 import { aMood } from '../../test/server/records.ts';
 import { runMain } from '../../test/server/runMain.ts';
-import { LOOPBACK_URL, runNode } from '../../test/server/runNode.ts';
+import { LOOPBACK_URL, runNode, startNode } from '../../test/server/runNode.ts';
 import { startMailServer } from '../../test/server/startMailServer.ts';
 
 const DATABASE_URL = await createTestDatabase();
@@ -56,33 +59,42 @@ test('of two that start on an empty database, one signs a member in and the othe
   expect(page.records).toEqual(body.changes);
 });
 
-test('it works through its own jobs', async () => {
-  const db = await openOwnDatabase(DATABASE_URL);
-  const member = await signInOnAnotherServer();
-  await member.delete('/account');
+describe('once it is running', () => {
+  let url;
 
-  await runMain({ DATABASE_URL }).printed(LOOPBACK_URL);
+  beforeAll(async () => {
+    const media = await mkdtempDisposable(join(tmpdir(), 'self-care-'));
+    const own = { DATABASE_URL, PORT: '0', MEDIA_DIR: media.path };
+    const main = startNode(['server/src/main.ts'], { ...productionEnvironment, ...own });
+    url = await main.printed(LOOPBACK_URL);
+    return () => main.stop().then(media.remove);
+  });
 
-  await expect.poll(() => databaseHolds(db, member.userId)).toBe(false);
-});
+  test('it works through its own jobs', async () => {
+    const db = await openOwnDatabase(DATABASE_URL);
+    const member = await signInOnAnotherServer();
 
-test('the development code signs nobody in', async () => {
-  const url = await runMain({ DATABASE_URL }).printed(LOOPBACK_URL);
-  const body = { email: 'test@example.com', code: '000000' };
+    await member.delete('/account');
 
-  const response = await callServer(`${url}/auth/email/session`, { body });
+    await expect.poll(() => databaseHolds(db, member.userId)).toBe(false);
+  });
 
-  expect(await response.json()).toMatchObject({ code: 'wrongCode' });
-});
+  test('the development code signs nobody in', async () => {
+    const body = { email: 'test@example.com', code: '000000' };
 
-test('a made-up receipt buys nothing', async () => {
-  const { token } = await signInOnAnotherServer();
-  const url = await runMain({ DATABASE_URL }).printed(LOOPBACK_URL);
-  const body = { store: 'apple', token: 'trial' };
+    const response = await callServer(`${url}/auth/email/session`, { body });
 
-  const response = await callServer(`${url}/billing/purchases`, { token, body });
+    expect(await response.json()).toMatchObject({ code: 'wrongCode' });
+  });
 
-  expect(await response.json()).toMatchObject({ code: 'purchaseRefused' });
+  test('a made-up receipt buys nothing', async () => {
+    const { token } = await signInOnAnotherServer();
+    const body = { store: 'apple', token: 'trial' };
+
+    const response = await callServer(`${url}/billing/purchases`, { token, body });
+
+    expect(await response.json()).toMatchObject({ code: 'purchaseRefused' });
+  });
 });
 
 test('from its start to a clean stop, it prints only our own log lines', async () => {

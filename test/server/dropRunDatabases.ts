@@ -4,4 +4,5 @@ import { dropDatabase, listDatabases } from './testDatabases.ts';
 const template = process.argv[2];
 if (!template?.startsWith('self_care_test_')) throw new Error('Name a test run’s template.');
 
-for (const name of await listDatabases(template)) await dropDatabase(name);
+// Each drop first has PostgreSQL flush every other database to disk, so they all go at once.
+await Promise.all((await listDatabases(template)).map(dropDatabase));

@@ -13,9 +13,12 @@ type NodeProcess = {
 
 export const LOOPBACK_URL = /http:\/\/127\.0\.0\.1:\d+/;
 
-/** Runs Node for one test, with only the environment that is given. */
-export function runNode(args: string[], env: NodeJS.ProcessEnv): NodeProcess {
-  const child = spawn(process.execPath, args, { env });
+/** Without it, each process spends much of its life compiling the same files as the last. */
+const NODE_COMPILE_CACHE = 'node_modules/.cache/node';
+
+/** Starts Node with only the environment that is given. The caller stops it. */
+export function startNode(args: string[], env: NodeJS.ProcessEnv): NodeProcess {
+  const child = spawn(process.execPath, args, { env: { NODE_COMPILE_CACHE, ...env } });
   const output = { stdout: '', stderr: '' };
   child.stdout.setEncoding('utf8').on('data', (text) => (output.stdout += text));
   child.stderr.setEncoding('utf8').on('data', (text) => (output.stderr += text));
@@ -35,8 +38,14 @@ export function runNode(args: string[], env: NodeJS.ProcessEnv): NodeProcess {
     return ended;
   }
 
-  onTestFinished(async () => {
-    await stop('SIGKILL');
-  });
   return { ended, printed, stop };
+}
+
+/** Runs Node for one test. */
+export function runNode(args: string[], env: NodeJS.ProcessEnv): NodeProcess {
+  const node = startNode(args, env);
+  onTestFinished(async () => {
+    await node.stop('SIGKILL');
+  });
+  return node;
 }

@@ -7,8 +7,8 @@ export type RunningServer = Addresses & { stop(): Promise<void> };
 const ENTRY = 'test/server/testServer.ts';
 
 /** Runs the real server in a child process, on a database and a port of its own. */
-export async function startServer(): Promise<RunningServer> {
-  const child = fork(ENTRY, { execArgv: [] });
+export async function startServer(libraryFolder = 'content/modules'): Promise<RunningServer> {
+  const child = fork(ENTRY, [libraryFolder], { execArgv: [] });
   const exited = new Promise((resolve) => child.once('exit', resolve));
 
   const addresses = await new Promise<Addresses>((resolve, reject) => {

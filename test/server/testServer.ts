@@ -4,7 +4,7 @@ import { mkdtempDisposable } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { logErrors } from '../../dev/logErrors.ts';
-import { LIBRARY_FOLDER, readLibrary } from '../../scripts/content/readLibrary.ts';
+import { readLibrary } from '../../scripts/content/readLibrary.ts';
 import { buildServer } from '../../server/src/buildServer.ts';
 import { publishLibrary } from '../../server/src/content/publishLibrary.ts';
 import { openDatabase } from '../../server/src/db/database.ts';
@@ -20,10 +20,12 @@ import {
 import { addTestRoutes } from './testRoutes.ts';
 import { createTestServices, type Mailbox, OUT_OF_REACH } from './testServices.ts';
 
+const [libraryFolder] = process.argv.slice(2);
+
 async function serve(databaseUrl: string, stopped: Promise<unknown>): Promise<void> {
   await using db = openDatabase(databaseUrl, logErrors);
   // A bad file fails the library's own test. It need not fail every test of the app as well.
-  await publishLibrary(db, readLibrary(LIBRARY_FOLDER).modules);
+  await publishLibrary(db, readLibrary(libraryFolder).modules);
 
   await using media = await mkdtempDisposable(join(tmpdir(), 'self-care-'));
   const mediaDir = media.path;
