@@ -24,11 +24,20 @@ function RecordingPill({ seconds }: Pick<StoredRecording, 'seconds'>) {
   );
 }
 
+/** A lesson's questions would fill the row, so they show only where a search may have found them. */
+function wordsOf({ text, lesson }: EntryContent, terms?: string[]): string {
+  if (terms || !lesson || lesson.isEditedInVault) return plainTextOf(text);
+  return lesson.answers
+    .map((answer) => answer.text.trim())
+    .filter(Boolean)
+    .join(' · ');
+}
+
 export function EntrySummary({ content, terms }: { content: EntryContent; terms?: string[] }) {
-  const { title, text, photos, recordings } = content;
+  const { title, photos, recordings } = content;
   const { before, found, after } = useMemo(
-    () => excerptOf(plainTextOf(text), terms),
-    [text, terms],
+    () => excerptOf(wordsOf(content, terms), terms),
+    [content, terms],
   );
 
   return (
