@@ -43,14 +43,18 @@ export async function readSituation(db: Reader, concerns: Concern[]): Promise<Si
 }
 
 /** The plan that should replace the stored one, or null where there is nothing to change. */
-export async function draftPlan(db: Reader, now: Date): Promise<JourneyPlan | null> {
+export async function draftPlan(
+  db: Reader,
+  now: Date,
+  { mustRedraw = false } = {},
+): Promise<JourneyPlan | null> {
   const { concerns } = await readSettings(db);
   // Until the first pull ends, another phone's plan or finished lessons may be on their way.
   if (!concerns || !(await hasCaughtUp.read(db)) || !(await hasCatalogue(db))) return null;
 
   const stored = (await findRecord(db, 'journey_plans', PLAN_ID))?.body;
   const situation = await readSituation(db, concerns);
-  if (stored && stillServes(stored, situation)) return null;
+  if (stored && !mustRedraw && stillServes(stored, situation)) return null;
 
   const oldPath = stored ? [...stored.earlierSteps, ...stored.steps] : [];
   const path = planJourney(oldPath, situation);
@@ -71,6 +75,14 @@ export async function draftPlan(db: Reader, now: Date): Promise<JourneyPlan | nu
 /** Makes the first plan, grows a finished one, and mends one that no longer fits. */
 export async function revisePlan(tx: Transaction, now: Date): Promise<void> {
   const plan = await draftPlan(tx, now);
+  if (plan) await saveRecord(tx, 'journey_plans', PLAN_ID, plan);
+}
+
+/** Earlier steps count as finished without a check, so forgetting one needs a new plan. */
+export async function reopenStepsOf(tx: Transaction, moduleId: string, now: Date): Promise<void> {
+  const stored = await findRecord(tx, 'journey_plans', PLAN_ID);
+  const mustRedraw = stored?.body.earlierSteps.some((step) => step.moduleId === moduleId);
+  const plan = await draftPlan(tx, now, { mustRedraw });
   if (plan) await saveRecord(tx, 'journey_plans', PLAN_ID, plan);
 }
 

@@ -51,3 +51,17 @@ test('offline, a removed lesson says so, and opens when the connection returns',
 
   expect(await screen.findByText('The words of Loss 1.')).toBeOnTheScreen();
 });
+
+test('a module that was started looks unread once its progress is cleared', async () => {
+  await openLibrary();
+  await press('Grief');
+  await press(/Loss/);
+  await press('Start lesson 1');
+  await screen.findByText('The words of Loss 1.');
+  await press('Back');
+
+  await press('Clear my progress');
+  await press('Clear it');
+
+  expect(await screen.findByRole('button', { name: 'Start lesson 1' })).toBeOnTheScreen();
+});

@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { Button } from '../../../ui/Button';
 import { List } from '../../../ui/List';
 import { Screen } from '../../../ui/Screen';
-import { Stack } from '../../../ui/Stack';
+import { Row, Stack } from '../../../ui/Stack';
 import { UnreadState } from '../../../ui/States';
 import { Title } from '../../../ui/Title';
 import { useLocalQuery } from '../../../useLocalQuery';
@@ -20,8 +20,28 @@ export function ModuleScreen({ route }: StaticScreenProps<{ moduleId: string }>)
   const outline = useLocalQuery(['module', moduleId], (db) => findModuleOutline(db, moduleId));
   const module = outline.data;
 
-  if (!module) {
-    return <Screen>{module === null ? <Withdrawn /> : <UnreadState query={outline} />}</Screen>;
+  const forgetButton = (
+    <Button
+      label="Clear my progress"
+      variant="link"
+      tone="textMuted"
+      onPress={() => navigation.navigate('ForgetModule', { moduleId })}
+    />
+  );
+
+  if (module === undefined) {
+    return (
+      <Screen>
+        <UnreadState query={outline} />
+      </Screen>
+    );
+  }
+  if (module === null) {
+    return (
+      <Screen footer={forgetButton}>
+        <Withdrawn />
+      </Screen>
+    );
   }
 
   const { lessons, framework } = module;
@@ -57,6 +77,7 @@ export function ModuleScreen({ route }: StaticScreenProps<{ moduleId: string }>)
           ))}
         </List>
         <DownloadRow module={module} />
+        {lessons.some(({ isStarted }) => isStarted) && <Row>{forgetButton}</Row>}
         <AuthorshipNote />
       </Stack>
     </Screen>
