@@ -13,9 +13,10 @@ import { openNextLesson, publishLesson, renderLesson } from '../../../../test/su
 import { launch, relaunch, renderApp } from '../../../../test/support/renderApp';
 import { setEntitlement } from '../../../../test/support/sharedServer';
 import { bodiesOn } from '../../../../test/support/twoPhones';
-import { countDecryptions, rewrite, setUpVault, textsOn } from '../../../../test/support/vault';
+import { countDecryptions, setUpVault, textsOn } from '../../../../test/support/vault';
 import { listRecords } from '../../db/readRecords';
 import { cachedAccount, refreshAccount } from '../subscription/accountStorage';
+import { createLessonWriter } from '../vault/entries/lessonWriter';
 import { listLessonEntries } from '../vault/entries/readEntries';
 
 const practice = (url) => ({
@@ -121,8 +122,13 @@ test('carrying on changes the same entry, and starting afresh makes another', as
 test('an answer that changes underneath an open lesson is not saved over', async () => {
   const phone = await launch(await answerAndClose('A row'));
   await openNextLesson();
-  const [{ id }] = await listLessonEntries(phone.vault, 'lamp');
-  await rewrite(phone, id, 'From another phone');
+  const [entry] = await listLessonEntries(phone.vault, 'lamp');
+  const answers = [{ label: 'What happened?', text: 'From another phone' }];
+  await createLessonWriter(
+    phone.vault,
+    'lamp',
+    entry,
+  )({ title: 'Try it', type: 'journal', answers });
   const decryptions = countDecryptions(phone);
   await leaveAppFor(phone, { seconds: 5 });
   await waitFor(() => expect(decryptions()).toBeGreaterThan(0));
@@ -130,7 +136,10 @@ test('an answer that changes underneath an open lesson is not saved over', async
   await type('What happened?', 'A row at work');
 
   await screen.findByText('Saved in your Vault');
-  expect(await textsOn(phone)).toEqual(['From another phone', 'What happened?\nA row at work']);
+  expect(await textsOn(phone)).toEqual([
+    'What happened?\nA row at work',
+    'What happened?\nFrom another phone',
+  ]);
 });
 
 test('a module that a lesson names opens from it in one tap', async () => {
