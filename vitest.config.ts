@@ -19,7 +19,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'app',
-          include: ['app/**/*.test.ts'],
+          include: ['app/**/*.test.ts', 'test/released/*.test.ts'],
           globalSetup: 'test/support/globalSetup.ts',
         },
       },
