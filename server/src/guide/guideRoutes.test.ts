@@ -1,5 +1,5 @@
 import { GUIDE_SILENCE_MS, guideEvent } from '@self-care/domain/api/guide';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { aGuideRequest, memberSays } from '../../../test/model/conversation.ts';
 import { scriptedModel, silence } from '../../../test/model/scriptedModel.ts';
 import { buildTestServer } from '../../../test/server/buildTestServer.ts';
@@ -21,7 +21,7 @@ function say(member, text = 'Work was a lot today.') {
 }
 
 function eventsIn({ body }) {
-  expect(body).toMatch(/^(data: .+\n\n)+$/);
+  expect(body).toMatch(/^((data: .+|:)\n\n)+$/);
   return body.match(/(?<=^data: ).+/gm).map((json) => guideEvent.parse(JSON.parse(json)));
 }
 
@@ -84,6 +84,21 @@ describe('a reply', () => {
     // Any later, and the model's silence would have ended the call anyway.
     const timeout = GUIDE_SILENCE_MS / 2;
     await expect.poll(() => modelCall.signal.aborted, { timeout }).toBe(true);
+  });
+
+  test('keeps the line alive while a slow model has given nothing to send', async () => {
+    const { guideModel, server, member } = await openGuide({ assessment: silence });
+    const url = `${await server.listen()}/guide/replies`;
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const answering = callServer(url, { token: member.token, body: aGuideRequest() });
+    await expect.poll(() => guideModel.replyCalls, { timeout: 10_000 }).toHaveLength(1);
+
+    vi.advanceTimersByTime(GUIDE_SILENCE_MS / 2);
+
+    const reader = (await answering).body.pipeThrough(new TextDecoderStream()).getReader();
+    expect((await reader.read()).value).toMatch(/^:\n\n/);
+    await reader.cancel();
   });
 
   test('ends as unavailable when the model fails', async () => {

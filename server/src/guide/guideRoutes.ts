@@ -1,5 +1,10 @@
 import { finished, Readable } from 'node:stream';
-import { type GuideRequest, guideRequest, replyReport } from '@self-care/domain/api/guide';
+import {
+  GUIDE_SILENCE_MS,
+  type GuideRequest,
+  guideRequest,
+  replyReport,
+} from '@self-care/domain/api/guide';
 import type { FastifyReply } from 'fastify';
 import type { SignedInApp } from '../auth/requireSession.ts';
 import { perMinute } from '../http/rateLimits.ts';
@@ -31,6 +36,12 @@ function hangUpSignal(reply: FastifyReply): AbortSignal {
   return hangUp.signal;
 }
 
+/** A slow model can spend long on one sentence. These comments tell the phone that the line is up. */
+function keepLineAlive(reply: FastifyReply, stream: Readable): void {
+  const pulse = setInterval(() => reply.raw.write(':\n\n'), GUIDE_SILENCE_MS / 4);
+  finished(stream, () => clearInterval(pulse));
+}
+
 export function addGuideRoutes(app: SignedInApp, services: GuideServices): void {
   const { db, guideModel, now, log, rateLimits } = services;
 
@@ -50,6 +61,7 @@ export function addGuideRoutes(app: SignedInApp, services: GuideServices): void 
   app.post('/guide/replies', replyOptions, async ({ member, body }, reply) => {
     await admitMessage(services, member);
     const stream = Readable.from(answer(body, hangUpSignal(reply)));
+    keepLineAlive(reply, stream);
     return reply.headers(STREAM_HEADERS).send(stream);
   });
 
