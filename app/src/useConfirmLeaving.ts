@@ -1,11 +1,13 @@
-import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useServices } from './services';
+import { useLeave } from './ui/useLeave';
 
 /** Asks before a form with unsaved changes closes. Returns a way out that does not ask. */
 export function useConfirmLeaving(hasChanges: boolean): () => void {
   const { dialogs } = useServices();
   const navigation = useNavigation();
+  const leave = useLeave();
   const isFinished = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
@@ -22,7 +24,6 @@ export function useConfirmLeaving(hasChanges: boolean): () => void {
 
   return () => {
     isFinished.current = true;
-    // With no target this would close whatever is on top, such as help opened during a slow save.
-    navigation.dispatch({ ...CommonActions.goBack(), target: navigation.getState()?.key });
+    leave();
   };
 }

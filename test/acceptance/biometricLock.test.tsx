@@ -9,8 +9,6 @@ import { bodiesOn } from '../support/twoPhones';
 const LOCKED = 'Self Care is locked';
 const CONTENT = 'Biometric lock';
 
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
-
 function pressSystemBack() {
   return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
@@ -141,8 +139,8 @@ test('a half-finished form under another screen outlasts the lock', async () => 
   expect(placements[0].ring).toBe(2);
 });
 
-describeOnAndroid('the back button', () => {
-  test('pressed twice after cancelling the prompt, leaves the app locked', async () => {
+if (Platform.OS === 'android') {
+  test('Back, pressed twice after cancelling the prompt, leaves the app locked', async () => {
     const phone = await turnLockOn();
     await leaveAppFor(phone, { seconds: 90 });
 
@@ -153,7 +151,7 @@ describeOnAndroid('the back button', () => {
     expect(screen.getByText(LOCKED)).toBeOnTheScreen();
   });
 
-  test('does not work the screen under the lock', async () => {
+  test('Back does not work the screen under the lock', async () => {
     const phone = await turnLockOn();
     await press('Need help now');
     await press('Not sure');
@@ -167,7 +165,7 @@ describeOnAndroid('the back button', () => {
     expect(await screen.findByText(/thoughts of hurting yourself/)).toBeOnTheScreen();
   });
 
-  test('goes from help back to the lock', async () => {
+  test('Back goes from help to the lock', async () => {
     await leaveAppFor(await turnLockOn(), { seconds: 90 });
     await press('Need help now');
 
@@ -175,4 +173,4 @@ describeOnAndroid('the back button', () => {
 
     expect(screen.getByText(LOCKED)).toBeOnTheScreen();
   });
-});
+}

@@ -6,7 +6,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { useColors } from './theme';
+import { useColors, useIsLargeText } from './theme';
 import { GUTTER } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -40,9 +40,11 @@ export function ListRow({
   fullName,
 }: Props) {
   const look = [styles.row, { borderColor: useColors().hairline }];
+  // Large words need the icon's room, or they break in the middle.
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <Icon icon={icon} color={tone} />}
+      {icon && !isLargeText && <Icon icon={icon} color={tone} />}
       <Stack gap={0} fills>
         <Text>{title}</Text>
         {detail !== undefined && (

@@ -109,7 +109,7 @@ export const listPadding = { paddingHorizontal: GUTTER, paddingTop: 12, paddingB
 
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden' },
-  fill: { flex: 1 },
+  fill: { flex: 1, overflow: 'hidden' },
   rings: { position: 'absolute', top: -190, left: -190 },
   header: { minHeight: 64, paddingHorizontal: GUTTER, paddingVertical: 8 },
   leading: { flex: 1, minWidth: 36 },

@@ -37,10 +37,9 @@ export function WeekdayPicker({ chosen, onChoose }: Props) {
 
 const styles = StyleSheet.create({
   day: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 44,
+    minWidth: '23.5%',
     paddingHorizontal: 4,
     borderRadius: radius.field,
   },

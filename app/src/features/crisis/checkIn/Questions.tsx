@@ -24,57 +24,66 @@ const THOUGHTS_ANSWERS = [
 
 function Question({ text, children }: { text: string; children: ReactNode }) {
   return (
-    <>
-      <List>
-        <EmergencyRow />
-        <FirstLineRows />
-      </List>
-      <Stack gap={12}>
-        <Text variant="title" aria-live="polite">
-          {text}
-        </Text>
-        {children}
-        <Text variant="caption" color="textMuted">
-          Your answers only choose what you see next. Nobody is alerted.
-        </Text>
-      </Stack>
-    </>
+    <Stack gap={12}>
+      <Text variant="title" aria-live="polite">
+        {text}
+      </Text>
+      {children}
+      <Text variant="caption" color="textMuted">
+        Your answers only choose what you see next. Nobody is alerted.
+      </Text>
+    </Stack>
   );
 }
 
 export function SafeQuestion({ earlierTier, send }: { earlierTier?: Tier; send: Send }) {
   return (
-    <Question text="Are you safe right now?">
-      {SAFE_ANSWERS.map(([answer, label]) => (
-        <Button
-          key={answer}
-          label={label}
-          variant="outlined"
-          onPress={() => send({ type: 'safe', answer })}
-        />
-      ))}
-      {earlierTier !== undefined && (
-        <Button
-          label="Nothing has changed"
-          variant="link"
-          onPress={() => send({ type: 'nothingChanged', earlierTier })}
-        />
-      )}
-    </Question>
+    <>
+      <List>
+        <EmergencyRow />
+        <FirstLineRows />
+      </List>
+      <Question text="Are you safe right now?">
+        {SAFE_ANSWERS.map(([answer, label]) => (
+          <Button
+            key={answer}
+            label={label}
+            variant="outlined"
+            onPress={() => send({ type: 'safe', answer })}
+          />
+        ))}
+        {earlierTier !== undefined && (
+          <Button
+            label="Nothing has changed"
+            variant="link"
+            onPress={() => send({ type: 'nothingChanged', earlierTier })}
+          />
+        )}
+      </Question>
+    </>
   );
 }
 
+/** The crisis line comes below, or a small phone would show “No” as the only answer. */
 export function ThoughtsQuestion({ send }: { send: Send }) {
   return (
-    <Question text="Are you having thoughts of hurting yourself or ending your life?">
-      {THOUGHTS_ANSWERS.map(([answer, label]) => (
-        <Button
-          key={answer}
-          label={label}
-          variant="outlined"
-          onPress={() => send({ type: 'thoughts', answer })}
-        />
-      ))}
-    </Question>
+    <>
+      <List>
+        <EmergencyRow />
+      </List>
+      <Question text="Are you having thoughts of hurting yourself or ending your life?">
+        {THOUGHTS_ANSWERS.map(([answer, label]) => (
+          <Button
+            key={answer}
+            label={label}
+            variant="outlined"
+            onPress={() => send({ type: 'thoughts', answer })}
+          />
+        ))}
+      </Question>
+      <List>
+        <FirstLineRows />
+      </List>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { formatDay } from '../../../dates';
 import { useMember } from '../../../member';
@@ -6,6 +6,7 @@ import { useServices } from '../../../services';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
+import { useLeave } from '../../../ui/useLeave';
 import { MessageList } from '../chat/MessageList';
 import { deleteConversation, type StoredConversation } from '../conversationStorage';
 
@@ -15,7 +16,7 @@ export function ConversationScreen({
   const { conversation } = route.params;
   const { dialogs } = useServices();
   const { db } = useMember();
-  const navigation = useNavigation();
+  const leave = useLeave();
 
   const remove = useMutation({
     async mutationFn() {
@@ -28,7 +29,7 @@ export function ConversationScreen({
       });
       if (!isSure) return;
       await deleteConversation(db, conversation.id);
-      navigation.goBack();
+      leave();
     },
   });
 
