@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { fakeBiometrics } from '../fakes/fakePrompts';
-import { leaveAppFor, openTab, press, setOnline, setSwitch } from '../support/actions';
+import { leaveAppFor, press, setOnline, setSwitch } from '../support/actions';
 import { relaunch } from '../support/renderApp';
 import { openSettings } from '../support/settings';
 import { bodiesOn } from '../support/twoPhones';

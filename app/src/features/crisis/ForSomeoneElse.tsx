@@ -5,6 +5,8 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { List } from '../../ui/List';
 import { Points } from '../../ui/Points';
 import { Section } from '../../ui/Section';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 import { Title } from '../../ui/Title';
 import { AbuseLines, EmergencyRow, FirstLineRows, OtherLineRows } from './lines/Numbers';
 
@@ -34,13 +36,16 @@ const POINTS = [
 export function ForSomeoneElse() {
   return (
     <>
-      <Title
-        text="Helping someone else"
-        hint="If they are hurt, have taken something or are in danger now, call first, even if they ask you not to."
-      />
-      <List>
-        <EmergencyRow />
-      </List>
+      <Title text="Helping someone else" />
+      <Stack gap={12}>
+        <List>
+          <EmergencyRow />
+        </List>
+        <Text>
+          If they are hurt, have taken something or are in danger now, call first, even if they ask
+          you not to.
+        </Text>
+      </Stack>
       <Section title="If you aren’t sure" hint="You can call a crisis line about another person.">
         <List>
           <FirstLineRows />
