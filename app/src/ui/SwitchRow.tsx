@@ -16,7 +16,9 @@ export function SwitchRow({ isOn, onChange, disabled, ...row }: Props) {
   const colors = useColors();
   const toggle = (
     <Switch
-      aria-label={row.title}
+      accessible
+      // Unlike View, Switch does not turn `aria-label` into the native prop.
+      accessibilityLabel={row.title}
       value={isOn}
       disabled={disabled}
       onValueChange={onChange}
