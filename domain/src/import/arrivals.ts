@@ -5,7 +5,7 @@ import { plainTextOf } from '../vault/richText.ts';
 import type { Imported, ImportedEntry } from './imported.ts';
 import { collectInTurns } from './inTurns.ts';
 import { moodRecordsOf } from './moodRecords.ts';
-import { idFromSource, idInAccount, linkedSourceIdOf } from './sourceIds.ts';
+import { idFromSource, idInAccount } from './sourceIds.ts';
 
 export type ArrivingEntry = Pick<ImportedEntry, 'id' | 'instant' | 'media'> & {
   /** It names no files yet. Those are still in `media`. */
@@ -34,7 +34,7 @@ function arrivingEntryOf(entry: ImportedEntry, idSecret: string): ArrivingEntry 
 function arrivingMoodOf(id: string, mood: MoodEntry, idSecret: string): PlainRecord {
   const body = { ...mood };
   if (mood.sourceId && mood.vaultEntryId) {
-    body.vaultEntryId = idFromSource(idSecret, linkedSourceIdOf(mood.sourceId));
+    body.vaultEntryId = idFromSource(idSecret, mood.vaultEntryId);
   }
   return { collection: 'mood_entries', id: idInAccount(idSecret, id, mood), body };
 }

@@ -22,6 +22,7 @@ export function previewOf(imported: Imported): object {
 function previewRecords(records: PlainRecord[]): object {
   const moods = records
     .filter((record) => record.collection === 'mood_entries')
+    .sort((a, b) => Date.parse(b.body.loggedAt) - Date.parse(a.body.loggedAt))
     .map(({ body: { localDate: date, localTime: time, mood, tags, note } }) => {
       return { date, time, mood, moodName: String(mood), tags, note };
     });

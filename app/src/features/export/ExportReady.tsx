@@ -12,6 +12,7 @@ import { Rings } from '../../ui/Rings';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import type { ReadyPart } from './exportAll';
 import { describeSize, wordsFor } from './readyWords';
 
@@ -42,6 +43,8 @@ export function ExportReady({ part, onNextPart, onStartAgain }: Props) {
   const { files, sharing } = useServices();
   const navigation = useNavigation();
   const [wasOffered, setWasOffered] = useState(false);
+  const words = wordsFor(part, wasOffered);
+  useAnnouncement(words.title);
 
   const share = useMutation({
     async mutationFn() {
@@ -65,7 +68,7 @@ export function ExportReady({ part, onNextPart, onStartAgain }: Props) {
   );
 
   return (
-    <Screen hasRings {...wordsFor(part, wasOffered)} footer={footer}>
+    <Screen hasRings {...words} footer={footer}>
       <FileCard part={part} />
       <ProblemList
         title="Not in this file"

@@ -6,9 +6,11 @@ import Mail from 'lucide-react-native/icons/mail';
 import Package from 'lucide-react-native/icons/package';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Points } from '../../ui/Points';
 import { Screen } from '../../ui/Screen';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useIsOnline } from '../../useIsOnline';
 import { useKeyStatus } from '../vault/useVault';
 
@@ -26,7 +28,7 @@ const POINTS = [
   {
     icon: Package,
     title: 'It opens without this app',
-    text: 'Moods come as a spreadsheet, and entries as text. Import can bring it all back.',
+    text: 'Moods come as a spreadsheet, and entries as text. You can import it here again too.',
   },
 ];
 
@@ -46,6 +48,7 @@ function LockedEntriesNotice() {
 
 export function ExportStart({ failure, onStart }: { failure?: string; onStart(): void }) {
   const isOnline = useIsOnline();
+  useAnnouncement(failure);
   return (
     <Screen
       hasRings
@@ -54,7 +57,9 @@ export function ExportStart({ failure, onStart }: { failure?: string; onStart():
       footer={<Button label="Make my export" onPress={onStart} />}
     >
       {failure !== undefined && <Notice icon={CircleAlert} message={failure} />}
-      <Points points={POINTS} />
+      <Card gap={20}>
+        <Points points={POINTS} />
+      </Card>
       <LockedEntriesNotice />
       {!isOnline && (
         <Notice

@@ -145,6 +145,18 @@ test('an entry that will not decrypt is named, and its ciphertext is left alone'
   expect(await sealedBodyOf(phone, id)).toEqual(damaged);
 });
 
+test('a file that the disk will not give up is named, and stops nothing else', async () => {
+  const phone = await onboardedPhone();
+  await addEntry(phone, { ...MARCH, recordings: ['a sigh'] });
+  const { read } = phone.files;
+  phone.files.read = (path) =>
+    path.startsWith('media/') ? Promise.reject(new Error('EIO')) : read(path);
+
+  const { leftOut } = await exportOf(phone);
+
+  expect(leftOut).toMatchObject([{ place: 'Recording 1 from 5 March 2026, 21:30' }]);
+});
+
 test('a phone without the phrase names each locked entry', async () => {
   const first = await livedInPhone();
   await first.sync();

@@ -13,7 +13,7 @@ const LONGEST_SYNC_MS = 20_000;
 
 const NOT_SYNCED = {
   place: 'Anything new on another phone',
-  reason: 'This phone couldn’t sync just now. Everything that it holds was exported.',
+  reason: 'This phone couldn’t sync just now. If it is your only one, that makes no difference.',
 };
 const CACHE_EMPTIED = 'This phone ran short of space and cleared the file. Free some up first.';
 

@@ -14,7 +14,7 @@ export function wordsFor(part: Part, wasOffered: boolean): { title: string; hint
 
   const next =
     part.leftOut.length > 0
-      ? 'Not everything could go in. See below, then choose where to keep it.'
+      ? 'It may not hold everything. See below, then choose where to keep it.'
       : 'Choose somewhere private to keep it.';
   if (part.number === 1 && part.isLast) return { title: 'Your export is ready', hint: next };
 

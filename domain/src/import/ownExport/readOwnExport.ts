@@ -48,7 +48,7 @@ function gapsOf({ part, isLastPart, leftOutCount }: Manifest): Problem[] {
     gaps.push({ place: `This is part ${part}`, reason });
   }
   if (leftOutCount > 0) {
-    const reason = `Not everything could go in when it was made. “${LEFT_OUT_NAME}” in the zip says what.`;
+    const reason = `It may not hold everything. “${LEFT_OUT_NAME}” in the zip says why.`;
     gaps.push({ place: 'The export itself', reason });
   }
   return gaps;

@@ -1,4 +1,5 @@
 import { isRefusal, RefusedError, UnreachableError } from '../../../api/apiErrors';
+import { isOutOfSpace } from '../../../memberError';
 import { placeOf } from '../../vault/media/heldFiles';
 import { readMedia } from '../../vault/media/readMedia';
 import type { Vault } from '../../vault/vault';
@@ -24,7 +25,9 @@ export function createMediaSource(
     try {
       return await readMedia(vault, path);
     } catch (error) {
-      if (!(error instanceof UnreachableError || error instanceof RefusedError)) throw error;
+      if (isOutOfSpace(error)) throw error;
+      if (!(error instanceof UnreachableError || error instanceof RefusedError))
+        return 'readFailed';
       if (!isRefusal(error, 'tooManyRequests')) return 'unreachable';
     }
     // A new phone on a quick connection asks for more files in a minute than the server allows.

@@ -7,7 +7,7 @@ import { counted } from './counted';
 const OFFERS = [
   {
     offer: 'bringBack',
-    explain: (count: number) => `This file has ${counted(count, 'thing')} that you deleted here.`,
+    explain: (count: number) => `This file has ${counted(count, 'record')} that you deleted here.`,
     label: 'Bring back what I deleted',
   },
   {

@@ -31,8 +31,9 @@ type Props = { question: Question; onAnswer(answered: Question): void };
 
 export function QuestionCard({ question, onAnswer }: Props) {
   if (question.kind === 'moodLevel') {
+    const uses = question.count === 1 ? 'once' : counted(question.count, 'time');
     return (
-      <Frame title={`“${question.moodName}”`} note={counted(question.count, 'time')}>
+      <Frame title={`“${question.moodName}”`} note={`Used ${uses}`}>
         <MoodPicker
           chosen={question.answer ?? undefined}
           onChoose={(answer) => onAnswer({ ...question, answer })}

@@ -6,7 +6,10 @@ import { countInWords } from '../../../ui/inWords';
 import { listPadding } from '../../../ui/Page';
 import { Screen } from '../../../ui/Screen';
 import { Title } from '../../../ui/Title';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { QuestionCard } from './QuestionCard';
+
+const TITLE = 'Match your moods';
 
 type Props = { imported: Imported; onAnswer(answers: Answers): void; onBack(): void };
 
@@ -29,6 +32,7 @@ function answersOf(questions: Question[]): Answers {
 export function Questions({ imported, onAnswer, onBack }: Props) {
   const [questions, setQuestions] = useState(() => openOnesFirst(imported.questions));
   const openCount = questions.filter(isOpen).length;
+  useAnnouncement(TITLE);
 
   function replace(index: number, answered: Question): void {
     setQuestions((all) => all.map((question, at) => (at === index ? answered : question)));
@@ -50,7 +54,7 @@ export function Questions({ imported, onAnswer, onBack }: Props) {
         )}
         ListHeaderComponent={
           <Title
-            text="Match your moods"
+            text={TITLE}
             hint="The file has a name for each mood, but not how it felt. Choose the nearest face."
           />
         }

@@ -7,6 +7,7 @@ import { List, ListRow } from '../../../ui/List';
 import { Notice } from '../../../ui/Notice';
 import { ProblemList } from '../../../ui/ProblemList';
 import { Screen } from '../../../ui/Screen';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import type { Outcome } from '../save/saveImport';
 import type { Tally } from '../tally';
 import { TallyCard } from './TallyCard';
@@ -44,6 +45,8 @@ function WhereToLook({ saved }: { saved: Tally }) {
 export function Report({ outcome, onStartAgain }: { outcome: Outcome; onStartAgain(): void }) {
   const { saved, problems, whyStopped } = outcome;
   const navigation = useNavigation();
+  const words = whyStopped ? STOPPED : FINISHED;
+  useAnnouncement(words.title);
 
   const footer = (
     <>
@@ -56,7 +59,7 @@ export function Report({ outcome, onStartAgain }: { outcome: Outcome; onStartAga
     </>
   );
   return (
-    <Screen hasRings {...(whyStopped ? STOPPED : FINISHED)} footer={footer}>
+    <Screen hasRings {...words} footer={footer}>
       {whyStopped !== null && <Notice icon={CircleAlert} message={whyStopped} />}
       <TallyCard tally={saved} />
       <ProblemList title="Left out or changed" problems={problems} />

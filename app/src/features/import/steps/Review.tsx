@@ -1,16 +1,14 @@
 import type { Imported } from '@self-care/domain/import/imported';
-import Check from 'lucide-react-native/icons/check';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { Button } from '../../../ui/Button';
-import { Points } from '../../../ui/Points';
 import { ProblemList } from '../../../ui/ProblemList';
 import { Screen } from '../../../ui/Screen';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { PhraseNotice } from '../../vault/phrase/PhraseNotice';
 import { useKeyStatus } from '../../vault/useVault';
 import { type Additions, additionsOf, type Offer, type Plan } from '../plan/plan';
 import { isEmpty, tallyOf } from '../tally';
-import { counted } from './counted';
+import { Assurances } from './Assurances';
 import { Offers } from './Offers';
 import { TallyCard } from './TallyCard';
 
@@ -23,19 +21,6 @@ const FORMAT_NAMES: Record<Format, string> = {
   dayone: 'your Day One journal',
   'self-care': 'your Self Care export',
 };
-
-function Assurances({ plan: { heldCount }, format }: Pick<Props, 'plan' | 'format'>) {
-  const points = [];
-  if (heldCount > 0) {
-    const title = `${counted(heldCount, 'thing is', 'things are')} here already`;
-    points.push({ icon: Check, title, text: 'Nothing is added twice or written over.' });
-  }
-  if (format === 'self-care') {
-    const text = 'A file never gives a consent, or changes a setting that you chose here.';
-    points.push({ icon: ShieldCheck, title: 'Your choices stand', text });
-  }
-  return <Points points={points} />;
-}
 
 function VaultNotice() {
   return useKeyStatus().data?.needs === 'setup' && <PhraseNotice needs="setup" />;
@@ -57,12 +42,13 @@ export function Review({ plan, format, onSave, onBack }: Props) {
         hint: `This is what ${FORMAT_NAMES[format]} will add.`,
         footer: <Button label="Import" onPress={() => onSave(additions)} />,
       };
+  useAnnouncement(frame.title);
 
   return (
     <Screen {...frame} onBack={onBack}>
       <TallyCard tally={tally} />
       <Offers plan={plan} accepted={accepted} onChange={setAccepted} />
-      <Assurances plan={plan} format={format} />
+      <Assurances format={format} heldCount={plan.heldCount} hasEntries={tally.entries > 0} />
       {additions.entries.length > 0 && <VaultNotice />}
       <ProblemList title="Worth knowing" problems={plan.problems} />
     </Screen>

@@ -8,6 +8,7 @@ import { Card } from '../../../ui/Card';
 import { Notice } from '../../../ui/Notice';
 import { Points } from '../../../ui/Points';
 import { Screen } from '../../../ui/Screen';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { ReadOnlyNotice } from '../../subscription/ReadOnlyNotice';
 import { useCanWrite } from '../../subscription/useAccess';
 
@@ -27,6 +28,7 @@ const SOURCES = [
 
 export function Start({ failure, onChoose }: { failure?: string; onChoose(): void }) {
   const canWrite = useCanWrite();
+  useAnnouncement(failure);
   return (
     <Screen
       hasRings

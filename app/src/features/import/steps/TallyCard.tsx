@@ -3,9 +3,11 @@ import Images from 'lucide-react-native/icons/images';
 import Mic from 'lucide-react-native/icons/mic';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Route from 'lucide-react-native/icons/route';
+import { StyleSheet } from 'react-native';
 import { formatDay } from '../../../dates';
 import { Card } from '../../../ui/Card';
 import { Icon } from '../../../ui/Icon';
+import { Rings } from '../../../ui/Rings';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { isEmpty, type Tally } from '../tally';
@@ -28,6 +30,7 @@ export function TallyCard({ tally }: { tally: Tally }) {
   if (isEmpty(tally)) return null;
   return (
     <Card tone="tint" gap={16}>
+      <Rings size={220} style={styles.corner} />
       {tally.span && (
         <Text variant="label" color="primary">
           {describeSpan(tally.span)}
@@ -51,3 +54,5 @@ export function TallyCard({ tally }: { tally: Tally }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ corner: { position: 'absolute', right: -100, bottom: -110 } });

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState } from '../../../ui/States';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import type { Obstacle } from '../../vault/keys/writingKey';
 import { useVaultQuery } from '../../vault/useVault';
 import { findObstacle } from '../plan/planImport';
@@ -43,6 +44,7 @@ export function Waiting({ obstacle, onCleared, onBack }: Props) {
     findObstacle(vault, needsPhrase),
   );
   const isCleared = useIsFocused() && latest.isSuccess && latest.data !== obstacle;
+  useAnnouncement(EXPLANATIONS[obstacle].title);
 
   useEffect(() => {
     if (isCleared) onCleared();
