@@ -12,7 +12,7 @@ const FOR_TEXT = { level: 1, mem: 3 } as const;
 /** Media won't shrink. It is not simply stored, since Java's reader refuses that in a stream. */
 const FOR_MEDIA = { level: 0 } as const;
 
-export type OpenFile = { write(text: string): Promise<void>; close(): Promise<void> };
+type OpenFile = { write(text: string): Promise<void>; close(): Promise<void> };
 
 export type ZipWriter = {
   /** `bytes` leaves out the list of files until the zip has ended. */
