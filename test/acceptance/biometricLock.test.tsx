@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { readSettings } from '../../app/src/db/settings';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { fakeBiometrics } from '../fakes/fakePrompts';
 import { leaveAppFor, press, setOnline, setSwitch } from '../support/actions';
@@ -174,3 +175,14 @@ if (Platform.OS === 'android') {
     expect(screen.getByText(LOCKED)).toBeOnTheScreen();
   });
 }
+
+test('a region chosen while locked is kept as the member’s own', async () => {
+  const phone = await turnLockOn();
+  await leaveAppFor(phone, { seconds: 90 });
+  await press('Need help now');
+
+  await press(/Change region/);
+  await press('Ireland');
+
+  await waitFor(async () => expect((await readSettings(phone.db)).regionCode).toBe('IE'));
+});

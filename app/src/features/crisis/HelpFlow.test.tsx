@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { passTime, press, waitUntilGone } from '../../../../test/support/actions';
 import { createPhone } from '../../../../test/support/createPhone';
 import { openChat } from '../../../../test/support/guide';
@@ -143,4 +143,16 @@ test('the day after tier 2, Today asks once how things are', async () => {
   await press('Okay');
   await screen.findByText('Add tags or a note');
   expect(screen.queryByText('How are things today?')).not.toBeOnTheScreen();
+});
+
+test('a double tap on the first question cannot answer the second', async () => {
+  await openHelpSignedOut();
+  const yes = await screen.findByRole('button', { name: 'Yes' });
+  jest.useFakeTimers();
+
+  await fireEvent.press(yes);
+
+  const isAnswerable = screen.queryByRole('button', { name: 'No', disabled: true }) === null;
+  jest.useRealTimers();
+  expect(isAnswerable).toBe(false);
 });

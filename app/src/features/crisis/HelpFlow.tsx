@@ -30,6 +30,7 @@ type Props = {
   onNothingChanged?(): void;
   /** Left out where the guide could not answer. */
   onOpenGuide?(): void;
+  onRegionChosen?(regionCode: string): void;
   /** Rows that lead to other screens. */
   children?: ReactNode;
 };
@@ -63,10 +64,15 @@ export function HelpFlow(props: Props) {
   const isAsking = step === 'askingIfSafe' || step === 'askingAboutThoughts';
   const stepBack = checkIn.can({ type: 'back' }) ? () => send({ type: 'back' }) : undefined;
 
+  function finishChoosingRegion(regionCode: string): void {
+    props.onRegionChosen?.(regionCode);
+    leaveAside();
+  }
+
   if (aside) {
     return (
       <HelpPage key={aside} onBack={leaveAside} onClose={onClose}>
-        {aside === 'region' && <RegionList onChosen={leaveAside} />}
+        {aside === 'region' && <RegionList onChosen={finishChoosingRegion} />}
         {aside === 'someoneElse' && <ForSomeoneElse />}
         {aside === 'grounding' && <MomentPlayer moment={groundingForHelp} onFinish={leaveAside} />}
       </HelpPage>

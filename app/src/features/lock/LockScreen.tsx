@@ -11,14 +11,16 @@ import { EmptyState } from '../../ui/States';
 import { hideToast } from '../../ui/toast';
 import { useSystemBack } from '../../ui/useSystemBack';
 import { HelpFlow } from '../crisis/HelpFlow';
+import { useChooseRegion } from '../crisis/lines/useRegion';
 import { useSaveCheckIn } from '../crisis/useSaveCheckIn';
 
-/** The check-in is stored, but help is shown no member, and so no contacts or plan. */
+/** The check-in and region are stored, but help is shown no member, and so no contacts or plan. */
 function LockedHelp({ onClose }: { onClose(): void }) {
   const saveResult = useSaveCheckIn(null);
+  const saveRegion = useChooseRegion();
   return (
     <MemberContext value={null}>
-      <HelpFlow onResult={saveResult} onClose={onClose} />
+      <HelpFlow onResult={saveResult} onRegionChosen={saveRegion} onClose={onClose} />
     </MemberContext>
   );
 }

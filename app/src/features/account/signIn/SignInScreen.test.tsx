@@ -150,3 +150,16 @@ test('a keychain left by an uninstalled app does not sign anyone in', async () =
 
   expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
 });
+
+test('asking again too soon still leads to where the first code can be typed', async () => {
+  const phone = await reachSignIn();
+  const email = newEmail();
+  await askForCode(email);
+  await press('Back');
+  const refusal = JSON.stringify({ code: 'tooManyRequests', message: 'We’ve just sent a code.' });
+  phone.network.intercept('/auth/email/code', () => new Response(refusal, { status: 429 }));
+
+  await signIn(email);
+
+  expect(await screen.findByText('Where are you?')).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { createApi } from '../../../api/api';
+import { isRefusal } from '../../../api/apiErrors';
 import { requestCode } from '../../../api/authApi';
 import { explain, parseTyped } from '../../../memberError';
 import { useServices } from '../../../services';
@@ -10,6 +11,7 @@ import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { TextField } from '../../../ui/TextField';
+import { showToast } from '../../../ui/toast';
 import { useSessionStatus } from '../SessionProvider';
 import { AppleOption } from './AppleOption';
 import { EnterCodeScreen } from './EnterCodeScreen';
@@ -25,7 +27,11 @@ export function SignInScreen() {
     async mutationFn() {
       setError(null);
       const email = parseTyped(emailAddress, typed);
-      await requestCode(createApi(server), email);
+      await requestCode(createApi(server), email).catch((cause: unknown) => {
+        // A code that was sent a moment ago still needs somewhere to be typed.
+        if (!isRefusal(cause, 'tooManyRequests')) throw cause;
+        showToast(explain(cause));
+      });
       setSentTo(email);
     },
     onError: (cause) => setError(explain(cause)),

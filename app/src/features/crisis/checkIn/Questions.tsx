@@ -1,5 +1,5 @@
 import type { Tier } from '@self-care/domain/records/crisisCheck';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Button } from '../../../ui/Button';
 import { List } from '../../../ui/List';
 import { Stack } from '../../../ui/Stack';
@@ -8,6 +8,8 @@ import { EmergencyRow, FirstLineRows } from '../lines/Numbers';
 import type { CheckInEvent } from './checkInMachine';
 
 type Send = (event: CheckInEvent) => void;
+
+const DOUBLE_TAP_MS = 350;
 
 const SAFE_ANSWERS = [
   ['yes', 'Yes'],
@@ -66,6 +68,13 @@ export function SafeQuestion({ earlierTier, send }: { earlierTier?: Tier; send: 
 
 /** The crisis line comes below, or a small phone would show “No” as the only answer. */
 export function ThoughtsQuestion({ send }: { send: Send }) {
+  // A shaking hand's second tap on the last question must not answer this one.
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsReady(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <>
       <List>
@@ -77,6 +86,7 @@ export function ThoughtsQuestion({ send }: { send: Send }) {
             key={answer}
             label={label}
             variant="outlined"
+            disabled={!isReady}
             onPress={() => send({ type: 'thoughts', answer })}
           />
         ))}

@@ -6,7 +6,7 @@ import { useChooseRegion, useRegion } from './useRegion';
 
 const CHOICES = [...regions, { regionCode: ELSEWHERE, name: 'Somewhere else' }];
 
-export function RegionList({ onChosen }: { onChosen(): void }) {
+export function RegionList({ onChosen }: { onChosen(regionCode: string): void }) {
   const current = useRegion()?.regionCode ?? ELSEWHERE;
   const chooseRegion = useChooseRegion();
 
@@ -20,7 +20,7 @@ export function RegionList({ onChosen }: { onChosen(): void }) {
           trailing={regionCode === current ? <Icon icon={Check} color="primary" /> : null}
           onPress={() => {
             chooseRegion(regionCode);
-            onChosen();
+            onChosen(regionCode);
           }}
         />
       ))}
