@@ -142,16 +142,33 @@ test('when two offline phones both set up, both phrases together open everything
   expect(await textsOn(third)).toEqual(['from a', 'from b']);
 });
 
-test('what a phone wrote before the phrase was entered comes under that phrase', async () => {
+/** A phone that wrote an entry before there was a phrase, and the one that then made the phrase. */
+async function earlyAndOther() {
   const early = await syncedPhone();
   await addEntry(early, { text: 'a lesson’s answer' });
   const other = await setUpVault(await syncedPhone(early));
   await syncAll(other, early);
+  return [early, other];
+}
+
+test('what a phone wrote before the phrase was entered comes under that phrase', async () => {
+  const [early, other] = await earlyAndOther();
 
   await enterPhrase(early.vault, other.phrase);
   await early.sync();
 
   expect(await textsOn(await recoveredPhone(other))).toEqual(['a lesson’s answer']);
+});
+
+test('a phone that was killed while taking the phrase asks for it again', async () => {
+  const [early, other] = await earlyAndOther();
+  const { transaction } = early.db;
+  early.db.transaction = (work) =>
+    transaction((tx) => work(tx).then(() => Promise.reject(new Error('killed'))));
+
+  await expect(enterPhrase(early.vault, other.phrase)).rejects.toThrow('killed');
+
+  expect(await needsOf(early)).toBe('phrase');
 });
 
 test('a replaced phrase opens nothing', async () => {

@@ -34,28 +34,36 @@ export function adoptPhrase(vault: Vault, phrase: Phrase): Promise<void> {
   });
 }
 
+/** Gives the keys that the phrase opens. What was written here before any phrase comes under it. */
+async function openKeys(vault: Vault, tx: Transaction, phrase: Phrase): Promise<VaultKey[]> {
+  const records = await listRecords(tx, 'vault_keys', '');
+  const opened = new Map<string, VaultKey>();
+  for (const { body } of records) {
+    const key = await unwrapKey(vault, body, phrase);
+    if (key) opened.set(key.id, key);
+  }
+  if (opened.size === 0) return [];
+
+  const held = await readKeys(vault);
+  const unwrapped = held.filter((key) => !records.some(({ body }) => body.keyId === key.id));
+  await saveWrapped(vault, tx, unwrapped, phrase);
+  return [...opened.values()];
+}
+
 /** `nothingNew`: the phrase is right, and this phone already holds every key that it opens. */
-export function enterPhrase(
+export async function enterPhrase(
   vault: Vault,
   phrase: Phrase,
 ): Promise<'opened' | 'nothingNew' | 'wrong'> {
-  return vault.db.transaction(async (tx) => {
-    const records = await listRecords(tx, 'vault_keys', '');
-    const opened = new Map<string, VaultKey>();
-    for (const { body } of records) {
-      const key = await unwrapKey(vault, body, phrase);
-      if (key) opened.set(key.id, key);
-    }
-    if (opened.size === 0) return 'wrong';
+  // This commits first. With the new keys held, nothing would ask for the phrase again after a kill.
+  const opened = await vault.db.transaction((tx) => openKeys(vault, tx, phrase));
+  if (opened.length === 0) return 'wrong';
 
-    // What was written here before any phrase was known now comes under this one.
+  return vault.db.transaction(async () => {
     const held = await readKeys(vault);
-    const unwrapped = held.filter((key) => !records.some(({ body }) => body.keyId === key.id));
-    await saveWrapped(vault, tx, unwrapped, phrase);
-
-    for (const { id } of held) opened.delete(id);
-    if (opened.size === 0) return 'nothingNew';
-    await addKeys(vault, [...opened.values()]);
+    const added = opened.filter((key) => !held.some(({ id }) => id === key.id));
+    if (added.length === 0) return 'nothingNew';
+    await addKeys(vault, added);
     return 'opened';
   });
 }
