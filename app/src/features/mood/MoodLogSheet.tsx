@@ -40,7 +40,7 @@ export function MoodLogSheet({ route }: StaticScreenProps<{ entry: StoredMood }>
         isDestructive: true,
       });
       if (!isSure) return;
-      await deleteMoodEntry(db, opened.id);
+      await deleteMoodEntry(db, opened);
       leave();
     },
   });

@@ -5,6 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Opened } from '../../db/writeRecords';
 import { useMember } from '../../member';
 import { useServices } from '../../services';
 import { Card } from '../../ui/Card';
@@ -47,15 +48,15 @@ export function QuickLogCard() {
   const announceSave = useAnnounceSave();
   const lastTap = useRef<{ mood: Level; at: number } | null>(null);
 
-  const undo = useMutation({ mutationFn: (id: string) => deleteMoodEntry(db, id) });
+  const undo = useMutation({ mutationFn: (logged: Opened) => deleteMoodEntry(db, logged) });
   const log = useMutation({
     mutationFn(mood: Level) {
       const now = clock.now();
       const when = { loggedAt: now.toISOString(), ...localStampOf(now) };
       return addMoodEntry(db, random.id(), { ...when, mood, energy: null, tags: [], note: '' });
     },
-    onSuccess: ({ id }) =>
-      announceSave('Mood saved.', { label: 'Undo', onPress: () => undo.mutate(id) }),
+    onSuccess: (logged) =>
+      announceSave('Mood saved.', { label: 'Undo', onPress: () => undo.mutate(logged) }),
   });
 
   function logUnlessDoubleTap(mood: Level): void {

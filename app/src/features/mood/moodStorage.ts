@@ -1,7 +1,7 @@
 import type { MoodEntry } from '@self-care/domain/records/moodEntry';
 import type { Database, Reader } from '../../db/database';
 import { listRecords, PAGE_SIZE, type Stored } from '../../db/readRecords';
-import { deleteRecord, type Opened, saveEdit, saveRecord } from '../../db/writeRecords';
+import { deleteOpened, type Opened, saveEdit, saveRecord } from '../../db/writeRecords';
 
 const NEWEST_FIRST = 'ORDER BY local_date DESC, local_time DESC, logged_at DESC, id DESC';
 
@@ -16,8 +16,8 @@ export function editMoodEntry(db: Database, opened: Opened, entry: MoodEntry): P
   return db.transaction((tx) => saveEdit(tx, 'mood_entries', opened, entry));
 }
 
-export function deleteMoodEntry(db: Database, id: string): Promise<void> {
-  return db.transaction((tx) => deleteRecord(tx, 'mood_entries', id));
+export function deleteMoodEntry(db: Database, opened: Opened): Promise<void> {
+  return db.transaction((tx) => deleteOpened(tx, 'mood_entries', opened));
 }
 
 /** By instant, since after a flight west the latest mood can have an earlier time of day. */

@@ -3,7 +3,7 @@ import { type SafetyContact, safetyContact } from '@self-care/domain/records/saf
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { z } from 'zod';
-import { unsaved } from '../../db/writeRecords';
+import { type Opened, unsaved } from '../../db/writeRecords';
 import { useMember } from '../../member';
 import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
@@ -29,7 +29,7 @@ export function SafetyContactScreen({ route }: StaticScreenProps<{ contact?: Sto
     onSuccess: leave,
   });
   const remove = useMutation({
-    mutationFn: (id: string) => deleteSafetyContact(db, id),
+    mutationFn: (opened: Opened) => deleteSafetyContact(db, opened),
     onSuccess: leave,
   });
 
@@ -41,14 +41,14 @@ export function SafetyContactScreen({ route }: StaticScreenProps<{ contact?: Sto
     if (parsed.success) save.mutate(parsed.data);
   }
 
-  async function confirmRemoving(id: string): Promise<void> {
+  async function confirmRemoving(opened: Opened): Promise<void> {
     const isSure = await dialogs.confirm({
       title: 'Remove this contact?',
       message: 'They will no longer appear on the help screen.',
       action: 'Remove',
       isDestructive: true,
     });
-    if (isSure) remove.mutate(id);
+    if (isSure) remove.mutate(opened);
   }
 
   return (
@@ -75,7 +75,7 @@ export function SafetyContactScreen({ route }: StaticScreenProps<{ contact?: Sto
           label="Remove contact"
           variant="link"
           tone="care"
-          onPress={() => confirmRemoving(contact.id)}
+          onPress={() => confirmRemoving(contact)}
         />
       )}
     </Screen>

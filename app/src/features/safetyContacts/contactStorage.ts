@@ -1,7 +1,7 @@
 import type { SafetyContact } from '@self-care/domain/records/safetyContact';
 import type { Database, Reader } from '../../db/database';
 import { listRecords, type Stored } from '../../db/readRecords';
-import { deleteRecord, type Opened, saveEdit } from '../../db/writeRecords';
+import { deleteOpened, type Opened, saveEdit } from '../../db/writeRecords';
 
 export type StoredContact = Stored<'safety_contacts'>;
 
@@ -17,6 +17,6 @@ export async function saveSafetyContact(
   await db.transaction((tx) => saveEdit(tx, 'safety_contacts', opened, contact));
 }
 
-export function deleteSafetyContact(db: Database, id: string): Promise<void> {
-  return db.transaction((tx) => deleteRecord(tx, 'safety_contacts', id));
+export function deleteSafetyContact(db: Database, opened: Opened): Promise<void> {
+  return db.transaction((tx) => deleteOpened(tx, 'safety_contacts', opened));
 }

@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { MAX_PLAN_ITEM_LENGTH, safetyPlanItem } from '@self-care/domain/records/safetyPlanItem';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { unsaved } from '../../db/writeRecords';
+import { type Opened, unsaved } from '../../db/writeRecords';
 import { useMember } from '../../member';
 import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
@@ -32,18 +32,18 @@ export function SafetyPlanItemScreen({
     onSuccess: leave,
   });
   const remove = useMutation({
-    mutationFn: (id: string) => deletePlanItem(db, id),
+    mutationFn: (opened: Opened) => deletePlanItem(db, opened),
     onSuccess: leave,
   });
   const canSave = safetyPlanItem.shape.text.safeParse(text.trim()).success;
 
-  async function confirmRemoving(id: string): Promise<void> {
+  async function confirmRemoving(opened: Opened): Promise<void> {
     const question = {
       title: 'Remove this line?',
       message: 'The rest of your plan stays.',
       action: 'Remove',
     };
-    if (await dialogs.confirm({ ...question, isDestructive: true })) remove.mutate(id);
+    if (await dialogs.confirm({ ...question, isDestructive: true })) remove.mutate(opened);
   }
 
   return (
@@ -72,7 +72,7 @@ export function SafetyPlanItemScreen({
           label="Remove this line"
           variant="link"
           tone="care"
-          onPress={() => confirmRemoving(item.id)}
+          onPress={() => confirmRemoving(item)}
         />
       )}
     </Screen>

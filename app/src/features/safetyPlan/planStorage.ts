@@ -1,7 +1,7 @@
 import type { SafetyPlanItem } from '@self-care/domain/records/safetyPlanItem';
 import type { Database, Reader } from '../../db/database';
 import { listRecords, type Stored } from '../../db/readRecords';
-import { deleteRecord, type Opened, saveEdit } from '../../db/writeRecords';
+import { deleteOpened, type Opened, saveEdit } from '../../db/writeRecords';
 
 export type StoredPlanItem = Stored<'safety_plan_items'>;
 
@@ -17,6 +17,6 @@ export async function savePlanItem(
   await db.transaction((tx) => saveEdit(tx, 'safety_plan_items', opened, item));
 }
 
-export function deletePlanItem(db: Database, id: string): Promise<void> {
-  return db.transaction((tx) => deleteRecord(tx, 'safety_plan_items', id));
+export function deletePlanItem(db: Database, opened: Opened): Promise<void> {
+  return db.transaction((tx) => deleteOpened(tx, 'safety_plan_items', opened));
 }

@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Transaction } from '../../../db/database';
 import { findRecord } from '../../../db/readRecords';
 import {
-  deleteRecord,
+  deleteOpened,
   markFailed,
   saveEdit,
   saveRecord,
@@ -84,7 +84,7 @@ export async function addEntries(vault: Vault, entries: NewEntry[]): Promise<voi
   });
 }
 
-export async function deleteEntry(vault: Vault, { id, mediaPaths }: Entry): Promise<void> {
-  await vault.db.transaction((tx) => deleteRecord(tx, 'vault_entries', id));
-  await removeIfUnnamed(vault, mediaPaths);
+export async function deleteEntry(vault: Vault, entry: Entry): Promise<void> {
+  await vault.db.transaction((tx) => deleteOpened(tx, 'vault_entries', entry));
+  await removeIfUnnamed(vault, entry.mediaPaths);
 }

@@ -12,7 +12,7 @@ export function useDeleteEntry(entry: Entry): () => Promise<void> {
   const vault = useVault();
   const leave = useLeave();
   const remove = useMutation({
-    mutationFn: () => deleteEntry(vault, entry),
+    mutationFn: (asked: Entry) => deleteEntry(vault, asked),
     onSuccess() {
       leave();
       showToast('Entry deleted.');
@@ -26,6 +26,6 @@ export function useDeleteEntry(entry: Entry): () => Promise<void> {
       action: 'Delete',
       isDestructive: true,
     });
-    if (isSure) remove.mutate();
+    if (isSure) remove.mutate(entry);
   };
 }
