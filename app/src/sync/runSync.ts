@@ -11,6 +11,7 @@ import type { Files } from '../device/files/files';
 import { listHeld } from '../features/vault/media/heldFiles';
 import type { OpenedMember } from '../member';
 import { queueFilesAgain } from './mediaQueue';
+import { deleteStrayMessages } from './strayMessages';
 import { listQueue, queueEverything, syncCursor } from './syncStorage';
 import { type Batch, type Failure, takeBatch } from './takeBatch';
 import { applyNewlyReadable, applyOrKeepRaw } from './unreadableRecords';
@@ -45,8 +46,12 @@ async function applyPage(
   }
   await queueFilesAgain(tx, filesToResend);
   await syncCursor.write(tx, page.cursor);
-  if (!page.hasMore) await hasCaughtUp.write(tx, true);
-  return hasQueued;
+  if (page.hasMore) return hasQueued;
+
+  await hasCaughtUp.write(tx, true);
+  // Only now, since a later page could have brought a deleted conversation back.
+  const hasDeleted = await deleteStrayMessages(tx);
+  return hasQueued || hasDeleted;
 }
 
 /** The server was restored from a backup, so it may lack anything that this phone holds. */
