@@ -36,6 +36,14 @@ export default defineConfig({
           globalSetup: 'test/server/globalSetup.ts',
         },
       },
+      {
+        extends: true,
+        test: {
+          name: 'sync',
+          include: ['test/sync/*.test.ts'],
+          globalSetup: 'test/server/globalSetup.ts',
+        },
+      },
     ],
   },
 });
