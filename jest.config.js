@@ -45,6 +45,7 @@ export default {
   globalTeardown: '<rootDir>/test/jest/stopServer.js',
   // Tests wait on events, never on time. This only has to outlast a busy machine's first compile.
   testTimeout: 180_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     projectFor('ios', iosPreset, [ACCEPTANCE, SCREENS]),

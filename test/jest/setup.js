@@ -13,6 +13,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset makes this a mock, which would record each of React's many thousand calls.
+performance.now = Date.now;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // A real server and database answer in their own time, outside `act`. Tests wait with `findBy`.
