@@ -1,33 +1,42 @@
-import type { Day, Locale, Month } from 'date-fns';
-import { LOCALES } from './locales.ts';
+/** Daylio writes months and weekdays in the phone's language, and a spreadsheet in its own. */
+const LANGUAGES = 'en cs da de el es fi fr hu id it ja ko nb nl pl pt ro ru sk sv tr uk zh hr';
 
-const MONTHS: Month[] = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
-const WEEKDAYS: Day[] = [0, 1, 2, 3, 4, 5, 6];
-const FORMS = [
-  { width: 'wide', context: 'formatting' },
-  { width: 'wide', context: 'standalone' },
-  { width: 'abbreviated', context: 'formatting' },
-  { width: 'abbreviated', context: 'standalone' },
-] as const;
+/** Many languages inflect a name that stands beside a day: "wrzesień", but "7 września". */
+const MONTH_FORMS: Intl.DateTimeFormatOptions[] = [
+  { month: 'long' },
+  { month: 'short' },
+  { month: 'long', day: 'numeric' },
+  { month: 'short', day: 'numeric' },
+];
+const WEEKDAY_FORMS: Intl.DateTimeFormatOptions[] = [
+  { weekday: 'long' },
+  { weekday: 'short' },
+  { weekday: 'long', day: 'numeric' },
+];
 
-type Form = (typeof FORMS)[number];
+const JANUARY_TO_DECEMBER = Array.from({ length: 12 }, (_, month) => Date.UTC(2023, month, 15));
+const SUNDAY_TO_SATURDAY = Array.from({ length: 7 }, (_, day) => Date.UTC(2023, 0, 1 + day));
 
-/** Spellings that phones and spreadsheets use and date-fns does not. */
+/** Spellings that spreadsheets and older phones use, and this phone may not. */
 const ALIASES = new Map([
   ['mrz', 'märz'],
   ['jänner', 'januar'],
   ['agu', 'agustus'],
-  ['studenoga', 'studeni'],
-  ['февр', 'февраль'],
+  ['agt', 'agustus'],
+  ['noi', 'noiembrie'],
+  ['studenog', 'studeni'],
+  ['фев', 'февраль'],
+  ['сен', 'сентябрь'],
+  ['ноя', 'ноябрь'],
 ]);
 
 // Built on first use, so that opening the app does not pay for them.
-let monthsByName: Map<string, Month[]> | undefined;
-let weekdaysByName: Map<string, Day[]> | undefined;
+let monthsByName: Map<string, number[]> | undefined;
+let weekdaysByName: Map<string, number[]> | undefined;
 
 /** January is 1. A word can name two: "listopada" is November in Poland, October in Croatia. */
 export function monthsNamed(word: string): number[] {
-  monthsByName ??= indexByName(MONTHS, ({ localize }, month, form) => localize.month(month, form));
+  monthsByName ??= indexByName(JANUARY_TO_DECEMBER, MONTH_FORMS);
   const key = keyOf(word);
   const months = monthsByName.get(ALIASES.get(key) ?? key) ?? [];
   return months.map((month) => month + 1);
@@ -35,25 +44,30 @@ export function monthsNamed(word: string): number[] {
 
 /** Sunday is 0. */
 export function weekdaysNamed(word: string): number[] {
-  weekdaysByName ??= indexByName(WEEKDAYS, ({ localize }, day, form) => localize.day(day, form));
+  weekdaysByName ??= indexByName(SUNDAY_TO_SATURDAY, WEEKDAY_FORMS);
   return weekdaysByName.get(keyOf(word)) ?? [];
 }
 
-function indexByName<Value>(
-  values: Value[],
-  nameOf: (locale: Locale, value: Value, form: Form) => string,
-): Map<string, Value[]> {
-  const index = new Map<string, Value[]>();
-  for (const locale of LOCALES) {
-    for (const value of values) {
-      for (const form of FORMS) {
-        const key = keyOf(nameOf(locale, value, form));
+/** From every name that the phone has for these dates to their positions in the list. */
+function indexByName(dates: number[], forms: Intl.DateTimeFormatOptions[]): Map<string, number[]> {
+  const index = new Map<string, number[]>();
+  for (const language of LANGUAGES.split(' ')) {
+    for (const form of forms) {
+      const formatter = new Intl.DateTimeFormat(language, { ...form, timeZone: 'UTC' });
+      dates.forEach((date, position) => {
+        const shown = formatter.format(date);
+        const key = keyOf(form.day ? nameBesideDay(shown) : shown);
         const known = index.get(key) ?? [];
-        if (!known.includes(value)) index.set(key, [...known, value]);
-      }
+        if (key !== '' && !known.includes(position)) index.set(key, [...known, position]);
+      });
     }
   }
   return index;
+}
+
+/** The "marzo" of "15 de marzo". Hermes gets `formatToParts` wrong on iOS. */
+function nameBesideDay(shown: string): string {
+  return /[\p{L}\p{M}-]{3,}/u.exec(shown)?.[0] ?? '';
 }
 
 function keyOf(word: string): string {

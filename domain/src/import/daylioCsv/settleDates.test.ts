@@ -35,6 +35,7 @@ test.each([
 test.each([
   ['a weekday', ['03/04/2024,,Monday'], '2024-03-04'],
   ['a weekday in Polish', ['03/04/2024,,środa'], '2024-04-03'],
+  ['a weekday as Finnish inflects it', ['03/04/2024,,maanantaina'], '2024-03-04'],
   ['the month’s name', ['03/04/2024,4-Mar'], '2024-03-04'],
   ['a day above 12 in another row', ['03/04/2024', '03/13/2024'], '2024-03-04'],
   ['another row’s weekday', ['01/07/2023,,Saturday', '03/04/2024,,Monday'], '2023-01-07'],
@@ -91,6 +92,9 @@ test.each([
   ['2018,7 września,piątek', '2018-09-07'],
   ['2018,7 listopada,środa', '2018-11-07'],
   ['2018,7. listopada,nedjelja', '2018-10-07'],
+  ['2018,22 de junho,sexta-feira', '2018-06-22'],
+  ['2018,22. kesäkuuta,perjantaina', '2018-06-22'],
+  ['2018,07.сен,пятница', '2018-09-07'],
   ['2018,6月22日,金曜日', '2018-06-22'],
   ['2018,Jun-22,Friday', '2018-06-22'],
   ['2018,6/22/2026,Friday', '2018-06-22'],
