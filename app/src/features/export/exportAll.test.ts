@@ -1,5 +1,5 @@
 import { collectionNames } from '@self-care/domain/records/collections';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { textOf } from '../../../../test/fakes/bytes';
 import { livedInPhone } from '../../../../test/support/livedInPhone';
 import { moodAt, moodNoted, withMoods } from '../../../../test/support/moods';
@@ -15,6 +15,7 @@ import {
 } from '../../../../test/support/vault';
 import { listRecords } from '../../db/readRecords';
 import { readSettings } from '../../db/settings';
+import { saveBringUp } from '../brief/briefStorage';
 import { keyringNameOf } from '../vault/keys/keyring';
 
 const MARCH = { localDate: '2026-03-05', localTime: '21:30' };
@@ -64,6 +65,32 @@ test('a mood is a row with its own date and time, and its levels in words', asyn
   const { files } = await exportOf(phone);
 
   expect(textOf(files['Moods.csv'])).toContain('\r\n2026-11-03,00:30,Low,2,Steady,3,work | rain,,');
+});
+
+test.each([
+  ['Pacific/Pago_Pago', '23:30'],
+  ['Pacific/Kiritimati', '00:30'],
+])('3 November stays 3 November on a phone in %s', async (zone, localTime) => {
+  vi.stubEnv('TZ', zone);
+  const phone = await onboardedPhone();
+  const loggedAt = new Date(`2026-11-03T${localTime}`).toISOString();
+  await withMoods([moodAt(`2026-11-03 ${localTime}`, 3, { loggedAt })])(phone);
+  await addEntry(phone, { localDate: '2026-11-03', localTime });
+
+  const { files } = await exportOf(phone);
+
+  const entry = files[`Vault/2026/2026-11-03 ${localTime.replace(':', '.')} entry.txt`];
+  expect(textOf(files['Moods.csv'])).toContain(`2026-11-03,${localTime}`);
+  expect(textOf(entry)).toContain(`Tuesday 3 November 2026, ${localTime}`);
+});
+
+test('what the member wants to bring up in therapy is a page of text', async () => {
+  const phone = await onboardedPhone();
+  await saveBringUp(phone.db, 'My sister\nSleep');
+
+  const { files } = await exportOf(phone);
+
+  expect(textOf(files['What I want to bring up.txt'])).toBe('My sister\nSleep\n');
 });
 
 test('nothing is lost between pages of moods or entries', async () => {
