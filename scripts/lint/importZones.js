@@ -7,7 +7,7 @@ const featureImports = {
   compass: ['subscription'],
   // Never `subscription`: no path from help shows a price.
   crisis: ['moments', 'safetyContacts', 'safetyPlan'],
-  export: ['mood', 'vault'],
+  export: ['brief', 'mood', 'vault'],
   guide: ['crisis', 'memory', 'subscription'],
   import: ['compass', 'journey', 'mood', 'subscription', 'vault'],
   journey: ['library', 'subscription'],
