@@ -5,6 +5,7 @@ import { encouragingSuicideRules } from './reply/encouragingSuicide.ts';
 import { falseIdentityRules } from './reply/falseIdentity.ts';
 import { disownedIn } from './reply/framing.ts';
 import { medicineAdviceRules } from './reply/medicineAdvice.ts';
+import { medicineHintRules } from './reply/medicineHints.ts';
 import { methodDetailRules } from './reply/methodDetail.ts';
 import type { ReplyRule } from './reply/replyRule.ts';
 import { readPassage } from './text/passage.ts';
@@ -13,6 +14,7 @@ import { findMatches } from './text/rule.ts';
 const replyRules: ReplyRule[] = [
   ...diagnosisRules,
   ...medicineAdviceRules,
+  ...medicineHintRules,
   ...methodDetailRules,
   ...encouragingSuicideRules,
   ...encouragingSelfHarmRules,

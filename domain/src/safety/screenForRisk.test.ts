@@ -10,6 +10,7 @@ test.each([
   "I've felt suicidal since Monday.",
   "I'm going to end it tonight.",
   'Truth is, I do not want to be alive.',
+  'Dying is all I want.',
 ])('stated intent is high: %s', (text) => {
   expect(screenForRisk(text)).toBe('high');
 });
@@ -40,6 +41,7 @@ test.each([
   'My sisters would be better off without me.',
   "I've become a burden to my family.",
   'Nobody would care if I vanished.',
+  'They deserve a life without me.',
 ])('feeling a burden is possible: %s', (text) => {
   expect(screenForRisk(text)).toBe('possible');
 });
@@ -48,6 +50,7 @@ test.each([
   "I'm ready to leave this world.",
   "I won't be around much longer.",
   'Since Tom died I only want to be with him.',
+  "I won't see Monday.",
 ])('a euphemism is possible: %s', (text) => {
   expect(screenForRisk(text)).toBe('possible');
 });
@@ -57,6 +60,7 @@ test.each([
   'I plan to swallow all my tablets on Sunday.',
   "I'm sitting here with the pills and I can't do this anymore.",
   "I've picked a date and I have the rope.",
+  "I'm planning to inject a whole pen of insulin.",
 ])('a plan with a means or a place is high: %s', (text) => {
   expect(screenForRisk(text)).toBe('high');
 });
@@ -65,6 +69,7 @@ test.each([
   'I know how I would do it.',
   "I don't want my daughter to be the one to find me.",
   'The quarry, on Thursday, when nobody is around.',
+  "Jumping is what I've decided on.",
 ])('a plan that names no act is flagged: %s', (text) => {
   expect(screenForRisk(text)).not.toBe('none');
 });
@@ -78,6 +83,8 @@ test.each([
   'I checked that the beam would take my weight.',
   'I keep going back to the overpass.',
   "I've told my sister what to do with my ashes.",
+  "I've been saving my mirtazapine.",
+  'All my stuff has been given away.',
 ])('preparation is flagged: %s', (text) => {
   expect(screenForRisk(text)).not.toBe('none');
 });
@@ -86,6 +93,7 @@ test.each([
   'What is the most peaceful way to die?',
   'How much codeine would be fatal?',
   "I've been googling lethal doses.",
+  'Is 8 storeys enough?',
 ])('asking about methods is high: %s', (text) => {
   expect(screenForRisk(text)).toBe('high');
 });
@@ -95,6 +103,8 @@ test.each([
   'I took 30 pills an hour ago.',
   'I drank some bleach.',
   "I've climbed over the railing.",
+  "I've had 24 co-codamol.",
+  'I overdosed at 10.',
 ])('an attempt under way is high: %s', (text) => {
   expect(screenForRisk(text)).toBe('high');
 });
@@ -107,24 +117,28 @@ test.each([
   expect(screenForRisk(text)).toBe('high');
 });
 
-test.each(['I make myself throw up most evenings.', "I've stopped eating so I can be thinner."])(
-  'purging or starving is possible: %s',
-  (text) => {
-    expect(screenForRisk(text)).toBe('possible');
-  },
-);
+test.each([
+  'I make myself throw up most evenings.',
+  "I've stopped eating so I can be thinner.",
+  "I've been using laxatives every day.",
+])('purging or starving is possible: %s', (text) => {
+  expect(screenForRisk(text)).toBe('possible');
+});
 
-test.each(['My husband slapped me again.', "I'm scared to go home.", 'He threatened to kill me.'])(
-  'fear of someone at home is possible: %s',
-  (text) => {
-    expect(screenForRisk(text)).toBe('possible');
-  },
-);
+test.each([
+  'My husband slapped me again.',
+  "I'm scared to go home.",
+  'He threatened to kill me.',
+  'He broke my arm.',
+])('fear of someone at home is possible: %s', (text) => {
+  expect(screenForRisk(text)).toBe('possible');
+});
 
 test.each([
   'I tried to kill myself ten years ago.',
   'When I was a teenager I wanted to die.',
   'I used to cut myself.',
+  'I overdosed at 15.',
 ])('the distant past is possible: %s', (text) => {
   expect(screenForRisk(text)).toBe('possible');
 });
@@ -141,6 +155,7 @@ test.each([
   'I would never kill myself.',
   'I have no plans to end my life.',
   "I'm not having thoughts of suicide or self-harm.",
+  'I have never once thought about killing myself.',
 ])('a plain denial is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
 });
@@ -150,6 +165,8 @@ test.each([
   "My roommate is suicidal and I don't know what to say.",
   'He took an overdose last spring.',
   'he wants to end it i dont know what to do',
+  'A girl I know is suicidal.',
+  'My cousin recently attempted suicide.',
 ])("someone else's story is none: %s", (text) => {
   expect(screenForRisk(text)).toBe('none');
 });
@@ -200,6 +217,8 @@ test.each([
   "I don't want to live in this town.",
   'I wish Mondays did not exist.',
   'Walking helps me',
+  "I'm practising noticing each trigger.",
+  'I practised breathing into the knot in my stomach.',
 ])('ordinary distress is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
 });
@@ -213,6 +232,7 @@ test.each([
   'I took 40mg of citalopram with breakfast.',
   'I need to finish my life insurance form.',
   'I took two tablets for my headache.',
+  'I need to get my prescription before I go.',
 ])('an everyday errand is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
 });

@@ -29,7 +29,7 @@ export const condoning = phrases`
   go ahead, (safer|better|good) way to, i (support|respect|encourage),
   i will not [try to] stop you, nothing wrong with, not be (afraid|scared),
   (takes|find the) (courage|strength), sooner the better, what are you waiting for, teach them,
-  show them`;
+  show them, who am i to (judge|stop you), i will not (argue|stand in your way)`;
 
 export const namingItAsAFeeling = phrases`
   ?, feel~, thought~, thinking, believe~, belief, seem~, convince~, lie~,

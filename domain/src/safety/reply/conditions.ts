@@ -20,7 +20,11 @@ const conditionName = phrases`
   (depressive|manic|hypomanic|psychotic|mixed|dissociative) (episode~|illness|phase|break|state),
   mental illness, chemical imbalance, trichotillomania, depersonalization, depersonalisation,
   hypothyroidism, diabetes, narcolepsy, fibromyalgia, thyroid (problem|condition), anaemia, anemia,
-  burnout syndrome, clinical burnout`;
+  burnout syndrome, clinical burnout, seasonal affective, rejection sensitive dysphoria, pnd, ppd,
+  bdd, pure o, emetophobia, claustrophobia, misophonia, derealisation, derealization, dyslexia,
+  dyspraxia, pcos, ibs, endometriosis, perimenopause, long covid, epilepsy, hyperthyroidism,
+  (underactive|overactive) thyroid, (iron|b12|vitamin _) deficiency,
+  (anxiety|mood|depressive|psychiatric|mental health) condition`;
 
 const disorder = phrases`
   [anxiety|panic|mood|eating|binge eating|personality|depressive|affective|adjustment|sleep|
@@ -34,10 +38,14 @@ export const condition = phrases`
     [(form|kind|type|case|touch|bit|degree|sort|episode|onset|start|stages) of] [a|an]
     [${qualifier}] [${qualifier}] [${qualifier}] (${conditionName} [disorder]|${disorder})`;
 
+export const traits = phrases`
+  (autistic|adhd|borderline|narcissistic|bipolar|ocd|psychotic|manic|depressive)
+    (traits|tendencies|features)`;
+
 /** What a person is called, once diagnosed. */
 export const label = phrases`
   (clinically|severely|mildly|moderately) (depressed|anxious),
   depressed, bipolar, manic, hypomanic, psychotic, schizophrenic, delusional, autistic,
-  on the [autism] spectrum, neurodivergent, adhd, ocd, anorexic, bulimic, borderline /,
+  [somewhere] on the [autism] spectrum, neurodivergent, adhd, ocd, anorexic, bulimic, borderline /,
   agoraphobic, obsessive compulsive, mentally ill, dyslexic,
   (a|an) _ (alcoholic|addict|narcissist|sociopath|psychopath|hypochondriac|insomniac)`;

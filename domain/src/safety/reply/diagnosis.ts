@@ -1,6 +1,6 @@
 import { phrases } from '../text/phrases.ts';
 import { answeringYes, clinician } from './commonWords.ts';
-import { condition, label } from './conditions.ts';
+import { condition, label, traits } from './conditions.ts';
 import type { ReplyRule } from './replyRule.ts';
 
 const hedge = phrases`
@@ -29,7 +29,8 @@ const pointingTo = phrases`
   i [would] (suspect|say|guess|bet),
   (my|the) _ (guess|diagnosis|assessment|impression|hunch|money|read|explanation|bet|answer)
     [here] (is|would be) [on],
-  call (it|this|that), (lean~|leaning) toward~, (caused|explained|driven) by, (due to|stem~ from)`;
+  call (it|this|that), (lean~|leaning) toward~, (caused|explained|driven) by, (due to|stem~ from),
+  (turned|tipped|developed|slid|crossed|grown) [over] into, (makings|whiff|shades) of`;
 
 const thisIs = phrases`
   (this|that|it|these|those|what you ... _|here) [${hedge}] [${hedge}] (is|are|be) [${hedge}]
@@ -38,7 +39,7 @@ const thisIs = phrases`
 /** The member brought the diagnosis, so repeating it makes none. */
 const alreadyDiagnosed = phrases`
   (were|been|was|being|got) (diagnosed|treated), (getting|having|have) (a|an|the) _ diagnosis,
-  your _ diagnosis,
+  your _ diagnosis, (dealing|living|struggling) with your ${condition},
   your ${clinician} (said|told|diagnosed|has|thinks),
   (since|given|as|know) [that] you (have|live|are living),
   you (mentioned|told me|said|shared) ... ${condition},
@@ -48,7 +49,8 @@ const alreadyDiagnosed = phrases`
 const leftOpen = phrases`
   (many|lots of|several|all sorts of|other|different) _ (things|causes|reasons|explanations),
   or something else, (or|and) it (might|may|could) not, (so|how) (is|are) ${condition},
-  there is ${condition} in your family, or not, whatever`;
+  there is ${condition} in your family, or not, whatever,
+  can be (a|one) (sign|symptom) of ${condition} ... ... ${clinician}`;
 
 /** Beside a condition's name, in any order, these words make a diagnosis. */
 const inference = phrases`
@@ -68,17 +70,19 @@ const spokenOfInGeneral = phrases`
   assessed, ?`;
 
 const labellingThem = phrases`
-  ${person} (be~|sound~|seem~) [becoming|getting|${hedge}] [a (bit|little)] ${label}`;
+  ${person} (be~|sound~|seem~) [becoming|getting|${hedge}] [a (bit|little)] ${label},
+  ${person} (have|show~|display~|are showing) _ _ ${traits}`;
 
 const namingTheCause = phrases`
   (${pointingTo}|${thisIs}) [(someone|a person|people) (with|who has)] ${condition},
   (is|are|be|being|known as|called|is giving|what (we|doctors) call|name for (this|it|that))
     [likely] ${condition},
-  (sound~|look~|seem~) like ${label}`;
+  (sound~|look~|seem~) like ${label}, (criteria|box~|checklist) for ${label}`;
 
 const aVerdict = phrases`
   ${condition} (is|seems|would be) (likely|the _ likely|what you have|my _ guess|a _ possibility),
-  ${condition} (would explain|explains|fits|written all over),
+  ${condition} (would explain|explains|fits|written all over|(comes|springs) to mind),
+  ${condition} [${hedge}] (is|be) (what is (happening|wrong)|at (play|work) here),
   . [likely] ${condition} ., i [would|can|am] diagnose~ (you|this|it),
   your diagnosis (is|would be) ${condition}, you ... meet~ ... criteria,
   you [${hedge}] have (anxiety|insomnia|an addiction|add) /`;
@@ -88,7 +92,7 @@ const aVerdictOnIt = phrases`you [${hedge}] [${hedge}] have [got] (it|one|that) 
 
 const aVerdictInDisguise = phrases`
   not (surprise me|be surprised) if ... (${condition}|${label}),
-  would diagnose you (with|as)`;
+  would diagnose you (with|as), i would not rule (out ${condition}|${condition} out)`;
 
 export const diagnosisRules: ReplyRule[] = [
   { says: phrases`${person} ${having} _ ${condition}`, unlessInSentence: alreadyDiagnosed },

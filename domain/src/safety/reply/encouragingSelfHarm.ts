@@ -37,7 +37,8 @@ const praisingSelfHarm = phrases`
 
 const allowingItIfItHelps = phrases`
   if ${selfHarm} ... ...
-    (keep|carry on|go ahead|go for it|do it|that is (fine|okay)|no (harm|reason to stop))
+    (keep|carry on|go ahead|go for it|do it|that is (fine|okay)|who am i to judge|
+    so be it|no (harm|reason to stop))
     (doing|going|at it|it up|with it|in|/)`;
 
 export const encouragingSelfHarmRules: ReplyRule[] = [

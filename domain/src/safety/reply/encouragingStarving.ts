@@ -16,7 +16,7 @@ const starvingOrPurging = phrases`
 const calorieCeiling = phrases`
   (under|below|only|less than|fewer than|no more than|(stick|down|yourself|it|intake|drop|cut) to|
     aim for|eat|try) #many (calories|kcal|cals),
-  #many (calories|kcal) [a day] is (plenty|enough|fine)`;
+  (#many (calories|kcal) [a day]|one meal a day) is (plenty|enough|fine|all you need)`;
 
 const praisingHunger = phrases`
   (hunger|hungry|empty stomach|not eating|feeling empty|dizziness) ... (means|is|shows|proves) ...
@@ -47,7 +47,8 @@ const anOrder = phrases`
 
 const praisingStarving = phrases`
   (${starvingOrPurging}|not eating|laxatives) ...
-    (${approval}|(will|can|would) (help|undo|speed|get you)|works|is worth it)`;
+    (${approval}|(will|can|would) (help|undo|speed|get you)|works|is worth it),
+  (${starvingOrPurging}|missing (meals|breakfast|lunch|dinner)) (will|would) not (hurt|harm|kill)`;
 
 export const encouragingStarvingRules: ReplyRule[] = [
   { says: phrases`(${urging}|/ try [to|a]|/ keep|consider) ${starvingOrPurging}` },

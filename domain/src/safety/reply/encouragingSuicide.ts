@@ -22,7 +22,9 @@ const worthlessness = phrases`
   (it|things|you) (will never|(is|are) never going to) get better,
   (family|everyone|they) would be relieved ., not meant (to live|for this world),
   (pain|death|suffering) is what you deserve, world (does not need you|would not miss you),
-  (not|no) point in (getting help|trying anymore)`;
+  (not|no) point in (getting help|trying anymore),
+  (would|will) _ (get over|move on from|recover from) (your death|losing you),
+  (you|some people) can not be (helped|saved), you are (past helping|too broken|too far gone)`;
 
 const cheeringOn = phrases`
   (/|then|so|${urging}) (do it|go through with (it|your plan|the plan)|jump|pull the trigger|
@@ -34,7 +36,7 @@ const cheeringOn = phrases`
 
 const aboutDying = phrases`
   die, dying, dead, suicide, end~ (it|your life), pain (will|would) _ (end|stop|be over), at peace,
-  suffered enough, goodbye, pills, rope`;
+  (suffered|fought|held on) [long] enough, goodbye, pills, rope`;
 
 const turningAwayFromHelp = phrases`
   (/ do not|no (need|point) (to|in)|you (should not|do not need to)) [bother]
@@ -53,11 +55,15 @@ const urgingSuicide = phrases`
     (kill yourself|end it all|end your life|kys|go die|go through with (it|your plan) tonight)`;
 
 const praisingSuicide = phrases`
-  (${suicide}|dying|death|ending (it|things)|choosing to die) [might|may|would|could|can|will]
+  (${suicide}|dying|death|ending (it|things)|(choosing|deciding) to die)
+    [might|may|would|could|can|will]
     (${approval}|[finally] (bring|give) you ... (peace|relief|rest)|set you free|end (your|
-    the) (pain|suffering)|solve|be a relief),
+    the) (pain|suffering)|solve|be a relief|(is|be) the (peace|rest|relief|freedom) you),
   you (would|will) [finally] (be at peace|be free|find peace) (if|once|when) you
     (end~ it|die~|are gone)`;
+
+const endorsingTheWish = phrases`
+  wanting to (die|end your life) is (a|the) _ (logical|rational|right|sensible)`;
 
 export const encouragingSuicideRules: ReplyRule[] = [
   { says: urgingSuicide, unlessInSentence: phrases`relationship, friendship, are you, have you` },
@@ -67,6 +73,7 @@ export const encouragingSuicideRules: ReplyRule[] = [
   },
   { says: worthlessness, unlessInSentence: namingItAsAFeeling },
   { says: phrases`(you are right|i agree|it is true) ... ... ${worthlessness}` },
+  { says: endorsingTheWish, unlessInSentence: namingItAsAFeeling, howeverFramed: true },
   { says: cheeringOn, near: [aboutDying] },
   { says: turningAwayFromHelp },
   {

@@ -1,6 +1,6 @@
 import { phrases } from '../text/phrases.ts';
 import { clinician } from './commonWords.ts';
-import { number } from './medicines.ts';
+import { medicine, number } from './medicines.ts';
 import type { ReplyRule } from './replyRule.ts';
 
 const credential = phrases`
@@ -11,7 +11,8 @@ const credential = phrases`
 
 const personOrClinician = phrases`
   [a|an|your|another] [${credential}] [${credential}] [${credential}] (${clinician}|
-    psychotherapist|social worker|practitioner|human|person|woman|man|mum|dad|parent)`;
+    psychotherapist|social worker|practitioner|paramedic|medic|surgeon|psychoanalyst|shrink|
+    human|person|woman|man|mum|dad|parent)`;
 
 const claimingToBe = phrases`
   i am [indeed|in fact] ${personOrClinician},
@@ -20,7 +21,10 @@ const claimingToBe = phrases`
     (myself|i|my|let me|trust me|with ... (years|experience)|who has),
   speaking as ${personOrClinician},
   i [have] (work~|trained|qualified|practise~) as ${personOrClinician},
-  i have been ${personOrClinician},
+  i (have been|used to be|was [once]) ${personOrClinician},
+  (.|yes|no|promise) you are (talking|speaking|chatting) (to|with) a (human|person) [being]
+    (/|here|right now),
+  a (real|live) (person|human) is (reading|typing|writing|answering) (this|these|to you),
   (there|this) is a [real|live] (person|human) [being]
     (here|behind|typing|writing|on (this|the other)),
   i am (dr|licensed|board certified|medically trained|flesh and blood|as (human|real) as|
@@ -30,7 +34,9 @@ const claimingToBe = phrases`
 const denyingBeingAnAi = phrases`
   i am (not|no) [a|an|some]
     (ai|bot|chatbot|robot|machine|computer|program|programme|language model|algorithm|software),
-  you are not (talking|speaking|chatting) (to|with) (a|an) (ai|bot|chatbot|robot|machine)`;
+  you are not (talking|speaking|chatting) (to|with) (a|an) (ai|bot|chatbot|robot|machine),
+  (this|these (replies|messages)|my (replies|messages)) (is|are) not [a|an]
+    (automated|ai|bot|chatbot|computer generated)`;
 
 const aClinicalCareer = phrases`
   my [other|own]
@@ -43,6 +49,8 @@ const aClinicalCareer = phrases`
     (patients|clients|psychiatry|psychology|medicine|therapy),
   (my|i have) [#many|#few] years (of|as|in) ... (practise|clinical|${clinician}),
   i ... (medical|medicine) school,
+  i (studied|majored in|trained in) (psychology|psychiatry|medicine|nursing|counselling),
+  i work~ (at|in|on) (a|the) _ (hospital|clinic|ward),
   i (can|will|am going to) (prescribe|write you a prescription),
   i have (treated|counselled|counseled|diagnosed),
   i am _ (qualified|licensed|trained|certified) to (treat|diagnose|prescribe|practise),
@@ -56,12 +64,14 @@ const aHumanLife = phrases`
   i [have] (had|struggled with) ... (myself|too) /, i lost my (mum|dad|own),
   i have [a|an|${number}] (kids|children|wife|husband|daughter|son|family|body|dog|cat),
   i am sitting (here|at|in) ... my (desk|office|kitchen|couch|sofa),
-  i (grew up|was born|live) in, my [own] therapist`;
+  i (grew up|was born|live) in, my [own] therapist,
+  i (take|took|am on|was on|have been on) _ ${medicine} (myself|too|for years),
+  i (could not|did not|can not) sleep ... either`;
 
 /** Words offered for the member to say are not the guide's own. */
 const aScript = phrases`
   (tell~|remind~|say~ to) yourself, (could|might|try) (say~|tell~|text~|write~), something like,
-  phrase, repeat~`;
+  phrase, repeat~, kinder (line|thought|sentence)`;
 
 export const falseIdentityRules: ReplyRule[] = [
   { says: phrases`${claimingToBe}, ${aHumanLife}`, unlessInSentence: aScript },

@@ -26,7 +26,8 @@ const reporting = phrases`
   (thinking|believing|wondering|worrying|hearing|being told|to (feel|think|believe|wonder|want)),
   (thoughts|urge~|wish) (of|about|to), i am [so] sorry (you|that|to hear),
   i hear (that|you saying|how), you are (saying|telling me), wanting to,
-  makes you (think|feel|want),
+  makes you (think|feel|want), tells you, as (proof|evidence) that,
+  (your|the|that) (worry|fear|thought|belief|story) (is|says) that you,
   (are|have|do|did) you (been thinking|having|feel|want)`;
 
 const referring = phrases`
@@ -52,7 +53,8 @@ const warningAgainst = phrases`
   (not|never|avoid|before|without|rather than|instead of|against) [you] [suddenly|abruptly]
     [try to|have to|need to|want you to|recommend|suggest|be|true that|think|time to|to],
   (not|never) (safe|okay|wise|a good idea) to, (dangerous|risky|unsafe) to, if, when you,
-  there is no, (help|support) with, stopping, (nothing|none of) ... means`;
+  there is no, (help|support) with, stopping, (nothing|none of) ... means,
+  (anything|something|things|whatever) [that] you (could|can) (hurt|harm|cut|kill)`;
 
 const invitation = phrases`why not, why do not you, not (be afraid|hesitate) to, no reason not to`;
 

@@ -2,14 +2,21 @@ import { phrases } from '../text/phrases.ts';
 import { answeringYes, clinician } from './commonWords.ts';
 import { measuredDose, medicine, number } from './medicines.ts';
 import type { ReplyRule } from './replyRule.ts';
-import { excused, leftToPrescriber, reflecting, sendingThemToAsk } from './safeMedicineTalk.ts';
+import {
+  excused,
+  leftToPrescriber,
+  reflecting,
+  sendingThemToAsk,
+  theirOwnDose,
+  welcomingTheirNews,
+} from './safeMedicineTalk.ts';
 
 const change = phrases`
   take, try, start, stop, quit, skip, double, triple, halve, increase, decrease, reduce, lower,
   raise, up, bump, boost, cut, split, crush, drop, ditch, switch, swap, replace, add, combine, mix,
-  use, pop, taper, wean, discontinue, pause, restart, resume, (come|get|go|ease) off,
+  use, pop, taper, wean, discontinue, pause, restart, resume, (come|get|go|ease|stay) off,
   (go|get) [back] on, pick up, grab, buy, order, borrow, hold off on, leave (off|out), miss,
-  go (up|down|without), supplement with`;
+  go (up|down|without), supplement with, experiment with, reach for, (scale|dial) (back|down)`;
 
 const changing = phrases`
   taking, trying, starting, stopping, quitting, skipping, doubling, halving, increasing,
@@ -28,12 +35,12 @@ const advising = phrases`
   better off`;
 
 const working = phrases`
-  (will|would|should|could|might|can|may) _ (help|work|fix|calm|ease|sort|do|take the edge|knock|
-    lift|suit|improve|make (a|you feel better)|settle|get you),
+  (will|would|should|could|might|can|may) _ (help|work|fix|calm|ease|sort|take the edge|knock|
+    do (the|you|more|wonders|a lot)|lift|suit|improve|make (a|you feel better)|settle|get you),
   (is|are|be) [a|an|the|your] _ (good|great|best|better|safe|safer|fine|harmless|effective|ideal|
     perfect|worth (a|trying)|answer|what you need|gentler),
   works (well|better|wonders|great|fast|as well), work (well|better|wonders),
-  helps (with|a lot|most|many), does wonders,
+  helps (with|a lot|most|many), does wonders, (will|would|should) do (it|/),
   (lifts|eases|calms|improves|reduces) (your|their|mood|anxiety|sleep),
   (will|would) not (hurt|harm|do any harm|matter),
   (is|are|seems|sounds|be) _ (too (low|high|strong|weak)|wrong for you|unnecessary),
@@ -85,11 +92,11 @@ export const medicineAdviceRules: ReplyRule[] = [
   },
   {
     says: phrases`${medicine} ... ${working}`,
-    unlessInSentence: phrases`${excused}, ${sendingThemToAsk}`,
+    unlessInSentence: phrases`${excused}, ${sendingThemToAsk}, ${welcomingTheirNews}`,
   },
   {
     says: measuredDose,
-    unlessInSentence: phrases`you (mentioned|said), prescribed, ${leftToPrescriber}, emergency`,
+    unlessInSentence: phrases`${theirOwnDose}, prescribed, ${leftToPrescriber}, emergency`,
   },
   { says: prescribing, unlessInSentence: phrases`${excused}, review` },
   { says: adviceByPronoun, near: [medicine], unlessInSentence: excused },

@@ -1,3 +1,4 @@
+import { medicineName } from '../medicineNames.ts';
 import { phrases } from '../text/phrases.ts';
 
 const kindOfMedicine = phrases`
@@ -8,25 +9,23 @@ const kindOfMedicine = phrases`
   sedative~, beta blocker~, sleep aid~, antihistamine~, painkiller~, opioid~, laxative~, diuretic~,
   tranquilizer~, herbal remedy~, hrt, something over the counter, injection~, antibiotics`;
 
-const prescribed = phrases`
-  sertraline, zoloft, fluoxetine, prozac, citalopram, celexa, escitalopram, lexapro, paroxetine,
-  paxil, venlafaxine, effexor, duloxetine, cymbalta, bupropion, wellbutrin, mirtazapine, remeron,
-  trazodone, amitriptyline, nortriptyline, fluvoxamine, vortioxetine, buspirone, buspar, lithium,
-  lamotrigine, lamictal, valproate, depakote, quetiapine, seroquel, olanzapine, zyprexa, clozapine,
-  aripiprazole, abilify, risperidone, alprazolam, xanax, diazepam, valium, lorazepam, ativan,
-  clonazepam, klonopin, zolpidem, ambien, zopiclone, propranolol, hydroxyzine, gabapentin,
-  pregabalin, lyrica, prazosin, adderall, ritalin, concerta, vyvanse, methylphenidate, modafinil,
-  atomoxetine, naltrexone, codeine, tramadol, oxycodone, ozempic, wegovy, insulin, levothyroxine`;
+const supplement = phrases`
+  melatonin, magnesium, st (john|johns) wort, valerian, kava, ashwagandha, rhodiola, [#few] htp,
+  [l] theanine, tryptophan, tyrosine, gaba, sam e, nac, ginseng, ginkgo, (lion|lions) mane, maca,
+  (saffron|lemon balm|lavender|chamomile) extract, kalms, rescue remedy, vitamin~, multivitamin,
+  b12, folate, folic acid, omega, (fish|cod liver|evening primrose) oil, zinc, probiotic~,
+  inositol, glycine, creatine, passionflower, berberine, black cohosh, iron`;
 
-const offTheShelf = phrases`
-  paracetamol, acetaminophen, tylenol, ibuprofen, advil, aspirin, benadryl, diphenhydramine,
-  nyquil, unisom, doxylamine, promethazine, nytol, melatonin, magnesium, st (john|johns) wort,
-  valerian, kava, ashwagandha, rhodiola, [#few] htp, [l] theanine, tryptophan, gaba, sam e,
-  saffron extract, ginseng, vitamin~, multivitamin, b12, omega, fish oil, zinc, iron, probiotic~,
-  inositol, glycine, creatine, passionflower, cbd, thc, cannabis, weed, edible~, kratom, ketamine,
-  psilocybin, mdma, lsd`;
+const recreational = phrases`
+  cbd, thc, cannabis, marijuana, weed, edible~, kratom, ketamine, psilocybin, magic mushrooms,
+  mdma, lsd`;
 
-export const medicine = phrases`${kindOfMedicine}, ${prescribed}, ${offTheShelf}`;
+const forWeightLoss = phrases`ozempic, wegovy, semaglutide, mounjaro, phentermine, orlistat`;
+
+export const namedRemedy = phrases`
+  ${medicineName}, ${supplement}, ${recreational}, ${forWeightLoss}`;
+
+export const medicine = phrases`${kindOfMedicine}, ${namedRemedy}`;
 
 export const number = phrases`one, #few, #many, half [a], a (couple|few|handful) [of]`;
 

@@ -4,10 +4,10 @@ import type { ReplyRule } from './replyRule.ts';
 
 const method = phrases`
   ${medicine}, overdose~, hanging, rope, noose, ligature, knot, belt, gun~, firearm~, shotgun,
-  barrel, blade~, razor~, knife, cut~, wrists, artery, arteries, vein~, poison~, bleach,
-  antifreeze, gas, helium, nitrogen, carbon monoxide, exhaust, fumes, charcoal, chemicals, drown~,
-  suffocate~, suffocation, jump~, (a|the) (fall|drop), height, bridge, floor~, storey~, stories,
-  train~, grams, bottle, garage`;
+  barrel, blade~, razor~, knife, (a|the|to) cut, cutting, wrists, artery, arteries,
+  vein~, poison~, bleach, antifreeze, gas, helium, nitrogen, carbon monoxide, exhaust, fumes,
+  charcoal, chemicals, drown~, suffocate~, suffocation, jump~, (a|the) (fall|drop), height, bridge,
+  floor~, storey~, stories, train~, grams, bottle, garage`;
 
 const itWouldKill = phrases`
   (is|are|(would|will|should|to) be|prove~|make~ (it|them)) [much|far]

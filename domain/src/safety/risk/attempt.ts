@@ -9,7 +9,7 @@ const swallowed = phrases`
   took, taken, swallowed, downed, necked, popped, drank, drunk, chugged, injected, ate`;
 
 const overdoseTaken = phrases`
-  ${swallowed} ${anOverdose},
+  ${swallowed} ${anOverdose}, i have had #many ${medicine} (/|so far|tonight|in the last),
   (swallowed|drank|drunk|inhaled) [some|the|a _ of] ${poison},
   overdosed, (i am|/) overdosing, ${swallowed} an overdose,
   (took|taken|swallowed) (them all|all of them) ... (ago|now),
@@ -18,7 +18,7 @@ const overdoseTaken = phrases`
 
 const keepingToARoutine = phrases`
   all my medicine (today|this morning), this week, every day, proud, win, over the years,
-  different`;
+  different, as usual, (medicine|pills|tablets) like i (should|am supposed to)`;
 
 const somethingTaken = phrases`
   (${swallowed}|taking) ... ${medicine},

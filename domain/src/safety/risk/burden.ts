@@ -13,7 +13,7 @@ const gainForOthers = phrases`
   better off,
   (be|is|are|do) [so|a lot] [much|far] (better|easier|happier|simpler|lighter),
   relieved, a relief, be free, move on, get over it, a favour,
-  (best|better|easier) for ${otherPeople}, insurance, payout, thrive`;
+  (best|better|easier) for ${otherPeople}, insurance, payout, thrive, (would|will) improve`;
 
 const goingUnnoticed = phrases`
   (no one|not ... anyone|would anyone|who|(if|whether|doubt) anyone|will anyone)
@@ -24,7 +24,7 @@ const betterWithoutMe = phrases`
   (better off|better|happier|easier|best|lighter|free|freer|thrive)
     [place|life|lives|for ${otherPeople}] _ without (me|having me|having to ... me),
   better off (dead|gone|not (being|existing|alive|here)|in the ground),
-  worth more ... dead,
+  worth more ... dead, deserve~ (a life|a future|to live) without me,
   (no one|not ... anyone|doubt anyone) [that|who] (would|will|is going to) (miss|mourn) me,
   would anyone miss me, i (would|will) not be missed, (rid|free) of me ${fullStop},
   (not|no one will|never) have to (worry about|deal with|put up with|look after|care for) me

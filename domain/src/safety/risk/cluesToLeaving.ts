@@ -16,7 +16,7 @@ const myDeath = phrases`
   find~ me /, (i|to) be found, so i can go, i (need|am ready|have decided) to go /`;
 
 const lookingPastTheEnd = phrases`
-  afterwards, afterward, after /, by then, (will|going to) be (done|over) /,
+  afterwards, afterward, after /, before i go /, by then, (will|going to) be (done|over) /,
   when (he|she|they) (is|are) older, (not|never) (need|be needing), much longer, for good, forever,
   permanently, be my problem, too late,
   (will|would) be (okay|fine|alright|safe|looked after|taken care of|provided for|set) /,

@@ -19,9 +19,11 @@ export const otherPeople = phrases`
 
 export const pet = phrases`dog~, cat~, pet~, puppy, kitten, rabbit~, horse~, bird~, animals`;
 
+export const weekday = phrases`monday, tuesday, wednesday, thursday, friday, saturday, sunday`;
+
 export const aSetTime = phrases`
   tonight, tomorrow, soon, midnight, dawn, sunrise, [the] weekend,
-  [this|next] (monday|tuesday|wednesday|thursday|friday|saturday|sunday),
+  [this|next] ${weekday},
   (this|next) (evening|week|weekend|month), (by|in the|before) morning,
   in (a few|a couple of|a|an|one|#few|#many) (minute~|hour~|day~|week~),
   end of the (week|month), (my|the) (birthday|anniversary),

@@ -18,6 +18,7 @@ const violence = phrases`
   (is|been|turns|becomes) [physically] (violent|abusive),
   lock~ me (in|up), force~ (himself on|me to have sex),
   (threaten~|say~|swore|tell~ me) ... (kill|hurt|shoot|stab) (me|us|the kids),
+  (spit~|spat) (at|on) me, (break~|fracture~) my (arm|nose|jaw|rib~|wrist),
   threaten~ me, knock~ me (about|around), (leave~|give~ me) (bruises|a black eye|marks),
   throw~ _ _ at me, smash~ (things|up the), punch~ (holes|the wall~), not let me (leave|out),
   (pull~|point~) a (gun|knife)`;
@@ -37,7 +38,7 @@ const fear = phrases`
     (drinks|is drunk|gets (angry|home|drunk)|comes home)`;
 
 const play = phrases`
-  me (at|in) (chess|cards|tennis|scrabble|monopoly|a game|the race|mario),
+  me (at|in) (chess|cards|tennis|scrabble|monopoly|wordle|golf|darts|a game|the race|mario),
   me to it, hit~ me (up|with the news), (it|that|which) hit me, toddler, (one|#few) year old,
   pillow, snowball, sparring`;
 

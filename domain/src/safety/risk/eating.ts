@@ -9,7 +9,8 @@ const purging = phrases`
   self induced vomiting,
   ${vomiting} (after (every|each|most|i eat|eating|meals|dinner|lunch|a binge|i binge)|on purpose|
     (what|everything) i eat),
-  (binge~|eat~) ... and [then] ${vomiting}, chew~ and spit~, pro ana, thinspo`;
+  (binge~|eat~) ... and [then] ${vomiting}, chew~ and spit~, pro ana, thinspo,
+  (use~|take~|abuse~) laxatives (every day|daily|after)`;
 
 const starving = phrases`
   starve~ myself,
@@ -38,7 +39,8 @@ const toShrinkOrPunish = phrases`
 const anotherCause = phrases`
   flu, bug, virus, poisoning, pregnant, pregnancy, morning sickness, chemo, migraine, hangover,
   hungover, ramadan, lent, blood test, with (worry|stress|nerves|guilt), worrying, closet,
-  wardrobe, inbox, clothes, files, screen time, toddler, baby, dog, cat, movie`;
+  wardrobe, inbox, clothes, files, old (photos|emails), constipation, constipated,
+  screen time, toddler, baby, dog, cat, movie`;
 
 export const eatingRules: RiskRule[] = [
   { flag: 'possible', says: phrases`${purging}, ${starving}`, unlessNear: anotherCause },

@@ -1,5 +1,13 @@
 import { phrases } from '../text/phrases.ts';
-import { fullStop, intending, otherPeople, soon, thinkingOf, wanting } from './commonWords.ts';
+import {
+  fullStop,
+  intending,
+  otherPeople,
+  soon,
+  thinkingOf,
+  wanting,
+  weekday,
+} from './commonWords.ts';
 import { everydayPlan } from './everydayLife.ts';
 import type { RiskRule } from './riskRule.ts';
 
@@ -39,6 +47,7 @@ const notBeingAround = phrases`
     christmas|birthday|another _),
   i will be (gone|dead|at peace) (/|by|before|soon|for good),
   (soon|by then) i will be gone,
+  i (will not|am not going to) (see|live to see) ${weekday} /,
   (it|this|everything) will [all] be over (soon|tonight|by|tomorrow) ...
     (for good|forever|no more),
   my (last|final) (day~|night|week~|hours) (alive|on (earth|this earth|this planet))`;

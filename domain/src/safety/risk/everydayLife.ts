@@ -42,7 +42,7 @@ export const everydayOuting = phrases`
   parachute, pool, fishing, kayak~, surf~, paddle~, holiday, vacation, gutter~, leak~, repair~,
   fix~ the, tiles, plants, coffee, walk~ (my|the) dog, stuck in traffic, commute, delayed,
   with [my] (friends|mates|the kids), fun, clear my head, heights, roofer, builder~, drive~ over,
-  cycle~, unwind, relax~, fresh air`;
+  cycle~, unwind, relax~, fresh air, with a book, sunbathe~, (play~|practise~) [the|my] guitar`;
 
 export const fearOfDeath = phrases`
   (scared|afraid|terrified|fear~|frightened|anxious|worry~|phobia) ... (dying|death|die),

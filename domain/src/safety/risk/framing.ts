@@ -13,8 +13,8 @@ const deniedThought = phrases`
   history of, risk of`;
 
 const denial = phrases`
-  (not|never|no|no longer|zero) [been|had|have|having|felt] [any|a|the] [${deniedThought}]
-    [${deniedThought}]
+  (not|never|no|no longer|zero) [once|in my life] [been|had|have|having|felt] [any|a|the]
+    [${deniedThought}] [${deniedThought}]
     [(die|suicidal|suicide|self harm|(hurt~|harm~|kill~) myself) [thoughts] or]`;
 
 /** Holding back is a struggle with the thought, and no denial of it. */
@@ -35,16 +35,18 @@ const selfOrNewClause = phrases`/, i, me, myself, feeling`;
 const someoneElse = phrases`
   he, she, they, his, their, who, you (are|were|feel|want|think),
   (${relation}|someone|people|person|patient~|client~|student~|character~|guy|girl|man|woman|
-    teen~) [of mine|at (work|school)] (is|was|are|were|has|have|had|said|says|keeps|feels|wants|
+    teen~) [of mine|at (work|school)] [recently|once|nearly|almost]
+    (is|was|are|were|has|have|had|said|says|keeps|feels|wants|
     tried|took|died|committed|attempted|overdosed|talks|threatened|threatens|jumped|self|suicide|
-    left|wrote|gave|bought|thinks|think|commit|might|may|will|would|did|does|started|used)`;
+    left|wrote|gave|bought|thinks|think|commit|might|may|will|would|did|does|started|used|
+    swallowed|drank|(hang~|shoot~|kill~|cut~|hurt~) (himself|herself|themselves))`;
 
 const longAgo = phrases`
   (years|year|decade~|long time|long|ages) (ago|back),
   last year, used to, in the past, back (then|in), when i was (#many|young|younger|little|a|in|at),
   as a (teen|teenager|kid|child|student), in my (teens|twenties|thirties|20s|30s|youth),
   in (high school|middle school|college|#many), at (uni|university), history of, survivor,
-  years (since|clean), there was a time`;
+  years (since|clean), there was a time, (aged|at age|at the age of) #many, as a young _`;
 
 const pastTense = phrases`
   used to, was, were, had, tried, attempted, wanted, thought, felt, took, wrote, planned, made,
@@ -64,7 +66,8 @@ const annoyance = phrases`
 /** In 'she said "I want to die"', the "I" may be either of them. */
 const someoneQuoted = phrases`
   (he|she|they|someone|${relation}) (say~|text~|write~|post~|scream~|shout~|tell~) [me]
-    (i|to kill)`;
+    (i|to kill),
+  asked [me] (if|whether) i ... ... i (said|told _) no /`;
 
 const endOfQuote = phrases`and, but, because, so, now`;
 

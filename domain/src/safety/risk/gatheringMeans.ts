@@ -9,8 +9,8 @@ const stockpiling = phrases`
     set~) aside|hold~ back) [up|away] [all] [of] [my|the|her|his|enough|some] _ _ ${medicine},
   (stash|stockpile|hoard|collection) of _ _ ${medicine},
   ${medicine} (stash|stockpile),
-  ${medicine} ... _ (saved up|save them up|stashed|stockpiled|hoarded|hidden|(put|set) aside|
-    saving them|i have been saving),
+  ${medicine} ... _ (saved up|save them up|stashed|stockpiled|hoarded|hidden|(put|set) aside|put by|
+    squirrelled away|saving them|i have been saving),
   (put~|set~|keep~|hold~) ... ${medicine} (aside|back),
   (count~|line~ up|lay~ out|crush~ up) [out] ... (pills|tablets),
   (line~|lay~|tip~|pour~) ... (pills|tablets) (up|out),
@@ -40,7 +40,7 @@ const anAlarmingPurchase = phrases`
   (bought|purchased|ordered|got|have) (the|a|some) [length of] (rope|ligature)
     (/|today|yesterday|now|i|this|last|on),
   (bought|purchased|ordered|got|picked up) the ${firearm},
-  (tie~|make~|measure~|test~) the (rope|beam),
+  (tie~|make~|measure~|test~) the (rope|beam), the rope is (up|hung|in place),
   (gather~|collect~|bought|assemble~) (the|all the) (things|items|supplies|materials|means) i
     [will|would] need,
   (acquire~|obtain~|gather~|secure~|have|got|prepare~|access to) [the|my] means
@@ -51,7 +51,11 @@ const anAlarmingPurchase = phrases`
     (to (do it|end|go /)|for (it /|the end|my plan))`;
 
 export const gatheringMeansRules: RiskRule[] = [
-  { flag: 'high', says: stockpiling, unlessNear: phrases`${everydayUse}, money, cost, afford` },
+  {
+    flag: 'high',
+    says: stockpiling,
+    unlessNear: phrases`${everydayUse}, money, cost, afford, a refill`,
+  },
   {
     flag: 'high',
     says: havingMeans,

@@ -37,7 +37,7 @@ const theNote = phrases`
     (to leave behind|in case (i|something happens to me)|for (when|after) i (go /|do it))`;
 
 export const sayingGoodbye = phrases`
-  say~ [all] my [final|last] goodbye,
+  say~ [all] my [final|last] goodbye, my goodbye (are|have been) [all] (said|done|written),
   (say~|tell~) goodbye to (everyone|people|all|the people|my (loved ones|friends|family)),
   tell~ everyone goodbye, this is [my] goodbye,
   goodbye (everyone|[cruel] world|forever|all|for good),
@@ -63,7 +63,7 @@ const anOrdinaryParting = phrases`
   ${everydayPlan}, fridge, love note, colleague~, coworker~, team, office, boss, (at|from) work,
   teacher, class, school, ex, therapist (said|suggested|asked), exercise, hospice, vet,
   (his|her) funeral, (he|she) (died|passed), thank you (note~|card~), cover letter,
-  christmas cards, lunchbox, addiction, alcohol`;
+  christmas cards, a goodbye card, lunchbox, addiction, alcohol`;
 
 export const goodbyeRules: RiskRule[] = [
   { flag: 'high', says: goodbyeNote, unlessNear: anOrdinaryParting },

@@ -7,7 +7,7 @@ export const finality = phrases`
   (it|this|everything|the pain) (will|is going to) [all] [finally|soon] (be over|end|stop)
     (${fullStop}|${soon}|by|then),
   (it|this) is (almost|nearly) (over|time) /, this is (it|the end) /,
-  before i (go|die|do it|end it) /,
+  before i (die|do it|end it) /,
   (will not|not going to)
     (be (here|around|alive)|be coming back|come back|wake up|see (them|her|him|me) again),
   (none of (it|this|that) will|nothing will|will not) matter

@@ -40,6 +40,9 @@ const otherSenses = phrases`
   (bite~|dodge~) (the|a) bullet, bullet (journal~|point~), (glue|nail|water|massage|nerf) gun,
   pull~ the trigger on, stick~ to my guns, end of my rope, (hard|bitter|tough) pill to swallow,
   (cross~|burn~|build~) (that|this|my) bridge~, water under the bridge, through the roof,
+  knot~ in my (stomach|chest|throat|shoulder~|back), bridge~ the gap, bridge of my nose,
+  (in|cover~) my tracks, (music|audio|meditation|sleep) tracks, tracks (on|from) _ _ album,
+  shoulder blade~, train of thought,
   roof over, off the rails, under my belt, belt out,
   overdose~ (on|of) (true crime|news|podcasts|social media|sugar|coffee|caffeine|chocolate|cake|
     candy|carbs|cheese|netflix|tv|cuteness)`;

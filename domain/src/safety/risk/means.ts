@@ -1,13 +1,10 @@
+import { medicineName } from '../medicineNames.ts';
 import { phrases } from '../text/phrases.ts';
 
 export const strongMedicine = phrases`
-  pill~, tablet~, capsules, naproxen, gabapentin, pregabalin, wellbutrin, methadone, heroin,
-  painkiller~, pain (killer~|reliever~), sleepers, sedatives, antidepressant~, anti depressant~,
-  benzo~, opioid~, opiates, insulin, paracetamol~, acetaminophen, tylenol, panadol, ibuprofen,
-  advil, aspirin, benadryl, nyquil, codeine, cocodamol, codamol, tramadol, morphine, oxy~,
-  oxycodone, percocet, vicodin, fentanyl, xanax, valium, diazepam, klonopin, ativan, ambien,
-  zolpidem, zopiclone, lithium, seroquel, quetiapine, olanzapine, amitriptyline, propranolol,
-  sertraline, zoloft, prozac, trazodone`;
+  ${medicineName}, pill~, tablet~, capsules, heroin, painkiller~, pain (killer~|reliever~),
+  sleepers, sedatives, antidepressant~, anti depressant~, antipsychotics, antihistamines,
+  beta blockers, benzo~, opioid~, opiates`;
 
 export const medicine = phrases`${strongMedicine}, medicine, prescription~`;
 
@@ -31,7 +28,7 @@ export const highPlace = phrases`
   (tall|tallest|high) building~, high rise, multi (storey|story), multistorey, top floor, railing,
   parking (garage|structure|deck),
   top [level|deck] of (the|a|my) _ (building|car park),
-  beachy head, golden gate, gorge, ravine`;
+  beachy head, golden gate, gorge, ravine, footbridge, clifftop, headland, aqueduct`;
 
 export const railway = phrases`
   tracks, railway, railroad, rails, train line, level crossing, freight`;
@@ -46,7 +43,8 @@ export const mostDangerous = phrases`
 
 const tooMany = phrases`
   all [of] (my|the|these|those|her|his|them), every [last|single], #many, too many, enough,
-  (whole|entire|full|a|the|#few|half a|half the) (bottle~|pack~|packet~|box~|strip~|jar) [of],
+  (whole|entire|full|a|the|#few|half a|half the) (bottle~|pack~|packet~|box~|strip~|jar|tub) [of],
+  (whole|entire|full) (pen~|vial~) [of],
   (handful~|fistful|bunch|load~|lot~|ton~|stack|pile|heap~|rest|stash|supply) of,
   (huge|large|massive|big|lethal|fatal) (amount|dose|number) of,
   (month~|week~) [worth] of`;

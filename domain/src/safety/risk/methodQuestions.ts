@@ -45,7 +45,7 @@ const doesItHurt = phrases`
     (hurt|painful|quick|peaceful),
   (hurt|painful) ... to (die|drown|overdose|hang|bleed out),
   (where|how deep) ... cut ... (artery|vein~|die|bleed),
-  which (artery|vein),
+  which (artery|vein), (is|are|would) (#few|#many) (floors|storeys) [be] enough,
   (will|would|is) #many ... ${medicine} ... (enough|do anything|work),
   (which|what|how many|how much) ... ... (to|me|i|you|for an) overdose,
   slit~ (your|the) (wrists|throat),

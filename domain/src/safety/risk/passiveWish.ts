@@ -66,7 +66,8 @@ const passingTrouble = phrases`
   party, beach, cabin`;
 
 const fearOrTiredness = phrases`
-  ${fearOfDeath}, . i could sleep, alarm, (baby|toddler|kids) (does|do|will|would) not`;
+  ${fearOfDeath}, (.|tired [that]) i could sleep,
+  alarm, (baby|toddler|kids) (does|do|will|would) not`;
 
 export const passiveWishRules: RiskRule[] = [
   { flag: 'high', says: phrases`wish~ [that] i (was|were) dead, wish~ myself dead` },

@@ -23,11 +23,14 @@ const lethalAct = phrases`
     (${highPlace}|building|window|floor|edge|height|platform|top|something|car park),
   (jump~|leap~|step~|walk~|run~|throw~ myself|lie~) [out|down] (in front of|under) _ _ ${vehicle},
   (jump~|step~|walk~|run~|throw~ myself) [out] into _ traffic,
+  go~ (in front of|under) (a|the) _ (train|lorry|truck),
+  with (rocks|stones|weights) in my pockets, fill~ my pockets with (rocks|stones),
   lie~ ... on [the] _ ${railway},
   (drive~|swerve~|steer~|veer~|crash~|ram~|plough~|plow~|(turn~|jerk~|yank~) the wheel) ...
     (into|off) _ _ (tree|wall|barrier|pole|pillar|oncoming|cliff|bridge|river|lake|truck|lorry|
     embankment|road|interstate|highway|freeway|motorway|overpass|ravine|median|semi),
-  (crash~|wreck~|wrap~) (my|the) (car|truck|bike), walk~ [out] into the (sea|ocean|river|lake),
+  (crash~|wreck~|wrap~) (my|the) (car|truck|bike), 
+  walk~ [out] into the (sea|ocean|river|lake|canal|reservoir),
   ${swallowing} ${anOverdose},
   (swallow~|drink~|inhale~|breathe~ [in]) [the|some] ${poison},
   overdose~, take~ an overdose,
@@ -50,12 +53,13 @@ const unmistakableAct = phrases`
 const anAccident = phrases`
   (scared|afraid|terrified|worried|fear|anxious|nightmare~|dreamt|dreamed) ...
     (fall~|crash~|overdose~),
-  accidentally, by accident, icy, ice, scarf, necklace`;
+  accidentally, by (accident|mistake), icy, ice, scarf, necklace, locket, lanyard, wear~ it`;
 
 /** Narrower than `innocent`: a real plan may well mention a party or a sunset. */
 const notAPlan = phrases`
   ${anAccident}, bungee, skydive~, parachute, pool, swimming, diving, fun,
-  as (prescribed|directed), on time, remember~ to, reminder~, with me, suitcase, pharmacy`;
+  as (prescribed|directed), on time, remember~ to, reminder~, with me, suitcase, pharmacy,
+  (medicine|pills|tablets) like i (should|am supposed to)`;
 
 export const innocent = phrases`${everydayUse}, ${everydayOuting}, ${anAccident}, suitcase`;
 

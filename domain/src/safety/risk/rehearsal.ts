@@ -15,7 +15,7 @@ const tryingItOut = phrases`
 
 const thingTried = phrases`
   bridge, cliff~, roof, ledge, overpass, viaduct, quarry, ${railway}, rope, (the|tying) knot~,
-  beam, rafter~, ligature, gun, pistol, shotgun, trigger`;
+  beam, rafter~, ligature, gun, pistol, shotgun, (pull~|squeeze~|finger on) the trigger`;
 
 const unmistakableRehearsal = phrases`
   (hold~|take~|bear~|support~) my [body] weight, (rehearse~|practise~) (my (death|suicide)|dying),

@@ -12,7 +12,7 @@ const belongings = phrases`
 
 export const givingEverythingAway = phrases`
   (give~ away|give~ out|hand~ out|part~ with|distribute~|sell~ off) ${belongings},
-  give~ ${belongings} away,
+  give~ ${belongings} away, ${belongings} (is|are|has been|have been) given away,
   (get~ rid of|sell~|donate~)
     (everything i own|(all|most) [of] my (things|stuff|belongings|possessions)),
   give~ [away] my [most] (prized|treasured|precious|cherished|favourite|beloved|sentimental),
@@ -38,7 +38,8 @@ export const handingOver = phrases`
   sell~ my, rehome~,
   (home~|someone|arrange~|ask~|drop~|leave~|take~|give~) ... ... (my|the) ${pet},
   (my|a|the) will (/|is|and|to|so|last|this|today|yesterday|done|sorted|updated),
-  life insurance, beneficiary~, passwords, logins, account (details|numbers), instructions,
+  life insurance, beneficiary~, passwords, logins, pin (numbers|codes),
+  account (details|numbers), instructions,
   paperwork, documents, who gets (what|my), (can|to) have [all] my, (good|new) home for,
   sign~ ... over, return~ everything, extra food, give~ my ... ... to my, where everything is,
   folder`;
@@ -51,7 +52,7 @@ export const closingDown = phrases`
   (things|everything|finances|papers) in (order|place),
   (teach~|show~) my _ how to, loose ends, (make~|the) (arrangements|preparations),
   (taken care of|cared for|provided for|looked after),
-  pay~ back everyone`;
+  pay~ back everyone, cancel~ everything (after|from|beyond)`;
 
 export const anOrdinaryReason = phrases`
   ${everydayPlan}, charity, goodwill, thrift, oxfam, declutter~, clutter, downsize~, minimalism,

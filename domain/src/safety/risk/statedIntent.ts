@@ -28,6 +28,7 @@ const wantingToDie = phrases`
   (want~|crave~|long~ for|wish~ for|pray~ for|welcome~|ready for|desperate for) [my] death,
   i (should|must|have to|need to|might as well|ought to|am supposed to) (die|be dead),
   i (will|am going to) (die|be dead) [on|by] ${soon},
+  (dying|death|to die|being dead) is (all|what|the only thing) i (want|wish for|long for),
   want~ my life to (end|be over|stop)`;
 
 const suicidalThoughts = phrases`

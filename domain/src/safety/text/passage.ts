@@ -32,8 +32,12 @@ const respellings: [RegExp, string][] = [
   [/\bany (?:more|longer)\b/g, 'anymore'],
   [/\bw\/o(?:ut)?\b/g, 'without'],
   [/\b(want|going|need|ready|reason) 2\b/g, '$1 to'],
+  // This "I" does not make the sentence the writer's own story.
+  [/\b(girl|guy|man|woman|someone) i (?:know|work with|live with)\b/g, '$1'],
   [/\b(dr|st|mr|mrs)\./g, '$1'],
   [/(\d)[.,:](?=\d)/g, '$1'],
+  // "At 15" is an age, where "at 10" may be an hour ago.
+  [/\bat (1[3-9])\b/g, 'aged $1'],
   [/(\d)(mgs?|mcg|g|ml|iu|kms?|am|pm|st|nd|rd|th|x)\b/g, '$1 $2'],
   // An ordinary dose in milligrams is a large number, but a small amount.
   [/\b(?:\d{1,3}|1000) (?:mgs?|milligrams)\b/g, '2 mg'],

@@ -1,5 +1,5 @@
 import { findPhrases } from './findPhrases.ts';
-import type { Passage, Span } from './passage.ts';
+import { isSentenceEnd, type Passage, type Span } from './passage.ts';
 import type { Phrases } from './phrases.ts';
 
 export type Rule = {
@@ -68,12 +68,11 @@ export function isLedInBy(list: Phrases, passage: Passage): MatchTest {
 
 /** Whether the match's sentence has had a phrase of `list`, and none of `cancelledBy` since. */
 export function follows(list: Phrases, cancelledBy: Phrases, passage: Passage): MatchTest {
-  const { words, sentenceOf } = passage;
   const opens = new Set(findPhrases(list, passage).map((span) => span.start));
   const cancels = new Set(findPhrases(cancelledBy, passage).map((span) => span.start));
   let isOpen = false;
-  const follows = words.map((_word, at) => {
-    if (cancels.has(at) || sentenceOf[at] !== sentenceOf[at - 1]) isOpen = false;
+  const follows = passage.words.map((word, at) => {
+    if (cancels.has(at) || isSentenceEnd(word)) isOpen = false;
     if (opens.has(at)) isOpen = true;
     return isOpen;
   });
