@@ -8,7 +8,7 @@ const TIMEOUT_MS = 90_000;
 export type Server = { url: string; fetch(url: string, init: RequestInit): Promise<Response> };
 export type SessionEnd = 'sessionRefused' | 'accountDeleted';
 
-export type Address = { url: string; headers: Record<string, string> };
+type Address = { url: string; headers: Record<string, string> };
 
 type Call = { method: 'GET' | 'POST' | 'DELETE'; path: string; body?: unknown };
 type Credentials = { token: string; onSessionEnd(reason: SessionEnd): void };
