@@ -10,9 +10,10 @@ import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Points } from '../../ui/Points';
 import { Screen } from '../../ui/Screen';
-import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useIsOnline } from '../../useIsOnline';
 import { useKeyStatus } from '../vault/useVault';
+
+const HINT = 'Everything you have saved here, in one zip file that is yours to keep.';
 
 const POINTS = [
   {
@@ -48,12 +49,12 @@ function LockedEntriesNotice() {
 
 export function ExportStart({ failure, onStart }: { failure?: string; onStart(): void }) {
   const isOnline = useIsOnline();
-  useAnnouncement(failure);
   return (
     <Screen
       hasRings
       title="Export all data"
-      hint="Everything you have saved here, in one zip file that is yours to keep."
+      // At large text, the hint would push a failure out of sight.
+      hint={failure === undefined ? HINT : undefined}
       footer={<Button label="Make my export" onPress={onStart} />}
     >
       {failure !== undefined && <Notice icon={CircleAlert} message={failure} />}

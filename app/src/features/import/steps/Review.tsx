@@ -6,7 +6,7 @@ import { Screen } from '../../../ui/Screen';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { PhraseNotice } from '../../vault/phrase/PhraseNotice';
 import { useKeyStatus } from '../../vault/useVault';
-import { type Additions, additionsOf, type Offer, type Plan } from '../plan/plan';
+import { type Additions, additionsOf, countOffered, type Offer, type Plan } from '../plan/plan';
 import { isEmpty, tallyOf } from '../tally';
 import { Assurances } from './Assurances';
 import { Offers } from './Offers';
@@ -30,10 +30,11 @@ export function Review({ plan, format, onSave, onBack }: Props) {
   const [accepted, setAccepted] = useState<Offer[]>([]);
   const additions = additionsOf(plan, accepted);
   const tally = tallyOf(additions);
+  const offersMedia = countOffered(plan, 'addMedia') > 0;
 
   const frame = isEmpty(tally)
     ? {
-        title: 'Nothing new to add',
+        title: offersMedia ? 'Choose what to add' : 'Nothing new to add',
         hint: `We compared ${FORMAT_NAMES[format]} with what you have here.`,
         footer: <Button label="Choose another file" variant="outlined" onPress={onBack} />,
       }

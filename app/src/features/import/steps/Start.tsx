@@ -8,9 +8,11 @@ import { Card } from '../../../ui/Card';
 import { Notice } from '../../../ui/Notice';
 import { Points } from '../../../ui/Points';
 import { Screen } from '../../../ui/Screen';
-import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { ReadOnlyNotice } from '../../subscription/ReadOnlyNotice';
 import { useCanWrite } from '../../subscription/useAccess';
+
+const HINT =
+  'The file is read here on your phone. You’ll see what it holds before anything is saved.';
 
 const SOURCES = [
   {
@@ -28,12 +30,12 @@ const SOURCES = [
 
 export function Start({ failure, onChoose }: { failure?: string; onChoose(): void }) {
   const canWrite = useCanWrite();
-  useAnnouncement(failure);
   return (
     <Screen
       hasRings
       title="Bring your history"
-      hint="The file is read here on your phone. You’ll see what it holds before anything is saved."
+      // At large text, the hint would push a failure out of sight.
+      hint={failure === undefined ? HINT : undefined}
       footer={
         <Button icon={FolderOpen} label="Choose a file" disabled={!canWrite} onPress={onChoose} />
       }

@@ -23,7 +23,7 @@ const KINDS = [
 
 function describeSpan({ from, to }: NonNullable<Tally['span']>): string {
   const days = from === to ? [from] : [from, to];
-  return days.map((day) => formatDay(day, 'd\u00A0MMMM\u00A0yyyy')).join(' to ');
+  return days.map((day) => formatDay(day, 'd\u00A0MMMM yyyy')).join(' to ');
 }
 
 export function TallyCard({ tally }: { tally: Tally }) {

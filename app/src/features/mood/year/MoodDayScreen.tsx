@@ -8,6 +8,7 @@ import { Screen } from '../../../ui/Screen';
 import { Row, Stack } from '../../../ui/Stack';
 import { UnreadState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme';
 import { useLocalQuery } from '../../../useLocalQuery';
 import { MoodRow } from '../timeline/MoodRow';
 import { MoodCalendar } from './MoodCalendar';
@@ -16,11 +17,12 @@ import { type MoodDay, readDay } from './yearStorage';
 /** The arrows pass over months that have no moods. */
 function Month({ day, onChoose }: { day: MoodDay; onChoose(localDate: string): void }) {
   const { localDate, daysOfMonth, earlier, later } = day;
+  const monthPattern = useIsLargeText() ? 'MMM yyyy' : 'MMMM yyyy';
   return (
     <Stack gap={8}>
       <Row gap={0}>
         <Stack fills>
-          <Text variant="title">{formatDay(localDate, 'MMMM yyyy')}</Text>
+          <Text variant="title">{formatDay(localDate, monthPattern)}</Text>
         </Stack>
         <IconButton
           icon={ChevronLeft}
