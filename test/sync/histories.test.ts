@@ -63,5 +63,7 @@ test.concurrent.each(seeds)('history %i converges and loses nothing', async (see
   } catch (cause) {
     const replay = `SYNC_SEED=${seed} SYNC_RUNS=1 npm run test:sync`;
     throw new Error([cause.message, replay, ...history.story].join('\n'), { cause });
+  } finally {
+    history.databases.dispose();
   }
 });

@@ -34,6 +34,7 @@ export async function createHistory(server, seed: number) {
     removedFiles: [],
     errors: [],
     wasRestored: false,
+    databases: new DisposableStack(),
   };
   return history;
 }

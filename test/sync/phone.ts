@@ -52,7 +52,7 @@ export async function installPhone(history, name: string) {
     name,
     network,
     now: new Date('2027-01-08T09:00Z'),
-    sqlite: openSqlite(),
+    sqlite: history.databases.use(openSqlite()),
     files: fakeFiles(network),
     secureStore: fakeSecureStore(),
   };
