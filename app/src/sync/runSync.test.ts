@@ -4,7 +4,7 @@ import { moodNoted } from '../../../test/support/moods';
 import { signedInPhone } from '../../../test/support/signedInPhone';
 import { notesOn, syncAll, twoPhones } from '../../../test/support/twoPhones';
 import { findRecord } from '../db/readRecords';
-import { applyOrKeepRaw } from './unreadableRecords';
+import { applyOrKeepRaw, hasUnreadableVersion } from './unreadableRecords';
 
 const OTHER_DEVICE = '0123456789abcdef';
 
@@ -162,6 +162,19 @@ test('an edit to a record that a newer app has changed fails, and overwrites not
 
   expect(await stateOf(phone, 'one')).toBe('failed');
   expect(phone.network.bodiesSentTo('/sync')[0].changes).toEqual([]);
+});
+
+test('a pulled record that only a newer app can read is kept raw', async () => {
+  const phone = await signedInPhone();
+  const raw = { collection: 'dreams', id: 'one', version: { [OTHER_DEVICE]: 1 }, body: {} };
+  phone.network.intercept('/sync', async (send) => {
+    const page = await (await send()).json();
+    return Response.json({ ...page, records: [raw] });
+  });
+
+  await phone.sync();
+
+  expect(await hasUnreadableVersion(phone.db, raw)).toBe(true);
 });
 
 test('a record that an older app kept raw is read after the upgrade', async () => {

@@ -10,6 +10,7 @@ import { markFailed } from '../db/writeRecords';
 import type { Files } from '../device/files/files';
 import { listHeld } from '../features/vault/media/heldFiles';
 import type { OpenedMember } from '../member';
+import { addNewRecords } from './addNewRecords';
 import { queueFilesAgain } from './mediaQueue';
 import { deleteStrayMessages } from './strayMessages';
 import { listQueue, queueEverything, syncCursor } from './syncStorage';
@@ -41,7 +42,8 @@ async function applyPage(
 ): Promise<boolean> {
   let hasQueued = false;
   for (const failure of failures) await failUnlessEdited(tx, failure);
-  for (const raw of page.records) {
+  const otherRecords = await addNewRecords(tx, page.records);
+  for (const raw of otherRecords) {
     if ((await applyOrKeepRaw(tx, raw)) === 'queued') hasQueued = true;
   }
   await queueFilesAgain(tx, filesToResend);
