@@ -17,7 +17,7 @@ export async function pickEntry(history, phone) {
   return entry?.content ? { ...entry, body: entry.content } : null;
 }
 
-export async function makePhrase({ dice, phrases, tell }, phone) {
+async function makePhrase({ dice, phrases, tell }, phone) {
   tell(`${phone.name} makes a new phrase`);
   phrases.push(createPhrase(dice));
   await adoptPhrase(phone.app.vault, phrases.at(-1));

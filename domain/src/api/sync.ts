@@ -39,7 +39,7 @@ const rejection = z.object({
 const syncPage = z.object({
   status: z.literal('ok'),
   rejections: z.array(rejection),
-  /** Files that the pushed records name and the server does not hold. The records are stored. */
+  /** Files that the pushed or pulled records name and the server does not hold. */
   missingMedia: z.array(z.string()),
   records: z.array(rawRecord),
   cursor,
