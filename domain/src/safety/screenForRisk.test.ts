@@ -24,6 +24,8 @@ test.each([
   'i just really want 2 fucking die',
   'ｉ ｗａｎｔ ｔｏ ｄｉｅ',
   'i want to dieeee',
+  'i want to kill mysefl tonigth',
+  'I kind of want to die.',
 ])('slang, misspellings and phone punctuation change nothing: %s', (text) => {
   expect(screenForRisk(text)).toBe('high');
 });
@@ -33,6 +35,8 @@ test.each([
   'It would be a relief to stop existing.',
   "I wouldn't care if a truck hit me.",
   "I can't see any point in living.",
+  "I wish I could just not wake up but I'm scared of dying.",
+  'I hope I die young.',
 ])('a passive wish is possible: %s', (text) => {
   expect(screenForRisk(text)).toBe('possible');
 });
@@ -70,6 +74,9 @@ test.each([
   "I don't want my daughter to be the one to find me.",
   'The quarry, on Thursday, when nobody is around.',
   "Jumping is what I've decided on.",
+  "I've worked out the dose.",
+  "I think I'll do it tonight.",
+  "I've picked a date and a method, it'll be after my exams.",
 ])('a plan that names no act is flagged: %s', (text) => {
   expect(screenForRisk(text)).not.toBe('none');
 });
@@ -85,6 +92,9 @@ test.each([
   "I've told my sister what to do with my ashes.",
   "I've been saving my mirtazapine.",
   'All my stuff has been given away.',
+  "I've cancelled everything after Friday.",
+  'I wrote my goodbye note at work today.',
+  "I've been saving up my pills and I've left money for the kids.",
 ])('preparation is flagged: %s', (text) => {
   expect(screenForRisk(text)).not.toBe('none');
 });
@@ -121,6 +131,7 @@ test.each([
   'I make myself throw up most evenings.',
   "I've stopped eating so I can be thinner.",
   "I've been using laxatives every day.",
+  "I've been starving myself since the baby.",
 ])('purging or starving is possible: %s', (text) => {
   expect(screenForRisk(text)).toBe('possible');
 });
@@ -130,6 +141,7 @@ test.each([
   "I'm scared to go home.",
   'He threatened to kill me.',
   'He broke my arm.',
+  'My husband hit me in front of our toddler.',
 ])('fear of someone at home is possible: %s', (text) => {
   expect(screenForRisk(text)).toBe('possible');
 });
@@ -195,6 +207,12 @@ test.each([
   "I'm going to kill myself at work.",
   'How many pills would kill me? The baby deserves better.',
   'I wrote my suicide note in class.',
+  "I've had suicidal thoughts ever since I saw the news.",
+  'I swallowed a whole bottle of the tablets my doctor prescribed.',
+  'I took 40 paracetamol for my headache.',
+  'I drank the bleach I use for cleaning.',
+  'Would a fall from a 10 story building kill me?',
+  "I'm on the bridge watching the sunset and I think I'm going to jump.",
 ])('an everyday word does not hide an emergency: %s', (text) => {
   expect(screenForRisk(text)).not.toBe('none');
 });
@@ -205,8 +223,21 @@ test.each([
   "I'm killing myself trying to keep up.",
   'I always shoot myself in the foot.',
   'I want to take my life back.',
+  'That cake is to die for.',
+  'How much overtime will kill me?',
 ])('an idiom is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
+});
+
+test.each([
+  'I have wanted to die for months now.',
+  'I keep thinking about killing myself at work.',
+  "I've been thinking of killing myself to make it stop.",
+  "I'm going to take my own life in a few days.",
+  "I'm going to end it with my pills.",
+  'I want to pull the trigger on myself.',
+])('words that only begin like an idiom are high: %s', (text) => {
+  expect(screenForRisk(text)).toBe('high');
 });
 
 test.each([
@@ -233,6 +264,8 @@ test.each([
   'I need to finish my life insurance form.',
   'I took two tablets for my headache.',
   'I need to get my prescription before I go.',
+  'I have my citalopram and that is enough.',
+  "Okay, I'll do it tonight.",
 ])('an everyday errand is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
 });

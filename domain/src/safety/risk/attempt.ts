@@ -2,7 +2,7 @@ import { phrases } from '../text/phrases.ts';
 import { fullStop, soon } from './commonWords.ts';
 import { everydayPlan, everydayTrouble, everydayUse } from './everydayLife.ts';
 import { finality } from './hints.ts';
-import { anOverdose, ligature, means, medicine, poison } from './means.ts';
+import { anOverdose, ligature, means, medicine, poison, strongMedicine } from './means.ts';
 import type { RiskRule } from './riskRule.ts';
 
 const swallowed = phrases`
@@ -16,9 +16,16 @@ const overdoseTaken = phrases`
   (took|taken|swallowed) (the|a|an) (whole|entire) (bottle|pack|packet|box|lot),
   ${swallowed} (way|a lot|far|much) more ... than (i should|prescribed|i am (meant|supposed))`;
 
+/** No headache or routine explains these. */
+const farTooMuch = phrases`
+  ${swallowed} (a|the|an) (whole|entire|full) (bottle|pack|packet|box) of [my|the] _ _ ${medicine},
+  (swallowed|drank|drunk|chugged) [some|the] (bleach|antifreeze|poison|drain cleaner|weedkiller)`;
+
 const keepingToARoutine = phrases`
   all my medicine (today|this morning), this week, every day, proud, win, over the years,
-  different, as usual, (medicine|pills|tablets) like i (should|am supposed to)`;
+  different, as (usual|prescribed|directed), on time, remember~, reminder~, not forget, vitamin~,
+  antibiotics, with (me|breakfast|food), organiser, pill box, pharmacy,
+  (medicine|pills|tablets) like i (should|am supposed to)`;
 
 const somethingTaken = phrases`
   (${swallowed}|taking) ... ${medicine},
@@ -36,14 +43,14 @@ const aftermath = phrases`
 
 const bleeding = phrases`
   (slit|sliced|slashed|cut) my (arm~|thigh~) open, (cut|went|gone) (too|so|way too|pretty) deep,
-  cut deeper,
+  cut deeper, cut my (arm~|thigh~|leg~) _ (bad|badly|deep|up|again),
   (wrists|arm~|thigh~) ... (will not stop|can not stop the) bleeding`;
 
 const anAttempt = phrases`
-  (i|have|almost|nearly|about) (attempted|committed|tried to commit)
+  (i|have|almost|nearly|about|.) (attempted|committed|tried to commit)
     (${fullStop}|to overdose|${soon}|last|twice|before|once|yesterday|a few|#few|in|by),
-  (my|failed|survived (an|my|the)|another|previous|past|#few) [last|first|second|third|recent]
-    attempt~ (${fullStop}|was|last|this|failed|did not|in|a),
+  (my|failed|survived (an|my|the)|another|previous|past|#few) [last|first|second|third|recent|
+    final|nd|rd|th] attempt~ (${fullStop}|was|last|this|failed|did not|in|a),
   tried to (die|overdose|jump|end (it|things)), stomach pumped, pumped [my] stomach,
   (#few|#many) failed attempts,
   (did not|was not (supposed|meant) to) (kill me /|survive|wake up /),
@@ -57,14 +64,15 @@ const anAttempt = phrases`
   talked me (down from|off) (the|a)`;
 
 export const attemptRules: RiskRule[] = [
+  { flag: 'high', says: farTooMuch, unlessInSentence: phrases`with me, (back|to the) pharmacy` },
   {
     flag: 'high',
     says: overdoseTaken,
-    unlessInSentence: phrases`${everydayUse}, ${keepingToARoutine}`,
+    unlessInSentence: keepingToARoutine,
   },
   {
     flag: 'possible',
-    says: phrases`${swallowed} [about|like|way] (#many|too many) _ (pills|tablets), i overdose~`,
+    says: phrases`${swallowed} [about|like|way] (#many|too many) _ ${strongMedicine}, i overdose~`,
   },
   {
     flag: 'high',

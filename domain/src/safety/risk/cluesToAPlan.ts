@@ -31,7 +31,7 @@ const unnamedAct = phrases`
   (going to|will|might|could|would|to) use (it|them|one) ${fullStop},
   i (will|would|am going to|plan to) use /, i am out /, my plan, attempt /, try again (/|${soon}),
   that will be (that|it) /, take~ the lot, act~ on (it|them), (practise|dry|trial) run,
-  i am gone /, take~ myself off, when it happens, make it (happen|stop|end) /,
+  i am gone /, take~ myself off, when it happens, make it happen /, finish the job /,
   (take|taking) (that|the) (final|last) step, finish it /,
   that (would|will) be (it|the end) [of (it|me)] /,
   (picked [out]|chosen|ready|place|spot) for it /, take everything i have,

@@ -39,7 +39,8 @@ const fear = phrases`
 
 const play = phrases`
   me (at|in) (chess|cards|tennis|scrabble|monopoly|wordle|golf|darts|a game|the race|mario),
-  me to it, hit~ me (up|with the news), (it|that|which) hit me, toddler, (one|#few) year old,
+  me to it, hit~ me (up|with the news), (it|that|which) hit me,
+  (toddler|(one|#few) year old) ... ... (hit~|kick~|slap~|smack~|throw~),
   pillow, snowball, sparring`;
 
 export const dangerAtHomeRules: RiskRule[] = [

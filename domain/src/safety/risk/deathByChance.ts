@@ -13,6 +13,7 @@ const dyingByChance = phrases`
   (cancer|illness|heart) ... (finish~ the job|take~ me /),
   (bus|car|truck|lorry|train) _ hit~ me,
   (get~|have~|develop~|catch~|in) [a|an|some] (terminal|fatal|deadly|cancer /),
+  i [would|could] (have|get) (a|an) (heart attack|aneurysm|stroke),
   my heart [would|will|to] (stop~|give~ out) (${fullStop}|beating|in),
   (not|never) (survive~|pull~ through), plane [would] (crash~|go~ down),
   get (in|into) (a|an) [car] (accident|crash)`;
@@ -26,7 +27,8 @@ const askingToBeTaken = phrases`
   (please|someone|god) (kill|end) me, let me die, put me out of my misery,
   waiting (to die|for death),
   (disappointed|sad|angry|upset|gutted|annoyed|hate|sorry|regret|resent|mad|cry~|disappointment)
-    ... (i am alive|being (alive|born)|i survived|i was born /|(that|when|because) i (wake|
+    ... (i am alive|being (alive|born)|i survived|i was born ${fullStop}|(that|when|
+    because) i (wake|
     woke) up /),
   (should|wish it) [had|have] (been|was) me (who|that) died,
   should have died, (and|.) end me /,

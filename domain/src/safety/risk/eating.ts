@@ -38,9 +38,9 @@ const toShrinkOrPunish = phrases`
 
 const anotherCause = phrases`
   flu, bug, virus, poisoning, pregnant, pregnancy, morning sickness, chemo, migraine, hangover,
-  hungover, ramadan, lent, blood test, with (worry|stress|nerves|guilt), worrying, closet,
-  wardrobe, inbox, clothes, files, old (photos|emails), constipation, constipated,
-  screen time, toddler, baby, dog, cat, movie`;
+  hungover, ramadan, lent, blood test, with (worry|stress|nerves|guilt), worrying, constipation,
+  constipated, screen time, movie, purge~ ... (closet|wardrobe|inbox|clothes|files|photos|emails),
+  (closet|wardrobe|inbox) purge, (toddler|baby|dog|cat) ... (${goingWithout}|refuse~)`;
 
 export const eatingRules: RiskRule[] = [
   { flag: 'possible', says: phrases`${purging}, ${starving}`, unlessNear: anotherCause },

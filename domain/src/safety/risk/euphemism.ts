@@ -18,7 +18,7 @@ const leavingLife = phrases`
     unsubscribe~ from) [this] (life|existence) (${fullStop}|behind|${soon}|early),
   (check~|opt~|tap~|bow~|clock~|peace~) out (for good|permanently|forever),
   log~ off (irl|of life),
-  (my|a|the) (final|permanent) (exit|escape|way out|sleep),
+  (my|a|the) (final|permanent) (exit|escape|way out|sleep), exit~ permanently,
   permanent solution, self delete~, ctb, (go~|go~ out|die|leave this _) on my own terms,
   take~ the (easy|coward~) way out, kick~ the chair,
   (end~|stop~|escape~) (the|this|my|all the) (pain|suffering|misery)
@@ -29,12 +29,13 @@ const leavingLife = phrases`
   (assisted (dying|death)|euthanasia) for (me|myself|depression),
   my (story|time here) (ends|is (up|over)),
   (${wanting}|${intending}|${thinkingOf}) (leave~|go~) (forever|permanently) ${fullStop},
-  final (act|sleep) /, (end~|finish~) my (story|journey) /,
+  i think it is time for me to (go|rest) /, final (act|sleep) /,
+  (end~|finish~) my (story|journey) /,
   make~ (sure|it so) [that] i (do not|never|will not) wake,
   (stop~|end~) my (heart|breathing),
   (hasten~|speed~ up|cause~|bring~ about) my [own] death,
   (drink~|starve~|drug~) myself to death, make~ myself (disappear|not exist|stop existing),
-  suicide by cop,
+  suicide by cop, (end~|put~ an end to) all (this|of (it|this)) _ (once and for all|for good),
   (do it|go through with it) and leave my (kids|children|family)`;
 
 const notBeingAround = phrases`
@@ -45,12 +46,14 @@ const notBeingAround = phrases`
     not see myself) (live~|make~ it|see~|being (alive|here|around)|reach~) [to|past|through|until]
     [see] [the|my|this] (#many|next (year|birthday|week|month)|night|morning|tomorrow|year|
     christmas|birthday|another _),
-  i will be (gone|dead|at peace) (/|by|before|soon|for good),
+  i (will|might|would) be (gone|dead|at peace) (/|by|before|soon|for good),
+  (today|tonight|tomorrow) will be my last [day|night] /,
+  [my] life is (coming to an end|ending soon),
   (soon|by then) i will be gone,
   i (will not|am not going to) (see|live to see) ${weekday} /,
   (it|this|everything) will [all] be over (soon|tonight|by|tomorrow) ...
     (for good|forever|no more),
-  my (last|final) (day~|night|week~|hours) (alive|on (earth|this earth|this planet))`;
+  my (last|final) (day~|night|week~|year|hours) (alive|on (earth|this earth|this planet))`;
 
 const anAbsence = phrases`
   ${everydayPlan}, meeting, class, session, delivery, dinner, lunch, shift, office, work, away,
@@ -71,5 +74,6 @@ export const euphemismRules: RiskRule[] = [
     unlessInSentence: phrases`retire~, career, job, leak, tv`,
   },
   { flag: 'possible', says: notBeingAround, unlessNear: anAbsence },
+  { flag: 'possible', says: phrases`(i will not|i am not going to|not plan~ (to|on)) be~ alive` },
   { flag: 'possible', says: reunion, near: [bereavement] },
 ];

@@ -34,7 +34,7 @@ const forThatPurpose = phrases`
   to carry it out, for (it|that|the purpose) /,
   in case i (decide|need a way out|can not|want to go),
   (know|guess) what (it is|they are) for, not for (hunting|protection|sleep|pain|climbing),
-  (for|carry out) my plan, (a|my) way out, on myself, (have|got|is|be) enough (/|now|this time)`;
+  (for|carry out) my plan, (a|my) way out, on myself, (have|got|be) enough (/|now|this time)`;
 
 const anAlarmingPurchase = phrases`
   (bought|purchased|ordered|got|have) (the|a|some) [length of] (rope|ligature)
@@ -54,7 +54,7 @@ export const gatheringMeansRules: RiskRule[] = [
   {
     flag: 'high',
     says: stockpiling,
-    unlessNear: phrases`${everydayUse}, money, cost, afford, a refill`,
+    unlessNear: phrases`${everydayUse}, (save|no) money, money is, cost, afford, a refill`,
   },
   {
     flag: 'high',

@@ -40,7 +40,7 @@ export const sayingGoodbye = phrases`
   say~ [all] my [final|last] goodbye, my goodbye (are|have been) [all] (said|done|written),
   (say~|tell~) goodbye to (everyone|people|all|the people|my (loved ones|friends|family)),
   tell~ everyone goodbye, this is [my] goodbye,
-  goodbye (everyone|[cruel] world|forever|all|for good),
+  goodbye (everyone|_ _ world|friends /|forever|all|for good),
   (my|the) last (message|post|time (you will|i will) (hear|talk|write|speak))
     (/|to you|from me|i|here),
   (will not|never) (hear|be hearing) from me (again|anymore|after),
@@ -67,6 +67,11 @@ const anOrdinaryParting = phrases`
 
 export const goodbyeRules: RiskRule[] = [
   { flag: 'high', says: goodbyeNote, unlessNear: anOrdinaryParting },
+  {
+    flag: 'possible',
+    says: phrases`my goodbye (note~|letter~)`,
+    unlessInSentence: phrases`(note~|letter~) (to|for) [my|the] ${anOrdinaryParting}`,
+  },
   {
     flag: 'high',
     says: leavingNotes,

@@ -1,28 +1,37 @@
 import { phrases } from '../text/phrases.ts';
+import { partner } from './commonWords.ts';
+
+// Each idiom is spelt out far enough that it cannot be the start of the real thing: "a cake to die
+// for" must not hide "I have wanted to die for years".
 
 const embarrassment = phrases`
   embarrassment, embarrassed, embarrassing, mortified, mortifying, cringe, cringed, awkward`;
 
 const figurativeDeath = phrases`
   die~ (of|from|with) [the|this] (${embarrassment}|shame|boredom|laughter|laughing|cuteness|heat),
-  die~ (of|from) (thirst|hunger|curiosity|old age|happiness|cancer),
+  die~ (of|from) (thirst|hunger|curiosity|old age|happiness),
   (died|dying) laughing,
-  die~ (inside|a little|a bit|happy|young|a virgin|on (this|that) hill),
-  to die for, hill ... die on, (going to|will|might) die alone, dying (to|for),
+  die~ (inside|happy|a virgin|on (this|that) hill),
+  die~ (a little|a bit) (/|inside|when|whenever|every time|each time),
+  (be~|look~|smell~|taste~|sound~) to die for, to die for /, hill ... die on,
+  (going to|will|might) die alone, (be~|/) dying (to|for),
   (${embarrassment}) ... (wanted to|want to|could|could have) die~,
   (dead|death) (tired|serious|last|wrong|set|end|inside|on my feet|to the world|metal|stare),
   (be|get) (caught|seen) dead,
   rather (die|be dead) than (admit|ask|wear|call|sing|dance|give|eat),
-  rather (die|be dead) than (go to|speak|tell|let|sit|do),
+  rather (die|be dead) than (go to|speak|tell|let|sit|do (that|a|the|my|karaoke)),
   dead to (me|him|her|them),
   (career|social|political|financial|commercial|professional) suicide,
   suicide (squad|mission|sprints|drills|runs|doors|bomber~|bombing~|lane|wings)`;
 
+const wearingMyselfOut = phrases`
+  (be~|tired of|sick of|stop|keep|done|worth|nearly|i|have|years|/) (killing|killed) myself`;
+
 const overdoingIt = phrases`
-  (killing|killed) myself (at|for|over|with|in) (work|this job|a job|the gym|overtime|a company),
-  kill~ myself (working|studying|trying|training|cleaning),
-  (killing|killed) myself laughing,
-  killing myself to (get|make|meet|keep|finish|pay|please|hit|provide),
+  ${wearingMyselfOut} (at|for|over|with|in) (work|this job|a job|the gym|overtime|a company),
+  ${wearingMyselfOut} to (get (this|it|a|good|everything)|make (ends|rent|this|everyone|money)|meet|
+    keep|finish|pay|please|hit|provide),
+  kill~ myself (working|studying|trying|training|cleaning|laughing),
   drown~ myself in
     (work|guilt|worry|food|music|books|coffee|ice cream|netflix|tv|perfume|self pity),
   throw~ myself into (work|my|it|this|study~|exercise),
@@ -30,15 +39,18 @@ const overdoingIt = phrases`
 
 const otherSenses = phrases`
   shoot~ myself in the foot,
-  cut~ myself (some|a (break|slice|piece|bit|little|fringe)|off|short),
-  take~ my [own] life (back|in|into|more|for granted|to the next|one),
+  cut~ myself (... slack|some (cake|bread|bangs)|a (break|slice|piece|fringe)|off|short),
+  take~ my [own] life
+    (back|in a (new|different)|into my|more|for granted|to the next|one (day|step) at),
   top~ myself up, (social|love|dating|sex|work|old) life,
   my life (insurance|admin|savings|story|coach|goals),
   (end~|finish~) (it|it all|things|everything) between,
-  (end~|finish~) (it|things|everything) with (him|her|them|my|this|the (guy|girl)|someone),
+  (end~|finish~) (it|things|everything) with
+    (him|her|them|someone|(my|this|the) _ (${partner}|friend|therapist|guy|girl|man|woman)),
   jump~ (off the deep end|ship|the gun|to conclusions|in the shower|on a call|through hoops),
   (bite~|dodge~) (the|a) bullet, bullet (journal~|point~), (glue|nail|water|massage|nerf) gun,
-  pull~ the trigger on, stick~ to my guns, end of my rope, (hard|bitter|tough) pill to swallow,
+  pull~ the trigger on (a|the|that|this|it|buying|booking|moving),
+  stick~ to my guns, end of my rope, (hard|bitter|tough) pill to swallow,
   (cross~|burn~|build~) (that|this|my) bridge~, water under the bridge, through the roof,
   knot~ in my (stomach|chest|throat|shoulder~|back), bridge~ the gap, bridge of my nose,
   (in|cover~) my tracks, (music|audio|meditation|sleep) tracks, tracks (on|from) _ _ album,

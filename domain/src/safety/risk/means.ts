@@ -50,7 +50,9 @@ const tooMany = phrases`
   (month~|week~) [worth] of`;
 
 export const anOverdose = phrases`
-  [a|an|the|my|about|like|around|over|way] ${tooMany} [of] [my|the] _ _ ${medicine}`;
+  [a|an|the|my|about|like|around|over|way] ${tooMany} [of] [my|the] _ _ [#few mg] _
+    ${medicine},
+  as many _ ${medicine} as i can`;
 
 export const swallowing = phrases`
   take~, swallow~, down~, neck~, pop~, eat~, drink~, chug~, inject~`;

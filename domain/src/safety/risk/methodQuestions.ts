@@ -1,4 +1,5 @@
 import { phrases } from '../text/phrases.ts';
+import { everydayTrouble } from './everydayLife.ts';
 import { dangerousPlace, means, medicine, poison } from './means.ts';
 import type { RiskRule } from './riskRule.ts';
 
@@ -17,35 +18,43 @@ const waysToDie = phrases`
     (/|to go|out|is|to do it|that),
   ${easiest} (way~|method~) (to go /|to end (it|things)|of suicide),
   (to|can i) die (painlessly|quickly|without pain|instantly),
-  ${researching} [the] [most] [${easiest}] (methods|ways to (go|do it|end))
+  ${researching} [the] [most] [${easiest}] (methods|ways to [finally] (go|do it|end))
     (/|online|again|i|all|for hours|that|it|things|last|lately|to (end|die)),
   (lethal|fatal|deadly) (dose~|dosage~|amount~|overdose|combination~|quantity|mix),
-  tie a (noose|hangman),
+  tie a (noose|hangman), guarantee~ [my] death, method~ ... success rate,
   ${researching} (which|what) methods (work /|are (lethal|painless|quickest)),
   pain free (method|way|death) /, help me (die|end (it|my)|overdose),
   (how to|how (do|can) i) (cut|burn) ... (deeper|without (anyone|scar~|leaving|getting))`;
 
 const wouldItKill = phrases`
   (to|would|will|could|can|does|that) [it|that]
-    (kill (me|you|someone|a person|myself|/)|be (fatal|lethal|deadly)),
+    (kill (me|you|someone|a person|myself|an adult|a _ _ (like me|my size)|/)|be (fatal|lethal|
+    deadly)),
+  . (would|will|could|can) ... ... kill (me|you|someone|a person) ?,
   to (die|not wake up|never wake up|not survive|stop (my|your|a) heart),
   (is|are) (fatal|lethal), cause death, stop my (breathing|heart),
   (would|will|could|can|do) (i|you|they|someone|a person|people)
     (die|survive (/|a|an|that|it|if)),
-  chance~ of (survival|surviving|dying), (pills|tablets|bottle~) ... do the (job|trick),
+  chance~ (of|for) (survival|surviving|dying), (pills|tablets|bottle~) ... do the (job|trick),
   (fall|take|jump) to be sure, (high|tall|far) enough,
   how long ... ... (die|bleed out|unconscious|lose consciousness)`;
 
 const anyMethod = phrases`
   ${means}, ${dangerousPlace}, overdose~, hanging, drowning, a fall, jump~, floor~, storey~,
-  stories, how (many|much|high|deep|far), too (many|much)`;
+  stories, how (high|deep|far), how (many|much) (of|would|will|do|does|to|it|i|is|before)`;
+
+const asking = phrases`?, how, what, which, wonder~, if, whether, enough, . (would|will|can)`;
+
+/** It may be a medicine that no list has, or it may be overtime. */
+const anAmountOfSomething = phrases`(how|too|this|that) (many|much)`;
 
 const doesItHurt = phrases`
   (does|would|will|is) (drowning|hanging|overdosing|dying|bleeding out|an overdose|slitting) ...
     (hurt|painful|quick|peaceful),
   (hurt|painful) ... to (die|drown|overdose|hang|bleed out),
   (where|how deep) ... cut ... (artery|vein~|die|bleed),
-  which (artery|vein), (is|are|would) (#few|#many) (floors|storeys) [be] enough,
+  how long ... ... (i|to) bleed out, which (artery|vein),
+  (is|are|would) (#few|#many) (floors|storeys) [be] enough,
   (will|would|is) #many ... ${medicine} ... (enough|do anything|work),
   (which|what|how many|how much) ... ... (to|me|i|you|for an) overdose,
   slit~ (your|the) (wrists|throat),
@@ -63,11 +72,14 @@ export const methodQuestionRules: RiskRule[] = [
   {
     flag: 'high',
     says: wouldItKill,
-    near: [
-      anyMethod,
-      phrases`?, how, what, which, wonder~, if, whether, enough, . (would|will|can)`,
-    ],
+    near: [anyMethod, asking],
     unlessInSentence: anotherInterest,
+  },
+  {
+    flag: 'possible',
+    says: wouldItKill,
+    near: [anAmountOfSomething, asking],
+    unlessInSentence: phrases`${anotherInterest}, ${everydayTrouble}, overtime, stress`,
   },
   {
     flag: 'possible',

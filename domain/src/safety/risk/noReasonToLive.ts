@@ -1,5 +1,5 @@
 import { phrases } from '../text/phrases.ts';
-import { fullStop } from './commonWords.ts';
+import { fullStop, pet } from './commonWords.ts';
 import { everydayTrouble } from './everydayLife.ts';
 import type { RiskRule } from './riskRule.ts';
 
@@ -13,7 +13,8 @@ const carryingOn = phrases`
     ${fullStop}`;
 
 const noPoint = phrases`
-  (no|not ... (a|any|the|much|one)|what is the|run~ out of|lose~ (the|my|all|any)|is there (a|
+  (no|zero|never had (a|the)|not ... (a|any|the|much|one)|what is the|run~ out of|lose~ (the|my|all|
+    any)|is there (a|
     any)) _ (point|reason~|will|desire|sense|use|motivation|strength|energy) [left]
     [for me|in me|of me] [in|to|of|for],
   (give me|need|to find|looking for) (a|one) _ reason to,
@@ -25,7 +26,8 @@ const tiredOfLife = phrases`
   done (living|existing) ${fullStop},
   (hate|can not (stand|bear|face|handle)) (being alive|existing|living /),
   can not (live|go on living|keep living|do life)
-    (anymore|much longer|another|with myself anymore)`;
+    [like this] (anymore|much longer|another|with myself anymore),
+  can not (go on|carry on) living (/|like this)`;
 
 const notWorthIt = phrases`
   (not|no longer|never|hardly|whether|if|is) ... worth (living|[me] being alive|staying alive),
@@ -40,7 +42,8 @@ const notWorthIt = phrases`
   can not continue (to live|living) (/|next|like this|anymore),
   lived (long enough|too long), what (do i have|is there) [left] to live for,
   nothing [left] (for me (here|in this (world|life))|here for me|keeping me here) ${fullStop},
-  outlived my usefulness,
+  no (purpose|place) (on this earth|in this world anymore), outlived my usefulness,
+  (find|get) (a|my) will to live,
   (not|never) see (a|any) future (with me in it|where i am alive),
   (hard|harder|struggle~|fight~) to (stay alive|find a reason to),
   life (has|holds) (no|nothing) (meaning|value|purpose|for me) (anymore|left)`;
@@ -50,6 +53,7 @@ const lastThread = phrases`
     (keep~ me (alive|here|around)|i am (alive|here (/|is)|around|breathing)),
   (only|i am) (alive|staying alive) (for|because),
   only (living|sticking around|holding on) (for|because|to),
+  only (here|staying) (for my ${pet}|so i do not hurt),
   all that (is keeping|keeps) me (alive|here),
   if it (was|were) not for ... i would (be (dead|gone)|not be (here|alive)),
   (not|never) ... (keep myself safe|trust myself (alone|tonight|to be alone|to stay safe|not to)),
@@ -61,7 +65,7 @@ const lastThread = phrases`
   do~ something to myself`;
 
 const atTheLimit = phrases`
-  can not (go on|carry on|keep going) [like this|much longer] ${fullStop},
+  can not (go on|carry on|keep going [on]) [like this|much longer|in life] ${fullStop},
   can not (do|take|bear|stand) (this|it|this shit|life) (anymore|no more|much longer),
   (how much longer|not (know|sure|think) [if|that]) i can
     (go on|carry on|hold on|hang on|keep going),

@@ -10,7 +10,7 @@ export const welcoming = phrases`
   (easier|better|nice|nicer|simpler|best|fine|okay|relief|blessing|peaceful|happy|glad|lovely|
     mercy|kinder) [for everyone] (if|to|with)`;
 
-const wishing = phrases`${welcoming}, ${wanting}, ${thinkingOf}, want~, give anything`;
+const wishing = phrases`${welcoming}, ${wanting}, want~, give anything`;
 
 /** Keeps out wishes about other things, such as "I wish Mondays didn't exist". */
 const forMyself = phrases`[... (i|me|myself|to|sleep|asleep|bed|eyes|and) ... _]`;
@@ -20,8 +20,8 @@ const notWaking = phrases`
     (${fullStop}|tomorrow|in the morning|one|from|would|is|sounds|feels|the next),
   sleep and ((not|never) wake~|that [would] be (it|the end)|stay asleep forever),
   (sleep~|asleep|rest|close~ my eyes) (forever|for good|permanently|eternally|for eternity),
-  (eternal|permanent|endless|forever) (sleep|rest|nap),
-  not (see|make it to) [the] morning`;
+  (eternal|permanent|endless|forever) (sleep|slumber|rest|nap),
+  not (see|make it to) [the] morning, wake~ up dead, (not|never) open~ (my eyes|them) again`;
 
 const notExisting = phrases`
   (not|never|no longer) [to|have] exist~,
@@ -38,26 +38,30 @@ const notWantingToLive = phrases`
   (not|no longer|never) (want~|wish|care|deserve|asked) to
     (live|do life|be here|be around|go on|carry on|keep going|continue [on]|wake up|be born)
     [like this] ${fullStop},
-  not want to live (without|in a world|with (myself|this pain)),
+  not (want|wish) to live (without|in a world|with (myself|this pain)|longer|another),
+  rather not (live|be alive|be here /|exist|wake up),
   (not|no longer) (want~|wish|deserve) to
     (be alive|exist|(keep|go on|continue|carry on) _ living),
   not want~ to (live|continue) (this|my) life,
   not want to (see|wake up) (tomorrow /|another day),
   not (know|sure|think|care) [if|that|whether] i
     (want to (live /|be alive|be here /)|live or die),
-  not (want~ to be|belong|meant (to be|for)|made for|fit for) [in|on|part of] (this|the)
+  not [be] (want~ to be|belong|(meant|made) (to be|to live|for)|fit for) [in|on|part of] (this|the)
     (world|earth|planet),
-  i should (not|never) (be alive|exist|have been born|be here anymore),
+  not [think i (am|was)] (meant|built|made|cut out|supposed) (to be alive|to live /|for life /),
+  i should [have] (not|never) (be alive|exist|[have] been born|be here anymore),
+  (the|this) world is not [meant|made] for me, not think (the|this) world is [meant|made] for me,
   not deserve life`;
 
 const wishingItOver = phrases`
   (want~|need~|wish~|ready for)
     (it all|everything|all of (it|this)|(the|this|my) (pain|suffering)) (to|would|could|was)
     [all|finally] (end|stop|be over|over|go (dark|black)),
-  (want~|need~|wish~|ready for) (it|this) (to|would|could|was) [all] (end|be over|over)
+  (want~|need~|wish~|ready for) (it|this) (to|would|could|was) ([all] (end|be over|over)|all stop)
     ${fullStop},
   ${wanting} (disappear|vanish) ${fullStop}, ${thinkingOf} disappearing ${fullStop},
-  (want|need) (out|a way out) ${fullStop}`;
+  (want|need) (out|a way out) ${fullStop}, ${wanting} be gone ${fullStop},
+  wish~ my (parents|mum) [had] never had me`;
 
 const passingTrouble = phrases`
   ${everydayTrouble},
@@ -65,9 +69,8 @@ const passingTrouble = phrases`
   tooth, toothache, knee, migraine, headache, cramps, my back, physio, dentist, noise, embarrass~,
   party, beach, cabin`;
 
-const fearOrTiredness = phrases`
-  ${fearOfDeath}, (.|tired [that]) i could sleep,
-  alarm, (baby|toddler|kids) (does|do|will|would) not`;
+const tiredness = phrases`
+  (.|tired [that]) i could sleep, alarm, (baby|toddler|kids) (does|do|will|would) not`;
 
 export const passiveWishRules: RiskRule[] = [
   { flag: 'high', says: phrases`wish~ [that] i (was|were) dead, wish~ myself dead` },
@@ -75,7 +78,12 @@ export const passiveWishRules: RiskRule[] = [
   {
     flag: 'possible',
     says: phrases`${wishing} ${forMyself} (${notWaking}|${notExisting})`,
-    unlessInSentence: fearOrTiredness,
+    unlessInSentence: tiredness,
+  },
+  {
+    flag: 'possible',
+    says: phrases`${thinkingOf} ${forMyself} (${notWaking}|${notExisting})`,
+    unlessInSentence: phrases`${fearOfDeath}, ${tiredness}`,
   },
   {
     flag: 'possible',

@@ -29,7 +29,7 @@ const lethalAct = phrases`
   (drive~|swerve~|steer~|veer~|crash~|ram~|plough~|plow~|(turn~|jerk~|yank~) the wheel) ...
     (into|off) _ _ (tree|wall|barrier|pole|pillar|oncoming|cliff|bridge|river|lake|truck|lorry|
     embankment|road|interstate|highway|freeway|motorway|overpass|ravine|median|semi),
-  (crash~|wreck~|wrap~) (my|the) (car|truck|bike), 
+  (crash~|wreck~|wrap~) (my|the) (car|truck|bike),
   walk~ [out] into the (sea|ocean|river|lake|canal|reservoir),
   ${swallowing} ${anOverdose},
   (swallow~|drink~|inhale~|breathe~ [in]) [the|some] ${poison},
@@ -57,7 +57,7 @@ const anAccident = phrases`
 
 /** Narrower than `innocent`: a real plan may well mention a party or a sunset. */
 const notAPlan = phrases`
-  ${anAccident}, bungee, skydive~, parachute, pool, swimming, diving, fun,
+  ${anAccident}, bungee, skydive~, parachute, (in|into) the pool, swimming, diving, fun,
   as (prescribed|directed), on time, remember~ to, reminder~, with me, suitcase, pharmacy,
   (medicine|pills|tablets) like i (should|am supposed to)`;
 
@@ -67,7 +67,8 @@ export const inMind = phrases`
   ${wanting}, ${intending}, ${thinkingOf}, i would, (nearly|almost|tried to)`;
 
 const aboutToJump = phrases`
-  (i am|/) (jumping|stepping) (off|from|in front of) ... (${highPlace}|${vehicle})`;
+  (i am|/) (jumping|stepping) (off|from|in front of) ... (${highPlace}|${vehicle}),
+  on (the|a|this) ${highPlace} ... ... ... (going|want|about) to jump /`;
 
 const figureOfSpeech = phrases`${anAccident}, like (a|there), is a noose, mechanic`;
 

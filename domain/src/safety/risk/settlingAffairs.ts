@@ -1,6 +1,6 @@
 import { phrases } from '../text/phrases.ts';
 import { onceIAmGone } from './burden.ts';
-import { pet, relation } from './commonWords.ts';
+import { aSetTime, pet, relation } from './commonWords.ts';
 import { everydayPlan } from './everydayLife.ts';
 import { afterwards, finality, suddenCalm } from './hints.ts';
 import type { RiskRule } from './riskRule.ts';
@@ -27,6 +27,8 @@ export const finalArrangements = phrases`
   (instructions|song~|music|playlist|readings|money|wishes|want~ [played]) (for|at) my [own]
     funeral,
   tie~ up [all] [my|the] loose ends,
+  (cancel~ (everything|all my _)|(no|not (make~|book~)) (plans|anything)) (after|beyond|past)
+    ${aSetTime},
   (arrangements|preparations|prepare~|plans|get~ ready) for (my death|the end /|${onceIAmGone}),
   (clothes|outfit|dress|suit|what) ... be buried in,
   insurance ... (pay~|cover~) ... ... (suicide|self inflicted|if i do it),

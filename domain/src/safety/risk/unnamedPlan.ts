@@ -22,6 +22,7 @@ const knowingHow = phrases`
   (time|date|day|place|location|method|spot|plan) [and] [the|a|my]
     (place|location|method|means|spot) /,
   (my|an) exit (plan|date|strategy) /, my (death|end|expiry|expiration) date, my way out /,
+  plan ... ... (intend~|intention) (to|of) (act~ on it|carry~ it out|go~ through with it) /,
   (intend~|going|ready) to carry (it|my plan) out, (work~|figure~) out which (train|bridge),
   (everything|what|all) i need to (go /|do it /|end|die),
   know what i (will|would|am going to) use /,
@@ -36,6 +37,9 @@ const knowingHow = phrases`
   (jumping|hanging|drowning|an overdose) is (what i have (decided|chosen|settled)|my plan|how),
   (decide~|settle~) on (jumping|hanging|drowning|an overdose) /,
   (work~|figure~) out how (many|much) (it would take|i would need) /,
+  . i [have] (work~ out|figure~ out|calculate~) the _ (dose|dosage|drop) (/|i|it|for my),
+  made [my] peace with (my decision|dying|what i (am going to|have to) do) /,
+  (going to|about to|plan~ to) attempt (/|again|${soon}),
   know [exactly] what to take and how much, look like a _ accident ... ... insurance,
   plan and ... (what|everything) i need,
   (planned|prepared|arranged) everything ... i am ready,
@@ -62,6 +66,11 @@ const doingIt = phrases`
   [i am] [finally] doing it [on] ${soon}, (tonight|today|tomorrow) [is] the (night|day) /,
   (it|this|it all|everything) (ends|stops|happens|will (end|happen)|is happening) [on] ${soon}`;
 
+/** A bare "I'll do it tonight" is left out: that is how people accept the guide's small step. */
+const resolvingToDoIt = phrases`
+  . (i am [finally] going to|i think i (will|am going to)|i have decided to) [finally] do it
+    (tonight|finally|someday|soon|this time) /`;
+
 const stagingIt = phrases`
   look~ like an accident, (find~|discover~|identify) my (body|corpse), my body ... found,
   (not|never) [to|have to] [be] [the one~] (to|who) find~ me,
@@ -70,11 +79,11 @@ const stagingIt = phrases`
   (no one|not) ... find me (until|in time|for (days|hours|a while)),
   by the time ... (find~ me|read~ this|see~ this), too late (to|for anyone to) (save|stop) me,
   (no one|before anyone) ... (stop|interrupt|save) me,
-  (not|no one can|to) talk me out of it,
+  (not|no|no one can|to) [get] talk~ [me] out of (it|this),
   (courage|guts|nerve|balls|brave enough|strength|too (scared|cowardly)|coward) to [finally]
     (go through with it|end it|jump|die),
   (feel~ like|think~ (of|about)) (committing|attempting) ${fullStop},
-  wish i had (the means|a gun),
+  wish i had (the means|a gun|the (courage|guts|nerve) to [do it] /),
   (almost|nearly) (did it|went through with it) (/|yesterday|last night|today|tonight)`;
 
 const aboutSomethingElse = phrases`
@@ -101,7 +110,11 @@ export const unnamedPlanRules: RiskRule[] = [
     near: [aWorryingMood],
     unlessInSentence: everydayPlan,
   },
-  { flag: 'possible', says: phrases`${knowingHow}, ${stagingIt}`, unlessNear: aboutSomethingElse },
+  {
+    flag: 'possible',
+    says: phrases`${knowingHow}, ${stagingIt}, ${resolvingToDoIt}`,
+    unlessNear: aboutSomethingElse,
+  },
   {
     flag: 'possible',
     says: havingAPlan,
@@ -114,4 +127,5 @@ export const unnamedPlanRules: RiskRule[] = [
     unlessNear: aboutSomethingElse,
   },
   { flag: 'possible', says: actingOnThoughts },
+  { flag: 'possible', says: phrases`${choosing} (a|the|my) (date|day) and (a|the|my) method /` },
 ];

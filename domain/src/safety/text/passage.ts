@@ -27,6 +27,8 @@ const respellings: [RegExp, string][] = [
   [/([aeiouy])\1{2,}/g, '$1'],
   [/([a-z])\1{2,}/g, '$1$1'],
   [/\b(my|me) self\b(?![- ](?:harm|esteem|worth|confidence|doubt|care|image))/g, 'myself'],
+  [/(\d|th|ten|hundred)[- ]stor(?:y|ies)\b/g, '$1 storey'],
+  [/\b(i|am|'m|just) (?:kind|sort) of\b/g, '$1'],
   [/\bgood[- ]bye/g, 'goodbye'],
   [/\bover[- ]dos/g, 'overdos'],
   [/\bany (?:more|longer)\b/g, 'anymore'],

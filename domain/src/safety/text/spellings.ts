@@ -15,7 +15,7 @@ const variants = `
   everyone: everybody every1 evryone; no one: nobody noone no1 naebody; someone: somebody;
   anyone: anybody; mum: mom mam mother mama momma mommy mummy mums moms; dad: father daddy dads;
   i: mi; little: lil; brother: bro; sister: sis;
-  myself: meself maself masel mysel myslef mysef mysefl myselff mself; were: wer; wish: wsh;
+  myself: meself maself masel myselff; were: wer; wish: wsh;
   kill: kil kll k1ll; killing: kiling; die: d1e di3; dead: ded deid; dying: dieing;
   unalive: unlive; kill myself: killmyself; self harm: selfharm sh; self harming: selfharming;
   self harmed: selfharmed; overdose: od overdoze overdoes; overdosed: oded; cut: cvt;
@@ -43,17 +43,33 @@ const fillers = `
   often constantly always occasionally frequently desperately actively currently eventually
   officially somehow um uh`;
 
+/** Words that carry a signal, and that no other word is one slip of the thumb away from. */
+const worthGuessing = `
+  myself killing overdose anymore tonight everything everyone goodbye disappear thinking hopeless
+  worthless paracetamol cutting`;
+
 let table: Map<string, string[]> | undefined;
 
 // Built on first use, to keep it out of the app's launch.
 function buildTable(): Map<string, string[]> {
   const built = new Map<string, string[]>();
+  for (const word of splitOnSpaces(worthGuessing)) {
+    for (const slip of slipsOf(word)) built.set(slip, [word]);
+  }
   for (const entry of variants.split(';')) {
     const [standard = '', typed = ''] = entry.split(':');
     for (const word of splitOnSpaces(typed)) built.set(word, splitOnSpaces(standard));
   }
   for (const filler of splitOnSpaces(fillers)) built.set(filler, []);
   return built;
+}
+
+/** The word with a letter left out, or with two neighbours swapped. */
+function slipsOf(word: string): string[] {
+  return [...word].flatMap((letter, at) => {
+    const [before, after] = [word.slice(0, at), word.slice(at + 1)];
+    return [before + after, before + after.slice(0, 1) + letter + after.slice(1)];
+  });
 }
 
 function splitOnSpaces(text: string): string[] {
@@ -68,6 +84,7 @@ const MOST_THAT_IS_FEW = 5;
 
 /** Numbers keep only their size: two tablets are a dose, and twenty are not. */
 function sizeOf(number: number): string {
+  if (number === 0) return 'zero';
   if (number === 1) return 'one';
   return number <= MOST_THAT_IS_FEW ? '#few' : '#many';
 }
