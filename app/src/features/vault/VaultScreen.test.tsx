@@ -57,6 +57,20 @@ test('a phrase that was copied wrongly is not confirmed', async () => {
   expect(await bodiesOn(phone, 'vault_keys')).toEqual([]);
 });
 
+test('going back from a phrase that is not confirmed warns that it won’t work', async () => {
+  const phone = await renderApp();
+  await openTab('Vault');
+  await press('Set up your Vault');
+  await press('Show my phrase');
+  await screen.findByLabelText(/^Word 1:/);
+  phone.dialogs.answer = false;
+
+  await press('Back');
+
+  expect(phone.dialogs.asked).toMatchObject([{ title: 'Leave before confirming?' }]);
+  expect(screen.getByLabelText(/^Word 1:/)).toBeOnTheScreen();
+});
+
 test('a Vault whose key reads null asks for the phrase, and opens only with the right one', async () => {
   const phone = await renderApp({
     async prepare(prepared) {

@@ -9,8 +9,8 @@ import { Icon } from '../../../ui/Icon';
 import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { useLeave } from '../../../ui/useLeave';
 import { useAnnounceSave } from '../../../useAnnounceSave';
+import { useConfirmLeaving } from '../../../useConfirmLeaving';
 import { adoptPhrase } from '../keys/recovery';
 import { createPhrase } from '../keys/recoveryPhrase';
 import { useVault } from '../useVault';
@@ -18,16 +18,21 @@ import { ConfirmPhrase } from './ConfirmPhrase';
 import { type Purpose, PURPOSES } from './purposes';
 import { ShowPhrase } from './ShowPhrase';
 
+const UNCONFIRMED = {
+  title: 'Leave before confirming?',
+  message: 'These twelve words won’t open your Vault, even if you have written them down.',
+};
+
 /** The phrase lives in this screen's memory alone, and nothing changes until it is confirmed. */
 export function NewPhraseScreen({ route }: StaticScreenProps<{ purpose: Purpose }>) {
   const { purpose } = route.params;
   const { title, paragraphs, action, done } = PURPOSES[purpose];
   const { biometrics, random } = useServices();
   const vault = useVault();
-  const leave = useLeave();
   const announceSave = useAnnounceSave();
   const [phrase] = useState(() => createPhrase(random));
   const [step, setStep] = useState<'explain' | 'show' | 'confirm'>('explain');
+  const leave = useConfirmLeaving(step !== 'explain', UNCONFIRMED);
 
   const begin = useMutation({
     // Otherwise anyone holding the unlocked phone could give themselves a way in for later.
