@@ -9,8 +9,8 @@ import { hideToast, type ToastAction } from './toast';
 import { duration, GUTTER, MIN_TARGET, radius } from './tokens';
 import { Touchable } from './Touchable';
 
-const CLEAR_OF_TABS = 88;
-const CLEAR_OF_KEYBOARD = 12;
+/** Room for the tab bar, or for the button or composer that rides on the keyboard. */
+const CLEAR_OF_FOOTER = 88;
 
 type NoteProps = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -45,17 +45,16 @@ const config = { note: (params: NoteProps) => <Note {...params} /> };
 
 /** Toasts sit at the bottom, since the help button is at the top. */
 export function ToastHost() {
-  const aboveTabs = useSafeAreaInsets().bottom + CLEAR_OF_TABS;
+  const insets = useSafeAreaInsets();
   // The library avoids the keyboard on iOS alone. On Android it would hide a failed save.
-  const aboveKeyboard =
-    useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0)) + CLEAR_OF_KEYBOARD;
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
 
   return (
     <Toast
       config={config}
       type="note"
       position="bottom"
-      bottomOffset={Math.max(aboveTabs, aboveKeyboard)}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + CLEAR_OF_FOOTER}
       animationConfig={{ type: 'timing', duration: duration.fade }}
     />
   );
