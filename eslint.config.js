@@ -3,6 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 import { importZones } from './scripts/lint/importZones.js';
 import {
+  ariaSyntax,
   clockSyntax,
   hermesGlobals,
   hermesProperties,
@@ -53,7 +54,7 @@ export default defineConfig(
       'no-console': 'error',
       'no-restricted-globals': ['error', ...hermesGlobals],
       'no-restricted-properties': ['error', ...hermesProperties],
-      'no-restricted-syntax': ['error', ...hermesSyntax],
+      'no-restricted-syntax': ['error', ...hermesSyntax, ...ariaSyntax],
       'no-restricted-imports': ['error', { paths: wholeLibraries }],
     },
   },
@@ -61,7 +62,7 @@ export default defineConfig(
     files: ['app/src/**/*.{ts,tsx}'],
     ignores: [...TESTS, 'app/src/device/**', 'app/src/phoneServices.ts'],
     rules: {
-      'no-restricted-syntax': ['error', ...hermesSyntax, ...clockSyntax],
+      'no-restricted-syntax': ['error', ...hermesSyntax, ...ariaSyntax, ...clockSyntax],
       'no-restricted-imports': [
         'error',
         {

@@ -29,6 +29,15 @@ export const hermesSyntax = [
   { selector: 'Literal[regex.flags=/v/]', message: lacks('Use the u flag.') },
 ];
 
+/** The preview and the tests honour these props on anything. A phone does not. */
+export const ariaSyntax = [
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ActivityIndicator|FlashList|ScrollView|Switch|WebView)$/] > JSXAttribute[name.name=/^aria-/]',
+    message: 'On a phone this component ignores aria- props. Use its accessibility props.',
+  },
+];
+
 export const clockSyntax = [
   "CallExpression[callee.object.name='Date'][callee.property.name='now']",
   "NewExpression[callee.name='Date'][arguments.length=0]",

@@ -6,6 +6,11 @@ export type PdfPreviewProps = { html: string; label: string };
 /** Shows the HTML that a PDF will be made from. It fills its parent and scrolls itself. */
 export function PdfPreview({ html, label }: PdfPreviewProps) {
   return (
-    <WebView {...sealedWebView} aria-label={label} source={{ html }} javaScriptEnabled={false} />
+    <WebView
+      {...sealedWebView}
+      accessibilityLabel={label}
+      source={{ html }}
+      javaScriptEnabled={false}
+    />
   );
 }

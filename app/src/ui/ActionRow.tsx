@@ -14,5 +14,6 @@ type Props = {
 export function ActionRow({ action, ...row }: Props) {
   const { primary } = useColors();
   if (!action.isPending) return <ListRow {...row} onPress={action.mutate} trailing={null} />;
-  return <ListRow {...row} trailing={<ActivityIndicator aria-label="Working" color={primary} />} />;
+  const spinner = <ActivityIndicator accessible accessibilityLabel="Working" color={primary} />;
+  return <ListRow {...row} trailing={spinner} />;
 }

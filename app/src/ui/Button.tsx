@@ -46,7 +46,13 @@ export function Button(props: Props) {
         variant === 'filled' && { backgroundColor: colors[tone] },
       ]}
     >
-      {isBusy && <ActivityIndicator color={colors[ink]} aria-hidden />}
+      {isBusy && (
+        <ActivityIndicator
+          color={colors[ink]}
+          accessibilityElementsHidden
+          importantForAccessibility="no-hide-descendants"
+        />
+      )}
       {icon && !isBusy && <Icon icon={icon} color={ink} size={20} />}
       <Text variant="label" color={ink} align="center">
         {label}

@@ -17,7 +17,7 @@ export function ChipStrip<Option extends { label: string }>(props: Props<Option>
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label={label}
+      accessibilityLabel={label}
       showsHorizontalScrollIndicator={false}
       style={styles.edgeToEdge}
       contentContainerStyle={styles.chips}

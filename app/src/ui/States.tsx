@@ -11,7 +11,12 @@ import { useColors } from './theme';
 
 export function LoadingState() {
   return (
-    <ActivityIndicator aria-label="Loading" color={useColors().primary} style={styles.state} />
+    <ActivityIndicator
+      accessible
+      accessibilityLabel="Loading"
+      color={useColors().primary}
+      style={styles.state}
+    />
   );
 }
 

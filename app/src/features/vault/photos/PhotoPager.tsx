@@ -66,7 +66,8 @@ export function PhotoPager({ photos, firstIndex, actionsFor }: Props) {
         {photos.map((photo, place) => (
           <ScrollView
             key={photo.path}
-            aria-hidden={place !== index}
+            accessibilityElementsHidden={place !== index}
+            importantForAccessibility={place === index ? 'auto' : 'no-hide-descendants'}
             maximumZoomScale={4}
             style={{ width }}
             contentContainerStyle={styles.slide}

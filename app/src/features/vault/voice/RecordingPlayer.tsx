@@ -41,7 +41,8 @@ export function RecordingPlayer({ recording, name, onPlay }: Props) {
       <Row gap={20} align="start">
         {play.isPending ? (
           <ActivityIndicator
-            aria-label={`Opening ${name}`}
+            accessible
+            accessibilityLabel={`Opening ${name}`}
             color={primary}
             style={styles.spinner}
           />
