@@ -7,9 +7,9 @@ const featureImports = {
   compass: ['subscription'],
   // Never `subscription`: no path from help shows a price.
   crisis: ['moments', 'safetyContacts', 'safetyPlan'],
-  export: ['brief', 'mood', 'vault'],
+  export: ['mood', 'vault'],
   guide: ['crisis', 'memory', 'subscription'],
-  import: ['compass', 'journey', 'mood', 'subscription', 'vault'],
+  import: ['compass', 'crisis', 'guide', 'journey', 'mood', 'reminders', 'subscription', 'vault'],
   journey: ['library', 'subscription'],
   legal: ['subscription'],
   lesson: ['journey', 'library', 'subscription', 'vault'],

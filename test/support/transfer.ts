@@ -9,6 +9,7 @@ import { saveImport } from '../../app/src/features/import/save/saveImport';
 import { listEntryPage } from '../../app/src/features/vault/entries/readEntries';
 import { readMedia } from '../../app/src/features/vault/media/readMedia';
 import { textOf } from '../fakes/bytes';
+import { onboardedPhone } from './signedInPhone';
 
 const unwatched = { signal: new AbortController().signal, onProgress() {} };
 
@@ -26,6 +27,19 @@ export async function exportParts(phone, options = {}) {
 export async function exportOf(phone) {
   const [part] = await exportParts(phone);
   return part;
+}
+
+/** The export of a new account, once `prepare` has had its phone. */
+export async function zipFrom(prepare) {
+  const phone = await onboardedPhone();
+  await prepare(phone);
+  return (await exportOf(phone)).zip;
+}
+
+export async function saveSettings(phone, settings) {
+  for (const [name, value] of Object.entries(settings)) {
+    await phone.save('settings', name, { name, value });
+  }
 }
 
 export async function planFor(phone, file) {

@@ -29,6 +29,9 @@ export const plainCollections = collectionNames.filter(
   (name) => name !== 'vault_entries' && name !== 'vault_keys',
 );
 
+/** Each file of records is named for its table on the phone. */
+export type TableName = PlainCollection | 'vault_entries' | 'phone_state' | 'reading_places';
+
 export type PlainRecord = {
   [Name in PlainCollection]: { collection: Name; id: string; body: BodyOf<Name> };
 }[PlainCollection];

@@ -1,7 +1,13 @@
 import { strToU8 } from 'fflate';
 import type { Problem } from '../import/imported.ts';
-import type { CollectionName } from '../records/collections.ts';
-import { FORMAT, FORMAT_VERSION, type Manifest, MANIFEST_NAME, RECORDS_FOLDER } from './format.ts';
+import {
+  FORMAT,
+  FORMAT_VERSION,
+  type Manifest,
+  MANIFEST_NAME,
+  RECORDS_FOLDER,
+  type TableName,
+} from './format.ts';
 import { LEFT_OUT_NAME, leftOutText, READ_ME_NAME, readMeText } from './readMe.ts';
 import { createZipWriter, type ZipWriter } from './zipWriter.ts';
 
@@ -13,7 +19,7 @@ export type PartSize = { bytes: number; files: number; textBytes: number };
 export type PartWriter = Pick<ZipWriter, 'add' | 'open'> & {
   /** `textBytes` counts the records, which are the text that an import reads. */
   measure(): PartSize;
-  addRecord(collection: CollectionName, record: object): Promise<void>;
+  addRecord(table: TableName, record: object): Promise<void>;
   end(place: Pick<Manifest, 'part' | 'isLastPart'>, leftOut: Problem[]): Promise<void>;
 };
 
@@ -24,25 +30,25 @@ export function createPartWriter(
 ): PartWriter {
   const zip = createZipWriter(append, now);
   const fileCounts = new Map<string, number>();
-  let waiting = { collection: '', lines: [] as string[], bytes: 0 };
+  let waiting = { table: '', lines: [] as string[], bytes: 0 };
   let textBytes = 0;
 
   async function writeWaitingRecords(): Promise<void> {
-    const { collection, lines } = waiting;
+    const { table, lines } = waiting;
     if (lines.length === 0) return;
-    const number = (fileCounts.get(collection) ?? 0) + 1;
-    fileCounts.set(collection, number);
-    await zip.add(`${RECORDS_FOLDER}/${collection}-${number}.json`, `[\n${lines.join(',\n')}\n]\n`);
+    const number = (fileCounts.get(table) ?? 0) + 1;
+    fileCounts.set(table, number);
+    await zip.add(`${RECORDS_FOLDER}/${table}-${number}.json`, `[\n${lines.join(',\n')}\n]\n`);
   }
 
   return {
     add: zip.add,
     open: zip.open,
     measure: () => ({ ...zip.measure(), textBytes }),
-    async addRecord(collection, record) {
-      if (collection !== waiting.collection || waiting.bytes >= RECORD_FILE_BYTES) {
+    async addRecord(table, record) {
+      if (table !== waiting.table || waiting.bytes >= RECORD_FILE_BYTES) {
         await writeWaitingRecords();
-        waiting = { collection, lines: [], bytes: 0 };
+        waiting = { table, lines: [], bytes: 0 };
       }
       const line = JSON.stringify(record);
       const bytes = strToU8(`${line},\n`).length;

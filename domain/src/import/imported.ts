@@ -1,4 +1,5 @@
 import type { PlainRecord } from '../export/format.ts';
+import type { PhoneOnly } from '../export/phoneOnly.ts';
 import type { Level } from '../records/moodEntry.ts';
 import type { EntryContent } from '../vault/entryContent.ts';
 import type { RichText } from '../vault/richText.ts';
@@ -68,6 +69,7 @@ export type Imported = {
   moods: ImportedMood[];
   /** From our own export: everything but the Vault's entries, its moods included. */
   records?: PlainRecord[];
+  phoneOnly?: PhoneOnly;
   entries: ImportedEntry[];
   questions: Question[];
   problems: Problem[];

@@ -13,9 +13,9 @@ export function previewOf(imported: Imported): object {
     return { date, time, mood, moodName, tags, note };
   });
 
-  const { format, questions, problems, records } = imported;
+  const { format, questions, problems, records, phoneOnly } = imported;
   const preview = { format, moods, entries: entries.map(previewEntry), questions, problems };
-  return records ? { ...preview, ...previewRecords(records) } : preview;
+  return records ? { ...preview, ...previewRecords(records), phoneOnly } : preview;
 }
 
 /** Our own moods have a level and no name. */

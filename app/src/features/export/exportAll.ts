@@ -5,8 +5,8 @@ import { trackProgress, type Watcher } from '../../longTask';
 import { MemberError } from '../../memberError';
 import type { Vault } from '../vault/vault';
 import { measureWork } from './writing/exportQueries';
-import { writeBringUp } from './writing/writeBringUp';
 import { writeMoods } from './writing/writeMoods';
+import { writePhoneOnly } from './writing/writePhoneOnly';
 import { writeRecords } from './writing/writeRecords';
 import { writeVault } from './writing/writeVault';
 
@@ -71,7 +71,7 @@ export async function exportAll(vault: Vault, options: Options): Promise<void> {
     if (!(await tryToSync(options.syncNow))) archive.leaveOut(NOT_SYNCED);
 
     const advance = trackProgress(await measureWork(db), options);
-    await writeBringUp(db, archive);
+    await writePhoneOnly(db, archive);
     await writeMoods(db, archive, advance);
     await writeRecords(db, archive, advance);
     await writeVault(vault, archive, advance, signal);

@@ -4,9 +4,17 @@ import { openTab, press, type } from '../../../../test/support/actions';
 import { launch, renderApp } from '../../../../test/support/renderApp';
 import { openSettings } from '../../../../test/support/settings';
 import { onboardedPhone } from '../../../../test/support/signedInPhone';
-import { deleteAll, importInto, plainFilesOn } from '../../../../test/support/transfer';
+import {
+  deleteAll,
+  importInto,
+  plainFilesOn,
+  saveSettings,
+  zipFrom,
+} from '../../../../test/support/transfer';
 import { bodiesOn, notesOn } from '../../../../test/support/twoPhones';
 import { setUpVault, syncedPhone } from '../../../../test/support/vault';
+import { readSettings } from '../../db/settings';
+import { CONSENT_WORDING } from '../guide/consentWording';
 
 async function choose(phone, content, more) {
   phone.documentPicker.chosen = { name: 'export', content, ...more };
@@ -68,12 +76,39 @@ test('it asks before bringing back a deleted mood', async () => {
   const prepare = (phone) => importInto(phone, backup).then(() => deleteAll(phone, 'mood_entries'));
   const phone = await openSettings({ prepare });
   await choose(phone, backup);
-  await screen.findByText('Nothing new to add');
+  await screen.findByText('Choose what to add');
 
   await press('Bring back what I deleted', 'checkbox');
   await finishImport();
 
   expect(await notesOn(phone)).toEqual(['Gone']);
+});
+
+test('it asks which region stands, starting from the one chosen here', async () => {
+  const zip = await zipFrom((old) => saveSettings(old, { regionCode: 'IE' }));
+  const phone = await openSettings();
+  await choose(phone, zip);
+  expect(await screen.findByRole('radio', { name: /As it is now/ })).toBeChecked();
+
+  await press(/Ireland/, 'radio');
+  await finishImport();
+
+  expect(await readSettings(phone.db)).toMatchObject({ regionCode: 'IE' });
+});
+
+test('the guide’s consent comes back by an unticked box, under its own words', async () => {
+  const agreedAt = '2026-01-02T00:00:00.000Z';
+  const guideConsent = { agreedAt, wording: CONSENT_WORDING, provider: 'Test AI' };
+  const zip = await zipFrom((old) => saveSettings(old, { guideConsent }));
+  const phone = await openSettings();
+  await choose(phone, zip);
+  expect(await screen.findByRole('checkbox', { name: /I agree/ })).not.toBeChecked();
+  expect(screen.getByText(/through our server to Test AI/)).toBeOnTheScreen();
+
+  await press(/I agree/, 'checkbox');
+  await finishImport();
+
+  expect(await readSettings(phone.db)).toMatchObject({ guideConsent });
 });
 
 test('a locked Vault asks for its phrase first, and the import then carries on', async () => {

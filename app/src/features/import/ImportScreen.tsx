@@ -6,7 +6,7 @@ import { useVault } from '../vault/useVault';
 import { createImportFlow } from './importFlow';
 import { Questions } from './steps/Questions';
 import { Report } from './steps/Report';
-import { Review } from './steps/Review';
+import { Review } from './steps/review/Review';
 import { Start } from './steps/Start';
 import { Waiting } from './steps/Waiting';
 

@@ -1,4 +1,3 @@
-import { plainCollections } from '@self-care/domain/export/format';
 import { backupOf } from '@self-care/domain/import/testFiles';
 import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -13,12 +12,14 @@ import {
 import { moodNoted, withMoods } from '../../../../test/support/moods';
 import { onboardedPhone } from '../../../../test/support/signedInPhone';
 import {
+  saveSettings,
   deleteAll,
   entriesOn,
   exportOf,
   exportParts,
   importInto,
   planFor,
+  zipFrom,
 } from '../../../../test/support/transfer';
 import { bodiesOn, notesOn } from '../../../../test/support/twoPhones';
 import {
@@ -35,35 +36,14 @@ import { progressIdOf, startLesson } from '../journey/progressStorage';
 import { findEntry } from '../vault/entries/readEntries';
 import { readMedia } from '../vault/media/readMedia';
 
-const NOTHING = { records: [], entries: [] };
-
-async function zipFrom(prepare) {
-  const phone = await onboardedPhone();
-  await prepare(phone);
-  return (await exportOf(phone)).zip;
-}
-
-const setting = (name, value) => (phone) => phone.save('settings', name, { name, value });
-
 /** A lived-in phone, and another account's phone that has imported its export. */
 async function afterMoving() {
   const old = await livedInPhone();
   const { zip } = await exportOf(old);
   const fresh = await phoneWithJourney();
   await importInto(fresh, zip);
-  return { old, fresh, zip };
+  return { old, fresh };
 }
-
-test('another account gets back every record', async () => {
-  const { old, fresh } = await afterMoving();
-
-  for (const collection of plainCollections.filter((name) => name !== 'settings')) {
-    const exported = await bodiesOn(old, collection);
-    expect(exported, collection).not.toEqual([]);
-    expect(await bodiesOn(fresh, collection)).toEqual(expect.arrayContaining(exported));
-  }
-  expect(await entriesOn(fresh)).toEqual(await entriesOn(old));
-});
 
 test('what was imported syncs to the member’s next phone, media included', async () => {
   const { old, fresh } = await afterMoving();
@@ -83,12 +63,6 @@ test('a large recording comes back byte for byte', async () => {
 
   const [path] = (await findEntry(phone.vault, 'memo')).mediaPaths;
   expect(sound.equals(await readMedia(phone.vault, path))).toBe(true);
-});
-
-test('importing it again has nothing to add', async () => {
-  const { fresh, zip } = await afterMoving();
-
-  expect(await planFor(fresh, zip)).toMatchObject(NOTHING);
 });
 
 test('a clean install of the same account gets only what had never synced', async () => {
@@ -132,7 +106,7 @@ test('a Daylio backup adds nothing to an account that got it by way of an export
   const [{ vaultEntryId }] = await bodiesOn(phone, 'mood_entries');
 
   expect(await entriesOn(phone)).toMatchObject([{ id: vaultEntryId }]);
-  expect(await planFor(phone, backup)).toMatchObject(NOTHING);
+  expect(await planFor(phone, backup)).toMatchObject({ records: [], entries: [] });
 });
 
 test('a conflict copy of an imported mood survives beside its original', async () => {
@@ -183,34 +157,10 @@ test('a week that has its own check-in here keeps it, and gains the file’s not
   expect(await bodiesOn(phone, 'compass_snapshots')).toEqual([{ ...newer, note: 'New\n\nOld' }]);
 });
 
-test('a preference comes back where none has been chosen', async () => {
-  const phone = await onboardedPhone();
-
-  await importInto(phone, await zipFrom(setting('theme', 'dark')));
-
-  expect((await readSettings(phone.db)).theme).toBe('dark');
-});
-
-test('an export grants no consent, and changes no setting that was chosen here', async () => {
-  const zip = await zipFrom(async (old) => {
-    const consent = { agreedAt: '2027-01-02T00:00:00.000Z', wording: 1, provider: 'A provider' };
-    await setting('guideConsent', consent)(old);
-    await setting('memoryPaused', false)(old);
-    await setting('regionCode', 'GB')(old);
-  });
-  const phone = await onboardedPhone();
-  await setting('memoryPaused', true)(phone);
-  const before = await readSettings(phone.db);
-
-  await importInto(phone, zip, { accepted: ['bringBack'] });
-
-  expect(await readSettings(phone.db)).toEqual(before);
-});
-
 test('nothing goes into the guide’s memory while it is paused', async () => {
   const zip = await zipFrom((old) => old.save('memory_items', 'walks', aMemory('Walking helps')));
   const phone = await onboardedPhone();
-  await setting('memoryPaused', true)(phone);
+  await saveSettings(phone, { memoryPaused: true });
 
   await importInto(phone, zip);
 

@@ -42,8 +42,8 @@ export function countEntry(tally: Tally, entry: CountedEntry): void {
   widenSpan(tally, entry.localDate);
 }
 
-export function tallyOf({ records, entries }: Additions): Tally {
-  const tally = emptyTally();
+export function tallyOf({ records, entries, values, places }: Additions): Tally {
+  const tally = { ...emptyTally(), otherRecords: values.length + places.length };
   for (const record of records) countRecord(tally, record);
   for (const { content, media, offer } of entries) {
     const photos = media.filter(({ kind }) => kind === 'photo');

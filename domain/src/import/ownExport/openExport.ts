@@ -5,8 +5,8 @@ import {
   manifest,
   MANIFEST_NAME,
   RECORDS_FOLDER,
+  type TableName,
 } from '../../export/format.ts';
-import type { CollectionName } from '../../records/collections.ts';
 import { DAMAGED, type ImportFile } from '../files/importSource.ts';
 import { parseJson, readText, refuseTooMuchText } from '../files/readText.ts';
 import { ImportError } from '../importError.ts';
@@ -20,7 +20,7 @@ const newerManifest = z.object({ version: z.number().gt(FORMAT_VERSION) });
 
 export type OpenedExport = Manifest & {
   fileAt(path: string): ImportFile | undefined;
-  recordFilesOf(collection: CollectionName): ImportFile[];
+  recordFilesOf(table: TableName): ImportFile[];
 };
 
 async function readManifest(file: ImportFile): Promise<Manifest> {

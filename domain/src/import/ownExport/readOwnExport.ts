@@ -1,4 +1,10 @@
-import { type Manifest, plainCollections, type PlainRecord } from '../../export/format.ts';
+import {
+  type Manifest,
+  plainCollections,
+  type PlainRecord,
+  type TableName,
+} from '../../export/format.ts';
+import { phoneValue, readingPlace } from '../../export/phoneOnly.ts';
 import { LEFT_OUT_NAME } from '../../export/readMe.ts';
 import { DAMAGED, type ImportFile } from '../files/importSource.ts';
 import { parseJson, readText } from '../files/readText.ts';
@@ -8,7 +14,7 @@ import { collectInTurns } from '../inTurns.ts';
 import { UNREADABLE_RECORD } from '../problems.ts';
 import { openExport } from './openExport.ts';
 import { readOwnEntry } from './ownEntry.ts';
-import { mayComeFromFile, readOwnRecord } from './ownRecord.ts';
+import { readOwnRecord } from './ownRecord.ts';
 
 /** A file that will not open is a line in the report, and costs no other file. */
 async function itemsIn(file: ImportFile, problems: Problem[]): Promise<unknown[]> {
@@ -59,17 +65,28 @@ export async function readOwnExport(files: ImportFile[]): Promise<Imported | nul
   if (!opened) return null;
   const problems = gapsOf(opened);
 
+  const readTable = <Item>(table: TableName, readItem: (item: unknown) => Item | null) =>
+    readFiles(opened.recordFilesOf(table), problems, readItem);
+
   const records: PlainRecord[][] = [];
   for (const collection of plainCollections) {
-    const read = await readFiles(opened.recordFilesOf(collection), problems, (item) =>
-      readOwnRecord(collection, item),
-    );
-    records.push(read.filter(mayComeFromFile));
+    records.push(await readTable(collection, (item) => readOwnRecord(collection, item)));
   }
-  const entries = await readFiles(opened.recordFilesOf('vault_entries'), problems, (item) =>
+  const entries = await readTable('vault_entries', (item) =>
     readOwnEntry(item, opened.fileAt, problems),
   );
+  const phoneOnly = {
+    values: await readTable('phone_state', (item) => phoneValue.safeParse(item).data ?? null),
+    places: await readTable('reading_places', (item) => readingPlace.safeParse(item).data ?? null),
+  };
 
-  const format = 'self-care';
-  return { format, moods: [], records: records.flat(), entries, questions: [], problems };
+  return {
+    format: 'self-care',
+    moods: [],
+    records: records.flat(),
+    phoneOnly,
+    entries,
+    questions: [],
+    problems,
+  };
 }

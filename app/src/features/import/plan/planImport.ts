@@ -10,7 +10,9 @@ import type { Vault } from '../../vault/vault';
 import { followDeletions } from './followDeletions';
 import type { Plan, PlannedEntry } from './plan';
 import { planEntry } from './planEntry';
+import { planPlaces, planValues } from './planPhoneOnly';
 import { planRecords } from './planRecords';
+import { planSettings } from './planSettings';
 import { fitMemory, fitValues } from './withinLimits';
 
 /** Until the first pull ends, there is no telling what is already in the account or was deleted. */
@@ -28,7 +30,8 @@ export async function planImport(vault: Vault, imported: Imported): Promise<Plan
   if (obstacle) return obstacle;
 
   const problems: Problem[] = [];
-  const unfitted = await planRecords(db, arrivals.records, idSecret);
+  const settings = await planSettings(db, arrivals.records, problems);
+  const unfitted = settings.concat(await planRecords(db, arrivals.records, idSecret));
   const records = await fitValues(db, await fitMemory(db, unfitted, problems), problems);
 
   const entries: PlannedEntry[] = [];
@@ -39,9 +42,12 @@ export async function planImport(vault: Vault, imported: Imported): Promise<Plan
     await giveWay();
   }
 
+  const values = await planValues(db, imported.phoneOnly?.values ?? []);
+  const places = await planPlaces(db, imported.phoneOnly?.places ?? []);
+
   const inFile = arrivals.records.length + arrivals.entries.length;
   return {
-    ...followDeletions({ records, entries }),
+    ...followDeletions({ records, entries, values, places }),
     heldCount: inFile - unfitted.length - entries.length,
     problems: imported.problems.concat(problems),
   };

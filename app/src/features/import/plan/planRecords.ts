@@ -12,7 +12,6 @@ import type { PlannedRecord } from './plan';
 
 /** Where the app works an id out, the file's word for it is not taken. */
 function idOf({ collection, id, body }: PlainRecord, idSecret: string): string {
-  if (collection === 'settings') return body.name;
   if (collection === 'journey_plans') return PLAN_ID;
   return collection === 'lesson_progress' ? progressIdOf(idSecret, body.lessonId) : id;
 }
@@ -43,6 +42,7 @@ async function isJourneyOnlyInFile(db: Reader, records: PlainRecord[]): Promise<
   return (await listRecords(db, 'lesson_progress', 'LIMIT 1')).length === 0;
 }
 
+/** Every record but the settings, which have rules of their own. */
 export async function planRecords(
   db: Reader,
   records: PlainRecord[],
@@ -51,7 +51,8 @@ export async function planRecords(
   const takesJourney = await isJourneyOnlyInFile(db, records);
   const planned: PlannedRecord[] = [];
 
-  for (const arriving of batchesOf(records)) {
+  const others = records.filter(({ collection }) => collection !== 'settings');
+  for (const arriving of batchesOf(others)) {
     const batch = arriving.map((record) => ({ ...record, id: idOf(record, idSecret) }));
     const foundById = await findRecords(db, batch);
 

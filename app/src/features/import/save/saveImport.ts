@@ -10,6 +10,7 @@ import type { Vault } from '../../vault/vault';
 import { batchesOf, findRecords } from '../plan/findRecords';
 import type { Additions, PlannedRecord } from '../plan/plan';
 import { countEntry, countRecord, emptyTally, type Tally } from '../tally';
+import { savePhoneOnly } from './savePhoneOnly';
 import { savePlannedEntry } from './savePlannedEntry';
 import type { SaveJob } from './storeMedia';
 
@@ -49,6 +50,9 @@ async function saveAll(additions: Additions, job: SaveJob, outcome: Outcome): Pr
     const saved = await job.vault.db.transaction((tx) => saveUnchanged(tx, batch));
     for (const record of saved) countRecord(outcome.saved, record);
   }
+
+  await job.vault.db.transaction((tx) => savePhoneOnly(tx, additions));
+  outcome.saved.otherRecords += additions.values.length + additions.places.length;
 }
 
 /** Screens and sync hear of it once, at the end, however many commits it takes. */

@@ -45,7 +45,7 @@ export function TallyCard({ tally }: { tally: Tally }) {
             </Text>
             {kind === 'otherRecords' && (
               <Text variant="caption" color="textMuted">
-                Such as lessons, conversations and Compass weeks
+                Such as lessons, conversations and settings
               </Text>
             )}
           </Stack>

@@ -1,19 +1,13 @@
 import type { Imported } from '@self-care/domain/import/imported';
 import Check from 'lucide-react-native/icons/check';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { Points } from '../../../ui/Points';
-import { counted } from './counted';
+import { Points } from '../../../../ui/Points';
+import { counted } from '../counted';
 
 const NOTHING_CUT = {
   icon: LockKeyhole,
   title: 'Nothing is cut short',
   text: 'Long notes and photos go into your Vault, each linked from its mood.',
-};
-const CHOICES_STAND = {
-  icon: ShieldCheck,
-  title: 'Your choices stand',
-  text: 'A file never gives a consent, or changes a setting that you chose here.',
 };
 
 type Props = { format: Imported['format']; heldCount: number; hasEntries: boolean };
@@ -25,6 +19,5 @@ export function Assurances({ format, heldCount, hasEntries }: Props) {
     points.push({ icon: Check, title, text: 'Nothing is added twice or written over.' });
   }
   if (format.startsWith('daylio') && hasEntries) points.push(NOTHING_CUT);
-  if (format === 'self-care') points.push(CHOICES_STAND);
   return <Points points={points} />;
 }

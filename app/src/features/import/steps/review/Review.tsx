@@ -1,16 +1,16 @@
 import type { Imported } from '@self-care/domain/import/imported';
 import { useState } from 'react';
-import { Button } from '../../../ui/Button';
-import { ProblemList } from '../../../ui/ProblemList';
-import { Screen } from '../../../ui/Screen';
-import { useAnnouncement } from '../../../ui/useAnnouncement';
-import { PhraseNotice } from '../../vault/phrase/PhraseNotice';
-import { useKeyStatus } from '../../vault/useVault';
-import { type Additions, additionsOf, countOffered, type Offer, type Plan } from '../plan/plan';
-import { isEmpty, tallyOf } from '../tally';
+import { Button } from '../../../../ui/Button';
+import { ProblemList } from '../../../../ui/ProblemList';
+import { Screen } from '../../../../ui/Screen';
+import { useAnnouncement } from '../../../../ui/useAnnouncement';
+import { PhraseNotice } from '../../../vault/phrase/PhraseNotice';
+import { useKeyStatus } from '../../../vault/useVault';
+import { type Additions, additionsOf, type Offer, type Plan } from '../../plan/plan';
+import { isEmpty, tallyOf } from '../../tally';
 import { Assurances } from './Assurances';
 import { Offers } from './Offers';
-import { TallyCard } from './TallyCard';
+import { TallyCard } from '../TallyCard';
 
 type Format = Imported['format'];
 type Props = { plan: Plan; format: Format; onSave(additions: Additions): void; onBack(): void };
@@ -30,11 +30,16 @@ export function Review({ plan, format, onSave, onBack }: Props) {
   const [accepted, setAccepted] = useState<Offer[]>([]);
   const additions = additionsOf(plan, accepted);
   const tally = tallyOf(additions);
-  const offersMedia = countOffered(plan, 'addMedia') > 0;
+  const hasOffers = !isEmpty(tallyOf(plan));
+
+  function answer(offer: Offer, isAccepted: boolean): void {
+    const others = accepted.filter((each) => each !== offer);
+    setAccepted(isAccepted ? [...others, offer] : others);
+  }
 
   const frame = isEmpty(tally)
     ? {
-        title: offersMedia ? 'Choose what to add' : 'Nothing new to add',
+        title: hasOffers ? 'Choose what to add' : 'Nothing new to add',
         hint: `We compared ${FORMAT_NAMES[format]} with what you have here.`,
         footer: <Button label="Choose another file" variant="outlined" onPress={onBack} />,
       }
@@ -48,7 +53,7 @@ export function Review({ plan, format, onSave, onBack }: Props) {
   return (
     <Screen {...frame} onBack={onBack}>
       <TallyCard tally={tally} />
-      <Offers plan={plan} accepted={accepted} onChange={setAccepted} />
+      <Offers plan={plan} accepted={accepted} onChange={answer} />
       <Assurances format={format} heldCount={plan.heldCount} hasEntries={tally.entries > 0} />
       {additions.entries.length > 0 && <VaultNotice />}
       <ProblemList title="Worth knowing" problems={plan.problems} />
