@@ -3,6 +3,7 @@ import {
   finishTransaction,
   getAvailablePurchases,
   getPendingTransactionsIOS,
+  getTransactionJwsIOS,
   initConnection,
   type Purchase,
 } from 'expo-iap';
@@ -41,9 +42,20 @@ export async function handOverAll(purchases: Purchase[], deliver: Deliver): Prom
   await Promise.all(purchases.map((purchase) => handOver(purchase, deliver)));
 }
 
+/**
+ * Some releases of the library list an unfinished transaction by its bare id, which our server
+ * refuses. The product's latest signed one leads it to the same subscription.
+ */
+async function withSignedToken(purchase: Purchase): Promise<Purchase> {
+  return { ...purchase, purchaseToken: await getTransactionJwsIOS(purchase.productId) };
+}
+
 export async function findUnfinished(): Promise<Purchase[]> {
   await initConnection();
-  if (Platform.OS === 'ios') return getPendingTransactionsIOS();
+  if (Platform.OS === 'ios') {
+    const unfinished = await getPendingTransactionsIOS();
+    return Promise.all(unfinished.map(withSignedToken));
+  }
   const owned = await getAvailablePurchases();
   return owned.filter((purchase) => !isAcknowledged(purchase));
 }
