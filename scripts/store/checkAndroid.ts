@@ -31,6 +31,8 @@ export async function checkAndroid(project: string): Promise<string[]> {
       'Backup is on.': !manifest.includes('android:allowBackup="false"'),
       'Transfer to another phone is on.': !/<device-transfer>.*<exclude domain="file"/s.test(rules),
       'Firebase may register for push.': !/auto_init_enabled" android:value="false"/.test(manifest),
+      'A new text size restarts the app.': !/configChanges="[^"]*fontScale/.test(manifest),
+      'The English layout can be mirrored.': !manifest.includes('android:supportsRtl="false"'),
       'SQLCipher is off.': !read('gradle.properties').includes('expo.sqlite.useSQLCipher=true'),
     }),
   ];
