@@ -10,7 +10,7 @@ export const ANDROID_PERMISSIONS = {
   'android.permission.RECORD_AUDIO': 'Voice memos',
   'android.permission.USE_BIOMETRIC': 'The lock',
   'android.permission.USE_FINGERPRINT': 'The lock, before Android 9',
-  'android.permission.VIBRATE': 'Haptics',
+  'android.permission.VIBRATE': 'Reminders, before Android 8',
   'android.permission.WAKE_LOCK': 'The audio player',
   'android.permission.WRITE_EXTERNAL_STORAGE up to SDK 28': 'The camera, before Android 10',
   'com.android.vending.BILLING': 'The subscription',
