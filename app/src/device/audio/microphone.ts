@@ -2,9 +2,11 @@ import {
   AudioModule,
   AudioQuality,
   type AudioRecorder,
+  getRecordingPermissionsAsync,
   IOSOutputFormat,
   type RecordingOptionsAndroid,
   type RecordingOptionsIos,
+  requestRecordingPermissionsAsync,
 } from 'expo-audio';
 import { Platform } from 'react-native';
 import { prepareToRecord } from './audioModes';
@@ -18,6 +20,12 @@ const ON_IOS: RecordingOptionsIos = {
   outputFormat: IOSOutputFormat.MPEG4AAC,
   audioQuality: AudioQuality.HIGH,
 };
+
+/** Checks first: on Android, asking pauses the app and flashes its cover even with no prompt. */
+export async function askForMicrophone(): Promise<boolean> {
+  const { granted } = await getRecordingPermissionsAsync();
+  return granted || (await requestRecordingPermissionsAsync()).granted;
+}
 
 export async function startMicrophone(fileName: string): Promise<AudioRecorder> {
   await prepareToRecord();

@@ -1,10 +1,10 @@
-import { type AudioRecorder, requestRecordingPermissionsAsync } from 'expo-audio';
+import type { AudioRecorder } from 'expo-audio';
 import { File } from 'expo-file-system';
 import { appState } from '../appState';
 import { recordingsOf } from '../files/libraryFolders';
 import { keepAwake } from '../keepAwake';
 import { type Memo, nameRecording, readMemo } from './memo';
-import { startMicrophone } from './microphone';
+import { askForMicrophone, startMicrophone } from './microphone';
 
 const METER_MS = 100;
 const SILENCE_DB = -60;
@@ -57,8 +57,7 @@ async function finish(microphone: AudioRecorder): Promise<Memo | null> {
 
 export const recorder: Recorder = {
   async start(memberId, entryId, onProgress) {
-    const { granted } = await requestRecordingPermissionsAsync();
-    if (!granted) return 'denied';
+    if (!(await askForMicrophone())) return 'denied';
 
     nameInUse = nameRecording(memberId, entryId);
     const microphone = await startMicrophone(nameInUse);

@@ -30,6 +30,22 @@ const UNSEEN = {
   shouldSetBadge: false,
 };
 
+async function checkPermission(): Promise<ReminderPermission> {
+  const { status, granted, canAskAgain } = await getPermissionsAsync();
+  if (status === 'granted') return 'granted';
+  // Android's status is "denied" even before the first asking.
+  return canAskAgain && !granted ? 'canAsk' : 'denied';
+}
+
+async function askPermission(): Promise<'granted' | 'denied'> {
+  // On Android, asking pauses the app and flashes its cover even with no prompt.
+  if ((await checkPermission()) === 'granted') return 'granted';
+  // Android shows its prompt only to an app that has a channel.
+  await createChannel();
+  const { status } = await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+  return status === 'granted' ? 'granted' : 'denied';
+}
+
 const onTap: Reminders['onTap'] = (listener) => {
   function handle({ notification }: NotificationResponse): void {
     clearLastNotificationResponse();
@@ -47,20 +63,8 @@ export function createReminders(): Reminders {
   let lastChange = Promise.resolve();
 
   return {
-    async checkPermission() {
-      const { status, granted, canAskAgain } = await getPermissionsAsync();
-      if (status === 'granted') return 'granted';
-      // Android's status is "denied" even before the first asking.
-      return canAskAgain && !granted ? 'canAsk' : 'denied';
-    },
-    async askPermission() {
-      // Android shows its prompt only to an app that has a channel.
-      await createChannel();
-      const { status } = await requestPermissionsAsync({
-        ios: { allowAlert: true, allowSound: true },
-      });
-      return status === 'granted' ? 'granted' : 'denied';
-    },
+    checkPermission,
+    askPermission,
     replaceAll(reminders) {
       // In turn, or two changes at once would leave a mix of both.
       const replace = () => replaceSchedule(reminders);
