@@ -42,7 +42,12 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
       <Stack.Navigator
-        screenOptions={({ route }) => ({ headerShown: false, animation: animationOf(route.name) })}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: animationOf(route.name),
+          // From iOS 26 a swipe anywhere goes back, even one on a Compass dot or a seek bar.
+          fullScreenGestureEnabled: false,
+        })}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Help" component={HelpRoute} />
