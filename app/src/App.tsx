@@ -66,7 +66,8 @@ export function App({ services }: { services: Services }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
+        {/* Preloading flashes the keyboard over the first screen on iOS. */}
+        <KeyboardProvider preload={false}>
           <ServicesContext value={services}>
             <RestartContext value={() => setLaunches(launches + 1)}>
               <Launch key={launches} />

@@ -15,6 +15,8 @@ import { GUTTER } from './tokens';
 
 /** As in the system's own bars. Any larger, and the help button would squeeze out the rest. */
 const LARGEST_HEADER_SCALE = 1.3;
+/** The rest of the field, and two lines of the error beneath it. */
+const ROOM_UNDER_CURSOR = 64;
 
 export type PageProps = {
   /** The two ends of the pinned header. */
@@ -59,7 +61,7 @@ function ScrollingBody({ title, hint, footer, scroller, children }: PageProps) {
     <>
       <KeyboardAwareScrollView
         {...scroller}
-        bottomOffset={footerHeight + 32}
+        bottomOffset={footerHeight + ROOM_UNDER_CURSOR}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
       >
