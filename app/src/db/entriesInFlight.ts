@@ -1,3 +1,4 @@
+import { createObservable } from '../observable';
 import type { Database } from './database';
 
 type EntriesInFlight = {
@@ -7,27 +8,17 @@ type EntriesInFlight = {
 };
 
 function createEntriesInFlight(): EntriesInFlight {
-  const requests = new Set<string[]>();
-  const listeners = new Set<() => void>();
-
-  function notify(): void {
-    for (const listener of listeners) listener();
-  }
+  const requests = createObservable<string[][]>([]);
 
   return {
-    has: (id) => [...requests].some((ids) => ids.includes(id)),
-    onChange(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    has: (id) => requests.get().some((ids) => ids.includes(id)),
+    onChange: requests.subscribe,
     async during(ids, send) {
-      requests.add(ids);
-      notify();
+      requests.set([...requests.get(), ids]);
       try {
         return await send();
       } finally {
-        requests.delete(ids);
-        notify();
+        requests.set(requests.get().filter((each) => each !== ids));
       }
     },
   };

@@ -1,14 +1,12 @@
+import type { AppleCredential } from '@self-care/domain/api/auth';
 import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
 import { Platform } from 'react-native';
 import { MemberError } from '../memberError';
 import { errorCodeOf } from './errorCode';
 
-/** The code works once, for five minutes. */
-type AppleCredential = { identityToken: string; authorizationCode: string };
-
 export type AppleSignIn = {
   isAvailable: boolean;
-  /** The token carries the server's nonce exactly as it is given here. */
+  /** The token carries the nonce exactly as it is given. The code works once, for five minutes. */
   signIn(nonce: string): Promise<AppleCredential | 'cancelled'>;
 };
 

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { appState } from './appState';
 
 const TICK_MS = 20_000;
 
@@ -13,10 +13,10 @@ export const clock: Clock = {
   onTick(listener) {
     const timer = setInterval(listener, TICK_MS);
     // Timers sleep in the background, so hours may have passed when the app returns.
-    const returning = AppState.addEventListener('change', listener);
+    const stopWatchingApp = appState.onChange(listener);
     return () => {
       clearInterval(timer);
-      returning.remove();
+      stopWatchingApp();
     };
   },
 };

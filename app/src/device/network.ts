@@ -1,4 +1,5 @@
 import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import { createObservable } from '../observable';
 import { appState } from './appState';
 
 export type Network = { isOnline(): boolean; onChange(listener: () => void): () => void };
@@ -7,23 +8,14 @@ export function createNetwork(): Network {
   // By default the library tests the connection by calling Google.
   configure({ reachabilityShouldRun: () => false });
 
-  const listeners = new Set<() => void>();
-  let isOnline = true;
-
+  const online = createObservable(true);
   addEventListener(({ isConnected }) => {
-    const wasOnline = isOnline;
     // Null means unknown, and then it is worth trying.
-    isOnline = isConnected !== false;
-    if (isOnline !== wasOnline) for (const listener of listeners) listener();
+    const isOnline = isConnected !== false;
+    if (isOnline !== online.get()) online.set(isOnline);
   });
   // iOS reports nothing that changes in the background, which could leave the app offline for good.
   appState.onChange((state) => state === 'active' && refresh());
 
-  return {
-    isOnline: () => isOnline,
-    onChange(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  return { isOnline: online.get, onChange: online.subscribe };
 }
