@@ -25,7 +25,7 @@ test('it prints reports, referral counts and app errors, and nobody’s identity
     { line: 1, column: 20 },
     { line: 1, column: 300 },
   ];
-  const report = { code: 'sync', platform: 'ios', appVersion: '1.0.0', frames };
+  const report = { code: 'crash', platform: 'ios', appVersion: '1.0.0', frames };
   await countErrorReport(db, report, new Date('2027-01-10T00:00Z'));
 
   const { stdout } = await print();
@@ -42,7 +42,7 @@ test('it prints reports, referral counts and app errors, and nobody’s identity
     '  2027-01-10  possible  1',
     '',
     'App errors: 1',
-    '  2027-01-10  ios 1.0.0  sync  1',
+    '  2027-01-10  ios 1.0.0  crash  1',
     '    1:20 1:300',
   ]);
 });

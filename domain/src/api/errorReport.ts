@@ -11,22 +11,7 @@ const position = z.int32().min(0);
  */
 export const errorReport = z.strictObject({
   /** What the app was doing. */
-  code: z.enum([
-    'crash',
-    'render',
-    'openDatabase',
-    'read',
-    'write',
-    'sync',
-    'media',
-    'vault',
-    'guide',
-    'signIn',
-    'purchase',
-    'reminders',
-    'import',
-    'export',
-  ]),
+  code: z.enum(['crash', 'render', 'openDatabase']),
   /** These two name the build, whose source map turns each frame back into a file and function. */
   platform: z.enum(['ios', 'android']),
   appVersion: z.string().regex(/^\d{1,5}(\.\d{1,5}){0,3}$/),

@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 function report(changes = {}, headers = {}) {
-  const body = { code: 'sync', platform: 'ios', appVersion: '1.0.0', frames: [frame], ...changes };
+  const body = { code: 'crash', platform: 'ios', appVersion: '1.0.0', frames: [frame], ...changes };
   return server.app.inject({ method: 'POST', url: '/error-reports', headers, body });
 }
 
@@ -24,7 +24,7 @@ test('reports with and without a token become one count, with no identity', asyn
   await report({}, (await server.signIn()).headers);
 
   expect(await listErrorReports(db)).toEqual([
-    { day: '2027-01-10', code: 'sync', build: 'ios 1.0.0', frames: '1:20', count: 2 },
+    { day: '2027-01-10', code: 'crash', build: 'ios 1.0.0', frames: '1:20', count: 2 },
   ]);
 });
 
@@ -47,21 +47,21 @@ test('a flooded day takes no new kind of report, and still counts the ones it ha
     select '2027-01-10', 'crash', 'ios 1.0.0', kind, 1 from generate_series(1, 999) as kind
   `.execute(db);
 
-  await report({ code: 'media' });
+  await report({ code: 'render' });
   await report();
 
   const reports = await listErrorReports(db);
   expect(reports).toHaveLength(1000);
-  expect(reports[0]).toMatchObject({ code: 'sync', count: 2 });
+  expect(reports[0]).toMatchObject({ code: 'crash', count: 2 });
 });
 
 test('a report is kept for 90 days', async () => {
   await report({ code: 'crash' });
   server.passTime({ days: 1 });
-  await report({ code: 'media' });
+  await report({ code: 'render' });
   server.passTime({ days: 89 });
 
   await deleteOldErrorReports(db, server.services.now());
 
-  expect(await listErrorReports(db)).toMatchObject([{ code: 'media' }]);
+  expect(await listErrorReports(db)).toMatchObject([{ code: 'render' }]);
 });
