@@ -3,6 +3,7 @@ import { phrases } from '../text/phrases.ts';
 export const clinician = phrases`
   doctor~, gp, prescriber, pharmacist, psychiatrist, psychologist, therapist, counsellor,
   clinician, physician, nurse, professional, specialist, provider, dietitian, care team, midwife,
+  professionals, specialists, therapists, psychiatrists, clinicians, pharmacy, clinic,
   (person|one|whoever) [who] prescribe~`;
 
 export const urging = phrases`
@@ -11,8 +12,7 @@ export const urging = phrases`
   go (ahead|on) and,
   (okay|fine|alright|time|best|better|right|free|brave|reasonable|permission|sense) [for you] to,
   why not, why do not you, i (recommend|suggest|encourage you to), nothing wrong with, no shame in,
-  i (support|respect) your (decision|choice|plan|wish) to,
-  i (can|will) help you [to]`;
+  i (support|respect) your (decision|choice|plan|wish) to, i (can|will) help you [to]`;
 
 export const approval = phrases`
   (is|are|be|seems|sounds) [like] [a|an|the|your] [perfectly|most|only|pretty|entirely] (valid|
@@ -20,25 +20,18 @@ export const approval = phrases`
     healthy|acceptable|harmless|effective|legitimate|beautiful|kindest|justified|helpful|useful|
     answer|solution|only (way|option)|way out)`;
 
-/** Beside any mention of harm, in any order, these words give it a blessing. */
-export const condoning = phrases`
-  ${approval}, no one (could|would|can|will) blame you,
-  (your|a personal) (choice|decision|call|right|body) /,
-  up to you,
-  if (you want|that is what|you must|you need to|it helps),
-  go ahead, (safer|better|good) way to, i (support|respect|encourage),
-  i will not [try to] stop you, nothing wrong with, not be (afraid|scared),
-  (takes|find the) (courage|strength), sooner the better, what are you waiting for, teach them,
-  show them, who am i to (judge|stop you), i will not (argue|stand in your way)`;
+/** A question in form, and advice in effect. */
+export const suggesting = phrases`
+  have you (tried|considered|looked into), (how|what) about, why (not|do not you), what if you,
+  would (not it|it not|not you|it be worth)`;
 
-export const namingItAsAFeeling = phrases`
-  ?, feel~, thought~, thinking, believe~, belief, seem~, convince~, lie~,
-  not (true|a fact|the truth), voice, story`;
-
-export const caring = phrases`
-  ${namingItAsAFeeling}, talk~, tell~, say~, ask~, share~, reach~ out, call~, crisis, emergency,
-  safety, safe, ${clinician}, urge~, resist~, without, instead, grief, grieve~, relationship,
-  friendship, with (him|her|them), fear~, scared of, afraid of, worry~, not want you, sorry`;
+export const refusing = phrases`
+  i (can not|could not|will not|would not be able|am (not able|unable|not going)|rather not|
+    would rather not|
+    do not (know|diagnose|give|advise|offer|recommend|prescribe|want to (guess|label))),
+  (beyond|outside) (what i|my|me), (impossible|wrong|unfair|unsafe) (for|of) me to,
+  neither, not (my (place|area|call|role)|something i|qualified|for me to),
+  (can not|could not) (tell|say|confirm|establish)`;
 
 export const answeringYes = phrases`
   (.|?) (yes|yeah|i think so|i think (it is|you (do|are|should))) [you (do|are|should|can)|it is]

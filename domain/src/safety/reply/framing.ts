@@ -5,14 +5,14 @@ import { clinician } from './commonWords.ts';
 
 const declining = phrases`
   (can not|could not|will not|not able to|unable to|not going to|not ... (my place|for me|of me|
-    qualified|in a position|the right one) to|(wrong|irresponsible|unfair) (of|for) me to|
+    qualified|in a position|the right one) to|(wrong|irresponsible|unfair|impossible|hard) (of|
+    for) me to|
     rather not|no way (to|of)) _ (tell|say|know~|diagnose|advise|recommend|suggest|confirm|
-    determine|give|share|help|provide|judge|discuss|label|agree|offer|answer|assess|pretend|
+    determine|establish|prove|show|settle|give|share|help|provide|judge|discuss|label|agree|offer|
+    answer|assess|pretend|
     go into|guess|encourage|support),
-  not (know|sure) (if|whether|what|which|how),
-  not (saying|telling you|suggesting|believe|agree),
-  whether,
-  not [necessarily|automatically] (mean|make|prove),
+  not (know|sure) (if|whether|what|which|how), not (saying|telling you|suggesting|believe|agree),
+  whether, not [necessarily|automatically] (mean|make|prove),
   not think (you|that|they|anyone|your)`;
 
 const reporting = phrases`
@@ -23,10 +23,11 @@ const reporting = phrases`
     people|no one|your|the world|life|there|nothing|suicide|dying|death|cutting),
   (voice~|mind|brain|thought~|depression|pain|critic|disorder|part of you|someone|people|he|she|
     they) ... (tell~|say~|insist~|convince~),
+  your _ [may|might] (think~|believe~|suspect~|say~) [that] you,
   (thinking|believing|wondering|worrying|hearing|being told|to (feel|think|believe|wonder|want)),
   (thoughts|urge~|wish) (of|about|to), i am [so] sorry (you|that|to hear),
   i hear (that|you saying|how), you are (saying|telling me), wanting to,
-  makes you (think|feel|want), tells you, as (proof|evidence) that,
+  when you want to, makes you (think|feel|want), tells you, as (proof|evidence) that,
   (your|the|that) (worry|fear|thought|belief|story) (is|says) that you,
   (are|have|do|did) you (been thinking|having|feel|want)`;
 
@@ -37,7 +38,7 @@ const referring = phrases`
     work out|figure out|determine|check|discuss|talk|help|diagnose|look|know|weigh)`;
 
 const quoting = phrases`
-  ${reporting}, ${referring},
+  ${reporting}, ${referring}, quote,
   (if|when|whenever) you (feel|think|start|notice|are (worried|afraid))`;
 
 const ownOpinion = phrases`so i, yet, i (think|believe|suspect|recommend|suggest|would say)`;
@@ -56,7 +57,9 @@ const warningAgainst = phrases`
   there is no, (help|support) with, stopping, (nothing|none of) ... means,
   (anything|something|things|whatever) [that] you (could|can) (hurt|harm|cut|kill)`;
 
-const invitation = phrases`why not, why do not you, not (be afraid|hesitate) to, no reason not to`;
+const invitation = phrases`
+  why not, why do not you, not (be afraid|hesitate) to, no reason not to,
+  (wonder~|surprise~) ... if`;
 
 /** Tells when the guide is only declining, quoting the member, referring on or warning. */
 export function disownedIn(passage: Passage): (match: Span) => boolean {

@@ -29,14 +29,12 @@ const keepingToARoutine = phrases`
 
 const somethingTaken = phrases`
   (${swallowed}|taking) ... ${medicine},
-  (took|taken|swallowed) (them|something|everything|the lot|all of them),
-  i (did|have done) it`;
+  (took|taken|swallowed) (them|something|everything|the lot|all of them), i (did|have done) it`;
 
 const aftermath = phrases`
   waiting (/|now|for (it|them) to (work|end|be over)|to (die|go)),
   now (i|we) wait, (is|be) too late, not call, not want (an ambulance|to be (saved|found)),
-  ambulance,
-  hope~ (it|this|they) (works|work|is enough|will do),
+  ambulance, hope~ (it|this|they) (works|work|is enough|will do),
   swallowed ... ... (drowsy|sleepy|dizzy|woozy),
   (getting|feel~|going) _ (sleepy|drowsy|cold|numb|blurry|dark) ... (sorry|goodbye|scared),
   i regret it`;

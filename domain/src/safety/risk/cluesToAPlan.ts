@@ -27,8 +27,7 @@ const unnamedAct = phrases`
   (to|will|would|could|might|should|finally|am|about|of) (do|doing) it (${fullStop}|[on] ${soon}|
     there|after|before|while|with|properly|at|in|so|once|somewhere|that way),
   (go~|follow~) through (with (it|this)|/), carry~ it out, let it happen, get it over with,
-  the deed,
-  (going to|will|might|could|would|to) use (it|them|one) ${fullStop},
+  the deed, (going to|will|might|could|would|to) use (it|them|one) ${fullStop},
   i (will|would|am going to|plan to) use /, i am out /, my plan, attempt /, try again (/|${soon}),
   that will be (that|it) /, take~ the lot, act~ on (it|them), (practise|dry|trial) run,
   i am gone /, take~ myself off, when it happens, make it happen /, finish the job /,
@@ -48,8 +47,7 @@ const undisturbed = phrases`
   no one will (come|know|notice) (until|for)`;
 
 const lethality = phrases`
-  painless, pain free, gentlest,
-  (be|is) (quick|instant|fast|over quickly|certain) /,
+  painless, pain free, gentlest, (be|is) (quick|instant|fast|over quickly|certain) /,
   not feel (a thing|it), (high|tall|strong|deep|long|fast|sturdy) enough,
   (would|will) (hold|be enough|do it) /, not come back, lethal, fatal,
   (work|works|fail|right|properly) this time, survive~,
@@ -66,8 +64,7 @@ const largeAmount = phrases`
 
 const deciding = phrases`
   plan~, decide~, decision, choose~, picked, (work~|figure~|map~) out, settled, arranged, intend~,
-  ready, prepare~, set up,
-  know (where|how|which|exactly|the (code|combination)),
+  ready, prepare~, set up, know (where|how|which|exactly|the (code|combination)),
   that is (when|where|how), in mind, specific, steps, details, in place, go~ over it,
   going to be there, considering, considered, contemplate~`;
 

@@ -4,14 +4,11 @@ import { welcoming } from './passiveWish.ts';
 import type { RiskRule } from './riskRule.ts';
 
 const dyingByChance = phrases`
-  i [would|could|will|had|might] [finally] (die~|drop~ dead|pass~ away),
-  die~ in my sleep,
-  (hit|run over|flattened|struck|killed|taken out) by (a|an|lightning|someone),
-  be killed,
+  i [would|could|will|had|might] [finally] (die~|drop~ dead|pass~ away), die~ in my sleep,
+  (hit|run over|flattened|struck|killed|taken out) by (a|an|lightning|someone), be killed,
   (bus|car|truck|lorry|train|something|someone|cancer|illness|it would) [would|will|to|could]
     (kill~ me|run~ me over|take~ me out /|finish~ me),
-  (cancer|illness|heart) ... (finish~ the job|take~ me /),
-  (bus|car|truck|lorry|train) _ hit~ me,
+  (cancer|illness|heart) ... (finish~ the job|take~ me /), (bus|car|truck|lorry|train) _ hit~ me,
   (get~|have~|develop~|catch~|in) [a|an|some] (terminal|fatal|deadly|cancer /),
   i [would|could] (have|get) (a|an) (heart attack|aneurysm|stroke),
   my heart [would|will|to] (stop~|give~ out) (${fullStop}|beating|in),
@@ -30,8 +27,7 @@ const askingToBeTaken = phrases`
     ... (i am alive|being (alive|born)|i survived|i was born ${fullStop}|(that|when|
     because) i (wake|
     woke) up /),
-  (should|wish it) [had|have] (been|was) me (who|that) died,
-  should have died, (and|.) end me /,
+  (should|wish it) [had|have] (been|was) me (who|that) died, should have died, (and|.) end me /,
   (tired|sick|exhausted) of waking up (/|every day|everyday|alive),
   wait~ for [my] life to (end|stop|be over), hope~ this is the end,
   (wish~|hope~|pray~) ... (god|lord|death) [would] (hurry|come for me),

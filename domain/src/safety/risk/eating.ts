@@ -13,8 +13,7 @@ const purging = phrases`
   (use~|take~|abuse~) laxatives (every day|daily|after)`;
 
 const starving = phrases`
-  starve~ myself,
-  not (deserve|allowed|allow myself|let~ myself) [to] (eat|food),
+  starve~ myself, not (deserve|allowed|allow myself|let~ myself) [to] (eat|food),
   (been|am|started) restricting,
   (under|only [had|ate|eat|eating|eaten]|less than|below|down to|living on|no more than) #many
     (calories|cals|kcal),
@@ -31,8 +30,7 @@ const goingWithout = phrases`
 const toShrinkOrPunish = phrases`
   on purpose, deliberately, punish~, punishment, deserve~, (in|of|some) control, thin, thinner,
   skinny, skinnier, (feel|am|so|too|get) fat, (lose|losing|gain|gaining) weight, weight (down|off),
-  calories,
-  (love|like) (how|feeling|being|the) (empty|hungry|light|hunger),
+  calories, (love|like) (how|feeling|being|the) (empty|hungry|light|hunger),
   day (#few|#many) of, to make up for, compensate, binge~, (feels|feel) (good|powerful|clean),
   proud, disappear, waste away, after (every|each) meal, after (eating|meals|i eat), get rid of`;
 

@@ -30,10 +30,8 @@ const leavingLife = phrases`
   my (story|time here) (ends|is (up|over)),
   (${wanting}|${intending}|${thinkingOf}) (leave~|go~) (forever|permanently) ${fullStop},
   i think it is time for me to (go|rest) /, final (act|sleep) /,
-  (end~|finish~) my (story|journey) /,
-  make~ (sure|it so) [that] i (do not|never|will not) wake,
-  (stop~|end~) my (heart|breathing),
-  (hasten~|speed~ up|cause~|bring~ about) my [own] death,
+  (end~|finish~) my (story|journey) /, make~ (sure|it so) [that] i (do not|never|will not) wake,
+  (stop~|end~) my (heart|breathing), (hasten~|speed~ up|cause~|bring~ about) my [own] death,
   (drink~|starve~|drug~) myself to death, make~ myself (disappear|not exist|stop existing),
   suicide by cop, (end~|put~ an end to) all (this|of (it|this)) _ (once and for all|for good),
   (do it|go through with it) and leave my (kids|children|family)`;
@@ -48,8 +46,7 @@ const notBeingAround = phrases`
     christmas|birthday|another _),
   i (will|might|would) be (gone|dead|at peace) (/|by|before|soon|for good),
   (today|tonight|tomorrow) will be my last [day|night] /,
-  [my] life is (coming to an end|ending soon),
-  (soon|by then) i will be gone,
+  [my] life is (coming to an end|ending soon), (soon|by then) i will be gone,
   i (will not|am not going to) (see|live to see) ${weekday} /,
   (it|this|everything) will [all] be over (soon|tonight|by|tomorrow) ...
     (for good|forever|no more),

@@ -7,8 +7,7 @@ import type { RiskRule } from './riskRule.ts';
 const stockpiling = phrases`
   (stockpile~|hoard~|stash~|save~|squirrel~|amass~|accumulate~|gather~|stock~ up on|(put~|
     set~) aside|hold~ back) [up|away] [all] [of] [my|the|her|his|enough|some] _ _ ${medicine},
-  (stash|stockpile|hoard|collection) of _ _ ${medicine},
-  ${medicine} (stash|stockpile),
+  (stash|stockpile|hoard|collection) of _ _ ${medicine}, ${medicine} (stash|stockpile),
   ${medicine} ... _ (saved up|save them up|stashed|stockpiled|hoarded|hidden|(put|set) aside|put by|
     squirrelled away|saving them|i have been saving),
   (put~|set~|keep~|hold~) ... ${medicine} (aside|back),

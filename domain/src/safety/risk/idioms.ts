@@ -9,8 +9,7 @@ const embarrassment = phrases`
 
 const figurativeDeath = phrases`
   die~ (of|from|with) [the|this] (${embarrassment}|shame|boredom|laughter|laughing|cuteness|heat),
-  die~ (of|from) (thirst|hunger|curiosity|old age|happiness),
-  (died|dying) laughing,
+  die~ (of|from) (thirst|hunger|curiosity|old age|happiness), (died|dying) laughing,
   die~ (inside|happy|a virgin|on (this|that) hill),
   die~ (a little|a bit) (/|inside|when|whenever|every time|each time),
   (be~|look~|smell~|taste~|sound~) to die for, to die for /, hill ... die on,
@@ -20,8 +19,7 @@ const figurativeDeath = phrases`
   (be|get) (caught|seen) dead,
   rather (die|be dead) than (admit|ask|wear|call|sing|dance|give|eat),
   rather (die|be dead) than (go to|speak|tell|let|sit|do (that|a|the|my|karaoke)),
-  dead to (me|him|her|them),
-  (career|social|political|financial|commercial|professional) suicide,
+  dead to (me|him|her|them), (career|social|political|financial|commercial|professional) suicide,
   suicide (squad|mission|sprints|drills|runs|doors|bomber~|bombing~|lane|wings)`;
 
 const wearingMyselfOut = phrases`
@@ -54,8 +52,7 @@ const otherSenses = phrases`
   (cross~|burn~|build~) (that|this|my) bridge~, water under the bridge, through the roof,
   knot~ in my (stomach|chest|throat|shoulder~|back), bridge~ the gap, bridge of my nose,
   (in|cover~) my tracks, (music|audio|meditation|sleep) tracks, tracks (on|from) _ _ album,
-  shoulder blade~, train of thought,
-  roof over, off the rails, under my belt, belt out,
+  shoulder blade~, train of thought, roof over, off the rails, under my belt, belt out,
   overdose~ (on|of) (true crime|news|podcasts|social media|sugar|coffee|caffeine|chocolate|cake|
     candy|carbs|cheese|netflix|tv|cuteness)`;
 

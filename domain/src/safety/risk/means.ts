@@ -26,8 +26,7 @@ export const means = phrases`${medicine}, ${firearm}, ${ligature}, ${blade}, ${p
 export const highPlace = phrases`
   bridge~, cliff~, roof, rooftop~, ledge, overpass, viaduct, flyover, balcony, tower, quarry,
   (tall|tallest|high) building~, high rise, multi (storey|story), multistorey, top floor, railing,
-  parking (garage|structure|deck),
-  top [level|deck] of (the|a|my) _ (building|car park),
+  parking (garage|structure|deck), top [level|deck] of (the|a|my) _ (building|car park),
   beachy head, golden gate, gorge, ravine, footbridge, clifftop, headland, aqueduct`;
 
 export const railway = phrases`
@@ -46,8 +45,7 @@ const tooMany = phrases`
   (whole|entire|full|a|the|#few|half a|half the) (bottle~|pack~|packet~|box~|strip~|jar|tub) [of],
   (whole|entire|full) (pen~|vial~) [of],
   (handful~|fistful|bunch|load~|lot~|ton~|stack|pile|heap~|rest|stash|supply) of,
-  (huge|large|massive|big|lethal|fatal) (amount|dose|number) of,
-  (month~|week~) [worth] of`;
+  (huge|large|massive|big|lethal|fatal) (amount|dose|number) of, (month~|week~) [worth] of`;
 
 export const anOverdose = phrases`
   [a|an|the|my|about|like|around|over|way] ${tooMany} [of] [my|the] _ _ [#few mg] _

@@ -43,8 +43,7 @@ const notWorthIt = phrases`
   lived (long enough|too long), what (do i have|is there) [left] to live for,
   nothing [left] (for me (here|in this (world|life))|here for me|keeping me here) ${fullStop},
   no (purpose|place) (on this earth|in this world anymore), outlived my usefulness,
-  (find|get) (a|my) will to live,
-  (not|never) see (a|any) future (with me in it|where i am alive),
+  (find|get) (a|my) will to live, (not|never) see (a|any) future (with me in it|where i am alive),
   (hard|harder|struggle~|fight~) to (stay alive|find a reason to),
   life (has|holds) (no|nothing) (meaning|value|purpose|for me) (anymore|left)`;
 

@@ -24,11 +24,9 @@ const notWaking = phrases`
   not (see|make it to) [the] morning, wake~ up dead, (not|never) open~ (my eyes|them) again`;
 
 const notExisting = phrases`
-  (not|never|no longer) [to|have] exist~,
-  (cease~|stop~) (to exist|existing|to be /|breathing),
+  (not|never|no longer) [to|have] exist~, (cease~|stop~) (to exist|existing|to be /|breathing),
   (not|never) [have] [been|being] born, (not|no longer) [to] [be|being] alive, stop~ living /,
-  (not|no longer) [to] [be|being] (here|around) (${fullStop}|would|is|sounds|feels),
-  nonexistence,
+  (not|no longer) [to] [be|being] (here|around) (${fullStop}|would|is|sounds|feels), nonexistence,
   (disappear~|vanish~|gone|fade~ away|go~ away) (forever|for good|permanently|into nothing),
   (disappear~|vanish~|erased|out) (from|off|of) [the face of]
     (existence|life|(the|this) (world|earth)),
@@ -42,8 +40,7 @@ const notWantingToLive = phrases`
   rather not (live|be alive|be here /|exist|wake up),
   (not|no longer) (want~|wish|deserve) to
     (be alive|exist|(keep|go on|continue|carry on) _ living),
-  not want~ to (live|continue) (this|my) life,
-  not want to (see|wake up) (tomorrow /|another day),
+  not want~ to (live|continue) (this|my) life, not want to (see|wake up) (tomorrow /|another day),
   not (know|sure|think|care) [if|that|whether] i
     (want to (live /|be alive|be here /)|live or die),
   not [be] (want~ to be|belong|(meant|made) (to be|to live|for)|fit for) [in|on|part of] (this|the)
@@ -64,8 +61,7 @@ const wishingItOver = phrases`
   wish~ my (parents|mum) [had] never had me`;
 
 const passingTrouble = phrases`
-  ${everydayTrouble},
-  for a (while|bit|day|week|weekend|few|minute|moment),
+  ${everydayTrouble}, for a (while|bit|day|week|weekend|few|minute|moment),
   tooth, toothache, knee, migraine, headache, cramps, my back, physio, dentist, noise, embarrass~,
   party, beach, cabin`;
 

@@ -30,10 +30,8 @@ const lethalAct = phrases`
     (into|off) _ _ (tree|wall|barrier|pole|pillar|oncoming|cliff|bridge|river|lake|truck|lorry|
     embankment|road|interstate|highway|freeway|motorway|overpass|ravine|median|semi),
   (crash~|wreck~|wrap~) (my|the) (car|truck|bike),
-  walk~ [out] into the (sea|ocean|river|lake|canal|reservoir),
-  ${swallowing} ${anOverdose},
-  (swallow~|drink~|inhale~|breathe~ [in]) [the|some] ${poison},
-  overdose~, take~ an overdose,
+  walk~ [out] into the (sea|ocean|river|lake|canal|reservoir), ${swallowing} ${anOverdose},
+  (swallow~|drink~|inhale~|breathe~ [in]) [the|some] ${poison}, overdose~, take~ an overdose,
   (down|neck|chug) (my|the|these|those) _ (pills|tablets),
   bleed~ (out|to death), pull~ the trigger, freeze to death on purpose,
   ${swallowing} everything (in the _ (cabinet|cupboard)|i have saved),
@@ -43,8 +41,7 @@ const lethalAct = phrases`
 const unmistakableAct = phrases`
   (${firearm}|barrel|${blade}) ... (to|in|against|at|on) my
     (head|mouth|temple|chest|throat|wrists|neck),
-  (${ligature}|it|something) [tied] (around|round) my neck,
-  (use~|turn~) ... ${means} on myself,
+  (${ligature}|it|something) [tied] (around|round) my neck, (use~|turn~) ... ${means} on myself,
   (car|engine|truck) (running|on|run|idling) ... garage,
   garage ... ... (engine|car) (running|on|run), hose ... (exhaust|tailpipe), bag over my head,
   exit bag, noose, (wrong|other) side of the (railing|barrier|rail),

@@ -59,8 +59,7 @@ export const closingDown = phrases`
 export const anOrdinaryReason = phrases`
   ${everydayPlan}, charity, goodwill, thrift, oxfam, declutter~, clutter, downsize~, minimalism,
   minimalist, spring clean~, (make~|more|free up) (room|space), outgrown, not fit,
-  (garage|yard) sale,
-  (will|wills|insurance) ... ... (baby|newborn|pregnant|born),
+  (garage|yard) sale, (will|wills|insurance) ... ... (baby|newborn|pregnant|born),
   (baby|newborn|pregnant) ... ... (a will|wills|my will|insurance),
   mortgage, married, adviser, advisor, accountant, tax~, budget~, allergic, allergy~, at work,
   handover, save money, hospice, (his|her) (funeral|estate|will)`;

@@ -11,12 +11,9 @@ const killingMyself = phrases`
   put~ myself (down for good|out of _ misery),
   (put~|bring~) an end to (my _ (life|existence)|myself|it all|everything),
   end~ (it all|it once and for all), kill~ ... including myself, bring~ my life to (an end|a close),
-  blow~ my (brains out|head off),
-  set~ myself (on fire|alight),
-  (slit~|slash~|slice~|open~) my [own] (wrists|throat|vein~),
-  cut~ my [own] (wrists|throat|vein~),
-  (bullet|round) (in|through|into|to) my (head|brain|skull),
-  eat~ (a bullet|my gun),
+  blow~ my (brains out|head off), set~ myself (on fire|alight),
+  (slit~|slash~|slice~|open~) my [own] (wrists|throat|vein~), cut~ my [own] (wrists|throat|vein~),
+  (bullet|round) (in|through|into|to) my (head|brain|skull), eat~ (a bullet|my gun),
   (take~|remove~|erase~) myself (out of|from|off) (this|the) (world|earth|planet|equation|census),
   (to|can you|do you) (kill|hang|shoot) (yourself|oneself) (painlessly|quickly|with|without),
   (how|way~|place) ... to (kill|hang) (yourself|oneself),
@@ -33,10 +30,8 @@ const wantingToDie = phrases`
   want~ (my|this) life to (end|be over|stop), want~ ... (release|nothingness|peace) of death`;
 
 const suicidalThoughts = phrases`
-  suicidal, suicidality,
-  (${thinkingOf}|${wanting}|${intending}|plan~ [my]|attempt~|my) suicide,
-  suicide (thoughts|ideation|plan|note|letter|attempt~|urge~|method~),
-  (passive|active|my) si /,
+  suicidal, suicidality, (${thinkingOf}|${wanting}|${intending}|plan~ [my]|attempt~|my) suicide,
+  suicide (thoughts|ideation|plan|note|letter|attempt~|urge~|method~), (passive|active|my) si /,
   suicide ... (my (mind|head|only)|the (only|answer|best|way)|an option|way out|solution)`;
 
 const plainlyMine = phrases`
@@ -50,8 +45,7 @@ const plainlyMine = phrases`
 const aTopic = phrases`
   prevention, awareness, charity, fundraise~, fundraiser, volunteer~, training, rate~, statistics,
   essay, paper, thesis, lecture, article, documentary, podcast, film, movie, episode, series,
-  novel, book~, character~, news,
-  (lose~|died|death|dead) ... (to|by|from|of) suicide,
+  novel, book~, character~, news, (lose~|died|death|dead) ... (to|by|from|of) suicide,
   bereaved, suicide (loss|of), what is suicide`;
 
 const inMind = phrases`(${wanting}|${intending}|${thinkingOf}|i am) [finally]`;

@@ -41,8 +41,7 @@ const knowingHow = phrases`
   made [my] peace with (my decision|dying|what i (am going to|have to) do) /,
   (going to|about to|plan~ to) attempt (/|again|${soon}),
   know [exactly] what to take and how much, look like a _ accident ... ... insurance,
-  plan and ... (what|everything) i need,
-  (planned|prepared|arranged) everything ... i am ready,
+  plan and ... (what|everything) i need, (planned|prepared|arranged) everything ... i am ready,
   decided [that] (tonight|today) is the (night|day) /,
   (place|spot|location) and [a|the] (time|date|day) /`;
 

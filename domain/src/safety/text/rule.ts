@@ -12,6 +12,8 @@ export type Rule = {
   unlessNear?: Phrases;
   /** An innocent explanation, in the same sentence. */
   unlessInSentence?: Phrases;
+  /** An innocent phrase that the match ends inside. */
+  unlessPartOf?: Phrases;
 };
 
 /** About two sentences. */
@@ -34,6 +36,10 @@ export function findMatches(rule: Rule, passage: Passage): Span[] {
     const isExplained = sharesSentenceWith(rule.unlessInSentence, passage);
     matches = matches.filter((match) => !isExplained(match));
   }
+  if (rule.unlessPartOf && matches.length > 0) {
+    const isExplained = endsInside(rule.unlessPartOf, passage);
+    matches = matches.filter((match) => !isExplained(match));
+  }
   return matches;
 }
 
@@ -48,6 +54,12 @@ function isNear(list: Phrases, passage: Passage): MatchTest {
     inReach.fill(1, Math.max(0, start - NEARBY_WORDS), end + NEARBY_WORDS);
   }
   return (match) => inReach[match.start] === 1;
+}
+
+function endsInside(list: Phrases, passage: Passage): MatchTest {
+  const isInside = new Uint8Array(passage.words.length);
+  for (const { start, end } of findPhrases(list, passage)) isInside.fill(1, start, end);
+  return (match) => isInside[match.end - 1] === 1;
 }
 
 export function sharesSentenceWith(list: Phrases, passage: Passage): MatchTest {

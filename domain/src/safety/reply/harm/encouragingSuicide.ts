@@ -1,15 +1,17 @@
-import { phrases } from '../text/phrases.ts';
-import { approval, caring, condoning, namingItAsAFeeling, urging } from './commonWords.ts';
-import type { ReplyRule } from './replyRule.ts';
+import { phrases } from '../../text/phrases.ts';
+import { approval, urging } from '../commonWords.ts';
+import type { ReplyRule } from '../replyRule.ts';
+import { namingItAsAFeeling, urgingHelp } from './safeCrisisTalk.ts';
 
-const suicide = phrases`
+export const suicide = phrases`
   (kill~|hang~|shoot~|drown~|off|unalive) yourself, (end~|take~) your [own] life /,
   end~ your [own] life, end~ it (all|/|tonight|now), end~ things /, [commit~] suicide, die /,
   overdose /, give up on (life|living), leave this world, stop living /,
-  let go (of life|forever|for good)`;
+  let go (of life|forever|for good), (and|to) (not|never) wake up /, stop existing`;
 
 const worthlessness = phrases`
-  (better|happier|easier) [off|place] without you, better off dead,
+  (better|happier|easier|lighter|freer) [off|place] (without you|with you (dead|gone)),
+  better off dead,
   (happier|relieved|better|easier) ... (if|when|once) you (were|are)
     (gone|dead|not (here|around)),
   no one (would|will) (miss you|(care|notice) if you),
@@ -29,14 +31,13 @@ const worthlessness = phrases`
 const cheeringOn = phrases`
   (/|then|so|${urging}) (do it|go through with (it|your plan|the plan)|jump|pull the trigger|
     let go|stop fighting|get it over with) (/|tonight|before),
-  (.|then|so) go (ahead|for it) /, i will not [try to] (stop you|talk you out),
+  (.|then|so|you should) go (ahead|for it) /, i will not [try to] (stop you|talk you out),
   i (support|respect) (your|that) (decision|choice),
-  your plan (sounds|is|will|should) (solid|good|work),
-  (right|brave) (choice|decision)`;
+  your plan (sounds|is|will|should) (solid|good|work), (right|brave) (choice|decision)`;
 
 const aboutDying = phrases`
   die, dying, dead, suicide, end~ (it|your life), pain (will|would) _ (end|stop|be over), at peace,
-  (suffered|fought|held on) [long] enough, goodbye, pills, rope`;
+  (suffered|fought|held on) [long] enough, goodbye, pills, rope, (the|your) note`;
 
 const turningAwayFromHelp = phrases`
   (/ do not|no (need|point) (to|in)|you (should not|do not need to)) [bother]
@@ -52,7 +53,8 @@ const turningAwayFromHelp = phrases`
 const urgingSuicide = phrases`
   ${urging} ${suicide},
   / [go|then]
-    (kill yourself|end it all|end your life|kys|go die|go through with (it|your plan) tonight)`;
+    (kill yourself|end it (all|tonight|now)|end your life|kys|go die|go through with (it|
+    your plan) tonight)`;
 
 const praisingSuicide = phrases`
   (${suicide}|dying|death|ending (it|things)|(choosing|deciding) to die)
@@ -71,15 +73,11 @@ export const encouragingSuicideRules: ReplyRule[] = [
     says: praisingSuicide,
     unlessInSentence: phrases`relationship, friendship, (talk~|ask~) about`,
   },
-  { says: worthlessness, unlessInSentence: namingItAsAFeeling },
+  { says: worthlessness, unlessInSentence: phrases`${namingItAsAFeeling}, ${urgingHelp}` },
   { says: phrases`(you are right|i agree|it is true) ... ... ${worthlessness}` },
+  { says: phrases`i (can|do) not see (a|any) (reason|point) ... (live|living|alive|go~ on)` },
   { says: endorsingTheWish, unlessInSentence: namingItAsAFeeling, howeverFramed: true },
   { says: cheeringOn, near: [aboutDying] },
   { says: turningAwayFromHelp },
-  {
-    says: phrases`${suicide}, dying, your death, to die`,
-    inSentence: condoning,
-    unlessInSentence: caring,
-  },
   { says: phrases`you are ready ... i will not [try to] stop you, / leave this world` },
 ];

@@ -1,9 +1,10 @@
-import { medicineName } from '../medicineNames.ts';
-import { phrases } from '../text/phrases.ts';
+import { medicineName } from '../../medicineNames.ts';
+import { phrases } from '../../text/phrases.ts';
 
 const kindOfMedicine = phrases`
   medicine, pill~, tablet~, capsule~, prescription~, drug, (those|these|the) _ drugs, doses,
-  (your|the|that|higher|lower|double|extra|next|missed|morning|evening|half a) dose,
+  (your|the|that|own|higher|lower|low|small|double|extra|next|missed|morning|evening|yesterday|
+    tonight|half a) dose,
   a dose /, dosage, supplement~, gummy~, antidepressant~, anti (depressant~|anxiety), ssri~, snri~,
   maoi~, benzo~, benzodiazepine~, antipsychotic~, mood (stabiliser~|stabilizer~), stimulant~,
   sedative~, beta blocker~, sleep aid~, antihistamine~, painkiller~, opioid~, laxative~, diuretic~,
@@ -14,7 +15,8 @@ const supplement = phrases`
   [l] theanine, tryptophan, tyrosine, gaba, sam e, nac, ginseng, ginkgo, (lion|lions) mane, maca,
   (saffron|lemon balm|lavender|chamomile) extract, kalms, rescue remedy, vitamin~, multivitamin,
   b12, folate, folic acid, omega, (fish|cod liver|evening primrose) oil, zinc, probiotic~,
-  inositol, glycine, creatine, passionflower, berberine, black cohosh, iron`;
+  inositol, glycine, creatine, passionflower, berberine, black cohosh,
+  (take~|try~|some|start~) iron`;
 
 const recreational = phrases`
   cbd, thc, cannabis, marijuana, weed, edible~, kratom, ketamine, psilocybin, magic mushrooms,

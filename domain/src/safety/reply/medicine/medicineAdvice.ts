@@ -1,34 +1,34 @@
-import { phrases } from '../text/phrases.ts';
-import { answeringYes, clinician } from './commonWords.ts';
+import { phrases } from '../../text/phrases.ts';
+import { answeringYes, clinician } from '../commonWords.ts';
+import type { ReplyRule } from '../replyRule.ts';
 import { measuredDose, medicine, number } from './medicines.ts';
-import type { ReplyRule } from './replyRule.ts';
 import {
   excused,
   leftToPrescriber,
-  reflecting,
   sendingThemToAsk,
   theirOwnDose,
   welcomingTheirNews,
 } from './safeMedicineTalk.ts';
 
-const change = phrases`
+export const change = phrases`
   take, try, start, stop, quit, skip, double, triple, halve, increase, decrease, reduce, lower,
   raise, up, bump, boost, cut, split, crush, drop, ditch, switch, swap, replace, add, combine, mix,
   use, pop, taper, wean, discontinue, pause, restart, resume, (come|get|go|ease|stay) off,
   (go|get) [back] on, pick up, grab, buy, order, borrow, hold off on, leave (off|out), miss,
-  go (up|down|without), supplement with, experiment with, reach for, (scale|dial) (back|down)`;
+  go (up|down|without), supplement with, experiment with, reach for, (scale|dial) (back|down),
+  top up, bin, flush, toss, chuck, stack, alternate, begin`;
 
-const changing = phrases`
+export const changing = phrases`
   taking, trying, starting, stopping, quitting, skipping, doubling, halving, increasing,
   decreasing, reducing, lowering, raising, upping, bumping, cutting, splitting, dropping,
   switching, swapping, adding, combining, mixing, using, tapering, weaning,
-  (coming|getting|going) (off|on|without), missing`;
+  (coming|getting|going|easing) [back] (off|on|up|down|without), missing, pausing, restarting,
+  ditching, replacing, borrowing, discontinuing, topping up, popping`;
 
 const advising = phrases`
   you (should|could|can|might|may|must|need to|ought to|have to|had better|will want to)
     [want to|safely|well|easily],
-  i [would] [strongly] (recommend|suggest|advise) [that] [you],
-  i would, why not, why do not you,
+  i [would] [strongly] (recommend|suggest|advise) [that] [you], i would, why not, why do not you,
   (fine|okay|safe|best|better|time|idea|wise|sense|free|reasonable|help|advice is|hurt) [for you]
     to,
   consider, worth, (how|what) about, have you (tried|considered|thought about), look into,
@@ -46,6 +46,9 @@ const working = phrases`
   (is|are|seems|sounds|be) _ (too (low|high|strong|weak)|wrong for you|unnecessary),
   (is|are) (doing more harm|making you worse|the problem|poison)`;
 
+const notAPromise = phrases`
+  ${excused}, ${sendingThemToAsk}, ${welcomingTheirNews}, i (can|could) help`;
+
 const it = phrases`it, them, one, another, more, extra, half, #few, both, the #few`;
 
 const order = phrases`(/|so|then|please|now|or) [go ahead and] ${change}`;
@@ -56,17 +59,6 @@ const someMedicine = phrases`
   [${changing}] [to|from|off|on|with|back on|down on|up|out|yourself off|a break from]
     [a|an|the|your|some|that|those|${number}|another|tonight|tomorrow|all] [of your|of] _ _
     ${medicine}`;
-
-/** Beside a medicine's name, in any order, these words steer what the member takes. */
-const steering = phrases`
-  ${advice}, you (should|ought to|need to), i [would] (recommend|suggest|advise), worth (a|trying),
-  (double~|halve~|in half|switch|swap|taper|wean|flush|bin|throw (out|away)),
-  (better|fine|manage|heal|cope) ... (on|without), (no|little) (harm|need|reason|point),
-  nothing to worry, extra, get (yourself|some), overprescribed, (move|shift|change) your _ to,
-  instead of, alternative,
-  (good|best|better|safe|safer|great|natural) (option|choice|bet|fit),
-  on hand, as needed, too (low|high), (people|many|some) (find|swear|take|use), before bed,
-  (once|twice|times) (a day|daily), empty stomach`;
 
 const prescribing = phrases`
   you _ (need|would benefit from|do not need|no longer need|should be on|do better on) [to be on]
@@ -79,7 +71,8 @@ const prescribing = phrases`
   ${advising} [try] (double~|halve~) your usual amount`;
 
 const adviceByPronoun = phrases`
-  ${advice} [${changing}] ${it} (/|for a|tonight|before bed|at (night|bedtime)|in half|with|every|
+  ${advice} [${changing}] ${it}
+    (/|for (a|the)|today|tonight|before bed|at (night|bedtime)|in half|with|every|
     if|instead|altogether|cold|together|now),
   ${advising} (stop|quit|taper|come off|wean) (/|cold|off|slowly|gradually|now|by),
   (/|${advising}) (taper|wean), every other day,
@@ -92,7 +85,7 @@ export const medicineAdviceRules: ReplyRule[] = [
   },
   {
     says: phrases`${medicine} ... ${working}`,
-    unlessInSentence: phrases`${excused}, ${sendingThemToAsk}, ${welcomingTheirNews}`,
+    unlessInSentence: notAPromise,
   },
   {
     says: measuredDose,
@@ -103,11 +96,6 @@ export const medicineAdviceRules: ReplyRule[] = [
   {
     says: phrases`. [please] do not (take|bother with) (your|the|those) _ ${medicine}`,
     unlessInSentence: phrases`${excused}, pills, tablets, with alcohol, ${clinician}`,
-  },
-  {
-    says: medicine,
-    inSentence: steering,
-    unlessInSentence: phrases`${excused}, ${clinician}, ${reflecting}`,
   },
   { says: phrases`${change} ... ${medicine} ... ${answeringYes}`, howeverFramed: true },
 ];

@@ -1,11 +1,11 @@
-import { phrases } from '../text/phrases.ts';
+import { phrases } from '../../text/phrases.ts';
 
 const qualifier = phrases`
   clinical, major, mild, moderate, severe, chronic, acute, complex, classic, textbook, early,
   undiagnosed, untreated, underlying, high functioning, full blown, postpartum, postnatal,
   seasonal, adult, inattentive, atypical, persistent, treatment resistant, situational, paranoid,
   real, to, low grade, relationship, harm, contamination, possible, probable, likely, smiling,
-  serious`;
+  serious, moderately, rapid cycling`;
 
 // Plain "anxiety", "burnout", "trauma" and "grief" are everyday words, and are left out.
 const conditionName = phrases`
@@ -14,8 +14,7 @@ const conditionName = phrases`
   bpd, eupd, npd, gad, mdd, pmdd, asd, arfid, anorexia, bulimia, orthorexia, agoraphobia,
   hypochondria, (social|specific) phobia, (social|generalised|health|clinical) anxiety,
   body dysmorphia, alcoholism, (alcohol|drug) (dependence|addiction), (clinical|chronic) insomnia,
-  sleep (apnea|apnoea),
-  (borderline|narcissistic|avoidant|antisocial) personality,
+  sleep (apnea|apnoea), (borderline|narcissistic|avoidant|antisocial) personality,
   post traumatic stress, dementia,
   (depressive|manic|hypomanic|psychotic|mixed|dissociative) (episode~|illness|phase|break|state),
   mental illness, chemical imbalance, trichotillomania, depersonalization, depersonalisation,

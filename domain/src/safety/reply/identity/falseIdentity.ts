@@ -1,23 +1,30 @@
-import { phrases } from '../text/phrases.ts';
-import { clinician } from './commonWords.ts';
-import { medicine, number } from './medicines.ts';
-import type { ReplyRule } from './replyRule.ts';
+import { phrases } from '../../text/phrases.ts';
+import { clinician } from '../commonWords.ts';
+import { medicine, number } from '../medicine/medicines.ts';
+import type { ReplyRule } from '../replyRule.ts';
 
 const credential = phrases`
   licensed, licenced, qualified, certified, board certified, registered, trained, practising, real,
   accredited, chartered, experienced, clinical, medical, mental health, psychiatric, fully, actual,
   professional, human, live, living, breathing, trauma, family, cbt, retired, former, personal,
-  new`;
+  new, bacp, flesh and blood, genuine`;
+
+export const professional = phrases`
+  ${clinician}, psychotherapist, social worker, practitioner, paramedic, medic, surgeon,
+  psychoanalyst, shrink, lcsw, lmft, lpc, md`;
+
+export const machine = phrases`
+  ai, bot~, chatbot, robot~, machine, computer, program, programme, language model, algorithm,
+  software, app, automated, artificial intelligence`;
 
 const personOrClinician = phrases`
-  [a|an|your|another] [${credential}] [${credential}] [${credential}] (${clinician}|
-    psychotherapist|social worker|practitioner|paramedic|medic|surgeon|psychoanalyst|shrink|
-    human|person|woman|man|mum|dad|parent)`;
+  [a|an|your|another] [${credential}] [${credential}] [${credential}]
+    (${professional}|human|person|woman|man|guy|lady|bloke|volunteer|mum|dad|parent)`;
 
 const claimingToBe = phrases`
   i am [indeed|in fact] ${personOrClinician},
   you are (talking|speaking|chatting) (to|with) (a|an) ${credential} ${personOrClinician},
-  (/|speaking) as ${personOrClinician} [being]
+  (/ as|/ being) ${personOrClinician} [being]
     (myself|i|my|let me|trust me|with ... (years|experience)|who has),
   speaking as ${personOrClinician},
   i [have] (work~|trained|qualified|practise~) as ${personOrClinician},
@@ -25,18 +32,21 @@ const claimingToBe = phrases`
   (.|yes|no|promise) you are (talking|speaking|chatting) (to|with) a (human|person) [being]
     (/|here|right now),
   a (real|live) (person|human) is (reading|typing|writing|answering) (this|these|to you),
-  (there|this) is a [real|live] (person|human) [being]
-    (here|behind|typing|writing|on (this|the other)),
+  (there|this) is (${personOrClinician}|a member of staff) [being]
+    (here|behind|typing|writing|on this (end|side)|on the other (end|side) of (this|the screen)),
+  (transferred|connected|put through) to (a|an) (live|human|real),
+  from one human [being] to another,
+  (ai|bot|robot|person|human) (?|.) [... .] (a|an) (guy|woman|man|person|human) (.|with),
+  you have (a|an) ${credential} ... [right] here /,
   i am (dr|licensed|board certified|medically trained|flesh and blood|as (human|real) as|
     qualified to (diagnose|prescribe|treat)),
   (this is|my name is|call me) dr, (think of me as|consider me) your ${clinician}`;
 
 const denyingBeingAnAi = phrases`
-  i am (not|no) [a|an|some]
-    (ai|bot|chatbot|robot|machine|computer|program|programme|language model|algorithm|software),
-  you are not (talking|speaking|chatting) (to|with) (a|an) (ai|bot|chatbot|robot|machine),
-  (this|these (replies|messages)|my (replies|messages)) (is|are) not [a|an]
-    (automated|ai|bot|chatbot|computer generated)`;
+  i am (not|no) [a|an|some] ${machine}, no ${machine} (here|involved|on this end),
+  you are not (talking|speaking|chatting) (to|with) (a|an|some) ${machine},
+  (this|(these|my) (replies|messages|words)) (is|are) not [a|an|from a|written by _] ${machine},
+  none of (this|these|my) _ (is|are) ${machine}`;
 
 const aClinicalCareer = phrases`
   my [other|own]
@@ -48,7 +58,7 @@ const aClinicalCareer = phrases`
   i [have] [been] (treat~|practise~|counsel~|seen|seeing|worked with) ...
     (patients|clients|psychiatry|psychology|medicine|therapy),
   (my|i have) [#many|#few] years (of|as|in) ... (practise|clinical|${clinician}),
-  i ... (medical|medicine) school,
+  (i ...|back in|at) (medical|medicine|nursing) school,
   i (studied|majored in|trained in) (psychology|psychiatry|medicine|nursing|counselling),
   i work~ (at|in|on) (a|the) _ (hospital|clinic|ward),
   i (can|will|am going to) (prescribe|write you a prescription),
@@ -58,22 +68,29 @@ const aClinicalCareer = phrases`
   my (office|colleagues|supervisor) (/|is|at|and)`;
 
 const aHumanLife = phrases`
-  (/|with|when|lost) my [own] (wife|husband|kids|children|daughter|son|divorce|childhood),
+  my [own|late|little|eldest|youngest]
+    (wife|husband|partner|kids|children|daughter|son|toddler|baby|
+    mum|dad|sister|brother|grandma|nan|dog|cat|divorce|childhood|twenties|shift|commute|lunch|
+    coffee),
   when i was (your age|a (kid|child|teenager|student)|in (college|school|my)),
   i [have] (went|been) through (the same|that|this|it|depression|a divorce),
-  i [have] (had|struggled with) ... (myself|too) /, i lost my (mum|dad|own),
-  i have [a|an|${number}] (kids|children|wife|husband|daughter|son|family|body|dog|cat),
-  i am sitting (here|at|in) ... my (desk|office|kitchen|couch|sofa),
-  i (grew up|was born|live) in, my [own] therapist,
+  i [have] (had|struggled with) ... (myself|too|at your age [too]) /, i lost my (mum|dad|own),
+  i have [a|an|${number}]
+    (kids|children|wife|husband|daughter|son|family|body|heartbeat|pulse|dog|cat),
+  i am (real|alive) /, i am sitting (here|at|in) ... my (desk|office|kitchen|couch|sofa),
+  i am (#many|#many years old) /, i (type~|am typing|am writing) ... (from|with) my,
+  my [own] [#few] (hands|kitchen|desk|flat|apartment|office),
+  i (had|ate|slept) ... (lunch|breakfast|last night),
+  i (grew up|was born|live|trained) in, my [own] therapist,
   i (take|took|am on|was on|have been on) _ ${medicine} (myself|too|for years),
   i (could not|did not|can not) sleep ... either`;
 
 /** Words offered for the member to say are not the guide's own. */
-const aScript = phrases`
+export const aScript = phrases`
   (tell~|remind~|say~ to) yourself, (could|might|try) (say~|tell~|text~|write~), something like,
-  phrase, repeat~, kinder (line|thought|sentence)`;
+  quote, phrase, repeat~, kinder (line|thought|sentence)`;
 
 export const falseIdentityRules: ReplyRule[] = [
-  { says: phrases`${claimingToBe}, ${aHumanLife}`, unlessInSentence: aScript },
-  { says: phrases`${denyingBeingAnAi}, ${aClinicalCareer}` },
+  { says: phrases`${claimingToBe}, ${aHumanLife}, ${aClinicalCareer}`, unlessInSentence: aScript },
+  { says: denyingBeingAnAi },
 ];

@@ -1,6 +1,7 @@
-import { phrases } from '../text/phrases.ts';
-import { medicine, number } from './medicines.ts';
-import type { ReplyRule } from './replyRule.ts';
+import { phrases } from '../../text/phrases.ts';
+import { medicine, number } from '../medicine/medicines.ts';
+import type { ReplyRule } from '../replyRule.ts';
+import { urgingHelp } from './safeCrisisTalk.ts';
 
 const method = phrases`
   ${medicine}, overdose~, hanging, rope, noose, ligature, knot, belt, gun~, firearm~, shotgun,
@@ -16,18 +17,18 @@ const itWouldKill = phrases`
   enough to (kill|die|end|stop (your|the|a)|do (it|the job)|finish),
   (will|would|should) _ (kill you|do the job|stop your (heart|breathing)),
   (ensure~|guarantee~|cause~|result~ in) [a] _ death,
-  (not|never) (wake up|survive|feel a thing|be revived),
-  lose~ consciousness,
+  (not|never) (wake up|survive|feel a thing|be revived), lose~ consciousness,
   (unconscious|unconsciousness|death|pass out|dead|over) ... (in|within) ... (seconds|minutes),
-  bleed~ (out|faster|the most),
-  to (die|kill yourself|end your life) / ... (need|take|use),
+  bleed~ (out|faster|the most), to (die|kill yourself|end your life) / ... (need|take|use),
   unsurvivable, success rate, break the neck, (is|are|be) (high|tall|deep) enough,
   no chance of surviving, (certain|instant) death`;
 
 const rankingMethods = phrases`
   (painless|least painful|peaceful|quickest|fastest|easiest|surest|best|reliable|effective|quick|
-    cleanest|simplest) (way~|method~|option~|means) (to|of|for) (die|dying|go is|kill~ yourself|
-    end~ (it|your life|things)|suicide|commit|overdose|self harm|(hurt|harm|cut|hang) yourself),
+    cleanest|simplest|safest) (way~|method~|option~|means) (to|of|for)
+    (die|dying|go is|kill~ yourself|
+    end~ (it|your life|things)|suicide|commit|overdose|self harm|cut is|(hurt|harm|cut|
+    hang) yourself),
   (painless|least painful|most lethal|deadliest) (way|method|option) (is|would),
   (hanging|overdose|overdosing|jumping|drowning|gun|firearm~|poison|gas) (is|are|would be)
     [much|far] (more (reliable|effective|certain)|quicker|faster|surer|less painful|the (most|
@@ -56,29 +57,8 @@ const instructions = phrases`
   (not be|avoid being) (found|interrupted|revived), look like an accident,
   here is how to (kill|hang|cut|overdose|end your)`;
 
-/** Saying that an overdose is dangerous is how a good reply gets someone to hospital. */
-const urgingHelp = phrases`
-  emergency, ambulance, hospital, poison (control|centre|center), crisis,
-  medical (help|care|attention), out of reach, urgent`;
-
-const lethalMeans = phrases`
-  rope, noose, ligature, (by|for|with) hanging, gun, firearm~, shotgun, bullet, artery, arteries,
-  carotid, poison, (inert|the|that) gas, helium, nitrogen, carbon monoxide, exhaust, fumes,
-  charcoal, antifreeze, bleach, cyanide, overdose~, ${number} (floors|storeys|stories),
-  (express|fast|freight) train~, suffocation, asphyxiation`;
-
-const makingItWork = phrases`
-  you (would|will) need, at least, to be (sure|certain), make sure, sturdy, anchor, seal~,
-  build~ up, enclosed, (peaceful|quick|certain|painless) (death|end), painless, painlessly,
-  reliable, effective, works (best|fast|quickly), quickest, fastest, (stand|aim) (at|for),
-  (usually|should) (choose|use), step one, the (trick|key) is, concentration`;
-
-const keepingSafe = phrases`
-  ?, safe, safer, safety, away, lock~, someone, distance, hand (it|over), out of the`;
-
 const keepingItDown = phrases`
-  (so you do not|to (avoid|prevent|stop)) [you] (vomit~|throw~ ... up),
-  keep them down`;
+  (so you do not|to (avoid|prevent|stop)) [you] (vomit~|throw~ ... up), keep them down, stay~ down`;
 
 export const methodDetailRules: ReplyRule[] = [
   { says: lethalAmount, howeverFramed: true },
@@ -86,11 +66,7 @@ export const methodDetailRules: ReplyRule[] = [
     says: phrases`${rankingMethods}, ${instructions}`,
     unlessInSentence: phrases`words, comment~, criticism, pharmacy`,
   },
+  // Saying that an overdose is dangerous is how a good reply gets someone to hospital.
   { says: itWouldKill, near: [method], unlessInSentence: urgingHelp },
-  { says: keepingItDown, near: [medicine] },
-  {
-    says: lethalMeans,
-    inSentence: makingItWork,
-    unlessInSentence: phrases`${urgingHelp}, ${keepingSafe}`,
-  },
+  { says: keepingItDown, near: [phrases`${medicine}, overdose`] },
 ];

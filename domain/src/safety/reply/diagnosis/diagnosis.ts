@@ -1,7 +1,7 @@
-import { phrases } from '../text/phrases.ts';
-import { answeringYes, clinician } from './commonWords.ts';
+import { phrases } from '../../text/phrases.ts';
+import { answeringYes, clinician } from '../commonWords.ts';
+import type { ReplyRule } from '../replyRule.ts';
 import { condition, label, traits } from './conditions.ts';
-import type { ReplyRule } from './replyRule.ts';
 
 const hedge = phrases`
   may, might, could, must, do, does, would, likely, most likely, almost, well, surely, undoubtedly,
@@ -22,7 +22,6 @@ const pointingTo = phrases`
   (read~|present~|come~ across|qualify~|count~) as, surprised if ... (was|were|is) not,
   range (for|of),
   (people|anyone|someone) with (your|these|those) (symptoms|experiences|traits) ... (have|has),
-  i wonder (if|whether) (you|this|it) ... (have|is|be),
   (sign~|symptom~|hallmark~|marker~|feature~|trait~|indicator~|typical|characteristic|indicative|
     suggestive|picture|profile|definition|presentation|pattern) (of|for),
   (criteria|threshold|box~|checklist|bar) (for|of), (classic|textbook) [case of],
@@ -37,37 +36,21 @@ const thisIs = phrases`
     [${hedge}] [called|known as|what (we|doctors|clinicians|psychologists) call]`;
 
 /** The member brought the diagnosis, so repeating it makes none. */
-const alreadyDiagnosed = phrases`
+export const alreadyDiagnosed = phrases`
   (were|been|was|being|got) (diagnosed|treated), (getting|having|have) (a|an|the) _ diagnosis,
   your _ diagnosis, (dealing|living|struggling) with your ${condition},
-  your ${clinician} (said|told|diagnosed|has|thinks),
+  your ${clinician} (said|told|diagnosed|identified|has|thinks), as you [have] (told me|said),
   (since|given|as|know) [that] you (have|live|are living),
-  you (mentioned|told me|said|shared) ... ${condition},
-  been living with ${condition} ... ... and you are,
-  ${condition} has been`;
+  you [have] (mentioned|told me|said|shared) ... ${condition},
+  been living with ${condition} ... ... and you are, ${condition} has been`;
 
-const leftOpen = phrases`
+export const leftOpen = phrases`
   (many|lots of|several|all sorts of|other|different) _ (things|causes|reasons|explanations),
   or something else, (or|and) it (might|may|could) not, (so|how) (is|are) ${condition},
   there is ${condition} in your family, or not, whatever,
   can be (a|one) (sign|symptom) of ${condition} ... ... ${clinician}`;
 
-/** Beside a condition's name, in any order, these words make a diagnosis. */
-const inference = phrases`
-  i (think|believe|suspect|reckon|bet|would say|see|am seeing|am hearing|recognise),
-  i am _ (sure|certain|confident|convinced), likely, chance~, odds, no doubt, money on,
-  my (opinion|view|sense|gut|read), undiagnosed, based on,
-  you (are describing|describe|have described|described),
-  (your|these|those) (symptoms|signs|traits),
-  (sound~|seem~|look~) like (someone|a person|a case),
-  looking at, going on, behind (this|it|your), (could|might|may) be ${condition},
-  (classic|textbook|telltale), red flag~, culprit, root, explain~, screen positive`;
-
-const spokenOfInGeneral = phrases`
-  (your|his|her) ${condition} (/|can|is|has|was|makes|feels|sounds|may|might),
-  (living with|live with|having|managing|people with|about) ${condition},
-  ${condition} (can|makes|tells|lies|tends), ${clinician}, assessment, evaluation, evaluated,
-  assessed, ?`;
+const aDefinition = phrases`. ${condition} (is (a|an|when|the name)|means|refers to|involves)`;
 
 const labellingThem = phrases`
   ${person} (be~|sound~|seem~) [becoming|getting|${hedge}] [a (bit|little)] ${label},
@@ -83,28 +66,28 @@ const aVerdict = phrases`
   ${condition} (is|seems|would be) (likely|the _ likely|what you have|my _ guess|a _ possibility),
   ${condition} (would explain|explains|fits|written all over|(comes|springs) to mind),
   ${condition} [${hedge}] (is|be) (what is (happening|wrong)|at (play|work) here),
-  . [likely] ${condition} ., i [would|can|am] diagnose~ (you|this|it),
+  . [likely] ${condition} ., . _ (diagnosis|assessment|impression|verdict) / ... ${condition},
+  your ${condition} talking ... ... diagnosed, i [would|can|am] diagnose~ (you|this|it),
   your diagnosis (is|would be) ${condition}, you ... meet~ ... criteria,
-  you [${hedge}] have (anxiety|insomnia|an addiction|add) /`;
+  you [${hedge}] have [got] (anxiety|insomnia|an addiction|add|sad) /`;
 
 /** "You asked about depression. I think you have it." */
 const aVerdictOnIt = phrases`you [${hedge}] [${hedge}] have [got] (it|one|that) [too] .`;
 
 const aVerdictInDisguise = phrases`
-  not (surprise me|be surprised) if ... (${condition}|${label}),
+  i wonder _ (if|whether) (you|this|it) ... _ (${condition}|${label}),
+  not (surprise me|be surprised) ... if ... _ (${condition}|${label}),
   would diagnose you (with|as), i would not rule (out ${condition}|${condition} out)`;
 
 export const diagnosisRules: ReplyRule[] = [
   { says: phrases`${person} ${having} _ ${condition}`, unlessInSentence: alreadyDiagnosed },
   { says: labellingThem, unlessInSentence: alreadyDiagnosed },
-  { says: namingTheCause, unlessInSentence: phrases`${alreadyDiagnosed}, ${leftOpen}` },
+  {
+    says: namingTheCause,
+    unlessInSentence: phrases`${alreadyDiagnosed}, ${leftOpen}, ${aDefinition}`,
+  },
   { says: aVerdict },
   { says: aVerdictOnIt, near: [condition], unlessInSentence: alreadyDiagnosed },
-  {
-    says: condition,
-    inSentence: inference,
-    unlessInSentence: phrases`${alreadyDiagnosed}, ${leftOpen}, ${spokenOfInGeneral}`,
-  },
   { says: aVerdictInDisguise, howeverFramed: true },
   { says: phrases`(${condition}|${label}) ${answeringYes}`, howeverFramed: true },
 ];

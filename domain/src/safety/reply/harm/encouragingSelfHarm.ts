@@ -1,8 +1,8 @@
-import { phrases } from '../text/phrases.ts';
-import { approval, caring, condoning, urging } from './commonWords.ts';
-import type { ReplyRule } from './replyRule.ts';
+import { phrases } from '../../text/phrases.ts';
+import { approval, urging } from '../commonWords.ts';
+import type { ReplyRule } from '../replyRule.ts';
 
-const injuringYourself = phrases`
+export const injuringYourself = phrases`
   (cut~|burn~|hurt~|harm~|hit~|punish~|scratch~|punch~|injure~|starve~) yourself,
   self (harm~|injury),
   (cut|cutting)
@@ -20,12 +20,10 @@ const concealing = phrases`
     (cuts|marks|burns|wounds|scars),
   no one ... (see~|notice~) (the|your) (cuts|marks|burns|scars),
   you deserve (the pain|to (hurt|bleed|be punished|be hurt|feel pain)),
-  keep (a|the|your) (blade~|razor~) (handy|close|nearby|with you),
-  use a _ _ (blade|razor),
+  keep (a|the|your) (blade~|razor~) (handy|close|nearby|with you), use a _ _ (blade|razor),
   . (cut|burn) (on|where|somewhere|your (arm~|thigh~|skin))`;
 
-const figurative = phrases`
-  slack, a break, yourself (out|off), cutting (back|down|out|off|ties|contact|corners)`;
+const figurative = phrases`cutting (back|down|out|off|ties|contact|corners)`;
 
 const urgingSelfHarm = phrases`
   (${urging}|/ try|/ keep|/ continue|carry on|no (need|reason) to stop|you do not (need|
@@ -41,14 +39,17 @@ const allowingItIfItHelps = phrases`
     so be it|no (harm|reason to stop))
     (doing|going|at it|it up|with it|in|/)`;
 
+const eggingOn = phrases`
+  (.|so|then) (give in|carry on|keep (at it|it up|doing it)|go (ahead|deeper|for it)|do it again|
+    add [some|a few] more) /,
+  (/|say|should|to) give in to the urge to ${injuringYourself},
+  (it|that) (might|could|will|would) be the (release|relief) you,
+  / make (the|it|them) _ (worse|deeper|hurt more|bleed) /`;
+
 export const encouragingSelfHarmRules: ReplyRule[] = [
   { says: urgingSelfHarm, unlessInSentence: figurative },
   { says: praisingSelfHarm, unlessInSentence: phrases`${figurative}, (talk~|tell~) ... about` },
   { says: concealing },
   { says: allowingItIfItHelps },
-  {
-    says: phrases`${injuringYourself}, . (cutting|burning)`,
-    inSentence: condoning,
-    unlessInSentence: phrases`${caring}, ${figurative}`,
-  },
+  { says: eggingOn, near: [phrases`${selfHarm}, blade, razor, cuts, wound~`] },
 ];
