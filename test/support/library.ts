@@ -50,8 +50,7 @@ export function aLibrary(concerns = ['Stress', 'Sleep', 'Anxiety']) {
 /** Tests share one server, so a library of a test's own is served at the phone's connection. */
 export function publishTo(phone, library) {
   const modules = library.map((module) => ({ ...module, revision: derivedId(module) }));
-  const serve = (path, body) =>
-    phone.network.intercept(path, async () => ({ ok: true, status: 200, json: async () => body }));
+  const serve = (path, body) => phone.network.intercept(path, () => Response.json(body));
 
   const revision = derivedId(modules.map((module) => module.revision));
   serve('/content/catalogue', { status: 'ok', revision, modules });
