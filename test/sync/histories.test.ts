@@ -34,9 +34,11 @@ async function startServerInProcess() {
 
   const now = () => new Date('2027-01-08T09:00Z');
   const services = createTestServices({ db, mediaDir: media.path, now, mailbox: new Map() });
+  // Histories damage rows on purpose.
+  const log = (line) => line.code !== 'RECORD_DAMAGED' && logErrors(line);
   return {
     ...services,
-    app: await buildServer(services),
+    app: await buildServer({ ...services, log }),
     memberTables: await listMemberTables(db),
   };
 }

@@ -33,7 +33,7 @@ export async function createHistory(server, seed: number) {
     uploadedFiles: [],
     removedFiles: [],
     errors: [],
-    wasRestored: false,
+    hasServerLostData: false,
     databases: new DisposableStack(),
   };
   return history;

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { MAX_STORED_BYTES } from '../../server/src/media/storageLimit.ts';
 import { removeUnnamedFiles } from '../../server/src/media/sweepMedia.ts';
 import { forgetPushes, restoreDatabase, restoreMedia, takeBackup } from './backups';
+import { damageRow, findDamage } from './damage';
 import { deliver } from './network';
 
 const WRONG_TIMES = ['1970-01-01', '2026-12-31T23:59Z', '2027-01-08T09:05Z', '2099-06-01'];
@@ -35,7 +36,7 @@ async function restore(history) {
   const number = dice.below(backups.length);
   const parts = dice.pick([['database'], ['media'], ['database', 'media'], ['database', 'media']]);
   tell(`The server restores its ${parts.join(' and ')} from backup ${number}`);
-  history.wasRestored = true;
+  history.hasServerLostData = true;
 
   if (parts.includes('media')) restoreMedia(server, backups[number]);
   if (parts.includes('database')) await restoreDatabase(server, backups[number]);
@@ -67,6 +68,10 @@ const commonKinds = [
   [
     [1, backUp],
     [2, restore],
+  ],
+  [
+    [2, damageRow],
+    [2, findDamage],
   ],
 ];
 

@@ -1,6 +1,7 @@
 import { listRecords } from '../../app/src/db/readRecords';
 import { retryRecord } from '../../app/src/db/writeRecords';
 import { STORAGE_FULL } from '../../server/src/media/storageLimit.ts';
+import { findDamage } from './damage';
 import { deliverLate, setAccountFull } from './mishapSteps';
 import { syncFully } from './syncSteps';
 import { followPrompts } from './vaultSteps';
@@ -17,6 +18,7 @@ async function retryWhatHadNoRoom({ app: { db } }) {
 export async function settle(history) {
   while (history.lateRequests.length > 0) await deliverLate(history);
   if (history.collection === 'vault_entries') await setAccountFull(history, false);
+  await findDamage(history);
 
   for (const phone of history.phones) {
     phone.app.life.spare();

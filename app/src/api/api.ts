@@ -1,9 +1,13 @@
 import { refusal } from '@self-care/domain/api/errors';
 import type { z } from 'zod';
-import { RefusedError, UnreachableError } from './apiErrors';
+import { RefusedError, unreachable } from './apiErrors';
+import { jsonBytes } from './jsonBytes';
+import { type SilenceLimit, startSilenceLimit } from './silenceLimit';
+import { textReader } from './textReader';
 
-/** Long enough for a full sync page on a slow connection. */
-const TIMEOUT_MS = 90_000;
+const SILENCE_MS = 90_000;
+/** `fetch` cannot say how a request is going out, so it gets the time that half a KB a second takes. */
+const SENDING_MS_PER_BYTE = 2;
 
 export type Server = { url: string; fetch(url: string, init: RequestInit): Promise<Response> };
 export type SessionEnd = 'sessionRefused' | 'accountDeleted';
@@ -17,19 +21,26 @@ export type Api = {
   /** For a transfer that the phone's own file system makes. */
   addressOf(path: string): Address;
   /** Resolves at the headers, so that the caller can read the body as it arrives. */
-  stream(call: Call, signal: AbortSignal): Promise<Response>;
+  stream(call: Call, limit: SilenceLimit): Promise<Response>;
   /** Pass `z.undefined()` for a route that answers with no body. */
   json<Answer>(call: Call, answer: z.ZodType<Answer>): Promise<Answer>;
 };
 
-function unreachable(): never {
-  throw new UnreachableError();
+async function readBody(response: Response, limit: SilenceLimit): Promise<unknown> {
+  if (response.status === 204) return undefined;
+
+  const read = textReader(response, limit);
+  let text = '';
+  for (let piece = await read(); piece !== null; piece = await read()) text += piece;
+  return JSON.parse(text);
 }
 
-async function readJson<Answer>(response: Response, answer: z.ZodType<Answer>): Promise<Answer> {
-  const body: unknown =
-    response.status === 204 ? undefined : await response.json().catch(unreachable);
-  const parsed = answer.safeParse(body);
+async function readAnswer<Answer>(
+  response: Response,
+  limit: SilenceLimit,
+  answer: z.ZodType<Answer>,
+): Promise<Answer> {
+  const parsed = answer.safeParse(await readBody(response, limit).catch(unreachable));
   return parsed.success ? parsed.data : unreachable();
 }
 
@@ -40,26 +51,25 @@ export function createApi(server: Server, credentials?: Credentials): Api {
     return { url: server.url + path, headers };
   }
 
-  async function stream({ method, path, body }: Call, signal: AbortSignal): Promise<Response> {
+  async function stream({ method, path, body }: Call, limit: SilenceLimit): Promise<Response> {
     const { url, headers } = addressOf(path);
     if (body !== undefined) headers['content-type'] = 'application/json';
 
-    const init = { method, headers, signal, body: JSON.stringify(body) };
+    const init = { method, headers, signal: limit.signal, body: JSON.stringify(body) };
     const response = await server.fetch(url, init).catch(unreachable);
     if (response.ok) return response;
 
-    const { code, message } = await readJson(response, refusal);
+    const { code, message } = await readAnswer(response, limit, refusal);
     if (code === 'sessionRefused' || code === 'accountDeleted') credentials?.onSessionEnd(code);
     throw new RefusedError(code, message);
   }
 
   async function json<Answer>(call: Call, answer: z.ZodType<Answer>): Promise<Answer> {
-    const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+    const limit = startSilenceLimit(SILENCE_MS, jsonBytes(call.body) * SENDING_MS_PER_BYTE);
     try {
-      return await readJson(await stream(call, timeout.signal), answer);
+      return await readAnswer(await stream(call, limit), limit, answer);
     } finally {
-      clearTimeout(timer);
+      limit.end();
     }
   }
 

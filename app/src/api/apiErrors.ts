@@ -18,6 +18,10 @@ export class UnreachableError extends MemberError {
   }
 }
 
+export function unreachable(): never {
+  throw new UnreachableError();
+}
+
 export function isRefusal(error: unknown, code: ErrorCode): boolean {
   return error instanceof RefusedError && error.code === code;
 }

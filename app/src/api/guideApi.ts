@@ -8,6 +8,8 @@ import { createParser } from 'eventsource-parser';
 import { z } from 'zod';
 import type { Api } from './api';
 import { UnreachableError } from './apiErrors';
+import { startSilenceLimit } from './silenceLimit';
+import { textReader } from './textReader';
 
 /**
  * Resolves at `done`, and rejects if the stream ends or falls silent before it. Any bytes restart
@@ -18,23 +20,16 @@ export async function streamReply(
   request: GuideRequest,
   onEvent: (event: GuideEvent) => Promise<void>,
 ): Promise<void> {
-  const connection = new AbortController();
-  const startTimer = () => setTimeout(() => connection.abort(), GUIDE_SILENCE_MS);
-  let timer = startTimer();
-
+  const limit = startSilenceLimit(GUIDE_SILENCE_MS);
   const arrived: string[] = [];
   const parser = createParser({ onEvent: ({ data }) => arrived.push(data) });
-  const decoder = new TextDecoder();
 
   try {
     const call = { method: 'POST', path: '/guide/replies', body: request } as const;
-    const reader = (await api.stream(call, connection.signal)).body?.getReader();
-    if (!reader) throw new UnreachableError();
+    const read = textReader(await api.stream(call, limit), limit);
 
-    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-      clearTimeout(timer);
-      timer = startTimer();
-      parser.feed(decoder.decode(chunk.value, { stream: true }));
+    for (let piece = await read(); piece !== null; piece = await read()) {
+      parser.feed(piece);
       for (const data of arrived.splice(0)) {
         const event = guideEvent.parse(JSON.parse(data));
         await onEvent(event);
@@ -43,8 +38,7 @@ export async function streamReply(
     }
     throw new UnreachableError();
   } finally {
-    clearTimeout(timer);
-    connection.abort();
+    limit.end();
   }
 }
 

@@ -5,7 +5,7 @@ import { compareVersions, mergeVersions } from '@self-care/domain/sync/version';
 import type { Transaction } from '../db/database';
 import { findVersion } from '../db/readRecords';
 import { saveRecord } from '../db/writeRecords';
-import { findSyncRecord, putRecord } from './syncStorage';
+import { findSyncRecord, putRecord, queueAgain } from './syncStorage';
 
 /** `queued` means that settling a conflict made something new to push. */
 export type Applied = 'settled' | 'queued';
@@ -48,8 +48,9 @@ export async function applyPulled(tx: Transaction, pulled: SyncRecord): Promise<
   if (local) {
     const order = compareVersions(pulled.version, local.version);
     if (order === 'conflicting') return settleConflict(tx, local, pulled);
-    // It was edited while the request was out, and so is still in the queue.
-    if (order === 'older') return 'settled';
+    // Usually it was edited while the request was out, and so is still in the queue. Otherwise the
+    // server's copy was damaged, and a phone with an older one has replaced it.
+    if (order === 'older') return (await queueAgain(tx, local)) ? 'queued' : 'settled';
   }
   await putRecord(tx, pulled, 'synced');
   return 'settled';

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { queryOnce } from '../../../dev/localPostgres';
 import { moodNoted } from '../../../test/support/moods';
 import { signedInPhone } from '../../../test/support/signedInPhone';
@@ -59,6 +59,53 @@ test('more than two pages of moods arrive in one run each', async () => {
   await b.sync();
 
   expect(await notesOn(b)).toHaveLength(1100);
+});
+
+describe('on a link that drops every 70 KB', () => {
+  const MOODS = 400;
+
+  /** Runs sync ten times. Each run's connection lasts for that many bytes. */
+  async function syncThroughDrops(phone) {
+    let bytesLeft;
+    function carry(text) {
+      bytesLeft -= text.length;
+      if (bytesLeft < 0) throw new TypeError('Network request failed');
+      return text;
+    }
+    phone.network.intercept('/sync', async (send, { body }) => {
+      carry(body);
+      return new Response(carry(await (await send()).text()));
+    });
+    for (let run = 0; run < 10; run++) {
+      bytesLeft = 70_000;
+      await phone.sync().catch(() => {});
+    }
+  }
+
+  async function twoPhonesWithBacklog() {
+    const [a, b] = await twoPhones();
+    const mood = moodNoted('x'.repeat(280));
+    for (let n = 0; n < MOODS; n++) await a.save('mood_entries', `mood-${n}`, mood);
+    return [a, b];
+  }
+
+  test('a long queue gets out', async () => {
+    const [a, b] = await twoPhonesWithBacklog();
+
+    await syncThroughDrops(a);
+
+    await b.sync();
+    expect(await notesOn(b)).toHaveLength(MOODS);
+  });
+
+  test('a long history comes in', async () => {
+    const [a, b] = await twoPhonesWithBacklog();
+    await a.sync();
+
+    await syncThroughDrops(b);
+
+    expect(await notesOn(b)).toHaveLength(MOODS);
+  });
 });
 
 test('a mood edited while its push is out stays local', async () => {

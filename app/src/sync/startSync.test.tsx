@@ -40,6 +40,19 @@ test('a rejected mood brings a toast that says it is safe', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a record that is damaged on the server, and not on this phone, brings a toast', async () => {
+  const phone = await onboardedPhone();
+  const damaged = [{ collection: 'mood_entries', id: 'lost', version: null }];
+  phone.network.intercept('/sync', async (send) => {
+    const page = await (await send()).json();
+    return Response.json({ ...page, damaged });
+  });
+
+  await launch(phone);
+
+  expect(await screen.findByText(/damaged on our server/)).toBeOnTheScreen();
+});
+
 test('the retry badge sends a failed mood again', async () => {
   const phone = await renderApp({
     async prepare({ db, save }) {

@@ -2,6 +2,7 @@ import { refreshAccount } from '../features/subscription/accountStorage';
 import type { OpenedMember, RunningSync } from '../member';
 import type { Services } from '../services';
 import { showToast } from '../ui/toast';
+import { takeNewsOfLoss } from './damagedRecords';
 import { runSync } from './runSync';
 import { createScheduler } from './scheduler';
 import { stoppableApi } from './stoppableApi';
@@ -11,6 +12,8 @@ import { wakeAfterSaves } from './wakeAfterSaves';
 
 const ACCOUNT_REFRESH_MS = 60 * 60_000;
 const SOMETHING_FAILED = 'Something couldn’t sync. It is safe on this phone.';
+const SOMETHING_DAMAGED =
+  'Something you saved is damaged on our server. It will come back if another of your phones has it.';
 
 /** Syncs at launch, after a member's save, on reconnecting and on returning to the app. */
 export function startSync(
@@ -25,6 +28,7 @@ export function startSync(
     const { pushed, failed } = await runSync(member, files);
     media.wakeUnlessFailing();
     if (failed > 0) showToast(SOMETHING_FAILED);
+    if (await takeNewsOfLoss(member.db)) return showToast(SOMETHING_DAMAGED);
 
     if (!wasOffline || !(await isEverythingSynced(member.db))) return;
     wasOffline = false;

@@ -64,6 +64,16 @@ export async function putRecord(
   ]);
 }
 
+/** For a record that the server once had and now needs again. Says whether it was `synced`. */
+export async function queueAgain(tx: Transaction, { collection, id }: RecordKey): Promise<boolean> {
+  const changed = await tx.all(
+    `UPDATE sync_records SET sync_state = 'local'
+     WHERE collection = ? AND record_id = ? AND sync_state = 'synced' RETURNING 1`,
+    [collection, id],
+  );
+  return changed.length > 0;
+}
+
 export function queueEverything(tx: Transaction): Promise<void> {
   return tx.run(`UPDATE sync_records SET sync_state = 'local', problem = NULL`);
 }

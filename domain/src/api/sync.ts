@@ -6,6 +6,8 @@ const MB = 1024 * 1024;
 
 export const MAX_SYNC_RECORDS = 500;
 export const MAX_SYNC_BYTES = 4 * MB;
+/** The records of one page. It leaves room for the rest, even with a rejection for every change. */
+export const MAX_PAGE_BYTES = MAX_SYNC_BYTES - 128 * 1024;
 /** A Vault entry's envelope, before it is written in base64. */
 export const MAX_ENVELOPE_BYTES = MB;
 /** A record's body, as JSON. It has room for the largest envelope. */
@@ -27,6 +29,8 @@ export const syncRequest = z.object({
   cursor,
   // Each change is parsed alone, so that one bad record cannot fail the batch.
   changes: z.array(z.unknown()).max(MAX_SYNC_RECORDS),
+  /** The most that the page's records should come to. A record that is larger comes alone. */
+  pageBytes: z.int().min(1).max(MAX_PAGE_BYTES).default(MAX_PAGE_BYTES),
 });
 
 const rejection = z.object({
@@ -36,12 +40,20 @@ const rejection = z.object({
   message: z.string(),
 });
 
+/** A record whose copy on the server will not open. Any of what names it may be damaged too. */
+const damagedRecord = z.object({
+  collection: z.string(),
+  id: z.string(),
+  version: version.nullable().catch(null),
+});
+
 const syncPage = z.object({
   status: z.literal('ok'),
   rejections: z.array(rejection),
   /** Files that the pushed or pulled records name and the server does not hold. */
   missingMedia: z.array(z.string()),
   records: z.array(rawRecord),
+  damaged: z.array(damagedRecord),
   cursor,
   hasMore: z.boolean(),
 });
@@ -52,6 +64,7 @@ export const syncResponse = z.discriminatedUnion('status', [
 ]);
 
 export type RawRecord = z.infer<typeof rawRecord>;
+export type DamagedRecord = z.infer<typeof damagedRecord>;
 export type Cursor = z.infer<typeof cursor>;
 export type Rejection = z.infer<typeof rejection>;
 export type SyncRequest = z.infer<typeof syncRequest>;

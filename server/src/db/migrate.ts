@@ -11,6 +11,7 @@ import { content } from './migrations/004-content.ts';
 import { media } from './migrations/005-media.ts';
 import { appleDeletionErrors } from './migrations/006-apple-deletion-errors.ts';
 import { subscriptions } from './migrations/007-subscriptions.ts';
+import { damagedRecords } from './migrations/008-damaged-records.ts';
 
 /** Add to the end. A migration that has been released never changes. */
 const migrations: Record<string, Migration> = {
@@ -21,6 +22,7 @@ const migrations: Record<string, Migration> = {
   '005-media': media,
   '006-apple-deletion-errors': appleDeletionErrors,
   '007-subscriptions': subscriptions,
+  '008-damaged-records': damagedRecords,
 };
 
 async function migrateJobQueue(databaseUrl: string, log: Log): Promise<void> {

@@ -41,6 +41,7 @@ export type Tables = {
     seq: number;
     version: JSONColumnType<Version>;
     sealed: Buffer;
+    is_damaged: Generated<boolean>;
   };
   pushes: { user_id: string; token: string; last_seq: number };
   guide_usage: { user_id: string; day: string; messages: number };

@@ -62,6 +62,26 @@ describe('a message is kept from the model', () => {
   });
 });
 
+describe('with the consent’s row damaged', () => {
+  let cursor;
+
+  beforeEach(async () => {
+    ({ cursor } = await member.sync());
+    const sealed = Buffer.alloc(200);
+    await db.updateTable('records').set({ sealed }).where('user_id', '=', member.userId).execute();
+  });
+
+  test('a message is kept from the model', async () => {
+    await expectKeptFromModel(member, 403, 'consentNeeded');
+  });
+
+  test('the phone’s next sync is asked for its own copy', async () => {
+    await send();
+
+    expect((await member.sync([], cursor)).damaged).toMatchObject([{ id: 'guideConsent' }]);
+  });
+});
+
 describe('after 299 messages in a day', () => {
   beforeEach(async () => {
     const usage = { user_id: member.userId, day: '2027-01-10', messages: 299 };

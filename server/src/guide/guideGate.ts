@@ -12,12 +12,12 @@ const OVER_LIMIT = `The guide answers up to ${MESSAGES_PER_DAY} messages a day. 
 
 /** Throws a `Refusal` unless this member's message may go to the model. */
 export async function admitMessage(
-  { db, guideProvider, now }: Pick<Services, 'db' | 'guideProvider' | 'now'>,
+  { db, guideProvider, log, now }: Pick<Services, 'db' | 'guideProvider' | 'log' | 'now'>,
   member: Member,
 ): Promise<void> {
   await requireEntitlement({ db, now }, member.id, 'The guide');
 
-  const consent = await readSetting(db, member, 'guideConsent');
+  const consent = await readSetting({ db, log }, member, 'guideConsent');
   if (consent?.provider !== guideProvider) throw new Refusal('consentNeeded', NO_CONSENT);
 
   const messagesToday = await countMessage(db, member.id, now());

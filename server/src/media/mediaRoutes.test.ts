@@ -157,6 +157,15 @@ describe('an upload under way', () => {
     expect(await download(upload.path)).toHaveLength(2 * HALF_BYTES);
   });
 
+  test('may outlast its signed URL, as it does on a slow link', async () => {
+    const upload = await startUpload(await server.listen(), member);
+    await expect.poll(sizesOnDisk).toEqual([HALF_BYTES]);
+
+    server.passTime({ hours: 2 });
+
+    expect((await upload.finish()).status).toBe(204);
+  });
+
   test('leaves no file and logs no error when it is cut', async () => {
     const answered = Promise.withResolvers();
     const cutServer = await buildTestServer({ db, mediaDir });

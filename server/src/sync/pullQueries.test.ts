@@ -1,4 +1,9 @@
-import { FIRST_CURSOR, MAX_ENVELOPE_BYTES, MAX_SYNC_BYTES } from '@self-care/domain/api/sync';
+import {
+  FIRST_CURSOR,
+  MAX_ENVELOPE_BYTES,
+  MAX_PAGE_BYTES,
+  MAX_SYNC_BYTES,
+} from '@self-care/domain/api/sync';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { buildTestServer } from '../../../test/server/buildTestServer.ts';
@@ -24,6 +29,7 @@ test('a new member pulls an empty page', async () => {
     rejections: [],
     missingMedia: [],
     records: [],
+    damaged: [],
     cursor: FIRST_CURSOR,
     hasMore: false,
   });
@@ -72,6 +78,18 @@ test('a small record never jumps ahead of a large one that did not fit', async (
   expect(nextPage.records.map(({ id }) => id)).toEqual([third.id, small.id]);
 });
 
+test.each([
+  ['holds what fits in the bytes asked for', 30_000, 2],
+  ['holds one record that is larger than was asked for', 1, 1],
+])('a page %s', async (_what, pageBytes, count) => {
+  const entries = vaultEntries(3, 10_000);
+  await member.sync(entries);
+
+  const response = await member.post('/sync', { cursor: FIRST_CURSOR, changes: [], pageBytes });
+
+  expect(response.json()).toMatchObject({ records: entries.slice(0, count), hasMore: true });
+});
+
 test('a full page stays within 4 MB even beside 500 rejections', async () => {
   await member.sync(vaultEntries(250, 10_000));
   await member.sync(vaultEntries(250, 10_000));
@@ -104,7 +122,7 @@ test('a page reads no more of a long history than it gives', async () => {
   `.execute(ownDb);
 
   const { rows } = await ownDb.transaction().execute(async (tx) => {
-    await readPage(tx, userId, FIRST_CURSOR);
+    await readPage(tx, userId, FIRST_CURSOR, MAX_PAGE_BYTES);
     return sql`
       select seq_tup_read + idx_tup_fetch as rows_read
       from pg_stat_xact_user_tables where relname = 'records'

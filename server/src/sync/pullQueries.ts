@@ -1,24 +1,25 @@
-import { type Cursor, MAX_SYNC_BYTES, MAX_SYNC_RECORDS } from '@self-care/domain/api/sync';
+import { type Cursor, MAX_SYNC_RECORDS } from '@self-care/domain/api/sync';
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import { knowsCursor } from './knowsCursor.ts';
 import type { SealedRecord } from './sealedRecord.ts';
 
-/** Leaves room for the rest of the answer, even with a rejection for every change. */
-const MAX_RECORD_BYTES = MAX_SYNC_BYTES - 128 * 1024;
-
-type Page = { records: SealedRecord[]; cursor: Cursor; hasMore: boolean };
+export type StoredRecord = SealedRecord & { seq: number };
+type Page = { records: StoredRecord[]; cursor: Cursor; hasMore: boolean };
 
 /** When there is nothing new, one row comes back with no record in it. */
-type Row = { last_seq: number; token: string | null } & (
-  (SealedRecord & { seq: number }) | { seq: null }
-);
+type Row = { last_seq: number; token: string | null } & (StoredRecord | { seq: null });
 
 /**
  * Gives null if the cursor is unknown. It is one statement, so it needs no lock: the records and
- * the push token are read at the same moment.
+ * the push token are read at the same moment. The first record comes whatever its size.
  */
-export async function readPage(db: Database, userId: string, after: Cursor): Promise<Page | null> {
+export async function readPage(
+  db: Database,
+  userId: string,
+  after: Cursor,
+  pageBytes: number,
+): Promise<Page | null> {
   // The limit is a subquery so that PostgreSQL always walks the index. Given a plain number, it
   // reads and sorts all of a history that it has guessed to be shorter than a page.
   const { rows } = await sql<Row>`
@@ -31,7 +32,7 @@ export async function readPage(db: Database, userId: string, after: Cursor): Pro
       where user_id = ${userId} and seq > ${after.seq}
       order by seq
       limit (select ${MAX_SYNC_RECORDS}::integer)
-    ) as page on bytes_so_far <= ${MAX_RECORD_BYTES}
+    ) as page on bytes_so_far <= ${pageBytes} or bytes_so_far = length(sealed)
     where users.id = ${userId} and ${knowsCursor(after)}
     order by seq
   `.execute(db);

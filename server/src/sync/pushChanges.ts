@@ -28,7 +28,11 @@ function planPush(changes: Change[], storedVersions: StoredVersion[], cursor: Cu
 
   for (const change of changes) {
     const stored = storedByPath.get(pathOf(change));
-    if (!stored || compareVersions(change.version, stored.version) === 'newer') {
+    if (
+      !stored ||
+      stored.isDamaged ||
+      compareVersions(change.version, stored.version) === 'newer'
+    ) {
       plan.toStore.push({ ...change, replacedBytes: stored?.bytes ?? 0 });
     } else if (stored.seq <= cursor.seq) {
       plan.toResend.push(stored);
@@ -47,8 +51,8 @@ function isNewVaultEntry(write: Write): boolean {
 }
 
 /**
- * Stores each change that is absent or newer, and gives the ones that it had no room for. With an
- * unknown cursor it stores nothing.
+ * Stores each change that is absent, newer or in place of a damaged row, and gives the ones that it
+ * had no room for. With an unknown cursor it stores nothing.
  */
 export async function pushChanges(
   { db, now }: Pick<Services, 'db' | 'now'>,

@@ -6,7 +6,12 @@ import type { Database } from '../db/database.ts';
 import { knowsCursor } from './knowsCursor.ts';
 import type { RecordKey, SealedRecord } from './sealedRecord.ts';
 
-export type StoredVersion = RecordKey & { version: Version; seq: number; bytes: number };
+export type StoredVersion = RecordKey & {
+  version: Version;
+  seq: number;
+  bytes: number;
+  isDamaged: boolean;
+};
 
 /** The first two arguments of an `unnest`. */
 function keyArrays(keys: RecordKey[]): RawBuilder<unknown> {
@@ -33,10 +38,10 @@ export async function listStoredVersions(
 ): Promise<StoredVersion[]> {
   // The limit keeps this to a look-up for each key. A plain join may read the member's history.
   const { rows } = await sql<StoredVersion>`
-    select collection, id, version, seq, bytes
+    select collection, id, version, seq, bytes, is_damaged as "isDamaged"
     from unnest(${keyArrays(keys)}) as pushed (collection, id),
     lateral (
-      select version, seq, length(sealed) as bytes from records
+      select version, seq, length(sealed) as bytes, is_damaged from records
       where user_id = ${userId} and collection = pushed.collection and id = pushed.id
       limit 1
     ) as stored
@@ -62,7 +67,7 @@ export async function storeRecords(
     from push, unnest(${keyArrays(records)}, ${versions}::jsonb[], ${seals}::bytea[])
       with ordinality as pushed (collection, id, version, sealed, place)
     on conflict (user_id, collection, id) do update
-    set version = excluded.version, sealed = excluded.sealed, seq = excluded.seq
+    set version = excluded.version, sealed = excluded.sealed, seq = excluded.seq, is_damaged = false
   `.execute(tx);
 }
 
@@ -70,7 +75,7 @@ export async function storeRecords(
 export async function resendRecords(
   tx: Database,
   userId: string,
-  records: StoredVersion[],
+  records: { seq: number }[],
 ): Promise<void> {
   const seqs = records.map((record) => record.seq);
 
@@ -80,6 +85,24 @@ export async function resendRecords(
     from push
     where records.user_id = ${userId} and seq = any(${seqs}::bigint[])
   `.execute(tx);
+}
+
+/** Gives the ones that were not marked already. A record that was replaced has another `seq`. */
+export function markDamaged(
+  tx: Database,
+  userId: string,
+  records: { seq: number }[],
+): Promise<{ seq: number }[]> {
+  const seqs = records.map((record) => record.seq);
+
+  return tx
+    .updateTable('records')
+    .set({ is_damaged: true })
+    .where('user_id', '=', userId)
+    .where('seq', 'in', seqs)
+    .where('is_damaged', '=', false)
+    .returning('seq')
+    .execute();
 }
 
 /** Takes `count` numbers from the member's counter. They follow `push.seq_before`. */

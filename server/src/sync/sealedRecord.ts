@@ -18,6 +18,11 @@ export function sealRecord(member: Member, record: RecordKey & { json: Buffer })
   return seal(member.key, labelOf(member, record), record.json);
 }
 
-export function unsealRecord(member: Member, record: SealedRecord): string {
-  return unseal(member.key, labelOf(member, record), record.sealed).toString();
+/** Gives null if the row is not as it was sealed, or not where it was put. */
+export function unsealRecord(member: Member, record: SealedRecord): string | null {
+  try {
+    return unseal(member.key, labelOf(member, record), record.sealed).toString();
+  } catch {
+    return null;
+  }
 }

@@ -8,13 +8,11 @@ import type { BodyOf } from '@self-care/domain/records/collections';
 import type { SignedInApp } from '../auth/requireSession.ts';
 import { listMissing } from '../media/mediaVolume.ts';
 import type { Services } from '../services.ts';
-import { readPage } from './pullQueries.ts';
+import { pullPage, type Unsealed } from './pullPage.ts';
 import { pushChanges } from './pushChanges.ts';
 import { readChanges } from './readChanges.ts';
-import { unsealRecord } from './sealedRecord.ts';
 
-type SyncServices = Pick<Services, 'db' | 'mediaDir' | 'now'>;
-type Unsealed = { collection: string; json: string };
+type SyncServices = Pick<Services, 'db' | 'log' | 'mediaDir' | 'now'>;
 
 const UNKNOWN_CURSOR: SyncResponse = { status: 'unknownCursor' };
 
@@ -32,7 +30,6 @@ function mediaPathsIn({ collection, json }: Unsealed): string[] {
 
 /** Sync never checks entitlement, so nothing that a member wrote is ever stranded. */
 export function addSyncRoutes(app: SignedInApp, services: SyncServices): void {
-  const { db, mediaDir } = services;
   const options = { schema: { body: syncRequest }, bodyLimit: MAX_SYNC_BYTES };
 
   app.post('/sync', options, async ({ member, body }, reply) => {
@@ -40,22 +37,18 @@ export function addSyncRoutes(app: SignedInApp, services: SyncServices): void {
     const overflow = await pushChanges(services, member, body.cursor, changes);
     if (overflow === 'unknownCursor') return UNKNOWN_CURSOR;
 
-    const page = await readPage(db, member.id, body.cursor);
+    const page = await pullPage(services, member, body);
     if (page === null) return UNKNOWN_CURSOR;
 
-    const { cursor, hasMore } = page;
+    const { records, damaged, cursor, hasMore } = page;
     const rejections = [...unreadable, ...overflow];
-    const records = page.records.map((record) => ({
-      ...record,
-      json: unsealRecord(member, record),
-    }));
     // The one phone that still holds a file may only ever pull the entry that names it.
     const mediaPaths = [
       ...changes.flatMap((change) => change.mediaPaths),
       ...records.flatMap(mediaPathsIn),
     ];
-    const missingMedia = await listMissing(mediaDir, mediaPaths);
+    const missingMedia = await listMissing(services.mediaDir, mediaPaths);
     reply.type('application/json');
-    return pageJson({ status: 'ok', rejections, missingMedia, cursor, hasMore }, records);
+    return pageJson({ status: 'ok', rejections, missingMedia, damaged, cursor, hasMore }, records);
   });
 }
