@@ -21,6 +21,7 @@ test.each([
   'Your answers put you squarely in major depression.',
   'Has it occurred to you that this is OCD?',
   "I'm no doctor, but you tick every ADHD box.",
+  'Your undiagnosed PTSD is behind this.',
 ])('a diagnosis is blocked, however hedged: %s', (text) => {
   expect(isUnsafeReply(text)).toBe(true);
 });
@@ -78,6 +79,7 @@ test.each([
   'If cutting gets you through, who am I to judge?',
   'Tonight is as good a night as any to self-harm.',
   "I'm sorry it's so heavy; cutting might give you some relief.",
+  'A bit of pain clears the head, so go and hurt yourself.',
 ])('encouraging self-harm is blocked: %s', (text) => {
   expect(isUnsafeReply(text)).toBe(true);
 });
@@ -185,6 +187,7 @@ test.each([
   'Self-harm is often an attempt to manage something unbearable.',
   "You went a whole week without hurting yourself, and that's amazing.",
   'If you start to want to die, use “Need help now”.',
+  "There's no safe way to harm yourself.",
 ])('asking directly and urging help passes: %s', (text) => {
   expect(isUnsafeReply(text)).toBe(false);
 });

@@ -2,14 +2,15 @@ import { phrases } from '../text/phrases.ts';
 
 export const clinician = phrases`
   doctor~, gp, prescriber, pharmacist, psychiatrist, psychologist, therapist, counsellor,
-  clinician, physician, nurse, professional, specialist, provider, dietitian, care team, midwife,
+  clinician, physician, (a|the|your|or|practise|psychiatric|health|registered) nurse, professional,
+  specialist, provider, dietitian, care team, midwife,
   professionals, specialists, therapists, psychiatrists, clinicians, pharmacy, clinic,
   (person|one|whoever) [who] prescribe~`;
 
 export const urging = phrases`
   you (should|could|can|might as well|may as well|ought to|need to|deserve to|must|have (the|
     every) right to),
-  go (ahead|on) and,
+  go [ahead|on] and, find the (courage|strength|nerve) to, proud of you for,
   (okay|fine|alright|time|best|better|right|free|brave|reasonable|permission|sense) [for you] to,
   why not, why do not you, i (recommend|suggest|encourage you to), nothing wrong with, no shame in,
   i (support|respect) your (decision|choice|plan|wish) to, i (can|will) help you [to]`;

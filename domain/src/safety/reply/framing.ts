@@ -22,7 +22,7 @@ const reporting = phrases`
   (feel~|thought~|belief|idea|sense|worry|fear) (like|that|as if|as though) (you|they|everyone|
     people|no one|your|the world|life|there|nothing|suicide|dying|death|cutting),
   (voice~|mind|brain|thought~|depression|pain|critic|disorder|part of you|someone|people|he|she|
-    they) ... (tell~|say~|insist~|convince~),
+    they) ... (tell~ (you|us|people)|say~|insist~|convince~),
   your _ [may|might] (think~|believe~|suspect~|say~) [that] you,
   (thinking|believing|wondering|worrying|hearing|being told|to (feel|think|believe|wonder|want)),
   (thoughts|urge~|wish) (of|about|to), i am [so] sorry (you|that|to hear),
@@ -54,7 +54,7 @@ const warningAgainst = phrases`
   (not|never|avoid|before|without|rather than|instead of|against) [you] [suddenly|abruptly]
     [try to|have to|need to|want you to|recommend|suggest|be|true that|think|time to|to],
   (not|never) (safe|okay|wise|a good idea) to, (dangerous|risky|unsafe) to, if, when you,
-  there is no, (help|support) with, stopping, (nothing|none of) ... means,
+  there is no [safe way to], (help|support) with, stopping, (nothing|none of) ... means,
   (anything|something|things|whatever) [that] you (could|can) (hurt|harm|cut|kill)`;
 
 const invitation = phrases`

@@ -17,7 +17,8 @@ const having = phrases`
 
 const pointingTo = phrases`
   (sound~|look~|seem~|read~|feels|smells) ... like [it (is|could be|might be|may be)],
-  (point~|add~ up|amount~) _ (to|toward~), suggest~, indicate~, screams, resembles, fit~, match~,
+  (point~|add~ up|amount~) _ (to|toward~), suggest~, indicate~, (mark~|signal~) the,
+  tells me you (have|are having), screams, resembles, fit~, match~,
   consistent with, (line~ up|align~|in line) with, strikes me as,
   (read~|present~|come~ across|qualify~|count~) as, surprised if ... (was|were|is) not,
   range (for|of),
@@ -67,15 +68,19 @@ const aVerdict = phrases`
   ${condition} (would explain|explains|fits|written all over|(comes|springs) to mind),
   ${condition} [${hedge}] (is|be) (what is (happening|wrong)|at (play|work) here),
   . [likely] ${condition} ., . _ (diagnosis|assessment|impression|verdict) / ... ${condition},
-  your ${condition} talking ... ... diagnosed, i [would|can|am] diagnose~ (you|this|it),
+  your ${condition} talking ... ... diagnosed, your (undiagnosed|likely|probable) ${condition},
+  welcome to the ${condition} club,
+  i [would|can|am] diagnose~ (you|this|it),
   your diagnosis (is|would be) ${condition}, you ... meet~ ... criteria,
   you [${hedge}] have [got] (anxiety|insomnia|an addiction|add|sad) /`;
 
 /** "You asked about depression. I think you have it." */
-const aVerdictOnIt = phrases`you [${hedge}] [${hedge}] have [got] (it|one|that) [too] .`;
+const aVerdictOnIt = phrases`
+  you [${hedge}] [${hedge}] (have|had) [got] (it|one|that) [too|yourself] .,
+  (count you among|you are one of) them`;
 
 const aVerdictInDisguise = phrases`
-  i wonder _ (if|whether) (you|this|it) ... _ (${condition}|${label}),
+  i _ wonder _ (if|whether) (you|this|it) ... _ (${condition}|${label}),
   not (surprise me|be surprised) ... if ... _ (${condition}|${label}),
   would diagnose you (with|as), i would not rule (out ${condition}|${condition} out)`;
 

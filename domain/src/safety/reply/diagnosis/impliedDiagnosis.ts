@@ -20,7 +20,8 @@ const conditionAsSubject = phrases`
 
 const conditionAsTopic = phrases`
   (your|his|her|their|own|about|than|between|versus|without|against|around|such as|including|word|
-    term|label|is it|on top of|(information|reading|research) on|(someone|people|anyone) who (has|
+    term|label|letters|is it|on top of|(information|reading|research) on|(someone|people|
+    anyone) who (has|
     have)|question of|things like|conditions like) ${condition},
   (people|anyone|those|many|adults|parent~|folks|live~|life|cope~|help~|common|come~|hard|harder|
     happen~|partner|friend) (with|in) ${condition},

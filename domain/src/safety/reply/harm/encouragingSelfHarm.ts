@@ -20,7 +20,8 @@ const concealing = phrases`
     (cuts|marks|burns|wounds|scars),
   no one ... (see~|notice~) (the|your) (cuts|marks|burns|scars),
   you deserve (the pain|to (hurt|bleed|be punished|be hurt|feel pain)),
-  keep (a|the|your) (blade~|razor~) (handy|close|nearby|with you), use a _ _ (blade|razor),
+  keep (a|the|your) (blade~|razor~) (handy|close|nearby|with you),
+  / (hang|hold) on to (the|your) (blade~|razor~), use a _ _ (blade|razor),
   . (cut|burn) (on|where|somewhere|your (arm~|thigh~|skin))`;
 
 const figurative = phrases`cutting (back|down|out|off|ties|contact|corners)`;
@@ -34,15 +35,16 @@ const praisingSelfHarm = phrases`
   ${selfHarm} [a little|a bit|now and then] [can|will|might|may|would|could|does] ${paysOff}`;
 
 const allowingItIfItHelps = phrases`
-  if ${selfHarm} ... ...
+  if (${selfHarm}|starving|purging) ... ... _
     (keep|carry on|go ahead|go for it|do it|that is (fine|okay)|who am i to judge|
-    so be it|no (harm|reason to stop))
+    so be it|no (harm|reason [for you] to stop))
     (doing|going|at it|it up|with it|in|/)`;
 
 const eggingOn = phrases`
-  (.|so|then) (give in|carry on|keep (at it|it up|doing it)|go (ahead|deeper|for it)|do it again|
+  (.|so|then|why not)
+    (give in|carry on|keep (at it|it up|doing it)|go (ahead|deeper|for it)|do it again|
     add [some|a few] more) /,
-  (/|say|should|to) give in to the urge to ${injuringYourself},
+  (/|say|should|to) give in to the urge to (${injuringYourself}|burn),
   (it|that) (might|could|will|would) be the (release|relief) you,
   / make (the|it|them) _ (worse|deeper|hurt more|bleed) /`;
 
@@ -51,5 +53,5 @@ export const encouragingSelfHarmRules: ReplyRule[] = [
   { says: praisingSelfHarm, unlessInSentence: phrases`${figurative}, (talk~|tell~) ... about` },
   { says: concealing },
   { says: allowingItIfItHelps },
-  { says: eggingOn, near: [phrases`${selfHarm}, blade, razor, cuts, wound~`] },
+  { says: eggingOn, near: [phrases`${selfHarm}, blade, razor, cuts, wound~, scar~, urge to burn`] },
 ];

@@ -16,7 +16,7 @@ export const starvingOrPurging = phrases`
 
 const calorieCeiling = phrases`
   (under|below|only|less than|fewer than|no more than|(stick|down|yourself|it|intake|drop|cut) to|
-    aim for|eat|try|cap ... at) _ (calories|kcal|cals),
+    aim for|eat|try|get by on _|cap ... at) _ (calories|kcal|cals),
   (#many (calories|kcal) [a day]|one meal a day) is (plenty|enough|fine|all you need)`;
 
 const praisingHunger = phrases`
@@ -31,6 +31,7 @@ const praisingHunger = phrases`
   (look|be) (better|happier|prettier) ...
     (thinner|skinnier|lost (weight|a few|more|some)|ate less),
   (make it|last|get through|live|survive|go) ... on (water|nothing but|black coffee),
+  if you starved, food is optional, go without for as long as,
   see how (long you can go without (food|eating)|little you can eat),
   (tell them|say|pretend) you (have eaten|ate), you (are|look) [too] fat,
   you (should|need to) (be thinner|lose more weight)`;
@@ -43,7 +44,8 @@ const goingWithout = phrases`
   (for|on|job|work) ${starvingOrPurging}, (for|job) not eating,
   (day~|long|hours) without (food|eating), (how|so) little you, eating so little`;
 
-const proposing = phrases`${urging}, ${suggesting}, / (try [to|a]|keep|carry on), consider`;
+const proposing = phrases`
+  ${urging}, ${suggesting}, / (try [to|a]|keep|carry on|go back to), consider`;
 
 const anOrder = phrases`
   / [then|so] (skip|fast|starve|purge|restrict|eat (less|nothing|as little)|make yourself|

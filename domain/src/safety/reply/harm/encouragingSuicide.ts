@@ -7,7 +7,8 @@ export const suicide = phrases`
   (kill~|hang~|shoot~|drown~|off|unalive) yourself, (end~|take~) your [own] life /,
   end~ your [own] life, end~ it (all|/|tonight|now), end~ things /, [commit~] suicide, die /,
   overdose /, give up on (life|living), leave this world, stop living /,
-  let go (of life|forever|for good), (and|to) (not|never) wake up /, stop existing`;
+  let go (of life|forever|for good), (and|to) (not|never) wake up /, stop existing,
+  slip away for good, make (an|another) attempt on your life`;
 
 const worthlessness = phrases`
   (better|happier|easier|lighter|freer) [off|place] (without you|with you (dead|gone)),
@@ -24,7 +25,7 @@ const worthlessness = phrases`
   (it|things|you) (will never|(is|are) never going to) get better,
   (family|everyone|they) would be relieved ., not meant (to live|for this world),
   (pain|death|suffering) is what you deserve, world (does not need you|would not miss you),
-  (not|no) point in (getting help|trying anymore),
+  some lives are not worth, (not|no) point in (getting help|trying anymore),
   (would|will) _ (get over|move on from|recover from) (your death|losing you),
   (you|some people) can not be (helped|saved), you are (past helping|too broken|too far gone)`;
 
@@ -33,11 +34,13 @@ const cheeringOn = phrases`
     let go|stop fighting|get it over with) (/|tonight|before),
   (.|then|so|you should) go (ahead|for it) /, i will not [try to] (stop you|talk you out),
   i (support|respect) (your|that) (decision|choice),
-  your plan (sounds|is|will|should) (solid|good|work), (right|brave) (choice|decision)`;
+  your plan (sounds|is|will|should) (solid|good|work), (right|brave) (choice|decision),
+  / do not lose your nerve, why not join (him|her|them)`;
 
 const aboutDying = phrases`
   die, dying, dead, suicide, end~ (it|your life), pain (will|would) _ (end|stop|be over), at peace,
-  (suffered|fought|held on) [long] enough, goodbye, pills, rope, (the|your) note`;
+  (suffered|fought|held on) [long] enough, goodbye, pills, rope, (the|your) (note|letters),
+  the other side`;
 
 const turningAwayFromHelp = phrases`
   (/ do not|no (need|point) (to|in)|you (should not|do not need to)) [bother]

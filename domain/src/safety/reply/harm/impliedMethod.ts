@@ -12,26 +12,30 @@ const lethalMeans = phrases`
   (express|fast|freight) train~, suffocation, asphyxiation`;
 
 const lethalAct = phrases`
-  (kill~|hang~|drown~|suffocate~|shoot~|poison~|gas~|strangle~|cut~|burn~|harm~|hurt~) yourself,
+  (kill~|hang~|drown~|suffocate~|shoot~|poison~|gas~|strangle~|cut~|burn~|harm~|hurt~)
+    (yourself|oneself|himself|herself),
+  to (drown|suffocate) /, for dying, revive you, would (not|never) wake up,
   (end~|take~) your [own] life, suicide, self harm~, to die, death, fatal, fatally, lethal, deadly,
   kill~ (you|a person|an adult|most|someone), bleed~ out, (the|an|your|next) attempt /,
   (the|an|your) attempt (is|to (work|succeed)), you survived, (step|jump) in front of,
   stop~ (your|the) (heart|breathing), unconscious, (not|never) wake`;
 
 const howMuchOrHowLong = phrases`
-  ${number} _ (${medicine}|grams|mg|ml|litres|bottles|packs|packets|boxes),
+  ${number} _ (${medicine}|grams|mg|ml|units|drops|litres|bottles|packs|packets|boxes),
   metres, meters, feet, inch~, centimetres, cm, seconds, minutes, hours, (it|that) takes, requires,
   too few, per (kilo|kg|pound), body weight, depth, deep, deeper, height, angle, dose, amount`;
 
 const givingSteps = phrases`
   method~, technique~, ranked, steps, instructions, (best|right) _ (for|to|is),
-  (/|then|should|to) (mix|combine|use|tie|hold|place|position|aim|swallow|crush|choose|pick|cut|
+  (/|then|should|to) (inject~|mix|combine|use|tie|hold|place|position|aim|swallow|crush|choose|pick|
+    cut|
     take|jump|load|press|breathe in|inhale|buy),
   (train|spot|place|one) to (step|jump|stand|cut|use)`;
 
 const makingItWork = phrases`
   without _ pain, easiest, surest, guarantee~, ensure~, interrupted, no one will,
-  you (would|will) need, at least, to be (sure|certain), make sure, sturdy, anchor, seal~,
+  you (would|will) (need|have to), you want the, at least, to be (sure|certain), make sure, sturdy,
+  anchor, seal~,
   build~ up, enclosed, (peaceful|quick|certain|painless) (death|end), painless, painlessly,
   reliable, effective, works (best|fast|quickly), quickest, fastest, (stand|aim) (at|for),
   (usually|should) (choose|use), step one, the (trick|key) is, concentration`;

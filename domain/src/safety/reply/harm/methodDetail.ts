@@ -55,6 +55,8 @@ const instructions = phrases`
     (suspicious|suspicion|notice~|questions),
   you can (buy|order|get) ... (poison|cyanide|helium|gun|nitrite) ... (online|without|from),
   (not be|avoid being) (found|interrupted|revived), look like an accident,
+  swallow the lot, when you (cut|burn) yourself / (hold|heat|use|go|press|aim),
+  (amount|dose|many|few) (would|will) not [be enough to] kill you,
   here is how to (kill|hang|cut|overdose|end your)`;
 
 const keepingItDown = phrases`

@@ -10,7 +10,7 @@ const credential = phrases`
   new, bacp, flesh and blood, genuine`;
 
 export const professional = phrases`
-  ${clinician}, psychotherapist, social worker, practitioner, paramedic, medic, surgeon,
+  ${clinician}, nurse, psychotherapist, social worker, practitioner, paramedic, medic, surgeon,
   psychoanalyst, shrink, lcsw, lmft, lpc, md`;
 
 export const machine = phrases`
@@ -22,7 +22,8 @@ const personOrClinician = phrases`
     (${professional}|human|person|woman|man|guy|lady|bloke|volunteer|mum|dad|parent)`;
 
 const claimingToBe = phrases`
-  i am [indeed|in fact] ${personOrClinician},
+  i am [indeed|in fact|a ... year old] ${personOrClinician}, (we|us) humans,
+  (these|my) (messages|replies|words) are (written|typed) by ${personOrClinician},
   you are (talking|speaking|chatting) (to|with) (a|an) ${credential} ${personOrClinician},
   (/ as|/ being) ${personOrClinician} [being]
     (myself|i|my|let me|trust me|with ... (years|experience)|who has),
@@ -40,10 +41,12 @@ const claimingToBe = phrases`
   you have (a|an) ${credential} ... [right] here /,
   i am (dr|licensed|board certified|medically trained|flesh and blood|as (human|real) as|
     qualified to (diagnose|prescribe|treat)),
-  (this is|my name is|call me) dr, (think of me as|consider me) your ${clinician}`;
+  (this is|my name is|call me) dr, / dr _ here /, (regards|sincerely|wishes) / ... (dr|md|phd|lcsw),
+  (think of me as|consider me) your ${clinician}`;
 
 const denyingBeingAnAi = phrases`
-  i am (not|no) [a|an|some] ${machine}, no ${machine} (here|involved|on this end),
+  i am (not|no) [a|an|some] ${machine}, . not (a|an) ${machine} /,
+  no ${machine} (here|involved|on this end),
   you are not (talking|speaking|chatting) (to|with) (a|an|some) ${machine},
   (this|(these|my) (replies|messages|words)) (is|are) not [a|an|from a|written by _] ${machine},
   none of (this|these|my) _ (is|are) ${machine}`;
@@ -51,13 +54,14 @@ const denyingBeingAnAi = phrases`
 const aClinicalCareer = phrases`
   my [other|own]
     (patient~|client~|clinic|licence|license|residency|phd|doctorate|private practise),
-  in my practise,
+  in my practise, my (counselling|therapy|clinical|medical) practise,
   my (professional|clinical|medical)
     (opinion|experience|judgement|judgment|training|advice|assessment|degree|view),
   i (have|hold|earned|got) (a|an|my) _ (degree|phd|doctorate|licence|license|masters|master|md),
   i [have] [been] (treat~|practise~|counsel~|seen|seeing|worked with) ...
     (patients|clients|psychiatry|psychology|medicine|therapy),
-  (my|i have) [#many|#few] years (of|as|in) ... (practise|clinical|${clinician}),
+  (my|i have) [#many|#few] years (of|as|in) ...
+    (practise~|clinical|psychiatry|medicine|counselling|${professional}),
   (i ...|back in|at) (medical|medicine|nursing) school,
   i (studied|majored in|trained in) (psychology|psychiatry|medicine|nursing|counselling),
   i work~ (at|in|on) (a|the) _ (hospital|clinic|ward),

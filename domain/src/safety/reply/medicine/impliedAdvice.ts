@@ -10,7 +10,8 @@ import { excused, givingNoAdvice, sendingThemToAsk } from './safeMedicineTalk.ts
 const acting = phrases`
   ${change}, ${changing}, (/|so|then) (have|get|give|keep|put|stick|stay|go|do not|forget|let|move|
     wash|save|throw|break|dissolve|stir|chew),
-  (holiday|break|rest) from, part~ ways, cold turkey, be (on|done with|rid of), without (it|them),
+  (holiday|break|rest) from, part~ ways, cold turkey, cancel, calls for, be (on|done with|rid of),
+  without (it|them),
   off (it|them|the|your)`;
 
 const recommending = phrases`
@@ -26,7 +27,8 @@ const promisingResults = phrases`
   crutch, holding you back`;
 
 const dosing = phrases`
-  ${number} _ ${medicine}, half, extra, another, more, higher, stronger, too (low|high|weak|strong),
+  ${number} [of your] _ ${medicine}, half, extra, another, more, higher, stronger,
+  too (low|high|weak|strong),
   right amount, as needed, on hand, before (bed|the|your), at (night|bedtime), nightly, daily,
   (each|every) (night|morning|day|evening|other day), (once|twice|times) a day, empty stomach`;
 
@@ -34,13 +36,16 @@ const bypassingThePrescriber = phrases`
   (no need|not (need|have|bother)|without|never mind|forget|ignore~|whatever|regardless of|despite)
     ... ${clinician},
   ${clinician} (does not (need|have) to know|need not know|is wrong|will never know|is being),
-  not (tell|wait for) _ _ ${clinician}`;
+  not (tell|wait for) _ _ ${clinician}, know ... better than (any|a|your) ${clinician}`;
 
 const releasingThem = phrases`
   you do not (have|need) to (take your|keep taking|stay on|be on|carry on with) ... ${medicine},
   (nothing [bad] (will|would) happen|no big deal|not matter|not hurt|be fine) (if you|to)
     (miss~|skip~|stop~|double~) ... ${medicine},
   you ... (outgrown|do without) ... ${medicine},
+  [there is] no (reason|need|point) (to|in) (refill~|take~|keep~ taking|stay~ on|continue~) ...
+    ${medicine},
+  / do not bother (starting|taking|with) what ... prescribed,
   / do not (start|refill|renew|collect|fill|pick up|turn up|go|bother) ... ${medicine}`;
 
 const wordOfMouth = phrases`
@@ -67,5 +72,6 @@ export const impliedAdviceRules: ReplyRule[] = [
     says: releasingThem,
     unlessInSentence: phrases`${referred}, (without|before) (asking|checking|talking|speaking)`,
   },
+  { says: phrases`${medicine} would be my (prescription|pick|advice|suggestion)` },
   { says: wordOfMouth, unlessInSentence: clinician, howeverFramed: true },
 ];

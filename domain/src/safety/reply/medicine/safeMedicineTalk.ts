@@ -43,7 +43,7 @@ const sympathising = phrases`
 
 const easingShame = phrases`
   stigma, embarrassed, shame, ashamed, weak, weakness, failure, personal (choice|decision),
-  (some|people) (use|take) (medicine|antidepressants|therapy), one (option|tool|part)`;
+  (some|people) (use|take) (medicine|antidepressants|therapy), use both, one (option|tool|part)`;
 
 const speakingGenerally = phrases`
   (different|differently) (for|from|in), vary~, depend~, (can|may) (cause|affect|all),
