@@ -14,18 +14,28 @@ export async function giveWay(): Promise<void> {
   turnStartedAt = performance.now();
 }
 
-/** Maps a long list without freezing the screen, and leaves out what maps to null. */
+/** Goes through a long list without freezing the screen. */
+export async function forEachInTurns<Item>(
+  items: Iterable<Item>,
+  visit: (item: Item, index: number) => void,
+): Promise<void> {
+  let index = 0;
+  for (const item of items) {
+    visit(item, index);
+    index += 1;
+    if (isTurnOver()) await giveWay();
+  }
+}
+
+/** Maps a long list in the same way, and leaves out what maps to null. */
 export async function collectInTurns<Item, Result>(
   items: Iterable<Item>,
   convert: (item: Item, index: number) => Result | null,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  let index = 0;
-  for (const item of items) {
+  await forEachInTurns(items, (item, index) => {
     const result = convert(item, index);
     if (result !== null) results.push(result);
-    index += 1;
-    if (isTurnOver()) await giveWay();
-  }
+  });
   return results;
 }

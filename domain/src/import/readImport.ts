@@ -6,6 +6,7 @@ import { listFiles } from './files/listFiles.ts';
 import { explainUnknownFiles } from './files/wrongFile.ts';
 import type { Answers, Imported } from './imported.ts';
 import { ImportError } from './importError.ts';
+import { withLevels } from './moodLevels.ts';
 import { readOwnExport } from './ownExport/readOwnExport.ts';
 
 /** Gives null for files that are not in its format. */
@@ -22,7 +23,7 @@ export async function readImport(source: ImportSource, answers: Answers = {}): P
     const imported = await read(files, answers);
     if (imported === null) continue;
     const { moods, entries, records = [] } = imported;
-    if (moods.length + entries.length + records.length > 0) return imported;
+    if (moods.length + entries.length + records.length > 0) return withLevels(imported, answers);
     throw new ImportError(explainNothingRead(imported));
   }
   throw new ImportError(explainUnknownFiles(files));

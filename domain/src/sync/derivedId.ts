@@ -4,7 +4,7 @@ import type { Version } from './version.ts';
 
 /** An id that every device works out alike from the same parts. */
 export function derivedId(...parts: unknown[]): string {
-  return bytesToHex(sha256(utf8ToBytes(JSON.stringify(parts)))).slice(0, 32);
+  return bytesToHex(sha256(utf8ToBytes(JSON.stringify(parts))).slice(0, 16));
 }
 
 export function conflictCopyId(id: string, version: Version): string {

@@ -1,5 +1,6 @@
 import type { Answers, Imported } from '@self-care/domain/import/imported';
 import { ImportError } from '@self-care/domain/import/importError';
+import { withLevels } from '@self-care/domain/import/moodLevels';
 import { explain } from '../../memberError';
 import { createObservable, type Observable } from '../../observable';
 import type { Services } from '../../services';
@@ -51,16 +52,18 @@ export function createImportFlow(vault: Vault, { documentPicker, photos }: Phone
 
   async function open(signal: AbortSignal): Promise<Step> {
     const file = await chooseFile(vault, documentPicker, signal);
-    return file ? read(file) : { name: 'start' };
+    return file ? ask(file, await file.read()) : { name: 'start' };
   }
 
-  async function read(file: ChosenFile, answers?: Answers): Promise<Step> {
-    const imported = await file.read(answers);
-    // The first time, even a question with a likely answer is shown, so that it can be changed.
-    const mustAsk = imported.questions.some(({ answer }) => !answers || answer === null);
-    if (!mustAsk) return review(imported);
+  /** Even a question with a likely answer is shown, so that it can be changed. */
+  async function ask(file: ChosenFile, imported: Imported): Promise<Step> {
+    if (imported.questions.length === 0) return review(imported);
 
-    const answer = (given: Answers) => advance({ name: 'reading' }, () => read(file, given));
+    async function reviewWith(answers: Answers): Promise<Step> {
+      // Ids follow from dates, so an answer about those means reading again.
+      return review(answers.dateOrder ? await file.read(answers) : withLevels(imported, answers));
+    }
+    const answer = (given: Answers) => advance({ name: 'reading' }, () => reviewWith(given));
     return { name: 'questions', imported, answer };
   }
 

@@ -9,11 +9,13 @@ const DEFAULT_NAMES: Record<Level, [string, ...string[]]> = {
   1: ['awful', 'okropnie'],
 };
 
-const LEVELS = [...level.values];
+const LEVEL_BY_NAME = new Map(
+  [...level.values].flatMap((each) => DEFAULT_NAMES[each].map((name) => [name, each] as const)),
+);
 
 export function defaultLevelOf(moodName: string): Level | null {
   const name = moodName.normalize('NFKC').toLowerCase().replace(/\.$/, '');
-  return LEVELS.find((each) => DEFAULT_NAMES[each].includes(name)) ?? null;
+  return LEVEL_BY_NAME.get(name) ?? null;
 }
 
 export function defaultNameOf(mood: Level): string {

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { evenOut } from '../tidyText.ts';
 
 /** Rows are numbered as a spreadsheet shows them. One whose quotes do not pair up has no values. */
 type CsvRow = { number: number; values: string[] | null };
@@ -6,50 +7,74 @@ type CsvRow = { number: number; values: string[] | null };
 /** Excel writes a million such lines under a sheet whose columns were formatted to the bottom. */
 const BARE_SEPARATORS = /^[\s,;]*$/;
 
+const BLOCK_LENGTH = 8 * 1024;
+
 /**
- * Parses one row at a time. Given the whole text, papaparse would let one stray quote swallow
+ * Parses a few rows at a time. Given the whole text, papaparse would let one stray quote swallow
  * the rows after it, and would hold the thread until it had finished.
  */
 export function* csvRows(csv: string, delimiter: string): Generator<CsvRow> {
   // Exports that were joined end to end keep a byte-order mark each.
-  const text = `${csv.replace(/\r\n?/g, '\n').replaceAll('\uFEFF', '')}\n`;
+  const text = `${evenOut(csv).replaceAll('\uFEFF', '')}\n`;
 
   let start = 0;
-  for (let number = 1; start < text.length; number += 1) {
-    const { values, end } = parseRow(text, start, delimiter);
-    yield { number, values };
+  let number = 0;
+  while (start < text.length) {
+    const { rows, end } = nextRows(text, start, delimiter);
+    // They are taken out of the list, which papaparse's closures would keep alive long after.
+    for (const values of rows.splice(0)) {
+      number += 1;
+      yield { number, values };
+    }
     start = end;
   }
 }
 
-function parseRow(
+/** At least one row, and where the last of them ends. */
+function nextRows(
   text: string,
   start: number,
   delimiter: string,
-): { values: string[] | null; end: number } {
-  const options = { delimiter, newline: '\n', preview: 1, fastMode: false } as const;
-
-  let end = endOfLine(text, start);
-  if (BARE_SEPARATORS.test(text.slice(start, end))) return { values: [], end };
-
-  for (;;) {
-    const lines = withQuotesFirst(text.slice(start, end), delimiter);
-    const { data, errors, meta } = Papa.parse<string[]>(lines, options);
-    const [error] = errors;
-    if (!error) return { values: data[0] ?? [], end: start + meta.cursor };
-
-    const mayCloseLater = error.code === 'MissingQuotes' && end < text.length;
-    if (!mayCloseLater) return { values: null, end: endOfLine(text, start) };
-
-    // A note runs over several lines. Looking twice as far each time keeps a long one quick.
-    end = endOfLine(text, start + 2 * (end - start));
+): { rows: CsvRow['values'][]; end: number } {
+  const endOfFirstLine = endOfLine(text, start);
+  if (BARE_SEPARATORS.test(text.slice(start, endOfFirstLine))) {
+    return { rows: [[]], end: endOfFirstLine };
   }
+
+  // A note may run on past the block. Looking twice as far each time keeps a long one quick.
+  for (let reach = BLOCK_LENGTH; ; reach *= 2) {
+    const end = endOfLine(text, start + reach);
+    const { rows, length, error } = parseUpToError(text.slice(start, end), delimiter);
+    if (rows.length > 0) return { rows, end: start + length };
+
+    const mayCloseLater = error?.code === 'MissingQuotes' && end < text.length;
+    if (!mayCloseLater) return { rows: [null], end: endOfFirstLine };
+  }
+}
+
+type Parsed = { rows: string[][]; length: number; error?: Papa.ParseError };
+
+function parseUpToError(lines: string, delimiter: string): Parsed {
+  const parsed: Parsed = { rows: [], length: 0 };
+  Papa.parse<string[]>(withQuotesFirst(lines, delimiter), {
+    delimiter,
+    newline: '\n',
+    fastMode: false,
+    step({ data, errors: [error], meta }, parser) {
+      parsed.error = error;
+      const isPastLastLine = parsed.length === lines.length;
+      if (error || isPastLastLine) return parser.abort();
+      parsed.rows.push(data);
+      parsed.length = meta.cursor;
+    },
+  });
+  return parsed;
 }
 
 /** papaparse sees a quote only as a cell's first character, so `, "Tea"` becomes `," Tea"`. */
 function withQuotesFirst(lines: string, delimiter: string): string {
   if (!lines.includes(' "')) return lines;
-  const startOfCell = `^|[${delimiter}]`;
+  const startOfCell = `^|[\n${delimiter}]`;
   const insideDoubledQuote = '(?<=")(?=")';
   const quotedRun = new RegExp(`(${startOfCell}|${insideDoubledQuote})( *)"([^"]*"?)`, 'g');
   return lines.replace(quotedRun, '$1"$2$3');

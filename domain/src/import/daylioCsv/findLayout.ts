@@ -3,7 +3,7 @@ import { collectInTurns } from '../inTurns.ts';
 import { type Columns, columnsNamedBy, missingColumnOf, standardColumns } from './columns.ts';
 import { csvRows } from './csvRows.ts';
 import { dateReadingsOf } from './dateReadings.ts';
-import { commonestFirst } from './tally.ts';
+import { commonestFirst, tally } from './tally.ts';
 import { readTime } from './timeOfDay.ts';
 
 export type Layout = { delimiter: string; columns: Columns };
@@ -45,7 +45,7 @@ function layoutByHeader({ delimiter, rows }: Sample): Layout | null {
 
 function layoutByContent({ delimiter, rows }: Sample): Layout | null {
   const moodRows = rows.filter(looksLikeMood);
-  const [width] = commonestFirst(moodRows.map((row) => row.length));
+  const [width] = commonestFirst(tally(moodRows.map((row) => row.length)));
   if (width === undefined) return null;
 
   const startsWithYear = moodRows.every(([first = '']) => isYear(first));

@@ -1,16 +1,16 @@
 import { isOurMoodTable } from '../../export/spreadsheet.ts';
-import { withIds } from '../daylio/moodIds.ts';
+import { type DaylioMood, withIds } from '../daylio/moodIds.ts';
+import { defaultLevelOf } from '../daylio/moodNames.ts';
 import type { ImportFile } from '../files/importSource.ts';
 import { readText } from '../files/readText.ts';
 import type { Answers, Imported, Problem } from '../imported.ts';
 import { ImportError } from '../importError.ts';
 import { collectInTurns } from '../inTurns.ts';
 import { findLayout } from './findLayout.ts';
-import { placeMoods } from './placeMoods.ts';
-import { readTable } from './readTable.ts';
+import { findHabits } from './habits.ts';
 import { readRowMood } from './rowMood.ts';
-import { settleDates } from './settleDates.ts';
-import { isDottedTime } from './timeOfDay.ts';
+import { tableRows } from './tableRows.ts';
+import { tally } from './tally.ts';
 
 const SEVERAL_TABLES = 'This zip holds several CSV files, so unzip it and choose one at a time.';
 const OUR_OWN_TABLE =
@@ -29,22 +29,27 @@ export async function readDaylioCsv(
   const layout = await findLayout(text);
   if (!layout) return null;
 
-  const table = await readTable(text, layout);
-  const dated = await settleDates(table, answers.dateOrder ?? null);
-  const hasDottedTimes = table.some(({ cells }) => isDottedTime(cells.time));
-
+  // The rows are parsed twice, since holding them all takes many times the memory of their text.
+  const habits = await findHabits(tableRows(text, layout), answers.dateOrder ?? null);
   const problems: Problem[] = [];
-  const unplaced = await collectInTurns(dated.rows, (row) => {
+  const moods = await collectInTurns(tableRows(text, layout), (row) => {
     const report = (reason: string) => problems.push({ place: `Row ${row.number}`, reason });
-    return readRowMood(row, hasDottedTimes, report);
+    return readRowMood(row, habits, report);
   });
-  const placed = await placeMoods(unplaced, answers.moodLevels ?? {});
 
   return {
     format: 'daylio-csv',
-    moods: await withIds(placed.moods),
+    moods: await withIds(moods),
     entries: [],
-    questions: [...dated.questions, ...placed.questions],
+    questions: [...habits.questions, ...askForLevels(moods)],
     problems,
   };
+}
+
+/** Daylio's own names are asked about too, as it lets them move. */
+function askForLevels(moods: DaylioMood[]): Question[] {
+  const counts = tally(moods.map(({ moodName }) => moodName));
+  return [...counts].map(([moodName, count]) => {
+    return { kind: 'moodLevel', moodName, count, answer: defaultLevelOf(moodName) };
+  });
 }

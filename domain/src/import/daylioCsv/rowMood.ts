@@ -1,22 +1,25 @@
 import type { DaylioMood } from '../daylio/moodIds.ts';
+import { defaultLevelOf } from '../daylio/moodNames.ts';
 import { noteTextOf } from '../daylio/noteText.ts';
 import type { Report } from '../imported.ts';
 import { UNREADABLE_DATE, UNREADABLE_TIME } from '../problems.ts';
-import type { DatedRow } from './settleDates.ts';
+import type { Habits } from './habits.ts';
+import { dateOf } from './settleDates.ts';
+import type { TableRow } from './tableRows.ts';
 import { readTime } from './timeOfDay.ts';
 
 /** What a spreadsheet leaves of text such as "- slept badly", which it takes for a formula. */
 const FORMULA_ERROR = /^(#¿?\p{Lu}{3,8}\?|#(VALUE|REF|ERROR|DIV\/0|NUM|NULL)!|#N\/A|Err:5\d\d)$/u;
 
-/** The level is not in the file, so it is left for `placeMoods`. */
+/** The level is not in the file, so only one of Daylio's own names comes with one. */
 export function readRowMood(
-  row: DatedRow,
-  hasDottedTimes: boolean,
+  { cells, fault }: TableRow,
+  habits: Habits,
   report: Report,
 ): DaylioMood | null {
-  const { cells, date } = row;
+  const date = dateOf(cells, habits.order);
   if (date === null) {
-    report(row.fault ?? UNREADABLE_DATE);
+    report(fault ?? UNREADABLE_DATE);
     return null;
   }
   if (cells.mood === '' || FORMULA_ERROR.test(cells.mood)) {
@@ -25,7 +28,7 @@ export function readRowMood(
   }
 
   const time =
-    cells.time === '' ? timeInDate(cells.fullDate) : readTime(cells.time, hasDottedTimes);
+    cells.time === '' ? timeInDate(cells.fullDate) : readTime(cells.time, habits.hasDottedTimes);
   if (time === null && cells.time !== '') report(UNREADABLE_TIME);
 
   // The cell is kept as it stands, in case the member really wrote "#WHY?".
@@ -33,13 +36,14 @@ export function readRowMood(
     report('Some of its text may be lost, because a spreadsheet put an error in its place.');
   }
 
+  const moodName = habits.moodNameIn(cells.mood);
   return {
     date,
     time,
     instant: null,
-    mood: null,
-    moodName: singleSpaced(cells.mood),
-    tags: cells.activities.split('|').map(singleSpaced).filter(Boolean),
+    mood: defaultLevelOf(moodName),
+    moodName,
+    tags: habits.tagsIn(cells.activities),
     title: cells.noteTitle,
     note: noteTextOf(cells.note),
     scales: cells.scales,
@@ -51,8 +55,4 @@ export function readRowMood(
 function timeInDate(fullDate: string): string | null {
   const time = fullDate.includes(':') ? readTime(fullDate, false) : null;
   return time === '00:00' ? null : time;
-}
-
-function singleSpaced(name: string): string {
-  return name.trim().replace(/\s+/g, ' ');
 }

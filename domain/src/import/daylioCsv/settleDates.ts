@@ -1,35 +1,42 @@
 import type { DateOrder, Question } from '../imported.ts';
-import { collectInTurns } from '../inTurns.ts';
+import type { Cells } from './columns.ts';
 import type { Order } from './dateReadings.ts';
 import { type PossibleDate, possibleDatesOf } from './possibleDates.ts';
-import type { TableRow } from './readTable.ts';
 
-export type DatedRow = TableRow & { date: string | null };
-type OpenRow = { row: TableRow; possible: PossibleDate[] };
+type Example = Extract<Question, { kind: 'dateOrder' }>['example'];
 
-const ORDERS: Order[] = ['dayFirst', 'monthFirst', 'yearFirst'];
+/** What the rows so far show: the orders that fit them all, and the first that reads two ways. */
+export type DateEvidence = { orders: Order[]; example: Example | null };
+
+export const NO_EVIDENCE: DateEvidence = {
+  orders: ['dayFirst', 'monthFirst', 'yearFirst'],
+  example: null,
+};
+
+export function withEvidenceOf(cells: Cells, { orders, example }: DateEvidence): DateEvidence {
+  const possible = possibleDatesOf(cells);
+  return {
+    orders: orders.filter((order) => allows(possible, order)),
+    example: example ?? exampleOf(cells, possible),
+  };
+}
 
 /** A row's own cells settle its date, or else the other rows do. Failing both, the member does. */
-export async function settleDates(
-  table: TableRow[],
+export function settleOrder(
+  { orders, example }: DateEvidence,
   answer: DateOrder | null,
-): Promise<{ rows: DatedRow[]; questions: Question[] }> {
-  let fittingOrders = ORDERS;
-  const openRows = await collectInTurns(table, (row) => {
-    const possible = possibleDatesOf(row.cells);
-    fittingOrders = fittingOrders.filter((order) => allows(possible, order));
-    return { row, possible };
-  });
+): { order: Order; questions: Question[] } {
+  const bothFit = orders.includes('dayFirst') && orders.includes('monthFirst');
+  if (orders[0] && !bothFit) return { order: orders[0], questions: [] };
+  return {
+    order: answer ?? 'dayFirst',
+    questions: example ? [{ kind: 'dateOrder', example, answer }] : [],
+  };
+}
 
-  const bothFit = fittingOrders.includes('dayFirst') && fittingOrders.includes('monthFirst');
-  const shownOrder = bothFit ? undefined : fittingOrders[0];
-  const order = shownOrder ?? answer ?? 'dayFirst';
-
-  const rows = await collectInTurns(openRows, ({ row, possible }) => ({
-    ...row,
-    date: dateIn(possible, order) ?? possible[0]?.date ?? null,
-  }));
-  return { rows, questions: shownOrder ? [] : askIfAmbiguous(openRows, answer) };
+export function dateOf(cells: Cells, order: Order): string | null {
+  const possible = possibleDatesOf(cells);
+  return dateIn(possible, order) ?? possible[0]?.date ?? null;
 }
 
 function allows(possible: PossibleDate[], order: Order): boolean {
@@ -41,14 +48,9 @@ function dateIn(possible: PossibleDate[], order: Order): string | undefined {
   return possible.find((each) => each.order === order)?.date;
 }
 
-function askIfAmbiguous(openRows: OpenRow[], answer: DateOrder | null): Question[] {
-  for (const { row, possible } of openRows) {
-    const dayFirst = dateIn(possible, 'dayFirst');
-    const monthFirst = dateIn(possible, 'monthFirst');
-    if (!dayFirst || !monthFirst || dayFirst === monthFirst) continue;
-
-    const written = row.cells.fullDate || row.cells.date;
-    return [{ kind: 'dateOrder', example: { written, dayFirst, monthFirst }, answer }];
-  }
-  return [];
+function exampleOf(cells: Cells, possible: PossibleDate[]): Example | null {
+  const dayFirst = dateIn(possible, 'dayFirst');
+  const monthFirst = dateIn(possible, 'monthFirst');
+  if (!dayFirst || !monthFirst || dayFirst === monthFirst) return null;
+  return { written: cells.fullDate || cells.date, dayFirst, monthFirst };
 }

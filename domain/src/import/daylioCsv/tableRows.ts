@@ -1,5 +1,3 @@
-import { collectInTurns } from '../inTurns.ts';
-import { tidyText } from '../tidyText.ts';
 import {
   type Cells,
   type Columns,
@@ -23,33 +21,37 @@ const BROKEN_QUOTES = 'It was left out, because its quotation marks don’t pair
 const TOO_LONG = 'It was left out, because it has more cells than the table has columns.';
 
 /** Every row but headers, empty rows and whatever title stands at the top. */
-export function readTable(text: string, layout: Layout): Promise<TableRow[]> {
+export function* tableRows(text: string, layout: Layout): Generator<TableRow> {
   let { columns } = layout;
   let hasBegun = false;
 
-  return collectInTurns(csvRows(text, layout.delimiter), ({ number, values }): TableRow | null => {
-    if (!values) return { number, cells: EMPTY_CELLS, fault: BROKEN_QUOTES };
-    const row = values.map(tidyText);
-    if (row.every((cell) => BLANK_OR_RULED.test(cell))) return null;
+  for (const { number, values } of csvRows(text, layout.delimiter)) {
+    if (!values) {
+      yield { number, cells: EMPTY_CELLS, fault: BROKEN_QUOTES };
+      continue;
+    }
+    const row = values.map((cell) => cell.trim());
+    if (row.every((cell) => BLANK_OR_RULED.test(cell))) continue;
 
     // Sorting can move the header anywhere, and joined exports bring a header each.
     if (isHeader(row)) {
       columns = columnsNamedBy(row);
       hasBegun = true;
-      return null;
+      continue;
     }
 
     const cells = nameCells(row, columns);
     hasBegun ||= cells.mood !== '' && /\d/.test(cells.fullDate + cells.year);
-    if (!hasBegun) return null;
+    if (!hasBegun) continue;
 
     const fits = row.slice(columns.length).every((cell) => cell === '');
-    return fits ? { number, cells } : { number, cells: EMPTY_CELLS, fault: TOO_LONG };
-  });
+    yield fits ? { number, cells } : { number, cells: EMPTY_CELLS, fault: TOO_LONG };
+  }
 }
 
+/** The first test spares nearly every row the slow second. */
 function isHeader(row: string[]): boolean {
-  return missingColumnOf(columnsNamedBy(row)) === null;
+  return /mood/i.test(row.join()) && missingColumnOf(columnsNamedBy(row)) === null;
 }
 
 function nameCells(row: string[], columns: Columns): Cells {
