@@ -10,6 +10,10 @@ export const TOO_LARGE_TO_SYNC =
 const CHANGED_ELSEWHERE =
   'This has changed on another phone, so it wasn’t deleted. Open it again to see what’s new.';
 
+const OR_REPLACE_BODY = 'ON CONFLICT (id) DO UPDATE SET body = excluded.body';
+const OR_ADVANCE_VERSION = `ON CONFLICT DO UPDATE
+  SET version = json_patch(version, excluded.version), sync_state = 'local', problem = NULL`;
+
 /** The record as an editor last saw it. */
 export type Opened = { id: string; version: Version };
 
@@ -26,11 +30,10 @@ export function writeBody(
   body: unknown,
 ): Promise<void> {
   if (body === null) return tx.run(`DELETE FROM ${collection} WHERE id = ?`, [id]);
-  return tx.run(
-    `INSERT INTO ${collection} (id, body) VALUES (?, ?)
-     ON CONFLICT (id) DO UPDATE SET body = excluded.body`,
-    [id, JSON.stringify(body)],
-  );
+  return tx.run(`INSERT INTO ${collection} (id, body) VALUES (?, ?) ${OR_REPLACE_BODY}`, [
+    id,
+    JSON.stringify(body),
+  ]);
 }
 
 export async function saveRecord<Name extends CollectionName>(
@@ -44,13 +47,35 @@ export async function saveRecord<Name extends CollectionName>(
   const [row] = await tx.all<{ version: string }>(
     `INSERT INTO sync_records (collection, record_id, version, sync_state)
      VALUES (?, ?, (SELECT json_object(id, saves) FROM device), 'local')
-     ON CONFLICT DO UPDATE
-       SET version = json_patch(version, excluded.version), sync_state = 'local', problem = NULL
-     RETURNING version`,
+     ${OR_ADVANCE_VERSION} RETURNING version`,
     [collection, id],
   );
   if (!row) throw new Error('The save returned no version.');
   return { id, version: JSON.parse(row.version) as Version };
+}
+
+/** As `saveRecord` for each, in three statements, since every one is a trip to native code. */
+export async function saveRecords<Name extends CollectionName>(
+  tx: Transaction,
+  collection: Name,
+  records: { id: string; body: BodyOf<Name> }[],
+): Promise<void> {
+  const bodiesById = JSON.stringify(records.map(({ id, body }) => [id, body]));
+  const ids = JSON.stringify(records.map(({ id }) => id));
+
+  // Without a WHERE, SQLite takes the ON of an upsert for that of a join.
+  await tx.run(
+    `INSERT INTO ${collection} (id, body)
+     SELECT value ->> 0, value -> 1 FROM json_each(?) WHERE true ${OR_REPLACE_BODY}`,
+    [bodiesById],
+  );
+  await tx.run(
+    `INSERT INTO sync_records (collection, record_id, version, sync_state)
+     SELECT ?, value, json_object(device.id, saves + key + 1), 'local'
+     FROM device, json_each(?) WHERE true ${OR_ADVANCE_VERSION}`,
+    [collection, ids],
+  );
+  await tx.run('UPDATE device SET saves = saves + ?', [records.length]);
 }
 
 export async function deleteRecord(

@@ -2,7 +2,7 @@ import type { Reader } from '../../../db/database';
 import type { RecordKey } from '../../../db/readRecords';
 
 /** Few enough that one transaction never keeps a screen's read waiting. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 250;
 
 /** A record's JSON. It is null if the record was deleted, and undefined if it was never here. */
 export type Found = string | null | undefined;

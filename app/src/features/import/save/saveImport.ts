@@ -2,7 +2,7 @@ import type { Problem } from '@self-care/domain/import/imported';
 import { ImportError } from '@self-care/domain/import/importError';
 import { entryReporter } from '@self-care/domain/import/problems';
 import type { Transaction } from '../../../db/database';
-import { saveRecord } from '../../../db/writeRecords';
+import { saveRecords } from '../../../db/writeRecords';
 import type { Photos } from '../../../device/photos/photos';
 import { trackProgress, type Watcher, WORK } from '../../../longTask';
 import { isOutOfSpace } from '../../../memberError';
@@ -10,8 +10,8 @@ import type { Vault } from '../../vault/vault';
 import { batchesOf, findRecords } from '../plan/findRecords';
 import type { Additions, PlannedRecord } from '../plan/plan';
 import { countEntry, countRecord, emptyTally, type Tally } from '../tally';
+import { entryBatchesOf, saveEntries } from './saveEntries';
 import { savePhoneOnly } from './savePhoneOnly';
-import { savePlannedEntry } from './savePlannedEntry';
 import type { SaveJob } from './storeMedia';
 
 /** If it stopped early, what it had saved by then is whole, and stays. */
@@ -32,17 +32,16 @@ function measureWork({ records, entries }: Additions): number {
 async function saveUnchanged(tx: Transaction, batch: PlannedRecord[]): Promise<PlannedRecord[]> {
   const foundNow = await findRecords(tx, batch);
   const unchanged = batch.filter(({ id, found }) => foundNow.get(id) === found);
-  for (const { collection, id, body } of unchanged) await saveRecord(tx, collection, id, body);
+  if (unchanged[0]) await saveRecords(tx, unchanged[0].collection, unchanged);
   return unchanged;
 }
 
 /** Entries go first, so that no mood is ever without the entry that holds its note. */
 async function saveAll(additions: Additions, job: SaveJob, outcome: Outcome): Promise<void> {
-  for (const entry of additions.entries) {
-    await job.advance(WORK.entry);
-    const report = entryReporter(outcome.problems, 'Entry', entry.content.localDate);
-    const { localDate, photos, recordings } = await savePlannedEntry(entry, job, report);
-    countEntry(outcome.saved, { localDate, photos, recordings, offer: entry.offer });
+  for (const batch of entryBatchesOf(additions.entries)) {
+    await job.advance(batch.length * WORK.entry);
+    const saved = await saveEntries(batch, job, outcome.problems);
+    for (const { content, offer } of saved) countEntry(outcome.saved, { ...content, offer });
   }
 
   for (const batch of batchesOf(additions.records)) {
