@@ -8,9 +8,11 @@ const BYTES_PER_APPEND = 512 * 1024;
 /** All that a zip's dates can express. A phone whose clock was reset must still export. */
 const ZIP_YEARS = { start: new Date(1980, 0), end: new Date(2099, 0) };
 
-const FOR_TEXT = { level: 1, mem: 3 } as const;
-/** Media won't shrink. It is not simply stored, since Java's reader refuses that in a stream. */
-const FOR_MEDIA = { level: 0 } as const;
+/**
+ * Media won't shrink, and shrinking the text would more than double the wait. Files are not simply
+ * stored, since Java's reader refuses that in a stream.
+ */
+const UNCOMPRESSED = { level: 0 } as const;
 
 type OpenFile = { write(text: string): Promise<void>; close(): Promise<void> };
 
@@ -43,8 +45,8 @@ export function createZipWriter(
     return append(concatBytes(...waiting.splice(0)));
   }
 
-  function begin(path: string, options: typeof FOR_TEXT | typeof FOR_MEDIA): ZipDeflate {
-    const file = new ZipDeflate(path, options);
+  function begin(path: string): ZipDeflate {
+    const file = new ZipDeflate(path, UNCOMPRESSED);
     file.mtime = clamp(now, ZIP_YEARS);
     zip.add(file);
     total.files += 1;
@@ -67,13 +69,12 @@ export function createZipWriter(
   return {
     measure: () => ({ ...total }),
     async add(path, contents) {
-      const isText = typeof contents === 'string';
-      const file = begin(path, isText ? FOR_TEXT : FOR_MEDIA);
-      await write(file, isText ? strToU8(contents) : contents);
+      const file = begin(path);
+      await write(file, typeof contents === 'string' ? strToU8(contents) : contents);
       await close(file);
     },
     open(path) {
-      const file = begin(path, FOR_TEXT);
+      const file = begin(path);
       return { write: (text) => write(file, strToU8(text)), close: () => close(file) };
     },
     async end() {
