@@ -3,7 +3,7 @@ import { type DaylioMood, withIds } from '../daylio/moodIds.ts';
 import { defaultLevelOf } from '../daylio/moodNames.ts';
 import type { ImportFile } from '../files/importSource.ts';
 import { readText } from '../files/readText.ts';
-import type { Answers, Imported, Problem } from '../imported.ts';
+import type { Answers, Imported, Problem, Question } from '../imported.ts';
 import { ImportError } from '../importError.ts';
 import { collectInTurns } from '../inTurns.ts';
 import { findLayout } from './findLayout.ts';
