@@ -3,6 +3,7 @@ import { listenSettings, port, readEnvironment } from '../server/src/environment
 import { runCommand } from '../server/src/runCommand.ts';
 import { prepareDevDatabase } from './database.ts';
 import { TEST_SIGN_IN } from './fakes/fakeAuth.ts';
+import { OFFLINE_EXPO } from './offlineExpo.ts';
 import { requireFreePorts } from './requireFreePorts.ts';
 
 const startSettings = listenSettings.extend({
@@ -14,6 +15,7 @@ await runCommand(async () => {
   const { HOST, PORT, PHONE_PORT, PREVIEW_PORT } = readEnvironment(startSettings, process.env);
   await requireFreePorts(HOST, { PORT, PHONE_PORT });
   await requireFreePorts('localhost', { PREVIEW_PORT });
+  // The server does this too, but its advice on a failure would be lost in the bundlers' output.
   await prepareDevDatabase();
 
   const isLoopback = HOST === '127.0.0.1' || HOST === 'localhost';
@@ -21,10 +23,8 @@ await runCommand(async () => {
   const serverUrl = `http://${HOST}:${PORT}`;
   const previewUrl = `http://localhost:${PREVIEW_PORT}`;
   const expoEnv = {
+    ...OFFLINE_EXPO,
     EXPO_PUBLIC_API_URL: serverUrl,
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_UNSTABLE_HEADLESS: '1',
     EXPO_NO_TYPESCRIPT_SETUP: '1',
   };
 

@@ -2,13 +2,11 @@ import { runCommand } from '../server/src/runCommand.ts';
 import { exportBundles } from './store/exportBundles.ts';
 import { findStrayFiles } from './store/strayFiles.ts';
 
-const TARGET_MB = 8;
-
 await runCommand(async () => {
   const strays = new Set<string>();
   for (const { platform, bytes, sources } of await exportBundles()) {
     const megabytes = (bytes / 1_000_000).toFixed(2);
-    console.log(`${platform}: ${megabytes} MB of Hermes bytecode. The target is ${TARGET_MB} MB.`);
+    console.log(`${platform}: ${megabytes} MB of Hermes bytecode.`);
     for (const file of findStrayFiles(sources)) strays.add(file);
   }
 

@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { runCommand } from '../server/src/runCommand.ts';
 import { checkAndroid } from './store/checkAndroid.ts';
 import { checkIos } from './store/checkIos.ts';
-import { inScratchFolder, ROOT, runExpo } from './store/runExpo.ts';
+import { inScratchFolder } from './store/inScratchFolder.ts';
+import { ROOT, runExpo } from './store/runExpo.ts';
 
 const PREBUILD_READS = ['package.json', 'app.json', 'app.config.js', 'assets', 'plugins'];
 

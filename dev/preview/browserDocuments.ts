@@ -2,22 +2,18 @@ import type { DocumentPicker } from '@self-care/app/src/device/documentPicker';
 import type { Pdf } from '@self-care/app/src/device/pdf';
 import type { Sharing } from '@self-care/app/src/device/sharing';
 import { blobAt, blobs } from './browserFiles';
+import { chooseFiles } from './chooseFiles';
 
-export function chooseFiles(options: { accept?: string; multiple?: boolean }): Promise<File[]> {
-  const input = Object.assign(document.createElement('input'), { type: 'file' }, options);
-  return new Promise((resolve) => {
-    input.onchange = input.oncancel = () => resolve(Array.from(input.files ?? []));
-    input.click();
-  });
-}
-
-function saveAs(download: string, blob: Blob): void {
-  Object.assign(document.createElement('a'), { download, href: URL.createObjectURL(blob) }).click();
+function saveAs(name: string, blob: Blob): void {
+  const link = document.createElement('a');
+  link.download = name;
+  link.href = URL.createObjectURL(blob);
+  link.click();
 }
 
 export const documentPicker: DocumentPicker = {
   async choose(path, maxBytes) {
-    const [file] = await chooseFiles({});
+    const [file] = await chooseFiles();
     if (!file) return 'cancelled';
     if (file.size > maxBytes) return 'tooLarge';
     blobs.set(path, file);

@@ -1,8 +1,11 @@
 import type { Photos } from '@self-care/app/src/device/photos/photos';
 import type { Photo } from '@self-care/app/src/device/photos/reencode';
 import { MemberError } from '@self-care/app/src/memberError';
-import { chooseFiles } from './browserDocuments';
 import { bytesOf } from './browserFiles';
+import { chooseFiles } from './chooseFiles';
+
+const FULL_SIZE = 2560;
+const THUMBNAIL_SIZE = 480;
 
 async function draw(image: ImageBitmap, size: number): Promise<Omit<Photo, 'thumbnail'>> {
   const scale = Math.min(1, size / Math.max(image.width, image.height));
@@ -17,7 +20,9 @@ async function reencode(file: Blob): Promise<Photo> {
   const image = await createImageBitmap(file).catch(() => {
     throw new MemberError('This browser can’t open that picture.');
   });
-  return { ...(await draw(image, 2560)), thumbnail: (await draw(image, 480)).jpeg };
+  const full = await draw(image, FULL_SIZE);
+  const thumbnail = await draw(image, THUMBNAIL_SIZE);
+  return { ...full, thumbnail: thumbnail.jpeg };
 }
 
 async function choose(limit: number): Promise<Photo[]> {

@@ -12,9 +12,10 @@ const box = { ...typeStyles.body, flex: 1, paddingHorizontal: GUTTER, outlineWid
 export function RichEditor({
   initialDocument,
   label,
+  placeholder,
+  autoFocus,
   onReady,
   onChange,
-  ...rest
 }: RichEditorProps) {
   const colors = useColors();
   const start = useEffectEvent(onReady);
@@ -24,8 +25,8 @@ export function RichEditor({
     <TextInput
       multiline
       aria-label={label}
-      autoFocus={rest.autoFocus}
-      placeholder={rest.placeholder}
+      autoFocus={autoFocus}
+      placeholder={placeholder}
       placeholderTextColor={colors.textMuted}
       defaultValue={plainTextOf(initialDocument)}
       onChangeText={(text) => onChange(richTextOf(text))}

@@ -1,7 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { inScratchFolder, ROOT, runExpo } from './runExpo.ts';
+import { inScratchFolder } from './inScratchFolder.ts';
+import { ROOT, runExpo } from './runExpo.ts';
 
 const PLATFORMS = ['ios', 'android'] as const;
 

@@ -12,7 +12,7 @@ const FETCHED_LIBRARIES = {
   'me.leolin:ShortcutBadger': ['android.permission.READ_APP_BADGE'],
 };
 
-type Request = { name: string; maxSdk?: string; isRemoved: boolean; overrules: boolean };
+type Request = { name: string; maxSdk?: string; isRemoved?: boolean; overrules?: boolean };
 
 function requestsIn(manifest: string): Request[] {
   const tags = manifest.replace(/<!--.*?-->/gs, '').match(/<uses-permission[^>]*>/g) ?? [];
@@ -27,20 +27,22 @@ function requestsIn(manifest: string): Request[] {
   });
 }
 
+function requestsOfLibrariesFetchedBy(buildFile: string): Request[] {
+  return Object.entries(FETCHED_LIBRARIES)
+    .filter(([library]) => buildFile.includes(library))
+    .flatMap(([, names]) => names.map((name) => ({ name })));
+}
+
 /** What the built app asks for, once Gradle has merged in its libraries' manifests. */
 export function mergePermissions(appManifest: string, libraryFiles: string[]): string[] {
   const own = requestsIn(appManifest);
   const settled = own.filter((each) => each.isRemoved || each.overrules).map(({ name }) => name);
-  const fetched = Object.entries(FETCHED_LIBRARIES)
-    .filter(([library]) => libraryFiles.some((file) => file.includes(library)))
-    .flatMap(([, names]) => names)
-    .filter((name) => !settled.includes(name));
-
   const fromLibraries = libraryFiles
-    .flatMap(requestsIn)
+    .flatMap((file) => [...requestsIn(file), ...requestsOfLibrariesFetchedBy(file)])
     .filter(({ name }) => !settled.includes(name));
-  const declared = [...own, ...fromLibraries]
+
+  const asked = [...own, ...fromLibraries]
     .filter(({ isRemoved }) => !isRemoved)
     .map(({ name, maxSdk }) => (maxSdk ? `${name} up to SDK ${maxSdk}` : name));
-  return [...new Set([...declared, ...fetched])];
+  return [...new Set(asked)];
 }
