@@ -6,6 +6,7 @@ import { Fraunces_500Medium } from '@expo-google-fonts/fraunces/500Medium';
 import type { ThemeChoice } from '@self-care/domain/records/setting';
 import { randomUUID } from 'expo-crypto';
 import { loadAsync } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance as NativeAppearance, Platform } from 'react-native';
@@ -30,6 +31,8 @@ export const appearance: Appearance = {
   applyTheme(choice, background) {
     NativeAppearance.setColorScheme(choice);
     void setBackgroundColorAsync(background);
+    // React Native colours this bar only at launch, and by the system's mode.
+    if (Platform.OS === 'android') NavigationBar.setStyle('auto');
   },
   hideFromAppSwitcher() {
     if (Platform.OS === 'ios') return enableAppSwitcherProtectionAsync(1);
