@@ -91,6 +91,7 @@ test('it asks which region stands, starting from the one chosen here', async () 
   expect(await screen.findByRole('radio', { name: /As it is now/ })).toBeChecked();
 
   await press(/Ireland/, 'radio');
+  await press('Continue');
   await finishImport();
 
   expect(await readSettings(phone.db)).toMatchObject({ regionCode: 'IE' });
@@ -106,6 +107,7 @@ test('the guide’s consent comes back by an unticked box, under its own words',
   expect(screen.getByText(/through our server to Test AI/)).toBeOnTheScreen();
 
   await press(/I agree/, 'checkbox');
+  await press('Continue');
   await finishImport();
 
   expect(await readSettings(phone.db)).toMatchObject({ guideConsent });

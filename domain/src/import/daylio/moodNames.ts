@@ -13,9 +13,13 @@ const LEVEL_BY_NAME = new Map(
   [...level.values].flatMap((each) => DEFAULT_NAMES[each].map((name) => [name, each] as const)),
 );
 
+/** One of Daylio's own names as Daylio spells it, however it was retyped. */
+export function defaultSpellingOf(moodName: string): string {
+  return moodName.normalize('NFKC').toLowerCase().replace(/\.$/, '');
+}
+
 export function defaultLevelOf(moodName: string): Level | null {
-  const name = moodName.normalize('NFKC').toLowerCase().replace(/\.$/, '');
-  return LEVEL_BY_NAME.get(name) ?? null;
+  return LEVEL_BY_NAME.get(defaultSpellingOf(moodName)) ?? null;
 }
 
 export function defaultNameOf(mood: Level): string {

@@ -1,4 +1,4 @@
-import { defaultLevelOf } from '../daylio/moodNames.ts';
+import { defaultLevelOf, defaultSpellingOf } from '../daylio/moodNames.ts';
 import type { DateOrder, Question } from '../imported.ts';
 import { forEachInTurns } from '../inTurns.ts';
 import type { Order } from './dateReadings.ts';
@@ -40,7 +40,7 @@ export async function findHabits(
     hasDottedTimes,
     moodNameIn(cell) {
       const name = spellMood(singleSpaced(cell));
-      return defaultLevelOf(name) === null ? name : name.toLowerCase();
+      return defaultLevelOf(name) === null ? name : defaultSpellingOf(name);
     },
     tagsIn: (cell) => [...new Set(activitiesIn(cell).map(spellTag))],
   };

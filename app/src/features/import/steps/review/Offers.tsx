@@ -1,11 +1,8 @@
-import type { Setting } from '@self-care/domain/records/setting';
 import { Card } from '../../../../ui/Card';
 import { Checkbox } from '../../../../ui/Checkbox';
 import { Text } from '../../../../ui/Text';
 import { countOffered, type Offer, type Plan } from '../../plan/plan';
 import { counted } from '../counted';
-import { GuideAgreement } from './GuideAgreement';
-import { SettingChoice } from './SettingChoice';
 
 const OFFERS = [
   {
@@ -27,9 +24,17 @@ const OFFERS = [
   },
 ] as const;
 
-type Props = { plan: Plan; accepted: Offer[]; onChange(offer: Offer, isAccepted: boolean): void };
+export type OffersProps = {
+  plan: Plan;
+  accepted: Offer[];
+  onChange(offer: Offer, isAccepted: boolean): void;
+};
 
-function RecordOffers({ plan, accepted, onChange }: Props) {
+export function hasOffers(plan: Plan): boolean {
+  return OFFERS.some(({ offer }) => countOffered(plan, offer) > 0);
+}
+
+export function Offers({ plan, accepted, onChange }: OffersProps) {
   return OFFERS.map(({ offer, explain, label }) => {
     const count = countOffered(plan, offer);
     if (count === 0) return null;
@@ -44,43 +49,4 @@ function RecordOffers({ plan, accepted, onChange }: Props) {
       </Card>
     );
   });
-}
-
-function SettingOffers({ plan, accepted, onChange }: Props) {
-  const settings = plan.records.filter((record) => record.collection === 'settings');
-  return settings.map(({ body, found, offer }) => {
-    if (offer !== body.name || !found) return null;
-    return (
-      <SettingChoice
-        key={offer}
-        held={JSON.parse(found) as Setting}
-        inFile={body}
-        takesFile={accepted.includes(offer)}
-        onChange={(takesFile) => onChange(offer, takesFile)}
-      />
-    );
-  });
-}
-
-function GuideOffer({ plan, accepted, onChange }: Props) {
-  const record = plan.records.find(({ offer }) => offer === 'agreeToGuide');
-  const setting = record?.collection === 'settings' ? record.body : null;
-  if (setting?.name !== 'guideConsent' || !setting.value) return null;
-  return (
-    <GuideAgreement
-      provider={setting.value.provider}
-      isAgreed={accepted.includes('agreeToGuide')}
-      onChange={(isAgreed) => onChange('agreeToGuide', isAgreed)}
-    />
-  );
-}
-
-export function Offers(props: Props) {
-  return (
-    <>
-      <RecordOffers {...props} />
-      <SettingOffers {...props} />
-      <GuideOffer {...props} />
-    </>
-  );
 }

@@ -1,62 +1,31 @@
 import type { Imported } from '@self-care/domain/import/imported';
 import { useState } from 'react';
-import { Button } from '../../../../ui/Button';
-import { ProblemList } from '../../../../ui/ProblemList';
-import { Screen } from '../../../../ui/Screen';
-import { useAnnouncement } from '../../../../ui/useAnnouncement';
-import { PhraseNotice } from '../../../vault/phrase/PhraseNotice';
-import { useKeyStatus } from '../../../vault/useVault';
-import { type Additions, additionsOf, type Offer, type Plan } from '../../plan/plan';
-import { isEmpty, tallyOf } from '../../tally';
-import { Assurances } from './Assurances';
-import { Offers } from './Offers';
-import { TallyCard } from '../TallyCard';
+import type { Additions, Offer, Plan } from '../../plan/plan';
+import { SettingQuestions, settingQuestionsOf } from './SettingQuestions';
+import { Summary } from './Summary';
 
-type Format = Imported['format'];
-type Props = { plan: Plan; format: Format; onSave(additions: Additions): void; onBack(): void };
-
-const FORMAT_NAMES: Record<Format, string> = {
-  'daylio-csv': 'your Daylio export',
-  'daylio-backup': 'your Daylio backup',
-  dayone: 'your Day One journal',
-  'self-care': 'your Self Care export',
+type Props = {
+  plan: Plan;
+  format: Imported['format'];
+  onSave(additions: Additions): void;
+  onBack(): void;
 };
 
-function VaultNotice() {
-  return useKeyStatus().data?.needs === 'setup' && <PhraseNotice needs="setup" />;
-}
-
+/** Any questions about settings, and then what the import will add. */
 export function Review({ plan, format, onSave, onBack }: Props) {
+  const hasQuestions = settingQuestionsOf(plan).length > 0;
+  const [isAsking, setIsAsking] = useState(hasQuestions);
   const [accepted, setAccepted] = useState<Offer[]>([]);
-  const additions = additionsOf(plan, accepted);
-  const tally = tallyOf(additions);
-  const hasOffers = !isEmpty(tallyOf(plan));
 
   function answer(offer: Offer, isAccepted: boolean): void {
     const others = accepted.filter((each) => each !== offer);
     setAccepted(isAccepted ? [...others, offer] : others);
   }
 
-  const frame = isEmpty(tally)
-    ? {
-        title: hasOffers ? 'Choose what to add' : 'Nothing new to add',
-        hint: `We compared ${FORMAT_NAMES[format]} with what you have here.`,
-        footer: <Button label="Choose another file" variant="outlined" onPress={onBack} />,
-      }
-    : {
-        title: 'Ready to import',
-        hint: `This is what ${FORMAT_NAMES[format]} will add.`,
-        footer: <Button label="Import" onPress={() => onSave(additions)} />,
-      };
-  useAnnouncement(frame.title);
-
-  return (
-    <Screen {...frame} onBack={onBack}>
-      <TallyCard tally={tally} />
-      <Offers plan={plan} accepted={accepted} onChange={answer} />
-      <Assurances format={format} heldCount={plan.heldCount} hasEntries={tally.entries > 0} />
-      {additions.entries.length > 0 && <VaultNotice />}
-      <ProblemList title="Worth knowing" problems={plan.problems} />
-    </Screen>
-  );
+  const offers = { plan, accepted, onChange: answer };
+  if (isAsking) {
+    return <SettingQuestions {...offers} onDone={() => setIsAsking(false)} onBack={onBack} />;
+  }
+  const goBack = hasQuestions ? () => setIsAsking(true) : onBack;
+  return <Summary {...offers} format={format} onSave={onSave} onBack={goBack} />;
 }
