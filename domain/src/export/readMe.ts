@@ -16,8 +16,8 @@ Vault
   Each entry as a text file, beside its photos and recordings, year by year.
 
 Records
-  Every record, exactly as you saved it, as JSON. The guide is an AI, and its
-  messages are marked "aiGenerated": true.`;
+  Every record, setting and draft, exactly as you saved it, as JSON. The guide
+  is an AI, and its messages are marked "aiGenerated": true.`;
 
 const IMPORTING = `To bring it all back, open Import in the app’s Settings and choose the zip itself.
 Your recovery phrase and keys are not in here, and you don’t need them to read it.`;

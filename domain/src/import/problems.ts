@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { Problem, Report } from './imported.ts';
 
 export const UNREADABLE_RECORD = 'It was left out, because it is damaged or incomplete.';
@@ -6,6 +8,13 @@ export const UNREADABLE_TIME = 'It was kept without a time of day, because its t
 
 /** The date is part of the place, since that is how a member finds an entry in the other app. */
 export function entryReporter(problems: Problem[], entry: string, date: string | null): Report {
-  const place = date === null ? entry : `${entry} (${date})`;
-  return (reason) => problems.push({ place, reason });
+  return (reason) => {
+    const place = date === null ? entry : `${entry} from ${format(parseISO(date), 'd MMMM yyyy')}`;
+    problems.push({ place, reason });
+  };
+}
+
+/** Other apps name a file by its checksum, whose start is enough to find it by. */
+export function shortName(fileName: string): string {
+  return fileName.replace(/^([0-9a-f]{8})[0-9a-f]{24}\b\.?/i, '$1…');
 }

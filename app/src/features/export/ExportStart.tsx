@@ -13,7 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { useIsOnline } from '../../useIsOnline';
 import { useKeyStatus } from '../vault/useVault';
 
-const HINT = 'Everything you have saved here, in one zip file that is yours to keep.';
+const HINT = 'Everything you have saved here, unsent letters too, in one unencrypted zip file.';
 
 const POINTS = [
   {
@@ -58,9 +58,6 @@ export function ExportStart({ failure, onStart }: { failure?: string; onStart():
       footer={<Button label="Make my export" onPress={onStart} />}
     >
       {failure !== undefined && <Notice icon={CircleAlert} message={failure} />}
-      <Card gap={20}>
-        <Points points={POINTS} />
-      </Card>
       <LockedEntriesNotice />
       {!isOnline && (
         <Notice
@@ -68,6 +65,9 @@ export function ExportStart({ failure, onStart }: { failure?: string; onStart():
           message="You’re offline. You can still export everything that is on this phone."
         />
       )}
+      <Card gap={20}>
+        <Points points={POINTS} />
+      </Card>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { MediaFinder } from '../files/mediaFinder.ts';
 import type { ImportedMedia, Report } from '../imported.ts';
+import { shortName } from '../problems.ts';
 import type { Attachment, JournalEntry } from './journalSchema.ts';
 import { type Marker, markersIn } from './markers.ts';
 
@@ -22,7 +23,7 @@ export function readEntryMedia(
       return findMedia({ kind: 'recording', checksum, seconds: duration }, report) ?? [];
     }
 
-    const what = `A ${UNSUPPORTED_KINDS.get(kind) ?? 'file'} (${pdfName || checksum})`;
+    const what = `A ${UNSUPPORTED_KINDS.get(kind) ?? 'file'} (${pdfName || shortName(checksum)})`;
     report(`${what} was left out, because only photos and recordings can be imported.`);
     return [];
   });

@@ -69,7 +69,7 @@ test.each([
 
   expect(moods).toHaveLength(1);
   expect(problems).toEqual([
-    { place: 'Entry 1 (2024-03-05)', reason: expect.stringMatching(reason) },
+    { place: 'Entry 1 from 5 March 2024', reason: expect.stringMatching(reason) },
   ]);
 });
 

@@ -1,5 +1,6 @@
 import type { ImportedMedia, Report } from '../imported.ts';
 import { MEDIA_LIMIT } from '../limits.ts';
+import { shortName } from '../problems.ts';
 import type { ImportFile } from './importSource.ts';
 
 type WantedMedia = Pick<ImportedMedia, 'kind' | 'seconds'> & { checksum: string };
@@ -26,7 +27,9 @@ export function mediaOf(
     return null;
   }
   if (file.size > MEDIA_LIMIT.bytes) {
-    report(`A ${kind} (${file.name}) was left out, because it is over ${MEDIA_LIMIT.label}.`);
+    report(
+      `A ${kind} (${shortName(file.name)}) was left out, because it is over ${MEDIA_LIMIT.label}.`,
+    );
     return null;
   }
   return { ...wanted, name: file.name, size: file.size, read: file.read };

@@ -87,7 +87,7 @@ test('an entry whose photo is not in the zip is kept, and reported', async () =>
   const { entries, problems } = await read(exportOf({ vault_entries: [{ ...entry, photos }] }));
 
   expect(entries).toMatchObject([{ id: 'e', media: [] }]);
-  expect(problems).toMatchObject([{ place: 'Entry (2024-03-05)' }]);
+  expect(problems).toMatchObject([{ place: 'Entry from 5 March 2024' }]);
 });
 
 test('one part of several says that there are others', async () => {

@@ -29,10 +29,12 @@ export async function fitMemory(
   const surplus = new Set(deletedLast.slice(room));
   if (surplus.size === 0) return planned;
 
-  const cause = memoryPaused ? 'paused' : `full at ${MAX_MEMORY_ITEMS}`;
+  const leftOut = `${countInWords(surplus.size, 'item')} couldn’t be added`;
   problems.push({
     place: 'What the guide remembers',
-    reason: `Memory is ${cause}, so ${countInWords(surplus.size, 'item')} couldn’t be added.`,
+    reason: memoryPaused
+      ? `Memory is paused, so ${leftOut}. Once it is on, import again.`
+      : `Memory is full at ${MAX_MEMORY_ITEMS}, so ${leftOut}.`,
   });
   return planned.filter((record) => !surplus.has(record));
 }

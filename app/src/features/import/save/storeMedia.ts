@@ -1,6 +1,7 @@
 import type { ArrivingEntry } from '@self-care/domain/import/arrivals';
 import type { ImportedMedia, Report } from '@self-care/domain/import/imported';
 import { ImportError, LostSourceError } from '@self-care/domain/import/importError';
+import { shortName } from '@self-care/domain/import/problems';
 import type { EntryContent } from '@self-care/domain/vault/entryContent';
 import type { Photos } from '../../../device/photos/photos';
 import type { Photo } from '../../../device/photos/reencode';
@@ -47,7 +48,7 @@ export async function storeMedia(
       }
     } catch (error) {
       if (!isBadFile(error)) throw error;
-      report(`A ${file.kind} (${file.name}) was left out. ${error.message}`);
+      report(`A ${file.kind} (${shortName(file.name)}) was left out. ${error.message}`);
     }
     await advance(WORK.mediaFile);
   }

@@ -9,7 +9,7 @@ import { Title } from '../../../ui/Title';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { QuestionCard } from './QuestionCard';
 
-const TITLE = 'Match your moods';
+const TITLE = 'A few questions';
 
 type Props = { imported: Imported; onAnswer(answers: Answers): void; onBack(): void };
 
@@ -55,7 +55,7 @@ export function Questions({ imported, onAnswer, onBack }: Props) {
         ListHeaderComponent={
           <Title
             text={TITLE}
-            hint="The file has a name for each mood, but not how it felt. Choose the nearest face."
+            hint="The file can’t answer these. For each mood, choose the face nearest to how it felt."
           />
         }
         contentContainerStyle={listPadding}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { Button } from '../../../ui/Button';
 import { List, ListRow } from '../../../ui/List';
@@ -9,23 +10,28 @@ import { ProblemList } from '../../../ui/ProblemList';
 import { Screen } from '../../../ui/Screen';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import type { Outcome } from '../save/saveImport';
-import type { Tally } from '../tally';
 import { TallyCard } from './TallyCard';
 
-const FINISHED = {
-  title: 'Your history is here',
-  hint: 'It is saved with its own dates and times.',
-};
 const STOPPED = {
   title: 'The import stopped',
   hint: 'What came in so far is safe. Choose the same file to carry on, and nothing will be added twice.',
 };
 
-function WhereToLook({ saved }: { saved: Tally }) {
+type Props = { outcome: Outcome; onStartAgain(): void };
+
+function wordsFor({ whyStopped, problems }: Outcome): { title: string; hint: string } {
+  if (whyStopped) return STOPPED;
+  const hint =
+    problems.length > 0
+      ? 'See below for what was left out or changed.'
+      : 'It is saved with its own dates and times.';
+  return { title: 'Your history is here', hint };
+}
+
+function WhereNext({ outcome: { saved }, onStartAgain }: Props) {
   const { navigate } = useNavigation();
   const openVault = () => navigate('Home', { screen: 'Vault' }, { pop: true });
 
-  if (saved.moods + saved.entries === 0) return null;
   return (
     <List>
       {saved.moods > 0 && (
@@ -38,32 +44,28 @@ function WhereToLook({ saved }: { saved: Tally }) {
       {saved.entries > 0 && (
         <ListRow icon={LockKeyhole} title="Open your Vault" onPress={openVault} />
       )}
+      <ListRow icon={FolderOpen} title="Import another file" onPress={onStartAgain} />
     </List>
   );
 }
 
-export function Report({ outcome, onStartAgain }: { outcome: Outcome; onStartAgain(): void }) {
+export function Report({ outcome, onStartAgain }: Props) {
   const { saved, problems, whyStopped } = outcome;
   const navigation = useNavigation();
-  const words = whyStopped ? STOPPED : FINISHED;
+  const words = wordsFor(outcome);
   useAnnouncement(words.title);
 
-  const footer = (
-    <>
-      <Button label="Done" onPress={navigation.goBack} />
-      <Button
-        label={whyStopped ? 'Carry on' : 'Import another file'}
-        variant="link"
-        onPress={onStartAgain}
-      />
-    </>
+  const footer = whyStopped ? (
+    <Button icon={FolderOpen} label="Carry on" onPress={onStartAgain} />
+  ) : (
+    <Button label="Done" onPress={navigation.goBack} />
   );
   return (
     <Screen hasRings {...words} footer={footer}>
       {whyStopped !== null && <Notice icon={CircleAlert} message={whyStopped} />}
       <TallyCard tally={saved} />
       <ProblemList title="Left out or changed" problems={problems} />
-      <WhereToLook saved={saved} />
+      {whyStopped === null && <WhereNext outcome={outcome} onStartAgain={onStartAgain} />}
     </Screen>
   );
 }

@@ -27,5 +27,7 @@ export function Review({ plan, format, onSave, onBack }: Props) {
     return <SettingQuestions {...offers} onDone={() => setIsAsking(false)} onBack={onBack} />;
   }
   const goBack = hasQuestions ? () => setIsAsking(true) : onBack;
-  return <Summary {...offers} format={format} onSave={onSave} onBack={goBack} />;
+  return (
+    <Summary {...offers} format={format} onSave={onSave} onBack={goBack} onStartAgain={onBack} />
+  );
 }

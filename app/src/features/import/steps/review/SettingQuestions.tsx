@@ -10,14 +10,18 @@ import { SettingChoice } from './SettingChoice';
 const TITLE = 'Your earlier choices';
 const HINT = 'Some differ from today’s. Nothing changes unless you say so.';
 
+/** The region decides the numbers for help, and the guide's consent is long. */
+const PLACE_ON_PAGE: Partial<Record<Offer, number>> = { regionCode: -1, agreeToGuide: 1 };
+
 type SettingQuestion = { offer: Offer; inFile: Setting; held: Setting | null };
 
 export function settingQuestionsOf({ records }: Plan): SettingQuestion[] {
   const settings = records.filter((record) => record.collection === 'settings');
-  return settings.flatMap(({ offer, body, found }) => {
+  const questions = settings.flatMap(({ offer, body, found }) => {
     if (offer === null) return [];
     return { offer, inFile: body, held: found ? (JSON.parse(found) as Setting) : null };
   });
+  return questions.sort((a, b) => (PLACE_ON_PAGE[a.offer] ?? 0) - (PLACE_ON_PAGE[b.offer] ?? 0));
 }
 
 type QuestionProps = SettingQuestion & { isAccepted: boolean; onChange(isAccepted: boolean): void };

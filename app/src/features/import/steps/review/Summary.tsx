@@ -12,7 +12,12 @@ import { hasOffers, Offers, type OffersProps } from './Offers';
 import { TallyCard } from '../TallyCard';
 
 type Format = Imported['format'];
-type Props = OffersProps & { format: Format; onSave(additions: Additions): void; onBack(): void };
+type Props = OffersProps & {
+  format: Format;
+  onSave(additions: Additions): void;
+  onBack(): void;
+  onStartAgain(): void;
+};
 
 const FORMAT_NAMES: Record<Format, string> = {
   'daylio-csv': 'your Daylio export',
@@ -25,7 +30,8 @@ function VaultNotice() {
   return useKeyStatus().data?.needs === 'setup' && <PhraseNotice needs="setup" />;
 }
 
-export function Summary({ plan, accepted, onChange, format, onSave, onBack }: Props) {
+export function Summary({ format, onSave, onBack, onStartAgain, ...offers }: Props) {
+  const { plan, accepted } = offers;
   const additions = additionsOf(plan, accepted);
   const tally = tallyOf(additions);
 
@@ -33,7 +39,7 @@ export function Summary({ plan, accepted, onChange, format, onSave, onBack }: Pr
     ? {
         title: hasOffers(plan) ? 'Choose what to add' : 'Nothing new to add',
         hint: `We compared ${FORMAT_NAMES[format]} with what you have here.`,
-        footer: <Button label="Choose another file" variant="outlined" onPress={onBack} />,
+        footer: <Button label="Choose another file" variant="outlined" onPress={onStartAgain} />,
       }
     : {
         title: 'Ready to import',
@@ -44,8 +50,8 @@ export function Summary({ plan, accepted, onChange, format, onSave, onBack }: Pr
 
   return (
     <Screen {...frame} onBack={onBack}>
+      <Offers {...offers} />
       <TallyCard tally={tally} />
-      <Offers plan={plan} accepted={accepted} onChange={onChange} />
       <Assurances format={format} heldCount={plan.heldCount} hasEntries={tally.entries > 0} />
       {additions.entries.length > 0 && <VaultNotice />}
       <ProblemList title="Worth knowing" problems={plan.problems} />
