@@ -1,14 +1,12 @@
-// Each sentence compares moods from the chosen days with the rest of those days, and no others.
-
 import type { MoodEntry } from '@self-care/domain/records/moodEntry';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
-import { shiftDay } from '../../dates';
+import { daysBetween, shiftDay } from '../../dates';
 import { FIRM_SAMPLE, GAP, MIN_SAMPLE, partOfDay, PARTS_OF_DAY } from '../mood/insights/insights';
 import { type Direction, directionOf } from '../mood/insights/moodGap';
 import type { DailyMood } from '../mood/moodStorage';
 import { compareMonths } from '../mood/year/describeDays';
 import type { DayRange } from './dayRange';
+
+// Each sentence compares moods from the chosen days with the rest of those days, and no others.
 
 const FEWEST_DAYS_FOR_MONTHS = 90;
 const MOST_TAGS = 2;
@@ -30,7 +28,7 @@ function compare(subject: string, these: Moods, other: string, those: Moods): Pa
 }
 
 function overTime(days: DailyMood[], { from, to }: DayRange): string[] {
-  const dayCount = differenceInCalendarDays(parseISO(to), parseISO(from)) + 1;
+  const dayCount = daysBetween(from, to) + 1;
   const months = dayCount >= FEWEST_DAYS_FOR_MONTHS && compareMonths(days);
   if (months) return [months];
 

@@ -1,5 +1,6 @@
 import { localDateOf } from '@self-care/domain/localTime';
 import { mergeSnapshots } from '@self-care/domain/records/compassSnapshot';
+import { weekStartOf } from '../../dates';
 import type { Database, Reader, SqlValue } from '../../db/database';
 import { findRecord, listRecords, PAGE_SIZE, type Stored } from '../../db/readRecords';
 import { deleteRecord, saveRecord } from '../../db/writeRecords';
@@ -7,7 +8,6 @@ import { spokeAngle } from './bullseye/geometry';
 import type { PlacedValue } from './rings';
 import { findById, type Value } from './values/mergeRepeats';
 import { listValues } from './valueStorage';
-import { weekStartOf } from './week';
 
 /** A snapshot, with its values named. Its id is its Monday. */
 export type CompassWeek = Stored<'compass_snapshots'> & {

@@ -1,12 +1,4 @@
-import { localDateOf } from '@self-care/domain/localTime';
-import { parseISO } from 'date-fns/parseISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { formatDay } from '../../dates';
-
-/** The Monday on or before a day. */
-export function weekStartOf(localDate: string): string {
-  return localDateOf(startOfISOWeek(parseISO(localDate)));
-}
+import { formatDay, weekStartOf } from '../../dates';
 
 /** The last week can be ahead of today's, after a flight east over the date line. */
 export function isCheckInDue(lastWeekStart: string | null, today: string): boolean {

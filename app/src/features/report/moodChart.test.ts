@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { shiftDay } from '../../dates';
 import { moodChart } from './moodChart';
-import { moodLine } from './moodLine';
 import { timeAxis } from './timeAxis';
 
 const MONDAY = '2026-01-05';
@@ -25,16 +24,4 @@ test.each(RANGES)('over %i days, the first and last are drawn inside the picture
   const xs = [...markup.matchAll(/cx="([^"]+)"/g)].map(([, x]) => Number(x));
 
   expect(xs.filter((x) => x > 50 && x < 650)).toHaveLength(2);
-});
-
-test('over a year, the line follows weeks', () => {
-  const everyDay = daysAt([...Array(364).keys()]);
-
-  expect(moodLine(everyDay, axisOver(364)).points).toHaveLength(52);
-});
-
-test('the line is not drawn across a long gap', () => {
-  const { points } = moodLine(daysAt([0, 2, 20, 21]), axisOver(31));
-
-  expect(points.map(({ followsGap }) => followsGap)).toEqual([true, false, true, false]);
 });

@@ -2,8 +2,8 @@ import type { Level } from '@self-care/domain/records/moodEntry';
 import { lightColors as ink } from '../../ui/tokens';
 import { LEVELS, MOODS, nearestLevel } from '../mood/moodScale';
 import type { DailyMood } from '../mood/moodStorage';
+import { moodLine } from '../mood/timeline/moodLine';
 import { type Html, html } from './html';
-import { moodLine } from './moodLine';
 import { type TimeAxis, timeAxis } from './timeAxis';
 
 const WIDTH = 660;
@@ -39,11 +39,12 @@ export function moodChart(
   spreads: Spread[] = [],
 ): Html {
   const axis = timeAxis(from, to);
-  const { isWeekly, points } = moodLine(days, axis);
+  const { isWeekly, stretches } = moodLine(days, from, axis.dayCount);
   const dotRadius = Math.max(1.8, Math.min(6, 150 / axis.dayCount));
 
-  const path = points.map(({ place, mean, followsGap }) => {
-    return `${followsGap ? 'M' : 'L'}${xOf(place)} ${yOf(mean)}`;
+  const path = stretches.map((stretch) => {
+    const points = stretch.map(({ day, mean }) => `${xOf(axis.placeAt(day))} ${yOf(mean)}`);
+    return `M${points.join('L')}`;
   });
   const line = html`<path d="${path}" fill="none" stroke="${ink.primary}" stroke-width="1.75" />`;
   const dots = days.map(({ localDate, mean }) => {

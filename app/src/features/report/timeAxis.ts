@@ -1,7 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
-import { formatDay, shiftDay } from '../../dates';
-import { weekStartOf } from '../compass/week';
+import { daysBetween, formatDay, shiftDay, weekStartOf } from '../../dates';
 
 const MOST_TICKS = 8;
 
@@ -9,6 +6,8 @@ export type TimeAxis = {
   dayCount: number;
   /** From 0 to 1. Each day has an equal share of the width, and sits in the middle of it. */
   placeOf(localDate: string): number;
+  /** The same, for a number of days after the first. */
+  placeAt(day: number): number;
   ticks: { localDate: string; label: string }[];
 };
 
@@ -19,15 +18,16 @@ function tickRuleFor(dayCount: number): { isTick(day: string): boolean; pattern:
 }
 
 export function timeAxis(from: string, to: string): TimeAxis {
-  const daysInto = (day: string) => differenceInCalendarDays(parseISO(day), parseISO(from));
-  const dayCount = daysInto(to) + 1;
+  const dayCount = daysBetween(from, to) + 1;
+  const placeAt = (day: number) => (day + 0.5) / dayCount;
   const { isTick, pattern } = tickRuleFor(dayCount);
   const candidates = Array.from({ length: dayCount }, (_, n) => shiftDay(from, n)).filter(isTick);
   const stride = Math.ceil(candidates.length / MOST_TICKS);
 
   return {
     dayCount,
-    placeOf: (day) => (daysInto(day) + 0.5) / dayCount,
+    placeOf: (localDate) => placeAt(daysBetween(from, localDate)),
+    placeAt,
     ticks: candidates
       .filter((_, index) => index % stride === 0)
       .map((localDate) => ({ localDate, label: formatDay(localDate, pattern) })),

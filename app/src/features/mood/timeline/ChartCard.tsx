@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { formatDay, shiftDay } from '../../../dates';
+import { shiftDay } from '../../../dates';
 import { Card } from '../../../ui/Card';
 import { Segments } from '../../../ui/Segments';
-import { Row, Stack } from '../../../ui/Stack';
+import { Stack } from '../../../ui/Stack';
 import { UnreadState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
 import { useLocalQuery } from '../../../useLocalQuery';
@@ -26,26 +26,12 @@ function RecentDays({ dayCount }: { dayCount: number }) {
     keepsPrevious: true,
   });
 
+  if (!days.isSuccess) return <UnreadState query={days} />;
+
   return (
     <>
-      {days.isSuccess && days.data.length > 0 && (
-        <Stack gap={8}>
-          <MoodChart days={days.data} from={from} dayCount={dayCount} />
-          <Row spreads aria-hidden>
-            <Text variant="caption" color="textMuted">
-              {formatDay(from, 'd MMM')}
-            </Text>
-            <Text variant="caption" color="textMuted">
-              Today
-            </Text>
-          </Row>
-        </Stack>
-      )}
-      {days.isSuccess ? (
-        <Text color="textMuted">{describeChart(days.data)}</Text>
-      ) : (
-        <UnreadState query={days} />
-      )}
+      {days.data.length > 0 && <MoodChart days={days.data} from={from} to={today} />}
+      <Text color="textMuted">{describeChart(days.data)}</Text>
     </>
   );
 }

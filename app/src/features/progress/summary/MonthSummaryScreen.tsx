@@ -1,10 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { formatDay } from '../../../dates';
 import { Card } from '../../../ui/Card';
 import { List, ListRow } from '../../../ui/List';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
-import { Row } from '../../../ui/Stack';
 import { UnreadState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
 import { useLocalQuery } from '../../../useLocalQuery';
@@ -16,18 +14,10 @@ import { monthReport } from './monthReport';
 import { type MonthSummary, readMonthSummary } from './readMonthSummary';
 
 function MoodSection({ month, moodDays, moodWords }: MonthSummary) {
-  const { from, to } = daysOf(month);
   return (
     <Section title="How the days felt">
-      <Card gap={8}>
-        <MoodChart days={moodDays} from={from} dayCount={Number(formatDay(to, 'd'))} />
-        <Row spreads aria-hidden>
-          {[from, to].map((day) => (
-            <Text key={day} variant="caption" color="textMuted">
-              {formatDay(day, 'd MMM')}
-            </Text>
-          ))}
-        </Row>
+      <Card gap={16}>
+        <MoodChart days={moodDays} {...daysOf(month)} />
         <Text>{moodWords}</Text>
       </Card>
     </Section>
