@@ -1,13 +1,11 @@
 import { MAX_NOTE_LENGTH, MAX_TAG_LENGTH } from '@self-care/domain/records/moodEntry';
-import { Chip } from '../../ui/Chip';
 import { Section } from '../../ui/Section';
-import { Row } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { WordPicker } from '../../ui/WordPicker';
 import { useLocalQuery } from '../../useLocalQuery';
+import { EnergyPicker } from './EnergyPicker';
 import type { MoodDraft } from './moodDraft';
 import { MoodPicker } from './MoodPicker';
-import { ENERGY_NAMES, LEVELS } from './moodScale';
 import { listRecentTags } from './moodStorage';
 
 const COMMON_TAGS = ['work', 'sleep', 'family', 'friends', 'health', 'money', 'outdoors', 'alone'];
@@ -21,17 +19,7 @@ export function MoodFields({ draft, onChange }: Props) {
     <>
       <MoodPicker chosen={draft.mood} onChoose={(mood) => onChange({ mood })} />
       <Section title="Energy">
-        <Row gap={8} wraps role="radiogroup" aria-label="Energy">
-          {LEVELS.map((level) => (
-            <Chip
-              key={level}
-              role="radio"
-              label={ENERGY_NAMES[level]}
-              isChosen={draft.energy === level}
-              onPress={() => onChange({ energy: draft.energy === level ? null : level })}
-            />
-          ))}
-        </Row>
+        <EnergyPicker chosen={draft.energy} onChange={(energy) => onChange({ energy })} />
       </Section>
       <Section title="What’s part of it?">
         <WordPicker

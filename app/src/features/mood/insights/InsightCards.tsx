@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Sprout from 'lucide-react-native/icons/sprout';
-import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useMember } from '../../../member';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
-import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
 import { Row, Stack } from '../../../ui/Stack';
 import { UnreadState } from '../../../ui/States';
@@ -31,19 +29,9 @@ function InsightCard({ insight, today }: { insight: Insight; today: string }) {
   });
 
   return (
-    <Card tone="tint" gap={4}>
-      <Row gap={4} align="start" spreads>
-        <Text variant={insight.isFirm ? 'heading' : 'body'}>{insight.text}</Text>
-        <View style={styles.corner}>
-          <IconButton
-            icon={X}
-            color="textMuted"
-            label={`Dismiss: ${insight.text}`}
-            onPress={dismiss.mutate}
-          />
-        </View>
-      </Row>
-      <Stack gap={0} align="start">
+    <Card tone="tint" gap={4} style={styles.card}>
+      <Text variant={insight.isFirm ? 'heading' : 'body'}>{insight.text}</Text>
+      <Row wraps spreads style={styles.actions}>
         <Button
           label={`Try “${moment.title}”`}
           icon={Leaf}
@@ -54,7 +42,14 @@ function InsightCard({ insight, today }: { insight: Insight; today: string }) {
           label="Let the guide know"
           notes={[{ kind: 'pattern', text: insight.text }]}
         />
-      </Stack>
+        <Button
+          label="Dismiss"
+          fullName={`Dismiss: ${insight.text}`}
+          variant="link"
+          tone="textMuted"
+          onPress={dismiss.mutate}
+        />
+      </Row>
     </Card>
   );
 }
@@ -79,4 +74,4 @@ export function InsightCards() {
   );
 }
 
-const styles = StyleSheet.create({ corner: { margin: -11 } });
+const styles = StyleSheet.create({ card: { paddingBottom: 8 }, actions: { rowGap: 0 } });

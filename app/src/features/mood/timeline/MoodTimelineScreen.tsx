@@ -5,8 +5,10 @@ import { Stack } from '../../../ui/Stack';
 import { Title } from '../../../ui/Title';
 import { usePagedQuery } from '../../../useLocalQuery';
 import { useToday } from '../../../useNow';
+import { useCanWrite } from '../../subscription/useAccess';
 import { InsightCards } from '../insights/InsightCards';
 import { listMoodPage } from '../moodStorage';
+import { QuickLogCard } from '../QuickLogCard';
 import { ChartCard } from './ChartCard';
 import { ImportInvitation } from './ImportInvitation';
 import { MoodRow } from './MoodRow';
@@ -14,6 +16,7 @@ import { MoodRow } from './MoodRow';
 export function MoodTimelineScreen() {
   const today = useToday();
   const moods = usePagedQuery(['moodPages'], listMoodPage);
+  const awaitsFirstMood = useCanWrite() && moods.data?.length === 0;
 
   return (
     <Screen isBare>
@@ -22,7 +25,7 @@ export function MoodTimelineScreen() {
         header={
           <Stack>
             <Title text="Mood timeline" />
-            <ChartCard />
+            {awaitsFirstMood ? <QuickLogCard /> : <ChartCard />}
             <InsightCards />
           </Stack>
         }

@@ -12,10 +12,12 @@ import type { DailyMood } from '../moodStorage';
 import { eachDayOf, monthOf } from './month';
 
 const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
+/** Any larger, and seven columns would not fit. */
+const LARGEST_SCALE = 1.4;
 
 function DayNumber({ day, color }: { day: string; color: string }) {
   return (
-    <Text variant="label" maxFontSizeMultiplier={1.4} style={{ color }}>
+    <Text variant="label" maxFontSizeMultiplier={LARGEST_SCALE} style={{ color }}>
       {formatDay(day, 'd')}
     </Text>
   );
@@ -62,7 +64,7 @@ export function MoodCalendar({ chosen, days, onChoose }: Props) {
     <Row gap={0} wraps style={styles.grid}>
       {WEEKDAYS.map((name) => (
         <View key={name} aria-hidden style={styles.column}>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={LARGEST_SCALE}>
             {name}
           </Text>
         </View>

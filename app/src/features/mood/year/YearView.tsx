@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { Button } from '../../../ui/Button';
+import { ChipStrip } from '../../../ui/ChipStrip';
 import { UnreadState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
 import { useLocalQuery } from '../../../useLocalQuery';
@@ -9,7 +10,6 @@ import { useToday } from '../../../useNow';
 import { describeDays } from './describeDays';
 import { yearOf } from './month';
 import { MoodKey } from './MoodKey';
-import { YearPicker } from './YearPicker';
 import { readYear } from './yearStorage';
 import { YearWheel } from './YearWheel';
 
@@ -27,7 +27,14 @@ export function YearView() {
 
   return (
     <>
-      {years.length > 1 && <YearPicker years={years} chosen={chosen} onChoose={setChosen} />}
+      {years.length > 1 && (
+        <ChipStrip
+          label="Year"
+          options={years.map((label) => ({ label }))}
+          isChosen={({ label }) => label === chosen}
+          onChoose={({ label }) => setChosen(label)}
+        />
+      )}
       <YearWheel year={year} days={days} onOpen={(day) => navigate('MoodDay', { day })} />
       {days.length > 0 && (
         <Text aria-hidden variant="caption" color="textMuted" align="center">
