@@ -7,6 +7,7 @@ import { useMember } from '../../../member';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/Button';
 import { Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { Bullseye } from '../bullseye/Bullseye';
 import { CompassFrame } from '../CompassFrame';
@@ -56,7 +57,7 @@ export function CheckIn({ compass, draft, setDraft, onSaved }: Props) {
   return (
     <CompassFrame
       title="How close did this week feel?"
-      hint="Drag each dot, or use the buttons below. The centre means living it fully."
+
       footer={
         <Button
           label="Save this week"
@@ -67,6 +68,9 @@ export function CheckIn({ compass, draft, setDraft, onSaved }: Props) {
       }
     >
       <Bullseye placed={placed} earlier={compass.latest?.placed ?? []} onMove={move} />
+      <Text color="textMuted">
+        Drag each dot, or use these buttons. The centre means living it fully.
+      </Text>
       <Stack gap={0}>
         {placed.map((value) => (
           <RingStepper key={value.valueId} value={value} onMove={move} />

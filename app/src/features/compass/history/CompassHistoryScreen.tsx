@@ -9,6 +9,7 @@ import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
 import { EmptyState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme';
 import { Title } from '../../../ui/Title';
 import { Touchable } from '../../../ui/Touchable';
 import { usePagedQuery } from '../../../useLocalQuery';
@@ -21,6 +22,7 @@ import { RecentMovement } from './RecentMovement';
 
 function WeekRow({ week, isFirst }: { week: CompassWeek; isFirst: boolean }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <View>
       {isFirst && (
@@ -32,7 +34,7 @@ function WeekRow({ week, isFirst }: { week: CompassWeek; isFirst: boolean }) {
         onPress={() => navigation.navigate('CompassWeek', { weekStart: week.id })}
         style={styles.row}
       >
-        <MiniBullseye placed={week.placed} size={60} />
+        {!isLargeText && <MiniBullseye placed={week.placed} size={60} />}
         <Stack gap={4} fills>
           <Text variant="label">{describeWeek(week.id, useToday())}</Text>
           <Text variant="caption" color="textMuted" numberOfLines={2}>

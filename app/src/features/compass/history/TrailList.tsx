@@ -11,6 +11,11 @@ export function TrailList({ weeks }: { weeks: CompassWeek[] }) {
   const hasMovement = weeks.length > 1;
   return (
     <Card gap={24}>
+      {hasMovement && (
+        <Text variant="caption" color="primary" aria-hidden>
+          {TRAIL_KEY}
+        </Text>
+      )}
       {trailsOf(weeks).map((trail) => (
         <Stack key={trail.valueId} gap={8} accessible>
           <Stack gap={4}>
@@ -22,11 +27,6 @@ export function TrailList({ weeks }: { weeks: CompassWeek[] }) {
           {hasMovement && <TrailPicture trail={trail} />}
         </Stack>
       ))}
-      {hasMovement && (
-        <Text variant="caption" color="textMuted" aria-hidden>
-          {TRAIL_KEY}
-        </Text>
-      )}
     </Card>
   );
 }

@@ -72,6 +72,9 @@ export function SmallStepScreen({ route }: Props) {
             label="Your step"
             placeholder="Small enough for a tired day"
             autoFocus
+            multiline
+            submitBehavior="blurAndSubmit"
+            returnKeyType="done"
             limit={MAX_STEP_LENGTH}
             value={typed}
             onChangeText={setTyped}

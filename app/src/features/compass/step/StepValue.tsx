@@ -17,7 +17,7 @@ export function StepValue({ placed, chosen, onChoose }: Props) {
     <Stack gap={isPicking ? 12 : 0} align="start">
       <Title
         text={'Week saved.\nOne small step?'}
-        hint="It stays on Today for a week, and nothing happens if you don’t get to it."
+        hint="It waits on Today for a week, and it’s fine to leave it."
       />
       <Stack gap={4} style={styles.value}>
         <Text variant="heading">For {chosen.label}</Text>

@@ -1,4 +1,4 @@
-import { MAX_VALUE_LENGTH } from '@self-care/domain/records/value';
+import { MAX_VALUE_LENGTH, MAX_VALUES } from '@self-care/domain/records/value';
 import { useMutation } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -43,6 +43,7 @@ export function MoreValues({ values }: { values: Value[] }) {
     onSuccess: () => announceSave('Added to your Compass.'),
   });
 
+  const isFull = values.filter(({ body }) => !body.archived).length >= MAX_VALUES;
   const setAside = values.filter(({ body }) => body.archived).map(({ body }) => body.label);
   const untried = COMMON_VALUES.filter((label) => !findByLabel(values, label));
 
@@ -53,7 +54,10 @@ export function MoreValues({ values }: { values: Value[] }) {
           <AddButtons labels={setAside} onAdd={add.mutate} />
         </Section>
       )}
-      <Section title="Add a value">
+      <Section
+        title="Add a value"
+        hint={isFull ? 'Your Compass is full. Set one aside to make room.' : undefined}
+      >
         <AddOwnField
           label="A value of your own"
           limit={MAX_VALUE_LENGTH}
