@@ -65,7 +65,7 @@ export function EntryEditor({ slot, content, isNew }: Props) {
           scrollEnabled={false}
           submitBehavior="blurAndSubmit"
           returnKeyType="done"
-          aria-label="Title"
+          aria-label={prompts.title}
           placeholder={prompts.title}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}

@@ -27,10 +27,7 @@ function RecordingPill({ seconds }: Pick<StoredRecording, 'seconds'>) {
 /** A lesson's questions would fill the row, so they show only where a search may have found them. */
 function wordsOf({ text, lesson }: EntryContent, terms?: string[]): string {
   if (terms || !lesson || lesson.isEditedInVault) return plainTextOf(text);
-  return lesson.answers
-    .map((answer) => answer.text.trim())
-    .filter(Boolean)
-    .join(' · ');
+  return lesson.answers.map((answer) => answer.text).join('\n');
 }
 
 export function EntrySummary({ content, terms }: { content: EntryContent; terms?: string[] }) {
@@ -46,7 +43,7 @@ export function EntrySummary({ content, terms }: { content: EntryContent; terms?
         <KindLabel content={content} />
       </Row>
       {title.trim() !== '' && (
-        <Text numberOfLines={2} style={typeStyles.heading}>
+        <Text variant="heading" numberOfLines={2}>
           {title}
         </Text>
       )}

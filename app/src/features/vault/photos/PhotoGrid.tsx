@@ -9,6 +9,11 @@ import { SealedPicture } from './SealedPicture';
 
 const MOST_IN_TWO_COLUMNS = 4;
 
+/** A photo on its own keeps its shape, short of being a tower or a sliver. */
+function shapeOf(width: number, height: number): number {
+  return Math.min(Math.max(width / height, 3 / 4), 2);
+}
+
 export function PhotoGrid({ entryId, photos }: { entryId: string; photos: StoredPhoto[] }) {
   const navigation = useNavigation();
   const { tint } = useColors();
@@ -17,14 +22,19 @@ export function PhotoGrid({ entryId, photos }: { entryId: string; photos: Stored
 
   return (
     <Row gap={0} wraps style={styles.grid}>
-      {photos.map(({ path, thumbnailPath }, index) => (
+      {photos.map(({ path, thumbnailPath, width, height }, index) => (
         <Touchable
           key={path}
           aria-label={`Open photo ${index + 1} of ${photos.length}`}
           onPress={() => navigation.navigate('VaultPhoto', { id: entryId, index })}
           style={[styles.cell, { width: isAlone ? '100%' : columnWidth }]}
         >
-          <View style={[styles.tile, { backgroundColor: tint }]}>
+          <View
+            style={[
+              styles.tile,
+              { backgroundColor: tint, aspectRatio: isAlone ? shapeOf(width, height) : 1 },
+            ]}
+          >
             <SealedPicture
               path={isAlone ? path : thumbnailPath}
               label={`Photo ${index + 1}`}
@@ -40,5 +50,5 @@ export function PhotoGrid({ entryId, photos }: { entryId: string; photos: Stored
 const styles = StyleSheet.create({
   grid: { margin: -4 },
   cell: { padding: 4 },
-  tile: { aspectRatio: 1, borderRadius: radius.field, overflow: 'hidden' },
+  tile: { borderRadius: radius.field, overflow: 'hidden' },
 });

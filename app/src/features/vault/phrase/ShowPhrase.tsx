@@ -5,8 +5,8 @@ import { Screen } from '../../../ui/Screen';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { typeStyles } from '../../../ui/tokens';
+import { useIsNarrow } from '../../../ui/useRoom';
 import type { Phrase } from '../keys/recoveryPhrase';
-import { useIsNarrow } from '../useIsNarrow';
 
 /** The button is not pinned, so that nobody reaches it without passing the last word. */
 export function ShowPhrase({ phrase, onDone }: { phrase: Phrase; onDone(): void }) {

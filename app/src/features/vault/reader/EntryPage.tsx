@@ -5,6 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatDay } from '../../../dates';
 import { useServices } from '../../../services';
 import { SyncBadge } from '../../../SyncBadge';
@@ -26,14 +27,18 @@ import { Recordings } from '../voice/Recordings';
 import { EntryMenu } from './EntryMenu';
 import { RichTextView } from './RichTextView';
 
+/** In the largest type, a longer title would fill a small phone. */
+const LONGEST_SHORT_TITLE = 36;
+
 function Heading({ entry }: { entry: ReadableEntry }) {
   const { content } = entry;
   const { locale } = useServices();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const title = content.title.trim() || formatDay(content.localDate, 'EEEE');
 
   return (
     <Stack gap={8}>
-      <Row spreads>
+      <Row spreads style={styles.menuLinesUp}>
         <KindLabel content={content} />
         <IconButton
           icon={isMenuOpen ? X : Ellipsis}
@@ -42,8 +47,8 @@ function Heading({ entry }: { entry: ReadableEntry }) {
         />
       </Row>
       {isMenuOpen && <EntryMenu entry={entry} />}
-      <Text variant="display">{content.title.trim() || formatDay(content.localDate, 'EEEE')}</Text>
-      <Row wraps style={{ rowGap: 4 }}>
+      <Text variant={title.length > LONGEST_SHORT_TITLE ? 'title' : 'display'}>{title}</Text>
+      <Row wraps style={styles.stamp}>
         <Text variant="caption" color="textMuted">
           {describeStamp(content, 'd MMMM yyyy', locale.uses24HourClock)}
         </Text>
@@ -66,6 +71,7 @@ export function EntryPage({ entry }: { entry: ReadableEntry }) {
     <Button
       icon={PenLine}
       label={hasText ? 'Edit' : 'Add some words'}
+      variant={recordings.length > 0 ? 'outlined' : 'filled'}
       disabled={isAddingPhotos}
       onPress={() => navigation.navigate('EditVaultEntry', { id: entry.id })}
     />
@@ -87,3 +93,5 @@ export function EntryPage({ entry }: { entry: ReadableEntry }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ menuLinesUp: { marginRight: -12 }, stamp: { rowGap: 4 } });

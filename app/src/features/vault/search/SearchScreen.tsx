@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchIcon from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../ui/IconButton';
 import { listPadding } from '../../../ui/Page';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState, ErrorState, LoadingState } from '../../../ui/States';
@@ -67,9 +69,14 @@ export function SearchScreen() {
           returnKeyType="search"
           autoCapitalize="none"
           autoCorrect={false}
-          clearButtonMode="while-editing"
+
           value={typed}
           onChangeText={setTyped}
+          action={
+            typed !== '' && (
+              <IconButton icon={X} label="Clear search" onPress={() => setTyped('')} />
+            )
+          }
         />
       </View>
       <FlashList

@@ -5,6 +5,9 @@ const WORDS_BEFORE = 4;
 /** More than fits in a row of the list, which cuts it to length. */
 const EXCERPT_LENGTH = 240;
 
+/** A heading or a list item has no full stop, and would run into the next line. */
+const BARE_LINE_END = /(?<=[\p{L}\p{N}]) *\n/gu;
+
 type Excerpt = { before: string; found: string; after: string };
 
 /** Case, accents and the curl of an apostrophe make no difference to a search. */
@@ -27,7 +30,7 @@ export function holdsEvery({ title, text }: EntryContent, terms: string[]): bool
 
 /** The start of a text, or the part around the first word that a search found in it. */
 export function excerptOf(text: string, terms: string[] = []): Excerpt {
-  const words = text.trim().split(/\s+/);
+  const words = text.trim().replace(BARE_LINE_END, ' · ').split(/\s+/);
   const place = words.findIndex((word) => terms.some((term) => fold(word).includes(term)));
   const rest = words
     .slice(place + 1)

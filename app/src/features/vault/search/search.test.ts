@@ -35,9 +35,15 @@ test.each(['cafe monday', '.*', 'paragraph'])('%j does not', (typed) => {
 });
 
 test('an excerpt starts a few words before the one that was found', () => {
-  const excerpt = excerptOf('one two three four five\nsix Café eight', ['cafe']);
+  const excerpt = excerptOf('one two three four five six Café eight', ['cafe']);
 
   expect(excerpt).toEqual({ before: '…three four five six ', found: 'Café', after: ' eight' });
+});
+
+test('in an excerpt, lines with no full stop do not run together', () => {
+  const { after } = excerptOf('It rained.\nWhat helped\nTea \n\nSam\n');
+
+  expect(after).toBe('It rained. What helped · Tea · Sam');
 });
 
 test('results come as they are found, newest first', async () => {
