@@ -5,7 +5,7 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useFrameworkColors } from '../library/frameworks';
+import { useFrameworkColors } from '../library/useFrameworkColors';
 
 const LIST_MARK = '- ';
 

@@ -2,8 +2,9 @@ import type { Framework } from '@self-care/domain/content/moduleSchema';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { radius } from '../../ui/tokens';
-import { FRAMEWORKS, useFrameworkColors } from './frameworks';
+import { FRAMEWORKS } from './frameworks';
 import { Row } from '../../ui/Stack';
+import { useFrameworkColors } from './useFrameworkColors';
 
 /** `detail` is a few quiet words beside the badge. */
 export function FrameworkBadge({ framework, detail }: { framework: Framework; detail: string }) {

@@ -5,7 +5,7 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
-import { useFrameworkColors } from './frameworks';
+import { useFrameworkColors } from './useFrameworkColors';
 
 type Props = { number: number; framework: Framework; status: 'done' | 'available' | 'locked' };
 

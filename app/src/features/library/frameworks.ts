@@ -1,5 +1,4 @@
 import type { Framework } from '@self-care/domain/content/moduleSchema';
-import { useIsDark } from '../../ui/theme';
 
 type Description = { badge: string; name: string; gist: string; pale: string; deep: string };
 
@@ -40,8 +39,3 @@ export const FRAMEWORKS: Record<Framework, Description> = {
     deep: '#74303F',
   },
 };
-
-export function useFrameworkColors(framework: Framework): { fill: string; ink: string } {
-  const { pale, deep } = FRAMEWORKS[framework];
-  return useIsDark() ? { fill: deep, ink: pale } : { fill: pale, ink: deep };
-}

@@ -4,10 +4,11 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
 import { Button } from '../../../ui/Button';
 import { listPadding } from '../../../ui/Page';
+import { useIsShort } from '../../../ui/useRoom';
 import type { Journey } from '../readJourney';
 import { MapHeader } from './MapHeader';
 import { StepRow } from './StepRow';
-import { fromLatestWalked, layOutTrail, type Stop } from './trail';
+import { fromNextStep, layOutTrail, type Stop } from './trail';
 import { TrailEnd } from './TrailEnd';
 
 function MapEnd({ last }: { last: Stop }) {
@@ -35,7 +36,8 @@ function MapEnd({ last }: { last: Stop }) {
 }
 
 export function JourneyMap({ journey }: { journey: Journey }) {
-  const stops = fromLatestWalked(layOutTrail(journey.steps));
+  const stepsBehind = useIsShort() ? 0 : 1;
+  const stops = fromNextStep(layOutTrail(journey.steps), stepsBehind);
   const last = stops.at(-1);
 
   return (

@@ -8,6 +8,7 @@ import { ProgressBar } from '../../../ui/ProgressBar';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { Title } from '../../../ui/Title';
+import { useIsShort } from '../../../ui/useRoom';
 import { useSettings } from '../../../useSettings';
 import { countOf } from '../../library/wording';
 import { ReadOnlyNotice } from '../../subscription/ReadOnlyNotice';
@@ -28,10 +29,12 @@ export function MapHeader({ journey, firstShown }: { journey: Journey; firstShow
   const navigation = useNavigation();
   const canWrite = useCanWrite();
   const concerns = useSettings().data?.concerns ?? [];
+  // Each step gives its own reason, so this can make way for the next one.
+  const focus = useIsShort() ? undefined : describeFocus(concerns);
 
   return (
     <Stack>
-      <Title text="Your Journey" hint={describeFocus(concerns)} />
+      <Title text="Your Journey" hint={focus} />
       <ReadOnlyNotice />
       <Stack gap={8}>
         <Text variant="caption" color="textMuted">

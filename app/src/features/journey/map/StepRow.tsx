@@ -5,19 +5,22 @@ import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { useFrameworkColors } from '../../library/frameworks';
+import { useIsNarrow } from '../../../ui/useRoom';
 import { Marker } from '../../library/Marker';
+import { useFrameworkColors } from '../../library/useFrameworkColors';
 import { Crossing } from './Crossing';
 import { Drawing } from './Drawing';
 import { NextStepCard } from './NextStepCard';
 import { LANE_WIDTH, type Stop } from './trail';
 import { TrailLine } from './TrailLine';
 
-function Lane({ stop: { step, isReached, isWalked } }: { stop: Stop }) {
+type LaneProps = { stop: Stop; runsUnderCard?: boolean };
+
+function Lane({ stop: { step, side, isReached, isWalked }, runsUnderCard }: LaneProps) {
   const { glow } = useColors();
   const { fill } = useFrameworkColors(step.framework);
   return (
-    <View style={styles.lane}>
+    <View style={[styles.lane, runsUnderCard && [styles.underCard, { [side]: 0 }]]}>
       {step.status === 'available' && <Rings size={200} ink={glow} style={styles.halo} />}
       <Drawing
         draw={({ height }) => (
@@ -42,6 +45,7 @@ function Lane({ stop: { step, isReached, isWalked } }: { stop: Stop }) {
 
 export function StepRow({ stop }: { stop: Stop }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { step, side, above } = stop;
   const { moduleId, number, status, title, reason } = step;
   const layout = [styles.row, side === 'right' && styles.mirrored];
@@ -53,7 +57,7 @@ export function StepRow({ stop }: { stop: Stop }) {
       {above?.moduleId !== moduleId && <Crossing stop={stop} />}
       {status === 'available' ? (
         <View style={layout}>
-          <Lane stop={stop} />
+          <Lane stop={stop} runsUnderCard={isNarrow} />
           <NextStepCard step={step} onOpenModule={openModule} />
         </View>
       ) : (
@@ -79,6 +83,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
   mirrored: { flexDirection: 'row-reverse' },
   lane: { width: LANE_WIDTH, alignItems: 'center', justifyContent: 'center' },
+  underCard: { position: 'absolute', top: 0, bottom: 0 },
   halo: { position: 'absolute' },
   words: { justifyContent: 'center', paddingVertical: 12 },
 });

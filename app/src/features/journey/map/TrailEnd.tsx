@@ -7,7 +7,7 @@ import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
 import { radius } from '../../../ui/tokens';
-import { useFrameworkColors } from '../../library/frameworks';
+import { useFrameworkColors } from '../../library/useFrameworkColors';
 import { Drawing, type Size } from './Drawing';
 import { LANE_WIDTH, type Stop } from './trail';
 import { TrailLine } from './TrailLine';

@@ -30,9 +30,10 @@ export function layOutTrail(steps: ShownStep[]): Stop[] {
   return stops;
 }
 
-/** The map opens one step behind the member, so the next is in view however far they have come. */
-export function fromLatestWalked(trail: Stop[]): Stop[] {
-  const latest = trail.findLastIndex(({ isWalked }) => isWalked);
-  const [first, ...rest] = trail.slice(Math.max(0, latest));
+/** The map opens where the member is, so the next step is in view however far they have come. */
+export function fromNextStep(trail: Stop[], stepsBehind: number): Stop[] {
+  const next = trail.findIndex(({ isWalked }) => !isWalked);
+  const start = next === -1 ? trail.length - 1 : Math.max(0, next - stepsBehind);
+  const [first, ...rest] = trail.slice(start);
   return first ? [{ ...first, above: undefined }, ...rest] : [];
 }

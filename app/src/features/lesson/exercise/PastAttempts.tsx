@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { describeDay } from '../../../dates';
 import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
 import { Section } from '../../../ui/Section';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useToday } from '../../../useNow';
 import { isWritten, type PastAttempt } from './attempt';
+import { Inset } from './Inset';
 
 const SHOWN_AT_FIRST = 2;
 
@@ -18,7 +18,7 @@ export function PastAttempts({ attempts }: { attempts: PastAttempt[] }) {
   return (
     <Section title="What you wrote before">
       {shown.map(({ localDate, answers }, index) => (
-        <Card key={index}>
+        <Inset key={index}>
           <Text variant="caption" color="primary">
             {describeDay(localDate, today)}
           </Text>
@@ -34,7 +34,7 @@ export function PastAttempts({ attempts }: { attempts: PastAttempt[] }) {
                 <Text>{text}</Text>
               </Stack>
             ))}
-        </Card>
+        </Inset>
       ))}
       {shown.length < attempts.length && (
         <Button label="Show earlier answers" variant="link" onPress={() => setShowsAll(true)} />

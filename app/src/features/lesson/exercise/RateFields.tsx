@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
 import { MIN_TARGET, radius } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import type { FieldProps } from './fieldProps';
+import { Inset } from './Inset';
 import { Question } from './Question';
 import { scaleOf } from './questions';
 
@@ -50,12 +50,12 @@ export function RateFields(props: FieldProps<'rate'>) {
   return (
     <>
       <Scale {...props} lead="Before" index={0} />
-      <Card gap={4}>
+      <Inset>
         <Text variant="label" color="primary" role="heading">
           Now try this
         </Text>
         <Text>{props.exercise.task}</Text>
-      </Card>
+      </Inset>
       <Scale {...props} lead="After" index={1} />
     </>
   );

@@ -5,6 +5,7 @@ import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Stack';
 import { TextField } from '../../../ui/TextField';
+import { isWritten } from './attempt';
 import type { FieldProps } from './fieldProps';
 import { Question } from './Question';
 
@@ -53,7 +54,7 @@ export function StepsFields({ exercise, texts, onChange, isReadOnly }: FieldProp
               icon={ArrowUp}
               label={`Move step ${index + 1} up`}
               color="primary"
-              disabled={isReadOnly || index === 0}
+              disabled={isReadOnly || index === 0 || !isWritten(step)}
               onPress={() => change(movedUp(steps, index))}
             />
           }

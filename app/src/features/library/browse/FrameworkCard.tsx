@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../ui/Card';
 import { Rings } from '../../../ui/Rings';
 import { Text } from '../../../ui/Text';
-import { FRAMEWORKS, useFrameworkColors } from '../frameworks';
+import { FRAMEWORKS } from '../frameworks';
+import { useFrameworkColors } from '../useFrameworkColors';
 import { countOf } from '../wording';
 
 type Props = { framework: Framework; moduleCount: number; onPress(): void };

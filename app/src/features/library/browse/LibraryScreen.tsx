@@ -13,7 +13,6 @@ import { TextField } from '../../../ui/TextField';
 import { Title } from '../../../ui/Title';
 import { useLocalQuery } from '../../../useLocalQuery';
 import type { Reader } from '../../../db/database';
-import { AuthorshipNote } from '../AuthorshipNote';
 import { hasCatalogue } from '../store/catalogue';
 import { type Match, MAX_MATCHES, searchLibrary } from '../store/searchLibrary';
 import { MatchRow } from './MatchRow';
@@ -44,11 +43,11 @@ export function LibraryScreen() {
   const header = (
     <Stack style={styles.header}>
       <Title text="Library" />
-      <AuthorshipNote />
+
       <TextField
         label="Search the Library"
         hidesLabel
-        placeholder="Search modules and lessons"
+        placeholder="Search lessons"
         value={typed}
         onChangeText={setTyped}
         autoCapitalize="none"

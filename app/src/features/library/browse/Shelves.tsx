@@ -10,6 +10,7 @@ import { useColors } from '../../../ui/theme';
 import { radius } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { useLocalQuery } from '../../../useLocalQuery';
+import { AuthorshipNote } from '../AuthorshipNote';
 import { FetchingCatalogue } from '../Fetching';
 import { readShelfContents, type Shelf } from '../store/browseQueries';
 import { capitalised } from '../wording';
@@ -26,6 +27,7 @@ export function Shelves() {
 
   return (
     <Stack gap={24}>
+      <AuthorshipNote />
       <List>
         <ListRow
           icon={Smartphone}

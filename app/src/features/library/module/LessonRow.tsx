@@ -2,7 +2,7 @@ import type { Framework } from '@self-care/domain/content/moduleSchema';
 import { StyleSheet } from 'react-native';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { useColors } from '../../../ui/theme';
+import { useColors, useIsLargeText } from '../../../ui/theme';
 import { GUTTER } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { Marker } from '../Marker';
@@ -23,18 +23,24 @@ function describeLesson({ minutes, isStarted, isFinished }: ListedLesson): strin
 
 export function LessonRow({ lesson, number, framework, isSuggested, onPress }: Props) {
   const { hairline, tint } = useColors();
+  const isStacked = useIsLargeText();
   const openStatus = isSuggested ? 'available' : 'locked';
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.row, { borderColor: hairline }, isSuggested && { backgroundColor: tint }]}
+      style={[
+        styles.row,
+        isStacked ? styles.stacked : styles.sideBySide,
+        { borderColor: hairline },
+        isSuggested && { backgroundColor: tint },
+      ]}
     >
       <Marker
         number={number}
         framework={framework}
         status={lesson.isFinished ? 'done' : openStatus}
       />
-      <Stack gap={0} fills>
+      <Stack gap={0} fills={!isStacked}>
         <Text>{lesson.title}</Text>
         <Text variant="caption" color="textMuted">
           {describeLesson(lesson)}
@@ -45,10 +51,9 @@ export function LessonRow({ lesson, number, framework, isSuggested, onPress }: P
 }
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  stacked: { alignItems: 'flex-start', gap: 4 },
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 16,
     paddingHorizontal: GUTTER,
     paddingVertical: 16,
     borderTopWidth: 1,
