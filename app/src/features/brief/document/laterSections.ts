@@ -1,6 +1,7 @@
 import type { MoodEntry } from '@self-care/domain/records/moodEntry';
 import type { EntryContent } from '@self-care/domain/vault/entryContent';
 import { formatDay } from '../../../dates';
+import { FRAMEWORKS } from '../../library/frameworks';
 import { describeEnergyAndTags, describeMood } from '../../mood/describeMood';
 import type { FinishedLesson } from '../../progress/progressStorage';
 import { compassMovement } from '../../report/compassMovement';
@@ -22,7 +23,10 @@ function datedRow(localDate: string, content: Html): Html {
 }
 
 function lessonRow({ localDate, body: { title, framework } }: FinishedLesson): Html {
-  return datedRow(localDate, html`${title} <span class="quiet">· ${framework}</span>`);
+  return datedRow(
+    localDate,
+    html`${title} <span class="quiet">· ${FRAMEWORKS[framework].badge}</span>`,
+  );
 }
 
 function noteRow(entry: MoodEntry, uses24HourClock: boolean): Html {

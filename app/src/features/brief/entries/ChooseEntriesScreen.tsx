@@ -18,7 +18,7 @@ import { type EntryKind, KIND_NAMES, listOfferedPage, type Tick } from './offere
 
 const HINTS: Record<EntryKind, string> = {
   exercise: 'Tick any that you want to take. Each goes in whole, with its questions.',
-  journal: 'Tick any that you want to take. Each goes in whole, but for its photos and recordings.',
+  journal: 'Tick any that you want to take. All their words go in. Photos and recordings stay out.',
 };
 
 type Params = { kind: EntryKind; range: DayRange; ticks: Tick[]; briefRouteKey: string };

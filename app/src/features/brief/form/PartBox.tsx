@@ -2,6 +2,7 @@ import { Checkbox } from '../../../ui/Checkbox';
 import { toggled } from '../../../ui/choices';
 import { countInWords } from '../../../ui/inWords';
 import { Text } from '../../../ui/Text';
+import { capitalised } from '../../library/wording';
 import type { PartCounts } from '../briefStorage';
 import type { Part } from '../choices';
 
@@ -14,7 +15,7 @@ const PARTS: Record<Part, { label: string; noun: string }> = {
 
 function describeCount(count: number, noun: string): string {
   if (count === 0) return 'Nothing from these days';
-  return countInWords(count, noun).replace(/^./, (letter) => letter.toUpperCase());
+  return capitalised(countInWords(count, noun));
 }
 
 type Props = { part: Part; parts: Part[]; counts?: PartCounts; onChange(parts: Part[]): void };
