@@ -8,7 +8,7 @@ import {
   listLessonsFinishedBetween,
   listStreaksBetween,
 } from './progressStorage';
-import type { Streak } from './streaks';
+import { type Streak, withoutRestarts } from './streaks';
 
 export type MonthRecords = {
   month: string;
@@ -16,6 +16,7 @@ export type MonthRecords = {
   lessons: FinishedLesson[];
   completions: StoredCompletion[];
   weeks: CompassWeek[];
+  /** Oldest first, and each longer than the last. */
   streaks: Streak[];
 };
 
@@ -27,6 +28,6 @@ export async function readMonth(db: Reader, month: string): Promise<MonthRecords
     lessons: await listLessonsFinishedBetween(db, from, to),
     completions: await listCompletionsBetween(db, from, to),
     weeks: await listWeeksBetween(db, from, to),
-    streaks: await listStreaksBetween(db, from, to),
+    streaks: withoutRestarts(await listStreaksBetween(db, from, to)),
   };
 }

@@ -28,3 +28,10 @@ export function streaksReached(runs: Run[], since: string): Streak[] {
   );
   return reached.filter(({ localDate }) => localDate >= since);
 }
+
+/** Takes streaks oldest first. One no longer than an earlier one would point at the gap between. */
+export function withoutRestarts(streaks: Streak[]): Streak[] {
+  return streaks.filter(({ days }, index) =>
+    streaks.slice(0, index).every((earlier) => earlier.days < days),
+  );
+}

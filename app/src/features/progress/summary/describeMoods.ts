@@ -1,11 +1,8 @@
 import { listInWords } from '../../../ui/inWords';
+import { FIRM_SAMPLE, GAP } from '../../mood/insights/insights';
 import { directionOf } from '../../mood/insights/moodGap';
 import type { DailyMood } from '../../mood/moodStorage';
 import { describeChart } from '../../mood/timeline/describeChart';
-
-const FEWEST_DAYS_IN_A_HALF = 5;
-/** In hundredths of a mood step. */
-const CLEAR_GAP = 80;
 
 function compareHalves(days: DailyMood[]): string | null {
   const moods = days.map(({ localDate, mean }) => ({
@@ -14,9 +11,9 @@ function compareHalves(days: DailyMood[]): string | null {
   }));
   const first = moods.filter(({ day }) => day <= 15);
   const second = moods.filter(({ day }) => day > 15);
-  if (Math.min(first.length, second.length) < FEWEST_DAYS_IN_A_HALF) return null;
+  if (Math.min(first.length, second.length) < FIRM_SAMPLE) return null;
 
-  const direction = directionOf(CLEAR_GAP, second, first);
+  const direction = directionOf(GAP.trend, second, first);
   return direction && `The second half of the month looked ${direction} than the first.`;
 }
 

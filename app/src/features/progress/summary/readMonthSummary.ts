@@ -31,9 +31,8 @@ function listPractices(completions: StoredCompletion[]): string[] {
     .map(({ title, times }) => withTimes(title, times));
 }
 
-/** Only the longest, since a short streak listed after a long one would point at the gap. */
 function listLongestStreak(streaks: Streak[]): string[] {
-  const [longest] = [...streaks].sort((a, b) => b.days - a.days);
+  const longest = streaks.at(-1);
   return longest ? [`${longest.name}, reached on ${formatDay(longest.localDate, 'd MMMM')}`] : [];
 }
 

@@ -45,6 +45,17 @@ test('a month’s first check-in is compared with the one before it', async () =
   expect((await milestonesOn(phone))[0]).toBe('2027-01-05 Rest came closer.');
 });
 
+test('a month does not show that a streak began again', async () => {
+  const phone = await phoneWithValues();
+  await logMoodsDaily(phone, '2026-12-01', 4);
+  await logMoodsDaily(phone, '2026-12-10', 7);
+
+  expect(await milestonesOn(phone)).toEqual([
+    '2026-12-16 Seven days in a row',
+    '2026-12-03 Three days in a row',
+  ]);
+});
+
 test('a streak of over two years reaches each milestone once', async () => {
   const phone = await phoneWithValues();
   await logMoodsDaily(phone, '2024-12-30', 800);
