@@ -1,6 +1,5 @@
 import type { Problem } from '@self-care/domain/import/imported';
 import { ImportError } from '@self-care/domain/import/importError';
-import { entryReporter } from '@self-care/domain/import/problems';
 import type { Transaction } from '../../../db/database';
 import { saveRecords } from '../../../db/writeRecords';
 import type { Photos } from '../../../device/photos/photos';
