@@ -2,6 +2,7 @@ import { countCharacters } from '@self-care/domain/text';
 import Plus from 'lucide-react-native/icons/plus';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
+import { useIsLargeText } from './theme';
 
 type Props = {
   label: string;
@@ -14,6 +15,8 @@ type Props = {
 
 /** A one-line field that adds the member's own word to a set of choices. */
 export function AddOwnField({ label, limit, value, onChangeText, onAdd, disabled }: Props) {
+  // A placeholder cannot wrap, so at large sizes the label goes above the field.
+  const hasRoomInside = !useIsLargeText();
   const text = value.trim();
   const canAdd = !disabled && text !== '' && countCharacters(text) <= limit;
 
@@ -26,8 +29,8 @@ export function AddOwnField({ label, limit, value, onChangeText, onAdd, disabled
   return (
     <TextField
       label={label}
-      hidesLabel
-      placeholder={label}
+      hidesLabel={hasRoomInside}
+      placeholder={hasRoomInside ? label : undefined}
       limit={limit}
       value={value}
       onChangeText={onChangeText}

@@ -1,10 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Icon } from './Icon';
+import { SideIcon } from './SideIcon';
 import { Text } from './Text';
 import { useColors } from './theme';
-import { radius } from './tokens';
+import { MIN_TARGET } from './tokens';
 import { Touchable } from './Touchable';
+
+const FILLED_HEIGHT = 56;
 
 type Props = {
   label: string;
@@ -53,8 +55,8 @@ export function Button(props: Props) {
           importantForAccessibility="no-hide-descendants"
         />
       )}
-      {icon && !isBusy && <Icon icon={icon} color={ink} size={20} />}
-      <Text variant="label" color={ink} align="center">
+      {icon && !isBusy && <SideIcon icon={icon} color={ink} size={20} />}
+      <Text variant="label" color={ink} align={variant === 'link' ? undefined : 'center'}>
         {label}
       </Text>
     </Touchable>
@@ -69,9 +71,10 @@ const styles = StyleSheet.create({
     gap: 8,
     maxWidth: '100%',
     paddingVertical: 8,
-    borderRadius: radius.round,
+    // A pill around one line. Fully round ends would cut into a label that wraps.
+    borderRadius: FILLED_HEIGHT / 2,
   },
-  filled: { minHeight: 56, paddingHorizontal: 24 },
+  filled: { minHeight: FILLED_HEIGHT, paddingHorizontal: 24 },
   outlined: { borderWidth: 1.5, paddingHorizontal: 16 },
-  link: { minWidth: 48 },
+  link: { minWidth: MIN_TARGET },
 });

@@ -42,7 +42,7 @@ export function Calendar({ chosen, latest, onChoose }: Props) {
           onPress={() => setMonth(nextMonth)}
         />
       </Row>
-      <Row gap={0} wraps>
+      <Row gap={0} wraps style={styles.grid}>
         {WEEKDAYS.map((name) => (
           <Text
             key={name}
@@ -88,6 +88,8 @@ export function Calendar({ chosen, latest, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // It borrows from the gutters, so that a day is a thumb wide on the smallest phone.
+  grid: { marginHorizontal: -16 },
   cell: { width: '14.28%' },
   day: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.field },
 });

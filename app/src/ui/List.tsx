@@ -3,11 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from './Card';
-import { Icon } from './Icon';
+import { SideIcon } from './SideIcon';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { useColors, useIsLargeText } from './theme';
-import { GUTTER } from './tokens';
+import { useColors } from './theme';
+import { GUTTER, typeStyles } from './tokens';
 import { Touchable } from './Touchable';
 
 export function List({ children }: { children: ReactNode }) {
@@ -40,13 +40,14 @@ export function ListRow({
   fullName,
 }: Props) {
   const look = [styles.row, { borderColor: useColors().hairline }];
-  // Large words need the icon's room, or they break in the middle.
-  const isLargeText = useIsLargeText();
+  const standsOut = tone === 'care';
   const content = (
     <>
-      {icon && !isLargeText && <Icon icon={icon} color={tone} />}
+      {icon && <SideIcon icon={icon} color={tone} />}
       <Stack gap={0} fills>
-        <Text>{title}</Text>
+        <Text color={standsOut ? 'care' : 'text'} style={standsOut && styles.bolder}>
+          {title}
+        </Text>
         {detail !== undefined && (
           <Text variant="caption" color="textMuted">
             {detail}
@@ -61,13 +62,14 @@ export function ListRow({
   return (
     <Touchable aria-label={fullName} onPress={onPress} style={look}>
       {content}
-      {trailing === undefined && <Icon icon={ChevronRight} color="textMuted" size={20} />}
+      {trailing === undefined && <SideIcon icon={ChevronRight} color="textMuted" size={20} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   list: { padding: 0 },
+  bolder: { fontFamily: typeStyles.label.fontFamily },
   hidesFirstDivider: { marginTop: -1 },
   row: {
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Icon } from './Icon';
+import { SideIcon } from './SideIcon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -9,7 +9,7 @@ type Props = { points: { icon: LucideIcon; title: string; text: string }[] };
 export function Points({ points }: Props) {
   return points.map(({ icon, title, text }) => (
     <Row key={title} gap={16} align="start">
-      <Icon icon={icon} color="primary" />
+      <SideIcon icon={icon} color="primary" />
       <Stack gap={4} fills>
         <Text variant="label">{title}</Text>
         <Text color="textMuted">{text}</Text>

@@ -1,13 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Rings } from './Rings';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { useColors } from './theme';
+import { useColors, useIsLargeText } from './theme';
+
+const ROOMY_HEIGHT = 700;
 
 export function LoadingState() {
   return (
@@ -20,14 +22,23 @@ export function LoadingState() {
   );
 }
 
+/** It gives way where it would push the words or their button out of sight. */
+function Emblem({ icon }: { icon: LucideIcon }) {
+  const { height } = useWindowDimensions();
+  if (useIsLargeText()) return null;
+  return (
+    <Rings size={height < ROOMY_HEIGHT ? 88 : 144}>
+      <Icon icon={icon} color="primary" />
+    </Rings>
+  );
+}
+
 type EmptyProps = { icon: LucideIcon; title: string; message: string; children?: ReactNode };
 
 export function EmptyState({ icon, title, message, children }: EmptyProps) {
   return (
     <Stack align="center" style={styles.state}>
-      <Rings size={144}>
-        <Icon icon={icon} color="primary" />
-      </Rings>
+      <Emblem icon={icon} />
       <Stack gap={8}>
         <Text variant="heading" align="center">
           {title}

@@ -8,7 +8,7 @@ type Variant = keyof typeof typeStyles;
 type Props = TextProps & { variant?: Variant; color?: ColorName; align?: 'center' | 'right' };
 
 /** Big type grows less, as the system's own does, so that a long word still fits a line. */
-const LARGEST_SCALE: Partial<Record<Variant, number>> = { display: 1.25, title: 1.5, heading: 1.8 };
+const LARGEST_SCALE: Partial<Record<Variant, number>> = { display: 1.15, title: 1.4, heading: 1.6 };
 const HEADINGS: Variant[] = ['display', 'title', 'heading'];
 
 /** Holds all the text inside it to a smaller scale, for a bar that is pinned to the screen. */

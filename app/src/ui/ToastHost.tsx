@@ -3,10 +3,10 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Row } from './Stack';
-import { Text } from './Text';
+import { LargestScaleContext, Text } from './Text';
 import { useColors } from './theme';
 import { hideToast, type ToastAction } from './toast';
-import { duration, GUTTER, MIN_TARGET, radius } from './tokens';
+import { duration, GUTTER, LARGEST_OVERLAY_SCALE, MIN_TARGET, radius } from './tokens';
 import { Touchable } from './Touchable';
 
 /** Room for the tab bar, or for the button or composer that rides on the keyboard. */
@@ -20,24 +20,26 @@ function Note({ text1, isVisible, props: { action } }: NoteProps) {
   if (!isVisible) return null;
 
   return (
-    <Row spreads style={[styles.note, { backgroundColor: colors.text }]}>
-      <Text variant="label" color="background" style={styles.message}>
-        {text1}
-      </Text>
-      {action && (
-        <Touchable
-          style={styles.action}
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-        >
-          <Text variant="label" color="background" style={styles.underlined}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </Row>
+    <LargestScaleContext value={LARGEST_OVERLAY_SCALE}>
+      <Row spreads style={[styles.note, { backgroundColor: colors.text }]}>
+        <Text variant="label" color="background" style={styles.message}>
+          {text1}
+        </Text>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          >
+            <Text variant="label" color="background" style={styles.underlined}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
+    </LargestScaleContext>
   );
 }
 

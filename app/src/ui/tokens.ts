@@ -46,5 +46,7 @@ export type Space = 0 | 4 | 8 | 12 | 16 | 20 | 24 | 32 | 48;
 
 export const GUTTER = 20;
 export const MIN_TARGET = 48;
+/** For notices that sit over a screen. Any larger, and they would hide it, or their own buttons. */
+export const LARGEST_OVERLAY_SCALE = 1.4;
 export const radius = { badge: 8, field: 16, card: 24, round: 999 };
 export const duration = { fade: 240 };
