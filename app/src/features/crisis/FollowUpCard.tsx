@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { localDateOf } from '@self-care/domain/localTime';
 import { useMutation } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
 import { useMember } from '../../member';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -29,7 +30,7 @@ export function FollowUpCard() {
   };
 
   return (
-    <Card tone="tint">
+    <Card tone="tint" style={styles.endsInLink}>
       <Text variant="heading">How are things today?</Text>
       <Text>
         You went through a hard stretch recently. Whatever today is like, it’s good you’re here.
@@ -44,3 +45,5 @@ export function FollowUpCard() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ endsInLink: { paddingBottom: 8 } });

@@ -40,7 +40,7 @@ test('an unlisted region gets no other country’s number', async () => {
   await openHelpSignedOut('PE');
 
   expect(await screen.findByText('Call your local emergency number')).toBeOnTheScreen();
-  expect(screen.getByText('findahelpline.com')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /findahelpline\.com/ })).toBeOnTheScreen();
   expect(screen.queryByText(/\d{3}/)).not.toBeOnTheScreen();
 });
 

@@ -15,10 +15,9 @@ import { Tier2 } from './checkIn/Tier2';
 import { Tier3 } from './checkIn/Tier3';
 import { ForSomeoneElse } from './ForSomeoneElse';
 import { HelpPage } from './HelpPage';
-import { AbuseLines, OtherLineRows } from './lines/Numbers';
+import { AbuseLines } from './lines/Numbers';
 import { RegionList } from './lines/RegionList';
 import { RegionRow } from './lines/RegionRow';
-import { ContactRows } from './PersonalHelp';
 
 type Props = {
   onClose(): void;
@@ -31,20 +30,21 @@ type Props = {
   /** Left out where the guide could not answer. */
   onOpenGuide?(): void;
   onRegionChosen?(regionCode: string): void;
-  /** Rows that lead to other screens. */
+  /** Rows about the member’s own contacts and plan. */
   children?: ReactNode;
 };
 
 /** All of help. It needs no navigator, member, database or network, so any screen can show it. */
-export function HelpFlow(props: Props) {
-  const {
-    onClose,
-    followsHighRisk = false,
-    earlierTier,
-    onResult,
-    onNothingChanged,
-    onOpenGuide,
-  } = props;
+export function HelpFlow({
+  onClose,
+  followsHighRisk = false,
+  earlierTier,
+  onResult,
+  onNothingChanged,
+  onOpenGuide,
+  onRegionChosen,
+  children,
+}: Props) {
   const [aside, setAside] = useState<'grounding' | 'region' | 'someoneElse' | null>(null);
   const [checkIn, send] = useMachine(
     checkInMachine.provide({
@@ -61,11 +61,10 @@ export function HelpFlow(props: Props) {
   const { value: step, context } = checkIn;
   const ground = () => setAside('grounding');
   const leaveAside = () => setAside(null);
-  const isAsking = step === 'askingIfSafe' || step === 'askingAboutThoughts';
   const stepBack = checkIn.can({ type: 'back' }) ? () => send({ type: 'back' }) : undefined;
 
   function finishChoosingRegion(regionCode: string): void {
-    props.onRegionChosen?.(regionCode);
+    onRegionChosen?.(regionCode);
     leaveAside();
   }
 
@@ -95,6 +94,12 @@ export function HelpFlow(props: Props) {
       )}
       {step === 'tier3' && <Tier3 />}
       <List>
+        <ListRow
+          icon={Leaf}
+          title="Ground yourself"
+          detail="Two minutes, right here"
+          onPress={ground}
+        />
         {(step === 'askingIfSafe' || step === 'tier0') && (
           <ListRow
             icon={HandHeart}
@@ -102,23 +107,15 @@ export function HelpFlow(props: Props) {
             onPress={() => setAside('someoneElse')}
           />
         )}
-        {isAsking && <ContactRows />}
-        {isAsking && <OtherLineRows />}
-        <ListRow
-          icon={Leaf}
-          title="Ground yourself"
-          detail="Two minutes, where you are"
-          onPress={ground}
-        />
+        {step !== 'askingAboutThoughts' && step !== 'tier3' && children}
         <RegionRow onPress={() => setAside('region')} />
-        {step !== 'askingAboutThoughts' && step !== 'tier3' && props.children}
       </List>
-      <AbuseLines />
       {step === 'tier3' && onResult && (
         <Text color="textMuted" align="center">
           The guide is paused for 30 minutes.
         </Text>
       )}
+      <AbuseLines />
     </HelpPage>
   );
 }

@@ -1,16 +1,25 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { ListRow } from '../../ui/List';
+import { useReach } from '../../reach/useReach';
+import { List, ListRow } from '../../ui/List';
 import { Section } from '../../ui/Section';
 import { useGateQuery } from '../../useLocalQuery';
-import { listSafetyContacts } from '../safetyContacts/contactStorage';
+import { listSafetyContacts, type StoredContact } from '../safetyContacts/contactStorage';
 import { PlanSummary } from '../safetyPlan/PlanSummary';
 import { listPlanItems } from '../safetyPlan/planStorage';
-import { useReach } from './lines/useReach';
+import { OtherLineRows } from './lines/Numbers';
+import { ReachRow } from './lines/ReachRow';
+import { linesOf } from './lines/regions';
+import { useRegion } from './lines/useRegion';
 
 // With no member, these reads stay pending, and help shows the public numbers alone.
 
+function useContacts(): UseQueryResult<StoredContact[]> {
+  return useGateQuery(['safetyContacts'], listSafetyContacts);
+}
+
 export function ContactRows() {
-  const contacts = useGateQuery(['safetyContacts'], listSafetyContacts);
+  const contacts = useContacts();
   const reach = useReach();
 
   if (contacts.isError) {
@@ -24,10 +33,9 @@ export function ContactRows() {
     );
   }
   return contacts.data?.map(({ id, body }) => (
-    <ListRow
+    <ReachRow
       key={id}
       icon={UserRound}
-      tone="care"
       title={`Call ${body.name}`}
       detail={body.phone}
       onPress={() => reach.call(body.phone)}
@@ -35,13 +43,30 @@ export function ContactRows() {
   ));
 }
 
+/** Everyone beyond the emergency number and the main crisis line, if there is anyone. */
+export function MorePeople() {
+  const contacts = useContacts();
+  const hasOtherLines = linesOf(useRegion(), 'crisis').length > 1;
+
+  if (!hasOtherLines && !contacts.data?.length && !contacts.isError) return null;
+  return (
+    <List>
+      <ContactRows />
+      <OtherLineRows />
+    </List>
+  );
+}
+
 export function OwnPlan() {
   const plan = useGateQuery(['safetyPlan'], listPlanItems);
 
-  if (plan.isError)
+  if (plan.isError) {
     return (
-      <ListRow title="Your safety plan didn’t open" detail="Try again" onPress={plan.refetch} />
+      <List>
+        <ListRow title="Your safety plan didn’t open" detail="Try again" onPress={plan.refetch} />
+      </List>
     );
+  }
   if (!plan.data?.length) return null;
   return (
     <Section title="Your safety plan">

@@ -6,6 +6,7 @@ import { MemberContext } from '../../member';
 import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
 import { HelpButton } from '../../ui/HelpButton';
+import { ListRow } from '../../ui/List';
 import { Page } from '../../ui/Page';
 import { EmptyState } from '../../ui/States';
 import { hideToast } from '../../ui/toast';
@@ -20,7 +21,13 @@ function LockedHelp({ onClose }: { onClose(): void }) {
   const saveRegion = useChooseRegion();
   return (
     <MemberContext value={null}>
-      <HelpFlow onResult={saveResult} onRegionChosen={saveRegion} onClose={onClose} />
+      <HelpFlow onResult={saveResult} onRegionChosen={saveRegion} onClose={onClose}>
+        <ListRow
+          icon={LockKeyhole}
+          title="Your contacts and plan"
+          detail="Hidden until you unlock"
+        />
+      </HelpFlow>
     </MemberContext>
   );
 }

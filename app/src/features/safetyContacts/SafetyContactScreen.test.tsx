@@ -24,6 +24,14 @@ test('a number pasted with invisible marks can be called from help, without a su
   expect(phone.links.opened).toEqual(['tel:+15555550100']);
 });
 
+test('a contact can be called from the list', async () => {
+  const phone = await addContact('555 0100');
+
+  await press('Call My sister');
+
+  expect(phone.links.opened).toEqual(['tel:5550100']);
+});
+
 test('a number with an extension says what is wrong, and keeps what was typed', async () => {
   await addContact('555 0100 ext 2');
 

@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { SyncBadge } from '../../SyncBadge';
 import { Button } from '../../ui/Button';
-import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { EmptyState, UnreadState } from '../../ui/States';
 import { useLocalQuery } from '../../useLocalQuery';
+import { ContactCard } from './ContactCard';
 import { listSafetyContacts } from './contactStorage';
 
 function Contacts() {
-  const navigation = useNavigation();
   const contacts = useLocalQuery(['safetyContacts'], listSafetyContacts);
 
   if (!contacts.isSuccess) return <UnreadState query={contacts} />;
@@ -27,17 +24,7 @@ function Contacts() {
   return (
     <Stack gap={12}>
       {contacts.data.map((contact) => (
-        <Stack key={contact.id} gap={8}>
-          <List>
-            <ListRow
-              icon={UserRound}
-              title={contact.body.name}
-              detail={contact.body.phone}
-              onPress={() => navigation.navigate('SafetyContact', { contact })}
-            />
-          </List>
-          <SyncBadge record={contact} />
-        </Stack>
+        <ContactCard key={contact.id} contact={contact} />
       ))}
     </Stack>
   );

@@ -1,5 +1,5 @@
 import { Card } from '../../ui/Card';
-import { Stack } from '../../ui/Stack';
+import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { planParts } from './planParts';
 import type { StoredPlanItem } from './planStorage';
@@ -12,11 +12,18 @@ export function PlanSummary({ items }: { items: StoredPlanItem[] }) {
         if (lines.length === 0) return null;
         return (
           <Stack key={part.id} gap={4}>
-            <Text variant="label" color="primary">
+            <Text variant="label" color="primary" role="heading">
               {part.title}
             </Text>
             {lines.map(({ id, body }) => (
-              <Text key={id}>{body.text}</Text>
+              <Row key={id} gap={8} align="start">
+                <Text color="primary" aria-hidden>
+                  •
+                </Text>
+                <Stack fills>
+                  <Text>{body.text}</Text>
+                </Stack>
+              </Row>
             ))}
           </Stack>
         );

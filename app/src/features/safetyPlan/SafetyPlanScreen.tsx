@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
 import { SyncBadge } from '../../SyncBadge';
 import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { UnreadState } from '../../ui/States';
 import { Text } from '../../ui/Text';
+import { GUTTER } from '../../ui/tokens';
 import { useLocalQuery } from '../../useLocalQuery';
 import { type PlanPart, planParts } from './planParts';
 import { listPlanItems, type StoredPlanItem } from './planStorage';
@@ -23,7 +25,12 @@ function Part({ number, part, items }: PartProps) {
     >
       <List>
         {items.map((item) => (
-          <ListRow key={item.id} title={item.body.text} onPress={() => open(item)} />
+          <View key={item.id}>
+            <ListRow title={item.body.text} onPress={() => open(item)} />
+            <View style={styles.badge}>
+              <SyncBadge record={item} />
+            </View>
+          </View>
         ))}
         <ListRow
           icon={Plus}
@@ -33,34 +40,36 @@ function Part({ number, part, items }: PartProps) {
           onPress={open}
         />
       </List>
-      {items.map((item) => (
-        <SyncBadge key={item.id} record={item} />
-      ))}
     </Section>
   );
 }
 
-function Parts() {
-  const plan = useLocalQuery(['safetyPlan'], listPlanItems);
-  if (!plan.isSuccess) return <UnreadState query={plan} />;
-
-  return planParts.map((part, index) => (
-    <Part
-      key={part.id}
-      number={index + 1}
-      part={part}
-      items={plan.data.filter(({ body }) => body.part === part.id)}
-    />
-  ));
-}
-
 export function SafetyPlanScreen() {
+  const plan = useLocalQuery(['safetyPlan'], listPlanItems);
+
+  if (!plan.isSuccess) {
+    return (
+      <Screen title="Safety plan">
+        <UnreadState query={plan} />
+      </Screen>
+    );
+  }
+
+  const hint =
+    plan.data.length === 0
+      ? 'Write it on a steadier day, for a night when thinking is hard.'
+      : 'Start at the top, and move down if a step isn’t enough.';
+
   return (
-    <Screen
-      title="Safety plan"
-      hint="Write it on a steadier day, for a night when thinking is hard. Start at the top, and move down if a step isn’t enough."
-    >
-      <Parts />
+    <Screen title="Safety plan" hint={hint}>
+      {planParts.map((part, index) => (
+        <Part
+          key={part.id}
+          number={index + 1}
+          part={part}
+          items={plan.data.filter(({ body }) => body.part === part.id)}
+        />
+      ))}
       <Text variant="caption" color="textMuted">
         The six steps draw on research by Barbara Stanley and Gregory Brown. A plan does not replace
         care, and it is worth going through with a doctor or therapist.
@@ -68,3 +77,5 @@ export function SafetyPlanScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ badge: { paddingHorizontal: GUTTER } });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { useReach } from '../../../reach/useReach';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Row, Stack } from '../../../ui/Stack';
@@ -9,18 +10,18 @@ import { useColors, useIsLargeText } from '../../../ui/theme';
 import { radius } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { EmergencyRow, FirstLineRows } from '../../crisis/lines/Numbers';
-import { linesOf } from '../../crisis/lines/regions';
-import { useReach } from '../../crisis/lines/useReach';
+import { describeLine, linesOf } from '../../crisis/lines/regions';
 import { useRegion } from '../../crisis/lines/useRegion';
 
 const PADDING = 16;
+/** A longer number would break across two lines of a shared row. */
+const LONGEST_SHARING_NUMBER = 9;
 
-type TileProps = { number: string; answeredBy: string; share: number };
+type TileProps = { number: string; answeredBy: string; style: ViewStyle };
 
-function CallTile({ number, answeredBy, share }: TileProps) {
+function CallTile({ number, answeredBy, style }: TileProps) {
   const reach = useReach();
-  const width = useIsLargeText() ? styles.wholeRow : { flex: share };
-  const look = [styles.tile, width, { borderColor: useColors().outline }];
+  const look = [styles.tile, style, { borderColor: useColors().outline }];
 
   return (
     <Touchable onPress={() => reach.call(number)} style={look}>
@@ -37,6 +38,7 @@ function CallTile({ number, answeredBy, share }: TileProps) {
 /** Side by side where the region has both numbers, which leaves room for the agreements below. */
 function Numbers() {
   const region = useRegion();
+  const isLargeText = useIsLargeText();
   const [line] = linesOf(region, 'crisis');
 
   if (!region || !line?.phone) {
@@ -47,18 +49,26 @@ function Numbers() {
       </Stack>
     );
   }
-  const hours = line.hours ?? 'Hours not confirmed';
+  const isStacked = isLargeText || line.phone.length > LONGEST_SHARING_NUMBER;
   return (
     <Row gap={8} align="stretch" wraps>
-      <CallTile number={region.emergency} answeredBy="Emergency services" share={1} />
-      <CallTile number={line.phone} answeredBy={`${line.label} · ${hours}`} share={1.7} />
+      <CallTile
+        number={region.emergency}
+        answeredBy="Emergency services"
+        style={isStacked ? styles.wholeRow : styles.narrower}
+      />
+      <CallTile
+        number={line.phone}
+        answeredBy={describeLine(line)}
+        style={isStacked ? styles.wholeRow : styles.wider}
+      />
     </Row>
   );
 }
 
 export function EmergencyCard() {
   const navigation = useNavigation();
-  const regionName = useRegion()?.name ?? 'Somewhere else';
+  const region = useRegion();
 
   return (
     <Card style={styles.card}>
@@ -72,7 +82,7 @@ export function EmergencyCard() {
       <Stack gap={0}>
         <Numbers />
         <Button
-          label={`${regionName} · Change region`}
+          label={region ? `${region.name} · Change region` : 'Change region'}
           icon={MapPin}
           variant="link"
           onPress={() => navigation.navigate('Region')}
@@ -85,6 +95,8 @@ export function EmergencyCard() {
 const styles = StyleSheet.create({
   card: { padding: PADDING, paddingBottom: 0 },
   edgeToEdge: { marginHorizontal: -PADDING },
+  narrower: { flex: 1 },
+  wider: { flex: 1.7 },
   wholeRow: { width: '100%' },
   tile: { paddingHorizontal: 12, paddingVertical: 8, borderWidth: 1, borderRadius: radius.field },
 });

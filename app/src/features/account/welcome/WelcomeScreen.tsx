@@ -5,6 +5,7 @@ import { usePreferences } from '../../../preferences';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/Button';
 import { Checkbox } from '../../../ui/Checkbox';
+import { FooterHint } from '../../../ui/FooterHint';
 import { LegalLinks } from '../../../ui/LegalLinks';
 import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
@@ -38,11 +39,7 @@ export function WelcomeScreen() {
   );
   const footer = (
     <>
-      {mayHideBoxes && !acceptsBoth && (
-        <Text variant="caption" color="textMuted" align="center">
-          There are two boxes to tick first.
-        </Text>
-      )}
+      {mayHideBoxes && !acceptsBoth && <FooterHint text="There are two boxes to tick first." />}
       {agreeButton}
     </>
   );

@@ -1,10 +1,13 @@
 import type { Tier } from '@self-care/domain/records/crisisCheck';
 import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { List } from '../../../ui/List';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { EmergencyRow, FirstLineRows } from '../lines/Numbers';
+import { useIsLargeText } from '../../../ui/theme';
+import { EmergencyRow, FirstLineRows, OtherLineRows } from '../lines/Numbers';
+import { ContactRows, MorePeople } from '../PersonalHelp';
 import type { CheckInEvent } from './checkInMachine';
 
 type Send = (event: CheckInEvent) => void;
@@ -39,6 +42,9 @@ function Question({ text, children }: { text: string; children: ReactNode }) {
 }
 
 export function SafeQuestion({ earlierTier, send }: { earlierTier?: Tier; send: Send }) {
+  // Side by side, or a small phone would hide “No”, the answer that matters most.
+  const flexDirection = useIsLargeText() ? 'column' : 'row';
+
   return (
     <>
       <List>
@@ -46,14 +52,17 @@ export function SafeQuestion({ earlierTier, send }: { earlierTier?: Tier; send: 
         <FirstLineRows />
       </List>
       <Question text="Are you safe right now?">
-        {SAFE_ANSWERS.map(([answer, label]) => (
-          <Button
-            key={answer}
-            label={label}
-            variant="outlined"
-            onPress={() => send({ type: 'safe', answer })}
-          />
-        ))}
+        <Stack gap={8} style={{ flexDirection }}>
+          {SAFE_ANSWERS.map(([answer, label]) => (
+            <View key={answer} style={styles.answer}>
+              <Button
+                label={label}
+                variant="outlined"
+                onPress={() => send({ type: 'safe', answer })}
+              />
+            </View>
+          ))}
+        </Stack>
         {earlierTier !== undefined && (
           <Button
             label="Nothing has changed"
@@ -62,6 +71,7 @@ export function SafeQuestion({ earlierTier, send }: { earlierTier?: Tier; send: 
           />
         )}
       </Question>
+      <MorePeople />
     </>
   );
 }
@@ -93,7 +103,11 @@ export function ThoughtsQuestion({ send }: { send: Send }) {
       </Question>
       <List>
         <FirstLineRows />
+        <OtherLineRows />
+        <ContactRows />
       </List>
     </>
   );
 }
+
+const styles = StyleSheet.create({ answer: { flexGrow: 1 } });

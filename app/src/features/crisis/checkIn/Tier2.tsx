@@ -11,12 +11,12 @@ type Props = { hasAcknowledged: boolean; onAcknowledge(): void; onOpenGuide?(): 
 export function Tier2({ hasAcknowledged, onAcknowledge, onOpenGuide }: Props) {
   return (
     <>
-      <Title
-        text="Please talk to someone now."
-        hint="The people on these lines hear this every day. You don’t need the right words."
-      />
+      <Title text="Please talk to someone now." />
       <List>
         <FirstLineRows />
+      </List>
+      <Text>The people on these lines hear this every day. You don’t need the right words.</Text>
+      <List>
         <OtherLineRows />
         <EmergencyRow />
         <ContactRows />
@@ -29,7 +29,9 @@ export function Tier2({ hasAcknowledged, onAcknowledge, onOpenGuide }: Props) {
         </Text>
         <Text>Then tell a doctor or therapist, as soon as you can reach one.</Text>
       </Card>
-      {!hasAcknowledged && <Button label="I’ve seen these numbers" onPress={onAcknowledge} />}
+      {!hasAcknowledged && (
+        <Button label="I’ve seen these numbers" variant="outlined" onPress={onAcknowledge} />
+      )}
       {hasAcknowledged && onOpenGuide && (
         <Button label="Talk to the guide" variant="outlined" onPress={onOpenGuide} />
       )}

@@ -1,5 +1,6 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet } from 'react-native';
+import { useReach } from '../../../reach/useReach';
 import { Icon } from '../../../ui/Icon';
 import { List } from '../../../ui/List';
 import { Text } from '../../../ui/Text';
@@ -8,7 +9,6 @@ import { Title } from '../../../ui/Title';
 import { radius } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { FirstLineRows, OtherLineRows } from '../lines/Numbers';
-import { useReach } from '../lines/useReach';
 import { useRegion } from '../lines/useRegion';
 import { ContactRows, OwnPlan } from '../PersonalHelp';
 

@@ -1,30 +1,29 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
 import { Fragment } from 'react';
-import { ListRow } from '../../../ui/List';
-import type { CrisisLine } from './regions';
-import { useReach } from './useReach';
+import { useReach } from '../../../reach/useReach';
+import { ReachRow } from './ReachRow';
+import { type CrisisLine, describeLine } from './regions';
 
 export function LineRows({ lines }: { lines: CrisisLine[] }) {
   const reach = useReach();
 
-  return lines.map(({ label, phone, textLine, hours }) => {
-    const detail = `${label} · ${hours ?? 'Hours not confirmed'}`;
+  return lines.map((line) => {
+    const { label, phone, textLine } = line;
+    const detail = describeLine(line);
     return (
       <Fragment key={`${label} ${phone}`}>
         {phone !== null && (
-          <ListRow
+          <ReachRow
             icon={Phone}
-            tone="care"
             title={`Call ${phone}`}
             detail={detail}
             onPress={() => reach.call(phone)}
           />
         )}
         {textLine && (
-          <ListRow
+          <ReachRow
             icon={MessageSquareText}
-            tone="care"
             title={
               textLine.keyword
                 ? `Text ${textLine.keyword} to ${textLine.number}`

@@ -1,10 +1,11 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Siren from 'lucide-react-native/icons/siren';
+import { useReach } from '../../../reach/useReach';
 import { List, ListRow } from '../../../ui/List';
 import { Section } from '../../../ui/Section';
 import { LineRows } from './LineRows';
+import { ReachRow } from './ReachRow';
 import { linesOf } from './regions';
-import { useReach } from './useReach';
 import { useRegion } from './useRegion';
 
 const DIRECTORY = 'findahelpline.com';
@@ -24,9 +25,8 @@ export function EmergencyRow() {
     );
   }
   return (
-    <ListRow
+    <ReachRow
       icon={Siren}
-      tone="care"
       title={`Call ${region.emergency}`}
       detail={`Emergency services · ${region.name}`}
       onPress={() => reach.call(region.emergency)}
@@ -41,11 +41,10 @@ export function FirstLineRows() {
 
   if (firstLine) return <LineRows lines={[firstLine]} />;
   return (
-    <ListRow
+    <ReachRow
       icon={Globe}
-      tone="care"
-      title={DIRECTORY}
-      detail="Finds a crisis line near you. Needs a connection."
+      title="Find a crisis line"
+      detail={`${DIRECTORY} · Needs a connection`}
       onPress={() => reach.visit(DIRECTORY)}
     />
   );

@@ -5,7 +5,7 @@ import { RegionList } from './RegionList';
 export function RegionScreen() {
   const navigation = useNavigation();
   return (
-    <Screen title="Where are you?" hint="This only chooses which help numbers you see.">
+    <Screen>
       <RegionList onChosen={navigation.goBack} />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { useServices } from '../../../services';
-import { showToast } from '../../../ui/toast';
+import { useServices } from '../services';
+import { showToast } from '../ui/toast';
 import { callLink, textLink } from './phoneLinks';
 
 type Reach = {
