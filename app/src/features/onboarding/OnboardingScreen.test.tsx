@@ -22,6 +22,7 @@ async function reachPaywall() {
   await tick('Kindness', 'Rest');
   await type('A value of your own', 'My allotment');
   await press('Add');
+  await type('A value of your own', 'Singing');
   await press('Continue');
   await press('Finish');
   await screen.findByText('£4.99 a month');
@@ -55,10 +56,16 @@ test('the answers and both agreements are stored', async () => {
     disclaimer: agreed,
     healthDataConsent: agreed,
   });
+});
+
+test('the values are stored, even one that was typed and never added', async () => {
+  const { db } = await reachPaywall();
+
   expect((await listActiveValues(db)).map(({ body }) => body.label)).toEqual([
     'Kindness',
     'Rest',
     'My allotment',
+    'Singing',
   ]);
 });
 

@@ -1,24 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Concern } from '@self-care/domain/concerns';
-import { MIN_VALUES } from '@self-care/domain/records/value';
+import { MAX_VALUE_LENGTH, MAX_VALUES } from '@self-care/domain/records/value';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useMember } from '../../member';
 import { usePreferences } from '../../preferences';
 import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
-import { List } from '../../ui/List';
+import { withWord } from '../../ui/choices';
+import { FooterHint } from '../../ui/FooterHint';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
 import { Title } from '../../ui/Title';
-import { ValuePicker } from '../compass/ValuePicker';
-import { EmergencyRow, FirstLineRows } from '../crisis/lines/Numbers';
-import { RegionRow } from '../crisis/lines/RegionRow';
+import { WordPicker } from '../../ui/WordPicker';
+import { COMMON_VALUES } from '../compass/values/commonValues';
 import { ELSEWHERE } from '../crisis/lines/regions';
 import { useRegion } from '../crisis/lines/useRegion';
 import { ConcernPicker } from '../journey/ConcernPicker';
-import { LockSwitch } from '../lock/LockSwitch';
+import { adviceOnValues } from './adviceOnValues';
+import { LockStep } from './LockStep';
 import { finishOnboarding } from './onboardingStorage';
+import { RegionStep } from './RegionStep';
 
 const STEPS = [
   {
@@ -43,16 +44,17 @@ const STEPS = [
   },
 ] as const;
 
-/** `onLeave` is for someone who opened a new account by mistake. */
 export function OnboardingScreen({ onLeave }: { onLeave(): void }) {
   const { clock, random } = useServices();
   const { db } = useMember();
-  const navigation = useNavigation();
   const { agreements } = usePreferences().preferences;
   const regionCode = useRegion()?.regionCode ?? ELSEWHERE;
   const [index, setIndex] = useState(0);
   const [concerns, setConcerns] = useState<Concern[]>([]);
-  const [values, setValues] = useState<string[]>([]);
+  const [tickedValues, setTickedValues] = useState<string[]>([]);
+  const [typedValue, setTypedValue] = useState('');
+  // A value that was typed counts, even if the member never pressed Add.
+  const values = withWord(tickedValues, typedValue, COMMON_VALUES);
 
   const finish = useMutation({
     mutationFn: () =>
@@ -60,8 +62,8 @@ export function OnboardingScreen({ onLeave }: { onLeave(): void }) {
   });
 
   const step = STEPS[index] ?? STEPS[0];
-  const needsValues = step.id === 'values' && values.length < MIN_VALUES;
-  const nextButton =
+  const advice = step.id === 'values' ? adviceOnValues(values) : null;
+  const footer =
     step.id === 'lock' ? (
       <Button
         label="Finish"
@@ -69,14 +71,18 @@ export function OnboardingScreen({ onLeave }: { onLeave(): void }) {
         onPress={finish.mutate}
       />
     ) : (
-      <Button label="Continue" disabled={needsValues} onPress={() => setIndex(index + 1)} />
+      <>
+        {advice && <FooterHint text={advice} />}
+        <Button label="Continue" disabled={advice !== null} onPress={() => setIndex(index + 1)} />
+      </>
     );
 
   return (
     <Screen
       key={step.id}
+      hasRings
       onBack={index > 0 ? () => setIndex(index - 1) : undefined}
-      footer={nextButton}
+      footer={footer}
     >
       <ProgressBar
         label={`Step ${index + 1} of ${STEPS.length}`}
@@ -84,23 +90,23 @@ export function OnboardingScreen({ onLeave }: { onLeave(): void }) {
         total={STEPS.length}
       />
       <Title text={step.title} hint={step.hint} />
-      {step.id === 'region' && (
-        <List>
-          <RegionRow onPress={() => navigation.navigate('Region')} />
-          <EmergencyRow />
-          <FirstLineRows />
-        </List>
-      )}
-      {step.id === 'region' && (
-        <Button label="Use another account" variant="link" onPress={onLeave} />
-      )}
+      {step.id === 'region' && <RegionStep onLeave={onLeave} />}
       {step.id === 'concerns' && <ConcernPicker chosen={concerns} onChange={setConcerns} />}
-      {step.id === 'values' && <ValuePicker chosen={values} onChange={setValues} />}
-      {step.id === 'lock' && (
-        <List>
-          <LockSwitch />
-        </List>
+      {step.id === 'values' && (
+        <WordPicker
+          suggestions={COMMON_VALUES}
+          chosen={tickedValues}
+          onChange={setTickedValues}
+          most={MAX_VALUES}
+          own={{
+            label: 'A value of your own',
+            limit: MAX_VALUE_LENGTH,
+            value: typedValue,
+            onChangeText: setTypedValue,
+          }}
+        />
       )}
+      {step.id === 'lock' && <LockStep />}
     </Screen>
   );
 }
