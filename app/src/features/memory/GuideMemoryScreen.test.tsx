@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, press, type } from '../../../../test/support/actions';
+import { openTab, press, type, waitUntilGone } from '../../../../test/support/actions';
 import { openChat } from '../../../../test/support/guide';
 import { hardMornings, withMoods } from '../../../../test/support/moods';
 import { bodiesOn } from '../../../../test/support/twoPhones';
@@ -20,6 +20,19 @@ test('the member can add an item and then reword it', async () => {
   await write('Showers help');
 
   expect(await bodiesOn(phone, 'memory_items')).toMatchObject([{ text: 'Showers help' }]);
+});
+
+test('a deletion can be undone', async () => {
+  await openChat();
+  await press('What the guide remembers');
+  await press('Add something');
+  await write('Baths help');
+  await press('Delete: Baths help');
+  await waitUntilGone('Baths help');
+
+  await press('Undo');
+
+  expect(await screen.findByText('Baths help')).toBeOnTheScreen();
 });
 
 test('one tap hands over the Compass values', async () => {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_MEMORY_ITEMS } from '@self-care/domain/records/memoryItem';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
@@ -12,6 +11,7 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { useLocalQuery } from '../../useLocalQuery';
 import { useSaveSetting, useSettings } from '../../useSettings';
 import { listActiveValues } from '../compass/valueStorage';
+import { ReadOnlyNotice } from '../subscription/ReadOnlyNotice';
 import { useCanWrite } from '../subscription/useAccess';
 import { MemoryCard } from './MemoryCard';
 import { listSourcedMemory, MEMORY_FULL } from './memoryStorage';
@@ -62,26 +62,21 @@ export function GuideMemoryScreen() {
         )
       }
     >
-      <Stack gap={4}>
-        <List>
-          <SwitchRow
-            icon={CirclePause}
-            title="Pause new memory"
-            isOn={isPaused}
-            onChange={(value) => saveSetting({ name: 'memoryPaused', value })}
-          />
-        </List>
-        {canAdd && (
-          <TellGuideButton
-            label="Share my Compass values"
-            notes={values.map(({ body }) => ({
-              kind: 'value',
-              text: `${body.label} matters to me`,
-            }))}
-          />
-        )}
-      </Stack>
+      <List>
+        <SwitchRow
+          title="Pause new memory"
+          isOn={isPaused}
+          onChange={(value) => saveSetting({ name: 'memoryPaused', value })}
+        />
+      </List>
       <MemoryItems canEdit={canWrite} />
+      {canAdd && (
+        <TellGuideButton
+          label="Share my Compass values"
+          notes={values.map(({ body }) => ({ kind: 'value', text: `${body.label} matters to me` }))}
+        />
+      )}
+      <ReadOnlyNotice />
     </Screen>
   );
 }

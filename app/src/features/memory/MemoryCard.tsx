@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 import { formatDay } from '../../dates';
 import { useMember } from '../../member';
+import { useServices } from '../../services';
 import { SyncBadge } from '../../SyncBadge';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
@@ -12,7 +13,7 @@ import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { KIND_NAMES } from './memoryKinds';
-import { deleteMemoryItem, type SourcedMemory } from './memoryStorage';
+import { deleteMemoryItem, restoreMemoryItem, type SourcedMemory } from './memoryStorage';
 
 function describeSource({ body, sourceText }: SourcedMemory): string {
   const day = formatDay(body.localDate, 'd MMMM yyyy');
@@ -22,12 +23,15 @@ function describeSource({ body, sourceText }: SourcedMemory): string {
 }
 
 export function MemoryCard({ item, canEdit }: { item: SourcedMemory; canEdit: boolean }) {
+  const { random } = useServices();
   const { db } = useMember();
   const navigation = useNavigation();
   const { kind, text } = item.body;
+  const restore = useMutation({ mutationFn: () => restoreMemoryItem(db, random.id(), item.body) });
   const forget = useMutation({
     mutationFn: () => deleteMemoryItem(db, item.id),
-    onSuccess: () => showToast('Deleted from the guide’s memory.'),
+    onSuccess: () =>
+      showToast('Deleted from the guide’s memory.', { label: 'Undo', onPress: restore.mutate }),
   });
 
   return (

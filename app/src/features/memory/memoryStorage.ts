@@ -1,6 +1,6 @@
 import type { MemoryNote } from '@self-care/domain/api/guide';
 import { localDateOf } from '@self-care/domain/localTime';
-import { MAX_MEMORY_ITEMS } from '@self-care/domain/records/memoryItem';
+import { MAX_MEMORY_ITEMS, type MemoryItem } from '@self-care/domain/records/memoryItem';
 import type { Database, Reader, Transaction } from '../../db/database';
 import { findRecord, listRecords, type Stored } from '../../db/readRecords';
 import { readSettings } from '../../db/settings';
@@ -73,6 +73,11 @@ export async function editMemoryItem(
 ): Promise<void> {
   const body = { ...item.body, ...note, updatedAt: now.toISOString() };
   await db.transaction((tx) => saveEdit(tx, 'memory_items', item, body));
+}
+
+/** Undoes a deletion. It is no new memory, so a pause does not stop it. */
+export async function restoreMemoryItem(db: Database, id: string, body: MemoryItem): Promise<void> {
+  await db.transaction((tx) => saveRecord(tx, 'memory_items', id, body));
 }
 
 export function deleteMemoryItem(db: Database, id: string): Promise<void> {
