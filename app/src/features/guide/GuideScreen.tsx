@@ -62,7 +62,7 @@ export function GuideScreen({ route }: { route: { params?: { replyWanted: ReplyW
   // Someone who has just come from a hard check-in sees no price.
   if (access === 'unsubscribed' && !hold.isJustAfterHardCheckIn) {
     return (
-      <Paywall>
+      <Paywall title="The guide needs a subscription.">
         <GuideRecords />
       </Paywall>
     );

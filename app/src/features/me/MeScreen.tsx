@@ -3,6 +3,7 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { Button } from '../../ui/Button';
 import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -15,7 +16,18 @@ import { MyJourneyCard } from './MyJourneyCard';
 export function MeScreen() {
   const { navigate } = useNavigation();
   return (
-    <Screen hasRings title="Me">
+    <Screen
+      hasRings
+      title="Me"
+      leading={
+        <Button
+          label="Settings"
+          icon={Settings}
+          variant="link"
+          onPress={() => navigate('Settings')}
+        />
+      }
+    >
       <Stack>
         <CompassCard />
         <MyJourneyCard />
@@ -43,9 +55,6 @@ export function MeScreen() {
           />
         </List>
       </Section>
-      <List>
-        <ListRow icon={Settings} title="Settings" onPress={() => navigate('Settings')} />
-      </List>
     </Screen>
   );
 }

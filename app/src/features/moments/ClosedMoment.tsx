@@ -10,11 +10,11 @@ import { grounding } from './practices/grounding';
 export function ClosedMoment({ moment }: { moment: Moment }) {
   return (
     <Screen title={moment.title} hint={moment.occasion}>
-      <ReadOnlyNotice />
+      <ReadOnlyNotice ifUnsubscribed="This Moment comes with the subscription." />
       <Section title="For right now" hint="Every grounding Moment is still open to you.">
         <Row align="stretch" wraps>
-          <MomentTile moment={grounding.hereWhereYouAre} isPlayable />
-          <MomentTile moment={grounding.aSmallDifference} isPlayable />
+          <MomentTile moment={grounding.hereWhereYouAre} />
+          <MomentTile moment={grounding.aSmallDifference} />
         </Row>
       </Section>
     </Screen>

@@ -3,13 +3,17 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { CATEGORIES, describeLength, type Moment } from './moment';
+import { useAccess } from '../subscription/useAccess';
+import { canPlay, CATEGORIES, describeLength, type Moment } from './moment';
 import { MomentIcon } from './MomentIcon';
 
 const TWO_COLUMN_WIDTH = 320;
 
-export function MomentTile({ moment, isPlayable }: { moment: Moment; isPlayable: boolean }) {
+export function MomentTile({ moment }: { moment: Moment }) {
   const navigation = useNavigation();
+  const access = useAccess();
+  const isPlayable = canPlay(moment, access === 'full');
+  const whyClosed = access === 'unconfirmed' ? 'Needs a connection' : 'With a subscription';
   const { width, fontScale } = useWindowDimensions();
   const flexBasis = width / fontScale < TWO_COLUMN_WIDTH ? '100%' : '40%';
 
@@ -29,7 +33,7 @@ export function MomentTile({ moment, isPlayable }: { moment: Moment; isPlayable:
         </Text>
       </Stack>
       <Text variant="caption" color={isPlayable ? 'primary' : 'textMuted'}>
-        {isPlayable ? describeLength(moment) : 'With a subscription'}
+        {isPlayable ? describeLength(moment) : whyClosed}
       </Text>
     </Card>
   );

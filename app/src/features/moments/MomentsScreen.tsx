@@ -4,8 +4,7 @@ import { Section } from '../../ui/Section';
 import { Segments } from '../../ui/Segments';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useCanWrite } from '../subscription/useAccess';
-import { canPlay, CATEGORIES, type Category } from './moment';
+import { CATEGORIES, type Category } from './moment';
 import { MomentTile } from './MomentTile';
 import { allMoments } from './practices/allMoments';
 
@@ -17,21 +16,16 @@ const NEEDS: { value: Category; label: string }[] = [
 ];
 
 export function MomentsScreen() {
-  const hasFullAccess = useCanWrite();
   const [category, setCategory] = useState<Category>('grounding');
   const moments = allMoments.filter((moment) => moment.category === category);
 
   return (
-    <Screen title="Moments" hint="Short practices for wherever you are.">
+    <Screen title="Moments">
       <Segments label="Kind of Moment" options={NEEDS} chosen={category} onChoose={setCategory} />
       <Section title={CATEGORIES[category].name} hint={CATEGORIES[category].hint}>
         <Row align="stretch" wraps>
           {moments.map((moment) => (
-            <MomentTile
-              key={moment.id}
-              moment={moment}
-              isPlayable={canPlay(moment, hasFullAccess)}
-            />
+            <MomentTile key={moment.id} moment={moment} />
           ))}
         </Row>
       </Section>

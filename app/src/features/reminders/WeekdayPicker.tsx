@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
+import { useColors, useIsLargeText } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { ISO_WEEKDAYS, nameOfWeekday } from './weekdays';
@@ -10,6 +10,7 @@ type Props = { chosen: number; onChoose(isoWeekday: number): void };
 
 export function WeekdayPicker({ chosen, onChoose }: Props) {
   const colors = useColors();
+  const minWidth = useIsLargeText() ? '32%' : '23.5%';
   return (
     <Stack gap={8}>
       <Text variant="label" aria-hidden>
@@ -23,7 +24,10 @@ export function WeekdayPicker({ chosen, onChoose }: Props) {
             aria-label={nameOfWeekday(day)}
             aria-checked={day === chosen}
             onPress={() => onChoose(day)}
-            style={[styles.day, { backgroundColor: day === chosen ? colors.primary : colors.tint }]}
+            style={[
+              styles.day,
+              { minWidth, backgroundColor: day === chosen ? colors.primary : colors.tint },
+            ]}
           >
             <Text variant="label" color={day === chosen ? 'onFill' : 'textMuted'}>
               {nameOfWeekday(day).slice(0, 3)}
@@ -39,7 +43,6 @@ const styles = StyleSheet.create({
   day: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: '23.5%',
     paddingHorizontal: 4,
     borderRadius: radius.field,
   },

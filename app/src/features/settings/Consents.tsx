@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
+import { SideIcon } from '../../ui/SideIcon';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useSaveSetting, useSettings } from '../../useSettings';
@@ -22,7 +22,7 @@ type ConsentProps = { icon: LucideIcon; title: string; detail: string; onWithdra
 function Consent({ icon, title, detail, onWithdraw }: ConsentProps) {
   return (
     <Row gap={16} align="start">
-      <Icon icon={icon} color="primary" />
+      <SideIcon icon={icon} color="primary" />
       <Stack gap={0} align="start" fills style={onWithdraw && styles.endsInLink}>
         <Text>{title}</Text>
         <Text variant="caption" color="textMuted">

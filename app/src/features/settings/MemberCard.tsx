@@ -14,14 +14,14 @@ export function MemberCard() {
   const { title, detail } = describeSubscription(account, now);
   return (
     <Card tone="tint" gap={4}>
-      <Rings size={220} style={styles.rings} />
+      <Rings size={160} style={styles.rings} />
       <Text variant="label" color="primary">
         {account.email ?? 'Signed in with Apple'}
       </Text>
-      <Text variant="title">{title}</Text>
+      <Text variant="heading">{title}</Text>
       <Text color="textMuted">{detail}</Text>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ rings: { position: 'absolute', top: -100, right: -100 } });
+const styles = StyleSheet.create({ rings: { position: 'absolute', bottom: -88, right: -72 } });

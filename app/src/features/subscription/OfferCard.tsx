@@ -23,6 +23,7 @@ export function OfferCard() {
   if (error) {
     return (
       <Card tone="tint">
+        <Text variant="heading">The price didn’t load</Text>
         <Text>{explain(error)}</Text>
         <Button label="Try again" variant="outlined" onPress={load} />
       </Card>

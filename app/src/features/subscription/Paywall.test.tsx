@@ -71,7 +71,7 @@ test('someone who has just subscribed on another phone is not charged again', as
 test('Restore brings a subscription back', async () => {
   await openPaywall('active');
 
-  await press('Restore');
+  await press('Restore a purchase');
 
   await expectTodayToTakeMoods();
 });

@@ -26,5 +26,5 @@ export function PaywallScreen() {
     if (canWrite && isFocused) navigation.goBack();
   }, [canWrite, isFocused, navigation]);
 
-  return <Paywall onDecline={navigation.goBack} />;
+  return <Paywall />;
 }

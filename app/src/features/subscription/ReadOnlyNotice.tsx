@@ -5,8 +5,11 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { useAccess } from './useAccess';
 
+const READ_ONLY =
+  'Without a subscription the app is read-only. Everything you saved is still yours.';
+
 /** Says why nothing new can be saved. With full access it shows nothing. */
-export function ReadOnlyNotice() {
+export function ReadOnlyNotice({ ifUnsubscribed = READ_ONLY }: { ifUnsubscribed?: string }) {
   const access = useAccess();
   const navigation = useNavigation();
 
@@ -20,10 +23,7 @@ export function ReadOnlyNotice() {
     );
   }
   return (
-    <Notice
-      icon={BookOpen}
-      message="Without a subscription the app is read-only. Everything you saved is still yours."
-    >
+    <Notice icon={BookOpen} message={ifUnsubscribed}>
       <Button
         label="See the subscription"
         variant="link"

@@ -41,8 +41,8 @@ export function TodayScreen() {
       <Stack>
         <FollowUpCard />
         <ReadOnlyNotice />
-        <TrialEndingNotice />
         <QuickLogCard />
+        <TrialEndingNotice />
         {leadsWithMoment && <SuggestedMomentCard now={now} />}
         <CompassPrompt />
         <CurrentStepCard />

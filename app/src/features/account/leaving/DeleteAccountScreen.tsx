@@ -51,21 +51,17 @@ export function DeleteAccountScreen() {
   });
 
   return (
-    <Screen
-      title="Delete your account"
-      hint="This can’t be undone."
-      footer={
-        <Button
-          label="Delete my account"
-          tone="care"
-          isBusy={remove.isPending}
-          onPress={remove.mutate}
-        />
-      }
-    >
-      <BillingWarning />
-      <ExportFirstRow />
+    <Screen title="Delete your account" hint="This can’t be undone.">
       <Points points={POINTS} />
+      <ExportFirstRow />
+      <BillingWarning />
+      {/* Not pinned, so that nobody reaches it without passing what it does. */}
+      <Button
+        label="Delete my account"
+        tone="care"
+        isBusy={remove.isPending}
+        onPress={remove.mutate}
+      />
     </Screen>
   );
 }

@@ -11,12 +11,21 @@ async function countUnsynced(db: Reader): Promise<number> {
   return row?.count ?? 0;
 }
 
+/** Resolves once sync has finished, failed or taken too long. */
+function syncBriefly(syncNow: Member['syncNow']): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, LONGEST_SYNC_MS);
+    function finish(): void {
+      clearTimeout(timer);
+      resolve();
+    }
+    syncNow().then(finish, finish);
+  });
+}
+
 /** Gives sync a last try, then says what signing out would leave behind. */
 export async function signOutWarning({ db, syncNow }: Member): Promise<string> {
-  if ((await countUnsynced(db)) > 0) {
-    const timeIsUp = new Promise((resolve) => setTimeout(resolve, LONGEST_SYNC_MS));
-    await Promise.race([syncNow(), timeIsUp]).catch(() => undefined);
-  }
+  if ((await countUnsynced(db)) > 0) await syncBriefly(syncNow);
 
   const count = await countUnsynced(db);
   if (count === 0) return 'Everything is synced, and it will be here when you sign in again.';

@@ -43,7 +43,7 @@ export function SignInScreen() {
     <Screen
       hasRings
       title="Sign in"
-      hint="New or returning, it works the same way. There is no password to remember."
+      hint="New or returning, there is no password to remember."
       footer={
         <Button label="Email me a code" isBusy={sendCode.isPending} onPress={sendCode.mutate} />
       }

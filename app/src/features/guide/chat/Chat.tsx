@@ -39,6 +39,7 @@ export function Chat({ chat, draft }: { chat: GuideChat; draft: Draft }) {
 
   const { conversation, lastMessage, pausingMessage } = stored.data;
   const isUnanswered = !chat.isBusy && (lastMessage?.body.role === 'user' || chat.failure !== null);
+  const isIdle = lastMessage !== null && hasGoneIdle(lastMessage.body.createdAt, now);
   const heldAfter =
     pausingMessage?.body.riskFlag === 'possible' ? pausingMessage.body.position : undefined;
 
@@ -49,11 +50,6 @@ export function Chat({ chat, draft }: { chat: GuideChat; draft: Draft }) {
           failure={chat.failure}
           onRetry={() => chat.askForReply(lastMessage.body.conversationId)}
         />
-      )}
-      {lastMessage && hasGoneIdle(lastMessage.body.createdAt, now) && (
-        <Text variant="caption" color="textMuted" align="center">
-          Your next message starts a new conversation.
-        </Text>
       )}
     </Composer>
   );
@@ -67,7 +63,12 @@ export function Chat({ chat, draft }: { chat: GuideChat; draft: Draft }) {
       <ChatToolbar closable={chat.isBusy ? null : conversation} />
       <LiveTextContext value={pausingMessage ? null : chat.liveText}>
         {conversation ? (
-          <MessageList key={conversation.id} conversation={conversation} heldAfter={heldAfter} />
+          <MessageList
+            key={conversation.id}
+            conversation={conversation}
+            heldAfter={heldAfter}
+            isIdle={isIdle}
+          />
         ) : (
           <Openers onChoose={(opener) => draft.setText(opener + draft.text)} />
         )}

@@ -1,14 +1,13 @@
 import { MAX_MESSAGE_LENGTH, message } from '@self-care/domain/records/message';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
-import { Notice } from '../../../ui/Notice';
 import { TextField } from '../../../ui/TextField';
 import { radius } from '../../../ui/tokens';
 import { useIsOnline } from '../../../useIsOnline';
 import { FooterNotices } from './FooterNotices';
+import { OfflineNotice } from './OfflineNotice';
 import { UnsentRiskOffer } from './UnsentRiskOffer';
 import type { Draft } from './useDraft';
 import type { GuideChat } from './useGuideChat';
@@ -16,7 +15,7 @@ import type { GuideChat } from './useGuideChat';
 type Props = {
   chat: GuideChat;
   draft: Draft;
-  /** Notices about the conversation, which go above the field. */
+  /** A notice about the conversation. Offline, the lack of a connection takes its place. */
   children: ReactNode;
 };
 
@@ -30,8 +29,7 @@ export function Composer({ chat, draft, children }: Props) {
       <FooterNotices>
         {/* Emptying the draft unmounts the offer, which is what makes it once a draft. */}
         {text !== '' && <UnsentRiskOffer text={text} isStuck={!canSend} />}
-        {!isOnline && <Notice icon={WifiOff} message="Guide needs a connection." />}
-        {children}
+        {isOnline ? children : <OfflineNotice />}
       </FooterNotices>
       <TextField
         label="Message"

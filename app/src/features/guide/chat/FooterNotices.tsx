@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { LargestScaleContext } from '../../../ui/Text';
+import { LARGEST_OVERLAY_SCALE } from '../../../ui/tokens';
 
 /** They scroll where the keyboard or large text leaves too little room, so no button is cut off. */
 export function FooterNotices({ children }: { children: ReactNode }) {
@@ -10,7 +12,7 @@ export function FooterNotices({ children }: { children: ReactNode }) {
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
     >
-      {children}
+      <LargestScaleContext value={LARGEST_OVERLAY_SCALE}>{children}</LargestScaleContext>
     </ScrollView>
   );
 }

@@ -13,15 +13,26 @@ import { listMessagePage, type StoredMessage } from '../messageStorage';
 import { LiveReply } from './LiveReply';
 import { GuideMessage, MemberMessage } from './MessageRow';
 
+function Aside({ text }: { text: string }) {
+  return (
+    <Text variant="caption" color="textMuted" align="center" style={styles.aside}>
+      {text}
+    </Text>
+  );
+}
+
 type Props = {
   conversation: StoredConversation;
   /** While a check-in is on offer, replies after this position wait unseen. */
   heldAfter?: number;
+  /** It has been quiet for so long that a new message would not join it. */
+  isIdle?: boolean;
 };
 
 export const MessageList = memo(function MessageList({
   conversation,
   heldAfter = Infinity,
+  isIdle,
 }: Props) {
   const list = useRef<FlashListRef<StoredMessage>>(null);
   const pages = usePagedQuery<StoredMessage>(['messages', conversation.id], (db, after) =>
@@ -47,9 +58,7 @@ export const MessageList = memo(function MessageList({
       renderItem={({ item, index }) => (
         <View>
           {needsAiNotice(item, messages[index - 1], conversation.body.startedAt) && (
-            <Text variant="caption" color="textMuted" align="center" style={styles.notice}>
-              You are talking to an AI, not a person. It can be wrong.
-            </Text>
+            <Aside text="You are talking to an AI, not a person. It can be wrong." />
           )}
           {item.body.role === 'user' ? (
             <MemberMessage text={item.body.text} remembered={rememberedFrom(item.id)} />
@@ -59,7 +68,12 @@ export const MessageList = memo(function MessageList({
           <SyncBadge record={item} />
         </View>
       )}
-      ListFooterComponent={<LiveReply onGrow={() => list.current?.scrollToEnd()} />}
+      ListFooterComponent={
+        <>
+          <LiveReply onGrow={() => list.current?.scrollToEnd()} />
+          {isIdle && <Aside text="Your next message starts a new conversation." />}
+        </>
+      }
       onStartReached={() => loadNextPage(pages)}
       maintainVisibleContentPosition={{
         startRenderingFromBottom: true,
@@ -73,5 +87,5 @@ export const MessageList = memo(function MessageList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER },
-  notice: { paddingTop: 12, paddingBottom: 24 },
+  aside: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 24 },
 });

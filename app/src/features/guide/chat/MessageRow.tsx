@@ -6,25 +6,27 @@ import { reportReply } from '../../../api/guideApi';
 import { useMember } from '../../../member';
 import { useServices } from '../../../services';
 import { Icon } from '../../../ui/Icon';
+import { SideIcon } from '../../../ui/SideIcon';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { useColors } from '../../../ui/theme';
+import { useColors, useIsLargeText } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
 import { MIN_TARGET, radius } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 
 export function MemberMessage({ text, remembered }: { text: string; remembered: string[] }) {
   const { tint } = useColors();
+  const paddingLeft = useIsLargeText() ? 12 : 48;
   return (
-    <Stack gap={8} align="end" style={styles.member}>
+    <Stack gap={8} align="end" style={[styles.member, { paddingLeft }]}>
       <View style={[styles.bubble, { backgroundColor: tint }]}>
         <Text selectable aria-label={`You said: ${text}`}>
           {text}
         </Text>
       </View>
       {remembered.map((note) => (
-        <Row key={note} gap={4}>
-          <Icon icon={Bookmark} color="textMuted" size={16} />
+        <Row key={note} gap={4} align="start">
+          <SideIcon icon={Bookmark} color="textMuted" size={16} />
           <Text variant="caption" color="textMuted">
             Remembered: {note}
           </Text>
@@ -64,7 +66,7 @@ export function GuideMessage({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  member: { paddingLeft: 48, paddingBottom: 24 },
+  member: { paddingBottom: 24 },
   bubble: {
     paddingHorizontal: 16,
     paddingVertical: 12,

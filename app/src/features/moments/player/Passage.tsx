@@ -20,9 +20,11 @@ export function Passage({ text, caution, status }: Props) {
   const insets = useSafeAreaInsets();
   const room = height - insets.top - insets.bottom - OTHER_HEIGHT * fontScale;
   const size = Math.min(Math.max(room, RINGS_SIZE.least), RINGS_SIZE.most);
+  // Not centred, or the rings would jump each time a passage took a different number of lines.
+  const paddingTop = Math.max(0, room - size) / 2;
 
   return (
-    <Stack gap={12} align="center" style={styles.passage}>
+    <Stack gap={12} align="center" style={[styles.passage, { paddingTop }]}>
       <BreathingRings size={size} isMoving={status === 'playing'}>
         {status === 'paused' && <Icon icon={Pause} color="primary" />}
         {status === 'ended' && <Icon icon={Check} color="primary" />}
