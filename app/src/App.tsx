@@ -16,14 +16,11 @@ import { type Services, ServicesContext, useServices } from './services';
 import { Themed } from './Themed';
 import { ToastHost } from './ui/ToastHost';
 
-function Screens() {
+/** Beside the screens and not above them, where each change here would render them all again. */
+function SettingsEffects() {
   useMirroredSettings();
   useReminderSchedule(useIsSignedOut());
-  return (
-    <LockGate>
-      <RootNavigator />
-    </LockGate>
-  );
+  return null;
 }
 
 /**
@@ -37,8 +34,12 @@ function Launch() {
   // After the first render, so that help is on screen even if the database never opens.
   useEffect(() => {
     const resuming = preferences.read().then(session.resume);
-    return () => void resuming.then(session.close);
-  }, [preferences, session]);
+    return () => {
+      // Each read that is left in the cache keeps a timer running for five minutes.
+      queryClient.clear();
+      void resuming.then(session.close);
+    };
+  }, [preferences, queryClient, session]);
 
   return (
     <QueryClientProvider client={queryClient}>
@@ -46,7 +47,10 @@ function Launch() {
         <Themed>
           <ErrorBoundary onError={(error) => reportError(services, 'render', error)}>
             <SessionProvider store={session}>
-              <Screens />
+              <SettingsEffects />
+              <LockGate>
+                <RootNavigator />
+              </LockGate>
             </SessionProvider>
           </ErrorBoundary>
           <ToastHost />
