@@ -1,6 +1,8 @@
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
+const SOURCE_FILES = '\\.[jt]sx?$';
+
 /** These ship as ES modules or uncompiled, so Babel has to see them. */
 const COMPILED_PACKAGES = [
   'react-native',
@@ -20,14 +22,25 @@ const COMPILED_PACKAGES = [
   '@scure',
 ];
 
+/** A global is slow to reach from Jest's sandbox, and React reaches for these with each element. */
+const BUSY_GLOBALS = ['globalThis', 'Object', 'Array', 'Symbol', 'Error', 'Math'];
+
+/** Metro names the engine to Babel. The preset does not, and so compiles for a far older one. */
+function compilerFor(preset) {
+  const [babelJest, options] = preset.transform[SOURCE_FILES];
+  return [babelJest, { ...options, caller: { ...options.caller, engine: 'hermes' } }];
+}
+
 function projectFor(name, preset, testMatch) {
+  const compiler = compilerFor(preset);
   return {
     displayName: name,
     preset: `jest-expo/${name}`,
     testMatch,
     testEnvironment: '<rootDir>/test/jest/environment.cjs',
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    sandboxInjectedGlobals: BUSY_GLOBALS,
+    transform: { [SOURCE_FILES]: compiler, '\\.mjs$': compiler },
     transformIgnorePatterns: [
       `/node_modules/(?!${COMPILED_PACKAGES.join('|')})`,
       '/@react-native/babel-preset/',

@@ -12,6 +12,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Its maker has no mock. Tests read no shape, and the real ones are a quarter of all that renders.
+jest.mock('react-native-svg', () => jest.requireActual('./svgViews.js'));
 
 // The preset makes this a mock, which would record each of React's many thousand calls.
 performance.now = Date.now;

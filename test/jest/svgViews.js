@@ -1,0 +1,15 @@
+export const Circle = 'Circle';
+export const ClipPath = 'ClipPath';
+export const Defs = 'Defs';
+export const Ellipse = 'Ellipse';
+export const G = 'G';
+export const Line = 'Line';
+export const LinearGradient = 'LinearGradient';
+export const Mask = 'Mask';
+export const Path = 'Path';
+export const Polygon = 'Polygon';
+export const Polyline = 'Polyline';
+export const RadialGradient = 'RadialGradient';
+export const Rect = 'Rect';
+export const Stop = 'Stop';
+export const Svg = 'Svg';
