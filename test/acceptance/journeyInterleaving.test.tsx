@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openTab, press } from '../support/actions';
 import { aLibrary, catchUpOnLessons, publishTo, thirdsRunning, walk } from '../support/library';
-import { renderApp } from '../support/renderApp';
+import { launch, renderApp } from '../support/renderApp';
+import { onboardedPhone } from '../support/signedInPhone';
 import { bodiesOn } from '../support/twoPhones';
 
 const findStep = (name) => screen.findByRole('button', { name });
@@ -17,8 +18,8 @@ async function openJourneyAfter(stepCount) {
   await openTab('Journey');
 }
 
-test('the plan for anxiety and relationships has no three steps running from one framework', async () => {
-  const phone = await renderApp({ concerns: ['anxiety', 'relationships'] });
+test('the real library’s plan for anxiety and relationships never has one framework thrice running', async () => {
+  const phone = await launch(await onboardedPhone({ concerns: ['anxiety', 'relationships'] }));
   await waitFor(async () => expect(await bodiesOn(phone, 'journey_plans')).toHaveLength(1));
   const [{ steps }] = await bodiesOn(phone, 'journey_plans');
 

@@ -1,10 +1,15 @@
 import { createListeners } from './listeners';
 
+function fail() {
+  throw new TypeError('Network request failed');
+}
+
 /** The phone's connection. It carries real requests, records them, and can be cut. */
 export function fakeNetwork(realFetch) {
   const listeners = createListeners();
   const interceptors = new Map();
   const requests = [];
+  const { promise: hungUp, resolve: hangUp } = Promise.withResolvers();
   let isOnline = true;
 
   function findAnswer(path) {
@@ -14,6 +19,9 @@ export function fakeNetwork(realFetch) {
 
   return {
     requests,
+    /** Fails every request that is still waiting for its answer, and settles `hungUp`. */
+    hangUp,
+    hungUp,
     isOnline: () => isOnline,
     onChange: listeners.add,
     setOnline(next) {
@@ -31,12 +39,12 @@ export function fakeNetwork(realFetch) {
     bodiesSentTo: (path) =>
       requests.filter((request) => request.path === path).map(({ body }) => JSON.parse(body)),
     async fetch(url, init) {
-      if (!isOnline) throw new TypeError('Network request failed');
+      if (!isOnline) fail();
       const path = new URL(url).pathname;
       requests.push({ path, url, method: init.method, body: init.body });
       const send = () => realFetch(url, init);
       const answer = findAnswer(path);
-      return answer ? answer(send, init) : send();
+      return Promise.race([answer ? answer(send, init) : send(), hungUp.then(fail)]);
     },
   };
 }

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 
 type Addresses = { url: string; databaseUrl: string; mediaDir: string };
-export type RunningServer = Addresses & { stop(): Promise<void> };
+type RunningServer = Addresses & { stop(): Promise<void> };
 
 // From the repository's root, since Jest has no `import.meta` and Node's modules no `__dirname`.
 const ENTRY = 'test/server/testServer.ts';

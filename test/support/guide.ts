@@ -28,14 +28,14 @@ export function requestsToGuide(phone) {
   return phone.network.bodiesSentTo('/guide/replies');
 }
 
-function bytesOf(event) {
+function asServerSent(event) {
   return Buffer.from(`data: ${JSON.stringify(event)}\n\n`);
 }
 
 /** Has the guide's route answer with these events, for what the stand-in model never says. */
 export function answerWith(phone, events) {
   function start(controller) {
-    for (const event of events) controller.enqueue(bytesOf(event));
+    for (const event of events) controller.enqueue(asServerSent(event));
     controller.close();
   }
   return phone.network.intercept(
@@ -49,5 +49,6 @@ export function answerInSteps(phone) {
   let line;
   const body = new ReadableStream({ start: (controller) => void (line = controller) });
   phone.network.intercept('/guide/replies', () => new Response(body));
-  return (event) => line.enqueue(bytesOf(event));
+  void phone.network.hungUp.then(() => line.error());
+  return (event) => line.enqueue(asServerSent(event));
 }

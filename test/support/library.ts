@@ -59,12 +59,7 @@ export function publishTo(phone, library) {
 
 /** Returns the recording's address. */
 export function hostRecording(phone, name, status = 200) {
-  const arrayBuffer = async () => new TextEncoder().encode(`the sound of ${name}`);
-  phone.network.intercept(`/audio/${name}`, async () => ({
-    ok: status === 200,
-    status,
-    arrayBuffer,
-  }));
+  phone.network.intercept(`/audio/${name}`, () => new Response(`the sound of ${name}`, { status }));
   return `https://recordings.invalid/audio/${name}`;
 }
 
