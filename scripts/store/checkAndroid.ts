@@ -1,7 +1,8 @@
 import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { ANDROID_PERMISSIONS, compare, found } from './intended.ts';
+import { ANDROID_PERMISSIONS } from './intended.ts';
 import { mergePermissions } from './mergePermissions.ts';
+import { compare, found } from './problems.ts';
 import { ROOT, runExpo } from './runExpo.ts';
 
 /** The manifests and build files of every native library that the app links. */

@@ -1,6 +1,7 @@
 import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { compare, found, IOS_ENTITLEMENTS, IOS_PERMISSIONS } from './intended.ts';
+import { IOS_ENTITLEMENTS, IOS_PERMISSIONS } from './intended.ts';
+import { compare, found } from './problems.ts';
 
 export function checkIos(project: string): string[] {
   function read(pattern: string): string {

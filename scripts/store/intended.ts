@@ -25,17 +25,3 @@ export const IOS_PERMISSIONS = {
 };
 
 export const IOS_ENTITLEMENTS = { 'com.apple.developer.applesignin': 'Sign in with Apple' };
-
-export function compare(asked: string[], intended: Record<string, string>): string[] {
-  const surplus = asked.filter((name) => !(name in intended));
-  const missing = Object.entries(intended).filter(([name]) => !asked.includes(name));
-  return [
-    ...surplus.map((name) => `${name} is asked for, but nothing uses it.`),
-    ...missing.map(([name, use]) => `${name} is missing. It is for: ${use}.`),
-  ];
-}
-
-/** Takes each possible problem with whether it was found, and lists those that were. */
-export function found(problems: Record<string, boolean>): string[] {
-  return Object.keys(problems).filter((problem) => problems[problem]);
-}

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { compare } from './intended.ts';
 import { mergePermissions } from './mergePermissions.ts';
 
 const asksFor = (name, more = '') => `<uses-permission\n android:name="${name}" ${more}/>`;
@@ -30,11 +29,4 @@ test('a library that links Firebase Messaging asks for push', () => {
   const gradle = "implementation 'com.google.firebase:firebase-messaging:25.0.1'";
 
   expect(mergePermissions('', [gradle])).toContain('com.google.android.c2dm.permission.RECEIVE');
-});
-
-test('a surplus permission and a missing one are both named', () => {
-  expect(compare(['LOCATION'], { CAMERA: 'Photos' })).toEqual([
-    'LOCATION is asked for, but nothing uses it.',
-    'CAMERA is missing. It is for: Photos.',
-  ]);
 });
