@@ -7,7 +7,7 @@ type CsvRow = { number: number; values: string[] | null };
 /** Excel writes a million such lines under a sheet whose columns were formatted to the bottom. */
 const BARE_SEPARATORS = /^[\s,;]*$/;
 
-const BLOCK_LENGTH = 8 * 1024;
+const LONGEST_BLOCK = 8 * 1024;
 
 /**
  * Parses a few rows at a time. Given the whole text, papaparse would let one stray quote swallow
@@ -19,13 +19,16 @@ export function* csvRows(csv: string, delimiter: string): Generator<CsvRow> {
 
   let start = 0;
   let number = 0;
+  let blockLength = 1;
   while (start < text.length) {
-    const { rows, end } = nextRows(text, start, delimiter);
+    const { rows, end } = nextRows(text, start, blockLength, delimiter);
     // They are taken out of the list, which papaparse's closures would keep alive long after.
     for (const values of rows.splice(0)) {
       number += 1;
       yield { number, values };
     }
+    // Blocks grow while rows are sound, so that each broken row costs only its own length.
+    blockLength = Math.min(2 * (end - start), LONGEST_BLOCK);
     start = end;
   }
 }
@@ -34,6 +37,7 @@ export function* csvRows(csv: string, delimiter: string): Generator<CsvRow> {
 function nextRows(
   text: string,
   start: number,
+  blockLength: number,
   delimiter: string,
 ): { rows: CsvRow['values'][]; end: number } {
   const endOfFirstLine = endOfLine(text, start);
@@ -42,7 +46,7 @@ function nextRows(
   }
 
   // A note may run on past the block. Looking twice as far each time keeps a long one quick.
-  for (let reach = BLOCK_LENGTH; ; reach *= 2) {
+  for (let reach = blockLength; ; reach *= 2) {
     const end = endOfLine(text, start + reach);
     const { rows, length, error } = parseUpToError(text.slice(start, end), delimiter);
     if (rows.length > 0) return { rows, end: start + length };
@@ -74,10 +78,11 @@ function parseUpToError(lines: string, delimiter: string): Parsed {
 /** papaparse sees a quote only as a cell's first character, so `, "Tea"` becomes `," Tea"`. */
 function withQuotesFirst(lines: string, delimiter: string): string {
   if (!lines.includes(' "')) return lines;
-  const startOfCell = `^|[\n${delimiter}]`;
+  const startOfCell = `(?:^|[\n${delimiter}])`;
+  const unquotedCell = `${startOfCell} *[^" \n${delimiter}][^\n${delimiter}]*`;
   const insideDoubledQuote = '(?<=")(?=")';
-  const quotedRun = new RegExp(`(${startOfCell}|${insideDoubledQuote})( *)"([^"]*"?)`, 'g');
-  return lines.replace(quotedRun, '$1"$2$3');
+  const quotedRun = `(${startOfCell}|${insideDoubledQuote})( *)(")([^"]*"?)`;
+  return lines.replace(new RegExp(`${quotedRun}|(${unquotedCell})`, 'g'), '$1$3$2$4$5');
 }
 
 function endOfLine(text: string, from: number): number {

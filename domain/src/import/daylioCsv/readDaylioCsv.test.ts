@@ -81,6 +81,20 @@ test.each([
   expect(problems).toEqual([{ place: 'Row 4', reason: expect.stringMatching(reason) }]);
 });
 
+test('quotes inside an unquoted note do not disturb the next row', async () => {
+  const { moods } = await read(csvOf(`${minute},good,,,So ""fine`, `${minute},good,,, "Tea, bed"`));
+
+  expect(moods.map(({ note }) => note)).toEqual(['So ""fine', 'Tea, bed']);
+});
+
+test('notes of several lines stay whole throughout a long file', async () => {
+  const notes = Array.from({ length: 300 }, (_, at) => `${'A line\n'.repeat(at % 40)}${at}`);
+
+  const { moods } = await read(csvOf(...notes.map((note) => `${minute},good,,,"${note}"`)));
+
+  expect(moods.map(({ note }) => note)).toEqual(notes);
+});
+
 test('a note of several lines counts as one row', async () => {
   const { problems } = await read(csvOf(`${minute},good,,,"1\n2\n3"`, 'Total'));
 
