@@ -9,6 +9,9 @@ const BYTES_PER_APPEND = 512 * 1024;
 /** All that a zip's dates can express. A phone whose clock was reset must still export. */
 const ZIP_YEARS = { start: new Date(1980, 0), end: new Date(2099, 0) };
 
+/** Marked as from DOS, which is the default, a name with an accent comes out of `unzip` garbled. */
+const A_UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
+
 type OpenFile = { write(text: string): Promise<void>; close(): Promise<void> };
 
 export type ZipWriter = {
@@ -43,7 +46,7 @@ export function createZipWriter(
   function begin(path: string): UncompressedFile {
     // Media won't shrink, and shrinking the text would more than double the wait.
     const file = new UncompressedFile(path);
-    file.mtime = clamp(now, ZIP_YEARS);
+    Object.assign(file, A_UNIX_FILE, { mtime: clamp(now, ZIP_YEARS) });
     zip.add(file);
     total.files += 1;
     return file;
