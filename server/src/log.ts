@@ -1,3 +1,5 @@
+import { codeOf } from './codedError.ts';
+
 /**
  * Everything that a log may hold. URLs, headers, IP addresses and error messages have no field
  * here, because each can carry a member's text, address or token.
@@ -9,7 +11,6 @@ export type LogLine =
 
 export type Log = (line: LogLine) => void;
 
-const ERROR_CODE = /^[A-Z0-9_]{1,60}$/;
 const FRAME = /^ {4}at (?:.*[ (])?([^\s(]+\.[cm]?[jt]s:\d+:\d+)\)?$/;
 
 export function logToConsole(line: LogLine): void {
@@ -22,11 +23,6 @@ export function errorLine(during: string, error: unknown): LogLine {
 
   const kind = error.constructor.name;
   return { event: 'error', during, kind, code: codeOf(error), frames: framesOf(error) };
-}
-
-function codeOf(error: Error): string | undefined {
-  const code = 'code' in error ? String(error.code) : '';
-  return ERROR_CODE.test(code) ? code : undefined;
 }
 
 function framesOf({ stack = '', message }: Error): string[] {

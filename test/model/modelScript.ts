@@ -2,6 +2,7 @@ export type Fault =
   | 'refuses'
   | 'stalls'
   | 'stallsMidway'
+  | 'lingers'
   | 'endsEarly'
   | 'resets'
   | 'sendsErrorEvent'

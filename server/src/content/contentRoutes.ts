@@ -2,13 +2,14 @@ import { catalogueQuery } from '@self-care/domain/api/content';
 import { contentId } from '@self-care/domain/content/moduleSchema';
 import { z } from 'zod';
 import type { SignedInApp } from '../auth/requireSession.ts';
+import { readEntitlement } from '../billing/entitlementQueries.ts';
 import { requireEntitlement } from '../billing/requireEntitlement.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
 import { readCatalogueJson, readModuleJson } from './contentQueries.ts';
 
 export function addContentRoutes(app: SignedInApp, services: Pick<Services, 'db' | 'now'>): void {
-  const { db } = services;
+  const { db, now } = services;
 
   const catalogueOptions = { schema: { querystring: catalogueQuery } };
   app.get('/content/catalogue', catalogueOptions, async ({ query }, reply) => {
@@ -20,7 +21,7 @@ export function addContentRoutes(app: SignedInApp, services: Pick<Services, 'db'
 
   const moduleOptions = { schema: { params: z.object({ id: contentId }) } };
   app.get('/content/modules/:id', moduleOptions, async ({ member, params }, reply) => {
-    await requireEntitlement(services, member.id, 'This lesson');
+    requireEntitlement(await readEntitlement(db, member.id, now()), 'This lesson');
     const json = await readModuleJson(db, params.id);
     if (!json) throw new Refusal('notFound', 'This module is no longer in the library.');
     return reply.type('application/json').send(json);

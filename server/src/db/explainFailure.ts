@@ -1,4 +1,5 @@
 import { DatabaseError } from 'pg';
+import { codeOf } from '../codedError.ts';
 
 const NO_SUCH_TABLE = '42P01';
 
@@ -12,7 +13,7 @@ export function reasonRefused(error: unknown): string | null {
 
 /** One sentence for an operator, on a command's first use of DATABASE_URL. */
 export function explainFailure(error: unknown): string {
-  const code = error instanceof Error && 'code' in error ? error.code : null;
+  const code = codeOf(error);
   if (code === 'ERR_INVALID_URL') {
     return 'DATABASE_URL must be a postgresql:// address, with its password percent-encoded.';
   }

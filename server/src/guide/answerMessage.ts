@@ -56,6 +56,7 @@ export async function* answerMessage(
     onFailure?.(error);
     yield { type: 'unavailable' };
   } finally {
-    modelCalls.abort();
+    // Given no reason, Node makes an error with a stack trace, for every message.
+    modelCalls.abort('ended');
   }
 }

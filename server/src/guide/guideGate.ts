@@ -1,8 +1,10 @@
+import { entitlementOf } from '../billing/entitlementQueries.ts';
 import { requireEntitlement } from '../billing/requireEntitlement.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Member } from '../keys/memberKey.ts';
 import type { Services } from '../services.ts';
-import { readSetting } from '../sync/settingQueries.ts';
+import { openSetting } from '../sync/openSetting.ts';
+import { readStanding } from './standingQueries.ts';
 import { countMessage } from './usageQueries.ts';
 
 const MESSAGES_PER_DAY = 300;
@@ -15,10 +17,12 @@ export async function admitMessage(
   { db, guideProvider, log, now }: Pick<Services, 'db' | 'guideProvider' | 'log' | 'now'>,
   member: Member,
 ): Promise<void> {
-  await requireEntitlement({ db, now }, member.id, 'The guide');
+  const { subscription, consent } = await readStanding(db, member.id);
+  requireEntitlement(entitlementOf(subscription, now()), 'The guide');
 
-  const consent = await readSetting({ db, log }, member, 'guideConsent');
-  if (consent?.provider !== guideProvider) throw new Refusal('consentNeeded', NO_CONSENT);
+  const settings = consent && (await openSetting({ db, log }, member, consent));
+  const hasAgreed = settings?.guideConsent?.provider === guideProvider;
+  if (!hasAgreed) throw new Refusal('consentNeeded', NO_CONSENT);
 
   const messagesToday = await countMessage(db, member.id, now());
   if (messagesToday > MESSAGES_PER_DAY) throw new Refusal('dailyLimit', OVER_LIMIT);

@@ -1,4 +1,5 @@
 import { finished, Readable } from 'node:stream';
+import { setImmediate as giveWay } from 'node:timers/promises';
 import {
   GUIDE_SILENCE_MS,
   type GuideRequest,
@@ -32,7 +33,7 @@ type GuideServices = Pick<
 /** `request.signal` will not do: it fires as soon as the request's body has been read. */
 function hangUpSignal(reply: FastifyReply): AbortSignal {
   const hangUp = new AbortController();
-  finished(reply.raw, () => hangUp.abort());
+  finished(reply.raw, () => hangUp.abort('closed'));
   return hangUp.signal;
 }
 
@@ -54,6 +55,8 @@ export function addGuideRoutes(app: SignedInApp, services: GuideServices): void 
       // Not awaited: a slow or failed count must never keep a flag from the member.
       if (event.type === 'flag') countReferral(db, event.riskFlag, now()).catch(onFailure);
       yield `data: ${JSON.stringify(event)}\n\n`;
+      // When many sentences arrive at once, other members' first ones go before this one's next.
+      if (event.type === 'sentence') await giveWay();
     }
   }
 

@@ -1,4 +1,5 @@
 import type { FastifyRequest } from 'fastify';
+import { codeOf } from '../codedError.ts';
 import { errorLine, type Log } from '../log.ts';
 import { Refusal } from './refusal.ts';
 import { routeOf } from './routeOf.ts';
@@ -23,7 +24,7 @@ const malformations = new Map([
 function refusalFor(error: unknown, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
 
-  const code = error instanceof Error && 'code' in error ? String(error.code) : '';
+  const code = codeOf(error) ?? '';
   if (code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     const limit = request.routeOptions.bodyLimit / MB;
     return new Refusal('tooLarge', `That is too much to send at once. The limit is ${limit} MB.`);
