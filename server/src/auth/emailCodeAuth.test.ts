@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildTestServer, newEmail } from '../../../test/server/buildTestServer.ts';
 import { openTestDatabase } from '../../../test/server/openTestDatabase.ts';
+import { createTasks } from '../jobs/tasks.ts';
 
 const db = await openTestDatabase();
 let server;
@@ -86,13 +87,16 @@ describe('a code', () => {
     expect(code_hash.includes(code)).toBe(false);
   });
 
-  test('is swept away a day after it expires', async () => {
+  test.each([
+    ['is kept for a day after it expires', 9, 1],
+    ['is then swept away', 11, 0],
+  ])('%s', async (_what, minutes, count) => {
     await getCode();
-    server.passTime({ days: 1, minutes: 11 });
+    server.passTime({ days: 1, minutes });
 
-    await server.requestCode(newEmail());
+    await createTasks(server.services).deleteOldCodes();
 
-    expect(await storedCodes()).toHaveLength(1);
+    expect(await storedCodes()).toHaveLength(count);
   });
 });
 

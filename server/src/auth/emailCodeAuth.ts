@@ -3,12 +3,7 @@ import type { Database } from '../db/database.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { AuthService, DeliverCode } from './authService.ts';
 import { codeHash } from './codeHash.ts';
-import {
-  deleteCodesExpiredBefore,
-  forgetLastSend,
-  lockCodeState,
-  saveCodeState,
-} from './codeQueries.ts';
+import { forgetLastSend, lockCodeState, saveCodeState } from './codeQueries.ts';
 import * as rules from './codeRules.ts';
 
 const LOCKED_OUT = 'Too many wrong codes were tried for this address. Try again in 24 hours.';
@@ -49,7 +44,6 @@ export function createEmailCodeAuth(options: Options): AuthService {
   }
 
   async function sendCode(email: string): Promise<void> {
-    await deleteCodesExpiredBefore(db, rules.dayBefore(now()));
     const code = await issueCode(email);
     try {
       await deliverCode(email, code);
