@@ -46,7 +46,7 @@ async function send(
 /** Sends each queued record once and pulls to the end. Says whether another pass is needed. */
 async function runPass(line: Line, files: Files, outcome: SyncOutcome): Promise<boolean> {
   const { db } = line;
-  const queue = await listQueue(db);
+  let queue = await listQueue(db);
   let bytesEachWay = FIRST_BYTES_EACH_WAY;
   let needsAnotherPass = false;
   let hasMore = true;
@@ -72,6 +72,7 @@ async function runPass(line: Line, files: Files, outcome: SyncOutcome): Promise<
     outcome.failed += failures.length;
     needsAnotherPass ||= hasQueued;
     hasMore = page.hasMore;
+    queue = batch.restOfQueue;
     bytesEachWay = Math.min(2 * bytesEachWay, MOST_BYTES_EACH_WAY);
   }
   return needsAnotherPass;

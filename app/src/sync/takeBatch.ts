@@ -10,37 +10,35 @@ import { hasUnreadableVersion } from './unreadableRecords';
 const NEEDS_UPDATE = 'Another phone changed this with a newer app. Update this app to sync it.';
 
 export type Failure = { record: SyncRecord; problem: string };
-export type Batch = { changes: SyncRecord[]; unsendable: Failure[] };
+export type Batch = { changes: SyncRecord[]; unsendable: Failure[]; restOfQueue: RecordKey[] };
 
 async function findProblem(db: Reader, record: SyncRecord, bytes: number): Promise<string | null> {
   if (bytes > MAX_BODY_BYTES) return TOO_LARGE_TO_SYNC;
   return (await hasUnreadableVersion(db, record)) ? NEEDS_UPDATE : null;
 }
 
-/** Takes up to `maxBytes` off the front of the queue. A record that is larger goes alone. */
+/** Takes up to `maxBytes` from the front of the queue. A record that is larger goes alone. */
 export async function takeBatch(db: Reader, queue: RecordKey[], maxBytes: number): Promise<Batch> {
-  const batch: Batch = { changes: [], unsendable: [] };
+  const changes: SyncRecord[] = [];
+  const unsendable: Failure[] = [];
   let batchBytes = 0;
-  let taken = 0;
 
-  for (const key of queue) {
+  for (const [place, key] of queue.entries()) {
     const record = await findReadyRecord(db, key);
-    if (record) {
-      const bytes = jsonBytes(record);
-      const isFull = batch.changes.length === MAX_SYNC_RECORDS || batchBytes + bytes > maxBytes;
-      const problem = await findProblem(db, record, bytes);
+    if (!record) continue;
 
-      if (problem) {
-        batch.unsendable.push({ record, problem });
-      } else if (isFull && batch.changes.length > 0) {
-        break;
-      } else {
-        batch.changes.push(record);
-        batchBytes += bytes;
-      }
+    const bytes = jsonBytes(record);
+    const problem = await findProblem(db, record, bytes);
+    if (problem) {
+      unsendable.push({ record, problem });
+      continue;
     }
-    taken += 1;
+
+    const isFull = changes.length === MAX_SYNC_RECORDS || batchBytes + bytes > maxBytes;
+    if (isFull && changes.length > 0)
+      return { changes, unsendable, restOfQueue: queue.slice(place) };
+    changes.push(record);
+    batchBytes += bytes;
   }
-  queue.splice(0, taken);
-  return batch;
+  return { changes, unsendable, restOfQueue: [] };
 }
