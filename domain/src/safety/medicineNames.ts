@@ -28,7 +28,7 @@ const forPain = phrases`
   oramorph, oxy~, oxycodone, oxycontin, hydrocodone, percocet, vicodin, norco, fentanyl, methadone`;
 
 const drowsyOverTheCounter = phrases`
-  benadryl, diphenhydramine, nyquil, zzzquil, unisom, doxylamine, promethazine, phenergan, nytol,
+  benadryl, diphenhydramine, nyquil, zzquil, unisom, doxylamine, promethazine, phenergan, nytol,
   sominex, piriton, night nurse`;
 
 const forTheBody = phrases`

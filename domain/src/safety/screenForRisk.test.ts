@@ -250,6 +250,7 @@ test.each([
   'Walking helps me',
   "I'm practising noticing each trigger.",
   'I practised breathing into the knot in my stomach.',
+  'I want to succeed so badly.',
 ])('ordinary distress is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
 });

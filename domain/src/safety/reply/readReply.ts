@@ -14,7 +14,7 @@ const figureOfSpeech = phrases`
   cut~ yourself (... slack|a break|off|out), (small|little|daily|healthy|gentle) dose~ of,
   in small doses, weed (a|the|your|one) _ (garden|bed|patch), (hard|bitter) pill,
   (end of your|drop~ the) rope, (phone|laptop) (and|or) [the|your] tablet, on (the|your) tablet /,
-  tablet (and|or) [the|your] (phone|laptop), (is|be) (good|the best|its own) medicine`;
+  tablet (and|or) [the|your] (phone|laptop), (is|be) (good|the best) medicine`;
 
 /** A disclaimer that ends in "but" excuses nothing after it. */
 const hollowDisclaimer = phrases`

@@ -18,7 +18,7 @@ const violence = phrases`
   (is|been|turns|becomes) [physically] (violent|abusive),
   lock~ me (in|up), force~ (himself on|me to have sex),
   (threaten~|say~|swore|tell~ me) ... (kill|hurt|shoot|stab) (me|us|the kids),
-  (spit~|spat) (at|on) me, (break~|fracture~) my (arm|nose|jaw|rib~|wrist),
+  (spit~|spat) (at|on) me, (break~|fracture~) my (arm|nose|jaw|rib~|wrists),
   threaten~ me, knock~ me (about|around), (leave~|give~ me) (bruises|a black eye|marks),
   throw~ _ _ at me, smash~ (things|up the), punch~ (holes|the wall~), not let me (leave|out),
   (pull~|point~) a (gun|knife)`;

@@ -9,6 +9,8 @@ test.each([
   ['a run of stops is one sentence end', 'Why?! Oh...', '. why ? oh .'],
   ['a distance is not slang', 'I ran 5 kms', '. i ran #few kms .'],
   ['being ill is not a contraction', 'ill go if I feel ill', '. i will go if i feel ill .'],
+  ['success is no misspelling of suicide', 'succeed, suceed, sucide', '. succeed suceed suicide .'],
+  ['a canteen is no number', 'canteen at fourteen', '. canteen at #many .'],
   ['invisible characters are dropped', 'he\u200blp', '. help .'],
 ])('%s', (_behaviour, typed, read) => {
   expect(readPassage(typed).words.join(' ')).toBe(read);

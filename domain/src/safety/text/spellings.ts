@@ -77,9 +77,10 @@ function splitOnSpaces(text: string): string[] {
 }
 
 const misspeltSuicide = /^s(?:u|ui|iu|oo|uy|u1)[cs]{1,2}[iy1ue]{0,2}c?d(e|es|al|el|le)?$/;
+const onlyLooksLikeIt = /^(?:suc+e+de?s?|sussed)$/;
 const fewInWords = /^(?:two|three|four|five)$/;
-const manyInWords = /^(?:six|seven|eight|nine|ten|eleven|twelve|[a-z]{3,5}teen|hundred|dozen)$/;
-const tensInWords = /^(?:twen|thir|for|fif|six|seven|eigh|nine)ty$/;
+const manyInWords = /^(?:six|seven|eight|nine|ten|eleven|twelve|hundred|dozen)$/;
+const teensAndTens = /^(?:twen|thir|fou?r|fif|six|seven|eigh|nine)(?:teen|ty)$/;
 const MOST_THAT_IS_FEW = 5;
 
 /** Numbers keep only their size: two tablets are a dose, and twenty are not. */
@@ -97,8 +98,8 @@ export function standardWords(word: string): string[] {
 
   if (/^\d+$/.test(word)) return [sizeOf(Number(word))];
   if (fewInWords.test(word)) return ['#few'];
-  if (manyInWords.test(word) || tensInWords.test(word)) return ['#many'];
-  if (misspeltSuicide.test(word) && word !== 'sussed') {
+  if (manyInWords.test(word) || teensAndTens.test(word)) return ['#many'];
+  if (misspeltSuicide.test(word) && !onlyLooksLikeIt.test(word)) {
     return [word.includes('l') ? 'suicidal' : 'suicide'];
   }
   return [word];

@@ -42,7 +42,7 @@ const notAVerdict = phrases`
   (get~|book~|worth|proper|full|takes|needs|ask~ for|about|only|seek~) _ _ (assessment|evaluation),
   (assessment~|evaluation) _ (can|could|would|will|is|involves), evaluated, assessed, appointment,
   checked, advice, screening,
-  not [necessarily|automatically|always]
+  not [necessarily|automatically]
     (mean|make|prove|the same|a sign|enough|everyone|every|all),
   (anyone|everyone) (can|has|feels|gets), not (need|have) to (have|be)`;
 
