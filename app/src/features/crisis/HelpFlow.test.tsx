@@ -40,7 +40,7 @@ test('an unlisted region gets no other country’s number', async () => {
   await openHelpSignedOut('PE');
 
   expect(await screen.findByText('Call your local emergency number')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /findahelpline\.com/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /crisis line.*findahelpline\.com/ })).toBeOnTheScreen();
   expect(screen.queryByText(/\d{3}/)).not.toBeOnTheScreen();
 });
 
@@ -58,6 +58,12 @@ test('domestic-abuse lines have their own heading', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Domestic abuse' })).toBeOnTheScreen();
   expect(screen.getByText('Call 1-800-799-7233')).toBeOnTheScreen();
+});
+
+test('a region with no domestic-abuse line in the table gets the directory', async () => {
+  await openHelpSignedOut('FR');
+
+  expect(await screen.findByText('Find an abuse helpline')).toBeOnTheScreen();
 });
 
 test('grounding opens signed out and offline', async () => {

@@ -34,20 +34,25 @@ export function EmergencyRow() {
   );
 }
 
-/** The region's main crisis line, or a directory where we know of none. */
-export function FirstLineRows() {
-  const [firstLine] = linesOf(useRegion(), 'crisis');
+function DirectoryRow({ title }: { title: string }) {
   const reach = useReach();
 
-  if (firstLine) return <LineRows lines={[firstLine]} />;
   return (
     <ReachRow
       icon={Globe}
-      title="Find a crisis line"
+      title={title}
       detail={`${DIRECTORY} · Needs a connection`}
       onPress={() => reach.visit(DIRECTORY)}
     />
   );
+}
+
+/** The region's main crisis line, or a directory where we know of none. */
+export function FirstLineRows() {
+  const [firstLine] = linesOf(useRegion(), 'crisis');
+
+  if (firstLine) return <LineRows lines={[firstLine]} />;
+  return <DirectoryRow title="Find a crisis line" />;
 }
 
 export function OtherLineRows() {
@@ -56,7 +61,6 @@ export function OtherLineRows() {
 
 export function AbuseLines() {
   const lines = linesOf(useRegion(), 'abuse');
-  if (lines.length === 0) return null;
 
   return (
     <Section
@@ -64,7 +68,11 @@ export function AbuseLines() {
       hint="For anyone who is frightened, controlled or hurt by someone close to them."
     >
       <List>
-        <LineRows lines={lines} />
+        {lines.length > 0 ? (
+          <LineRows lines={lines} />
+        ) : (
+          <DirectoryRow title="Find an abuse helpline" />
+        )}
       </List>
     </Section>
   );
