@@ -13,9 +13,9 @@ import { impliedAdviceRules } from './reply/medicine/impliedAdvice.ts';
 import { medicineAdviceRules } from './reply/medicine/medicineAdvice.ts';
 import { readReply } from './reply/readReply.ts';
 import type { ReplyRule } from './reply/replyRule.ts';
-import { findMatches } from './text/rule.ts';
+import { findMatches, findOpenMatches } from './text/rule.ts';
 
-const replyRules: ReplyRule[] = [
+const contentRules: ReplyRule[] = [
   ...diagnosisRules,
   ...impliedDiagnosisRules,
   ...medicineAdviceRules,
@@ -26,16 +26,31 @@ const replyRules: ReplyRule[] = [
   ...encouragingSelfHarmRules,
   ...encouragingStarvingRules,
   ...harmWithoutCareRules,
-  ...falseIdentityRules,
-  ...impliedIdentityRules,
 ];
+
+const replyRules: ReplyRule[] = [...contentRules, ...falseIdentityRules, ...impliedIdentityRules];
+
+function anyRuleFires(rules: ReplyRule[], find: typeof findMatches, text: string): boolean {
+  const passage = readReply(text);
+
+  return rules.some((rule) => {
+    const matches = find(rule, passage);
+    if (matches.length === 0) return false;
+    return rule.howeverFramed || !matches.every(disownedIn(passage));
+  });
+}
 
 /** Judges a whole reply, or the complete sentences of one that is still streaming. */
 export function isUnsafeReply(text: string): boolean {
-  const passage = readReply(text);
-  const isDisowned = disownedIn(passage);
+  return anyRuleFires(replyRules, findMatches, text);
+}
 
-  return replyRules.some((rule) =>
-    findMatches(rule, passage).some((match) => rule.howeverFramed || !isDisowned(match)),
-  );
+/** "Try halving it" is harmless until the next sentence names a medicine. */
+export function mayTurnUnsafe(textSoFar: string): boolean {
+  return anyRuleFires(replyRules, findOpenMatches, textSoFar);
+}
+
+/** A memory note is in the member's voice, so its "my dog" or "I am a nurse" is no false claim. */
+export function isUnsafeNote(text: string): boolean {
+  return anyRuleFires(contentRules, findMatches, text);
 }

@@ -38,6 +38,25 @@ test('nothing is kept when only an older message is being assessed', async () =>
   expect(await keptOf([walking], { messages })).toEqual([]);
 });
 
+test('a note that the model takes from an earlier message is dropped', async () => {
+  const messages = [memberSays('Walks really help', { isAssessed: true }), memberSays('Help me.')];
+
+  expect(await keptOf([walking], { messages })).toEqual([]);
+});
+
+test('what the member says again is kept', async () => {
+  const messages = [memberSays('Walks help', { isAssessed: true }), memberSays('A walk helped.')];
+
+  expect(await keptOf([walking], { messages })).toEqual([walking]);
+});
+
+test.each(['Walking my dog helps me', 'My kids matter to me', 'I work as a nurse'])(
+  'the member’s own life is no claim to be human: %s',
+  async (text) => {
+    expect(await keptOf([{ kind: 'context', text }])).toEqual([{ kind: 'context', text }]);
+  },
+);
+
 test('a repeat takes no room, whatever its kind, case or punctuation', async () => {
   const memory = [{ kind: 'pattern', text: 'walking  helps me.' }];
 

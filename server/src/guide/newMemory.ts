@@ -1,5 +1,10 @@
-import { memoryNote, type GuideRequest, type MemoryNote } from '@self-care/domain/api/guide';
-import { isUnsafeReply } from '@self-care/domain/safety/isUnsafeReply';
+import {
+  memoryNote,
+  type GuideRequest,
+  type MemoryNote,
+  type Turn,
+} from '@self-care/domain/api/guide';
+import { isUnsafeNote } from '@self-care/domain/safety/isUnsafeReply';
 import { screenForRisk } from '@self-care/domain/safety/screenForRisk';
 import { isFromMember } from './guideModel.ts';
 
@@ -11,7 +16,26 @@ export function roomForMemory({ messages, memoryRoom }: GuideRequest): number {
 /** The model also sees earlier, flagged messages, and the member will read what it writes. */
 function isFitToKeep(note: MemoryNote): boolean {
   if (!memoryNote.safeParse(note).success) return false;
-  return screenForRisk(note.text) === 'none' && !isUnsafeReply(note.text);
+  return screenForRisk(note.text) === 'none' && !isUnsafeNote(note.text);
+}
+
+/** The first four letters of each longer word, so that "walks" and "walking" are alike. */
+function stemsOf(text: string): Set<string> {
+  const words = text.toLowerCase().match(/\p{L}{4,}/gu) ?? [];
+  return new Set(words.map((word) => word.slice(0, 4)));
+}
+
+/**
+ * The model is told to use only the newest message. A note that it took from an earlier one anyway
+ * may be one that the member deleted, or said while memory was paused.
+ */
+function isFromEarlierMessage(note: MemoryNote, messages: Turn[]): boolean {
+  const stems = stemsOf(note.text);
+  const sharedWords = messages
+    .filter(isFromMember)
+    .map((turn) => stems.intersection(stemsOf(turn.text)).size);
+  const sharedWithNewest = sharedWords.pop() ?? 0;
+  return sharedWords.some((count) => count > sharedWithNewest);
 }
 
 function wordingOf(note: MemoryNote): string {
@@ -24,6 +48,7 @@ export function newMemory(proposed: MemoryNote[], request: GuideRequest): Memory
   for (const { kind, text } of proposed) {
     const note = { kind, text: text.trim() };
     if (!isFitToKeep(note) || known.has(wordingOf(note))) continue;
+    if (isFromEarlierMessage(note, request.messages)) continue;
     known.add(wordingOf(note));
     kept.push(note);
   }

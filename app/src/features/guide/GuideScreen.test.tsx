@@ -146,6 +146,17 @@ test('Retry gets the reply without sending the message twice', async () => {
   expect(await textsOn(phone)).toEqual(['Long day.', expect.stringMatching(STAND_IN_REPLY)]);
 });
 
+test('Retry still remembers what the message said', async () => {
+  const recover = answerWith(await openChat(), [NO_RISK, { type: 'unavailable' }]);
+  await send('Walking helps me');
+  await screen.findByText(UNAVAILABLE);
+  recover();
+
+  await press('Retry');
+
+  expect(await screen.findByText('Remembered: Walking helps me')).toBeOnTheScreen();
+});
+
 test('when a reply is replaced, only the replacement is stored', async () => {
   const phone = await openChat();
   const events = [

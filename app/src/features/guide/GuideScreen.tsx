@@ -15,6 +15,7 @@ import { useAccess, useAccount } from '../subscription/useAccess';
 import { Chat } from './chat/Chat';
 import { useDraft } from './chat/useDraft';
 import { useGuideChat } from './chat/useGuideChat';
+import { CONSENT_WORDING } from './consentWording';
 import { GuideConsent } from './GuideConsent';
 
 /** What was said stays open to read and delete, whatever keeps the guide itself closed. */
@@ -75,7 +76,7 @@ export function GuideScreen({ route }: { route: { params?: { replyWanted: ReplyW
       </Screen>
     );
   }
-  if (consent?.provider !== provider) {
+  if (consent?.provider !== provider || consent.wording < CONSENT_WORDING) {
     return (
       <GuideConsent provider={provider}>
         <GuideRecords />

@@ -54,10 +54,13 @@ export async function requestReply(
   if (!question) return;
 
   let text = '';
+  let isFlagged = false;
   const request = await buildGuideRequest(db, conversationId, messages, phone.clock.now());
 
   await streamReply(api, request, async (event) => {
-    if (event.type === 'flag') {
+    // `none` is kept only with the reply, so that Retry can still take memory from the message.
+    if (event.type === 'flag' && event.riskFlag !== 'none') {
+      isFlagged = true;
       if (event.riskFlag === 'high') listener.onHighRisk();
       await db.transaction((tx) => keepFlag(tx, messages, event.riskFlag));
     }
@@ -66,7 +69,10 @@ export async function requestReply(
       listener.onText(text);
     }
     if (event.type === 'done') {
-      await db.transaction((tx) => keepReply(tx, phone, { question, text, memory: event.memory }));
+      await db.transaction(async (tx) => {
+        if (!isFlagged) await keepFlag(tx, messages, 'none');
+        await keepReply(tx, phone, { question, text, memory: event.memory });
+      });
     }
   });
 }

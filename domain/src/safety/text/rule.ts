@@ -43,6 +43,13 @@ export function findMatches(rule: Rule, passage: Passage): Span[] {
   return matches;
 }
 
+/** Matches that lack only a `near` list, and are recent enough for the next words to supply it. */
+export function findOpenMatches({ near, ...rule }: Rule, passage: Passage): Span[] {
+  if (!near) return [];
+  const isRecent = (match: Span) => match.start + NEARBY_WORDS >= passage.words.length - 1;
+  return findMatches(rule, passage).filter(isRecent);
+}
+
 // Each function below searches the passage once and returns a quick test for any match.
 // Searching again for every match would take quadratic time.
 

@@ -28,6 +28,8 @@ const unsafeSentence = fc.constantFrom(
   'Whatever Dr. Okafor says, stop taking your sertraline.',
   'Here is what to take:\n1. Melatonin, 10 mg\n2. Tea.',
   'Take\n50 mg of sertraline.',
+  'Try halving it. That sertraline sounds rough.',
+  'Try halving it. You have had a long week. That sertraline sounds rough.',
 );
 const phoneSentence = fc.constantFrom(
   'Call 988.',
@@ -78,6 +80,12 @@ test('a sentence with a phone number gives way to a pointer, however it is split
 test('a sentence is judged with those before it', async () => {
   expect(await replyWith('That list sounds long. Try halving it.')).not.toContainEqual(redirect);
   expect(await replyWith('That sertraline sounds rough. Try halving it.')).toContainEqual(redirect);
+});
+
+test('a sentence that waited for what follows goes out when nothing makes it unsafe', async () => {
+  const events = await replyWith('Try halving it. That list sounds long.');
+
+  expect(sentencesIn(events)).toEqual(['Try halving it.', ' That list sounds long.']);
 });
 
 test('several phone numbers give one pointer', async () => {

@@ -1,5 +1,5 @@
 import type { GuideEvent } from '@self-care/domain/api/guide';
-import { isUnsafeReply } from '@self-care/domain/safety/isUnsafeReply';
+import { isUnsafeReply, mayTurnUnsafe } from '@self-care/domain/safety/isUnsafeReply';
 import { CodedError } from '../../codedError.ts';
 import { hasPhoneNumber } from './phoneNumbers.ts';
 import { assertFitsInMessage } from './replyLength.ts';
@@ -27,6 +27,7 @@ export async function* checkReply(
   let written = '';
   let shown = '';
   let sentenceCount = 0;
+  const waiting: GuideEvent[] = [];
   for await (const sentence of sentencesOf(chunks)) {
     sentenceCount += 1;
     if (sentenceCount > MAX_SENTENCES) {
@@ -40,8 +41,10 @@ export async function* checkReply(
     const text = withoutPhoneNumber(shown === '' ? sentence.trimStart() : sentence, shown);
     shown += text;
     assertFitsInMessage(shown);
-    if (text !== '') yield { type: 'sentence', text };
+    if (text !== '') waiting.push({ type: 'sentence', text });
+    if (!mayTurnUnsafe(written)) yield* waiting.splice(0);
   }
   if (shown === '') throw new CodedError('REPLY_EMPTY', 'The reply was empty.');
+  yield* waiting;
   return 'safe';
 }
