@@ -2,15 +2,12 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { clamp } from 'date-fns/clamp';
 import { strToU8, Zip } from 'fflate';
 import { giveWay } from '../import/inTurns.ts';
-import { UncompressedFile } from './uncompressedFile.ts';
+import { addUncompressedFile, type UncompressedFile } from './uncompressedFile.ts';
 
 const CHUNK_BYTES = 32 * 1024;
 const BYTES_PER_APPEND = 512 * 1024;
 /** All that a zip's dates can express. A phone whose clock was reset must still export. */
 const ZIP_YEARS = { start: new Date(1980, 0), end: new Date(2099, 0) };
-
-/** Marked as from DOS, which is the default, a name with an accent comes out of `unzip` garbled. */
-const A_UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
 
 type OpenFile = { write(text: string): Promise<void>; close(): Promise<void> };
 
@@ -44,12 +41,9 @@ export function createZipWriter(
   }
 
   function begin(path: string): UncompressedFile {
-    // Media won't shrink, and shrinking the text would more than double the wait.
-    const file = new UncompressedFile(path);
-    Object.assign(file, A_UNIX_FILE, { mtime: clamp(now, ZIP_YEARS) });
-    zip.add(file);
     total.files += 1;
-    return file;
+    // Media won't shrink, and shrinking the text would more than double the wait.
+    return addUncompressedFile(zip, path, clamp(now, ZIP_YEARS));
   }
 
   async function write(file: UncompressedFile, bytes: Uint8Array): Promise<void> {

@@ -1,4 +1,5 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import crc32 from 'crc-32';
+import { Inflate } from 'fflate';
 import { ImportError } from '../importError.ts';
 import { giveWay } from '../inTurns.ts';
 import { DAMAGED, type ImportSource, readRange } from './importSource.ts';
@@ -61,14 +62,12 @@ async function inflate(
   return bytes;
 }
 
-/** fflate checks no CRC when it reads, but works one out for a file that it is asked to store. */
+/** fflate checks none when it reads. */
 async function checksumOf(bytes: Uint8Array): Promise<number> {
-  const stored = new ZipPassThrough('');
-  stored.ondata = () => {};
+  let checksum = 0;
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
-    stored.push(bytes.subarray(start, start + CHUNK_BYTES));
+    checksum = crc32.buf(bytes.subarray(start, start + CHUNK_BYTES), checksum);
     await giveWay();
   }
-  stored.push(new Uint8Array(), true);
-  return stored.crc >>> 0;
+  return checksum >>> 0;
 }
