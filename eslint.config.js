@@ -9,14 +9,9 @@ import {
   hermesProperties,
   hermesSyntax,
 } from './scripts/lint/phoneRules.js';
+import { wholeLibraries } from './scripts/lint/wholeLibraries.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
-
-const wholeLibraries = ['lucide-react-native', 'date-fns'].map((name) => ({
-  name,
-  allowTypeImports: true,
-  message: 'Import the one file you need, or the whole library goes into the bundle.',
-}));
 
 export default defineConfig(
   globalIgnores(['**/.expo', '**/dist', '.data', 'test-results']),

@@ -1,4 +1,4 @@
-import createMarkdownParser from 'markdown-it';
+import createMarkdownParser from 'markdown-it/browser';
 
 /**
  * Used for its tokens only: nothing is ever rendered, and HTML in the text stays text. The rules
