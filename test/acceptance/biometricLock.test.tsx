@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { readSettings } from '../../app/src/db/settings';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { readSettings } from '../../app/src/db/settings';
 import { fakeBiometrics } from '../fakes/fakePrompts';
 import { leaveAppFor, press, setOnline, setSwitch } from '../support/actions';
 import { relaunch } from '../support/renderApp';
@@ -140,6 +140,17 @@ test('a half-finished form under another screen outlasts the lock', async () => 
   expect(placements[0].ring).toBe(2);
 });
 
+test('a region chosen while locked is kept as the member’s own', async () => {
+  const phone = await turnLockOn();
+  await leaveAppFor(phone, { seconds: 90 });
+  await press('Need help now');
+
+  await press(/Change region/);
+  await press('Ireland');
+
+  await waitFor(async () => expect((await readSettings(phone.db)).regionCode).toBe('IE'));
+});
+
 if (Platform.OS === 'android') {
   test('Back, pressed twice after cancelling the prompt, leaves the app locked', async () => {
     const phone = await turnLockOn();
@@ -175,14 +186,3 @@ if (Platform.OS === 'android') {
     expect(screen.getByText(LOCKED)).toBeOnTheScreen();
   });
 }
-
-test('a region chosen while locked is kept as the member’s own', async () => {
-  const phone = await turnLockOn();
-  await leaveAppFor(phone, { seconds: 90 });
-  await press('Need help now');
-
-  await press(/Change region/);
-  await press('Ireland');
-
-  await waitFor(async () => expect((await readSettings(phone.db)).regionCode).toBe('IE'));
-});

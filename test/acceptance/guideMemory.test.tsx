@@ -61,7 +61,7 @@ test('a deleted item does not come back as the conversation goes on', async () =
 });
 
 test('a paused memory stores nothing', async () => {
-  await openChat();
+  const phone = await openChat();
   await press('What the guide remembers');
   await setSwitch('Pause new memory', true);
   await press('Back');
@@ -69,4 +69,5 @@ test('a paused memory stores nothing', async () => {
   await converse('Walking helps me');
 
   expect(screen.queryByText(/^Remembered/)).not.toBeOnTheScreen();
+  expect(await bodiesOn(phone, 'memory_items')).toEqual([]);
 });

@@ -27,11 +27,12 @@ test('the real library’s plan for anxiety and relationships never has one fram
   expect(thirdsRunning(steps)).toEqual([]);
 });
 
-test('a step opens its module, and marking it complete unlocks the next', async () => {
+test('completing a step’s lesson unlocks the next step', async () => {
   await openJourneyAfter(0);
   await findStep(/Step 2, still ahead/);
   await press(/Step 1, up next/);
   await press('Start lesson 1');
+
   await press('Mark complete');
   await screen.findByRole('button', { name: 'Start lesson 2' });
   await press('Back');
@@ -41,6 +42,7 @@ test('a step opens its module, and marking it complete unlocks the next', async 
 
 test('changing concerns redraws what lies ahead and keeps finished steps', async () => {
   await openJourneyAfter(3);
+
   await press('Change focus');
   await press('Stress', 'checkbox');
   await press('Sleep', 'checkbox');

@@ -17,7 +17,7 @@ test('saving a mood returns to Today with a toast', async () => {
   expect(screen.getByText('Mood saved.')).toBeOnTheScreen();
 });
 
-test('the timeline lists that one mood and asks for a few more', async () => {
+test('the timeline lists that one mood', async () => {
   await logLowMoodAboutWork();
 
   await press(/Mood timeline/);
@@ -25,5 +25,12 @@ test('the timeline lists that one mood and asks for a few more', async () => {
   const [entry, ...others] = await screen.findAllByRole('button', { name: /Low at/ });
   expect(entry).toHaveTextContent(/work/);
   expect(others).toEqual([]);
+});
+
+test('with one mood, the timeline asks for a few more', async () => {
+  await logLowMoodAboutWork();
+
+  await press(/Mood timeline/);
+
   expect(await screen.findByText('Log a few more moods to see patterns.')).toBeOnTheScreen();
 });

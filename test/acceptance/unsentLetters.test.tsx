@@ -11,10 +11,15 @@ async function writeAndOpenMenu(kind) {
   return phone;
 }
 
-test('a letter is marked unsent, and its menu offers no way to share it', async () => {
+test('a letter is marked unsent', async () => {
   await writeAndOpenMenu('Letter');
 
   expect(screen.getByText('Unsent letter')).toBeOnTheScreen();
+});
+
+test('a letter’s menu offers no way to share it', async () => {
+  await writeAndOpenMenu('Letter');
+
   expect(screen.queryByRole('button', { name: /share/i })).not.toBeOnTheScreen();
 });
 

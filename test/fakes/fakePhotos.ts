@@ -7,16 +7,15 @@ function photoOf(content) {
 }
 
 /**
- * A photo is the words for what it shows. Set `inView` for the camera, `chosen` for the library and
- * `interrupted` for a kill behind the camera. An empty list cancels.
+ * A photo is the words for what it shows, and the camera sees a garden. Set `chosen` for the library
+ * and `interrupted` for a kill behind the camera. An empty list cancels.
  */
 export function fakePhotos() {
   const photos = {
     isCameraAllowed: true,
-    inView: ['a garden'],
     chosen: ['a beach'],
     interrupted: [],
-    take: async () => (photos.isCameraAllowed ? photos.inView.map(photoOf) : 'denied'),
+    take: async () => (photos.isCameraAllowed ? [photoOf('a garden')] : 'denied'),
     choose: async (limit) => photos.chosen.slice(0, Math.max(0, limit)).map(photoOf),
     /** Refuses a file that is empty or says "not a picture". */
     async reencode(file) {

@@ -1,11 +1,10 @@
-/** `scheduled` is the system's schedule. `answer` is what the member says when asked. */
+/** `scheduled` is the system's schedule. A member who is asked says yes. */
 export function fakeReminders() {
   let listener = null;
   let missedTap = null;
 
   const reminders = {
     permission: 'canAsk',
-    answer: 'granted',
     scheduled: [],
     /** Tap before launching, for a cold start. */
     tap(opens) {
@@ -15,7 +14,7 @@ export function fakeReminders() {
 
     checkPermission: async () => reminders.permission,
     async askPermission() {
-      if (reminders.permission === 'canAsk') reminders.permission = reminders.answer;
+      if (reminders.permission === 'canAsk') reminders.permission = 'granted';
       return reminders.permission;
     },
     replaceAll: async (next) => void (reminders.scheduled = [...next]),

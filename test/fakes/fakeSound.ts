@@ -2,8 +2,12 @@ import { posix } from 'node:path';
 import { MemberError } from '../../app/src/memberError';
 import { textOf } from './bytes';
 
+const SOUND_SECONDS = 60;
+
 /** `sounds` lists each one opened. A sound has `words`, `playback`, `isClosed` and `playTo`. */
 export function fakePlayer({ files, appState }) {
+  const sounds = [];
+
   function open(path, onChange) {
     const canPlay = () => files.contents.has(path) && posix.extname(path) !== '';
 
@@ -28,13 +32,12 @@ export function fakePlayer({ files, appState }) {
       close: () => void (sound.isClosed = true),
     };
     appState.onChange(sound.pause);
-    player.sounds.push(sound);
-    void Promise.resolve().then(() => change({ duration: player.duration }));
+    sounds.push(sound);
+    void Promise.resolve().then(() => change({ duration: SOUND_SECONDS }));
     return sound;
   }
 
-  const player = { duration: 60, sounds: [], open };
-  return player;
+  return { sounds, open };
 }
 
 /** A passage goes on until the test calls `finish`, unless `finishesAtOnce` is set. */

@@ -21,7 +21,7 @@ export function fakeKeepAwake() {
   return Object.assign(keepAwake, { isHeld: () => holds.size > 0 });
 }
 
-/** `starts` is 'ready', 'failed' or 'never'. `documents` lists what each editor was opened with. */
+/** `starts` is 'ready', 'failed' or 'never'. */
 export function fakeEditorPage() {
-  return { starts: 'ready', documents: [] };
+  return { starts: 'ready' };
 }

@@ -11,7 +11,6 @@ function RichEditor({ initialDocument, label, placeholder, onReady, onChange, on
   const [text, setText] = useState(plainTextOf(initialDocument));
 
   const start = useEffectEvent(() => {
-    editorPage.documents.push(initialDocument);
     if (starts === 'ready') onReady();
     if (starts === 'failed') onFail();
   });

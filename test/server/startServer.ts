@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 
-type Addresses = { url: string; databaseUrl: string; mediaDir: string };
+type Addresses = { url: string; databaseUrl: string };
 type RunningServer = Addresses & { stop(): Promise<void> };
 
 // From the repository's root, since Jest has no `import.meta` and Node's modules no `__dirname`.

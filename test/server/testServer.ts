@@ -37,7 +37,7 @@ async function serve(databaseUrl: string, stopped: Promise<unknown>): Promise<vo
   addTestRoutes(app, services, mailbox);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   // Without a callback, sending to a parent that has died would crash before the clean-up.
-  process.send?.({ url, databaseUrl, mediaDir }, () => {});
+  process.send?.({ url, databaseUrl }, () => {});
 
   await serveUntil(stopped, { app, services, databaseUrl });
 }
