@@ -10,10 +10,8 @@ export async function type(label, text) {
 }
 
 export async function setSwitch(name, isOn) {
-  await fireEvent(
-    await screen.findByRole('switch', { name, disabled: false }),
-    'valueChange',
-    isOn,
+  await fireEvent.press(
+    await screen.findByRole('switch', { name, checked: !isOn, disabled: false }),
   );
 }
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { ListRow } from './List';
-import { useColors } from './theme';
+import { useColors, useIsDark } from './theme';
 
 type Props = {
   title: string;
@@ -12,20 +12,36 @@ type Props = {
   disabled?: boolean;
 };
 
+/** The whole row is the control, since the system's switch alone is too small for a thumb. */
 export function SwitchRow({ isOn, onChange, disabled, ...row }: Props) {
   const colors = useColors();
-  const toggle = (
-    <Switch
-      accessible
-      // Unlike View, Switch does not turn `aria-label` into the native prop.
-      accessibilityLabel={row.title}
-      value={isOn}
-      disabled={disabled}
-      onValueChange={onChange}
-      thumbColor={colors.onFill}
-      trackColor={{ true: colors.primary, false: colors.outline }}
-      ios_backgroundColor={colors.outline}
-    />
+  const paleThumb = useIsDark() ? colors.text : colors.onFill;
+  const picture = (
+    <View aria-hidden style={styles.untouchable}>
+      <Switch
+        value={isOn}
+        disabled={disabled}
+        thumbColor={isOn ? colors.onFill : paleThumb}
+        trackColor={{ true: colors.primary, false: colors.outline }}
+        ios_backgroundColor={colors.outline}
+      />
+    </View>
   );
-  return <ListRow {...row} trailing={toggle} />;
+
+  // Not Touchable, which would dim the words that say why it is disabled.
+  return (
+    <Pressable
+      role="switch"
+      aria-label={row.title}
+      accessibilityHint={row.detail}
+      aria-checked={isOn}
+      disabled={disabled}
+      onPress={() => onChange(!isOn)}
+      style={({ pressed }) => pressed && { backgroundColor: colors.tint }}
+    >
+      <ListRow {...row} trailing={picture} />
+    </Pressable>
+  );
 }
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });
