@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { SyncBadge } from '../../../SyncBadge';
 import { UnreadState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
@@ -35,6 +35,7 @@ export const MessageList = memo(function MessageList({
   isIdle,
 }: Props) {
   const list = useRef<FlashListRef<StoredMessage>>(null);
+  const lastHeight = useRef(0);
   const pages = usePagedQuery<StoredMessage>(['messages', conversation.id], (db, after) =>
     listMessagePage(db, conversation.id, after),
   );
@@ -47,6 +48,12 @@ export const MessageList = memo(function MessageList({
     return memory
       .filter(({ body }) => body.sourceMessageId === messageId)
       .map(({ body }) => body.text);
+  }
+
+  /** The keyboard or a notice takes its room from the bottom, where the newest words are. */
+  function keepEndInView({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < lastHeight.current) list.current?.scrollToEnd({ animated: false });
+    lastHeight.current = layout.height;
   }
 
   return (
@@ -74,6 +81,7 @@ export const MessageList = memo(function MessageList({
           {isIdle && <Aside text="Your next message starts a new conversation." />}
         </>
       }
+      onLayout={keepEndInView}
       onStartReached={() => loadNextPage(pages)}
       maintainVisibleContentPosition={{
         startRenderingFromBottom: true,
