@@ -9,6 +9,7 @@ import { FirstPaywallScreen } from '../features/subscription/PaywallScreens';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { EmptyState, ErrorState } from '../ui/States';
+import { useIsOnline } from '../useIsOnline';
 import { RestartContext } from './ErrorBoundary';
 import { Tabs } from './Tabs';
 import { type Gate, useGate } from './useGate';
@@ -27,11 +28,12 @@ function FailedScreen() {
 
 function FirstSyncScreen() {
   const signOut = useSignOut();
+  const isOnline = useIsOnline();
   return (
     <Screen>
       <EmptyState
         icon={CloudDownload}
-        title="Getting things ready"
+        title={isOnline ? 'Getting things ready' : 'Waiting for a connection'}
         message="This first step needs a connection. After it, the app works offline."
       >
         <Button label="Sign out" variant="link" onPress={signOut.mutate} />

@@ -12,11 +12,12 @@ type Props = {
   label: string;
   isChecked: boolean;
   onChange(isChecked: boolean): void;
+  disabled?: boolean;
   /** More about the choice, under its label. */
   children?: ReactNode;
 };
 
-export function Checkbox({ label, isChecked, onChange, children }: Props) {
+export function Checkbox({ label, isChecked, onChange, disabled, children }: Props) {
   const colors = useColors();
   const look = isChecked
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
@@ -26,6 +27,7 @@ export function Checkbox({ label, isChecked, onChange, children }: Props) {
     <Touchable
       role="checkbox"
       aria-checked={isChecked}
+      disabled={disabled}
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >

@@ -40,7 +40,7 @@ export function ListRow({
   fullName,
 }: Props) {
   const look = [styles.row, { borderColor: useColors().hairline }];
-  const standsOut = tone === 'care';
+  const standsOut = tone === 'care' && onPress !== undefined;
   const content = (
     <>
       {icon && <SideIcon icon={icon} color={tone} />}

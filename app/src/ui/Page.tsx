@@ -53,7 +53,7 @@ function BareBody({ footer, children }: PageProps) {
 
 /** Keeps the cursor clear of both the keyboard and the footer that rides on it. */
 function ScrollingBody({ title, hint, footer, scroller, children }: PageProps) {
-  const { background } = useColors();
+  const { background, hairline } = useColors();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -73,7 +73,11 @@ function ScrollingBody({ title, hint, footer, scroller, children }: PageProps) {
           <Stack
             gap={8}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[styles.footer, { backgroundColor: background }]}
+            style={[
+              styles.footer,
+              styles.edge,
+              { backgroundColor: background, borderColor: hairline },
+            ]}
           >
             {footer}
           </Stack>
@@ -117,5 +121,7 @@ const styles = StyleSheet.create({
   leading: { flex: 1, minWidth: 36 },
   shrinks: { flexShrink: 1 },
   content: { ...listPadding, flexGrow: 1, gap: 24 },
+  // Without it, a page that carries on beneath the footer looks finished.
+  edge: { borderTopWidth: 1 },
   footer: { paddingHorizontal: GUTTER, paddingVertical: 12 },
 });

@@ -1,15 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Rings } from './Rings';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { useColors, useIsLargeText } from './theme';
-
-const ROOMY_HEIGHT = 700;
+import { useIsShort } from './useRoom';
 
 export function LoadingState() {
   return (
@@ -24,10 +23,10 @@ export function LoadingState() {
 
 /** It gives way where it would push the words or their button out of sight. */
 function Emblem({ icon }: { icon: LucideIcon }) {
-  const { height } = useWindowDimensions();
+  const isShort = useIsShort();
   if (useIsLargeText()) return null;
   return (
-    <Rings size={height < ROOMY_HEIGHT ? 88 : 144}>
+    <Rings size={isShort ? 88 : 144}>
       <Icon icon={icon} color="primary" />
     </Rings>
   );

@@ -6,14 +6,15 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Tornado from 'lucide-react-native/icons/tornado';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Wind from 'lucide-react-native/icons/wind';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { toggled } from '../../ui/choices';
-import { SideIcon } from '../../ui/SideIcon';
+import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useColors, useIsLargeText } from '../../ui/theme';
+import { useColors } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrow } from '../../ui/useRoom';
 
 const LOOKS: Record<Concern, { label: string; icon: LucideIcon }> = {
   stress: { label: 'Stress', icon: Wind },
@@ -24,16 +25,21 @@ const LOOKS: Record<Concern, { label: string; icon: LucideIcon }> = {
   sleep: { label: 'Sleep', icon: Moon },
 };
 
+/** What the longest label needs at the normal text size. */
+const TILE_WIDTH = 130;
+
 type TileProps = { option: Concern; isChosen: boolean; disabled: boolean; onPress(): void };
 
 function ConcernTile({ option, isChosen, disabled, onPress }: TileProps) {
   const colors = useColors();
+  // With their pictures, the last two would be out of sight on a small phone.
+  const isNarrow = useIsNarrow();
   const { label, icon } = LOOKS[option];
   const look = {
-    flexBasis: useIsLargeText() ? '100%' : '40%',
+    flexBasis: TILE_WIDTH * useWindowDimensions().fontScale,
     backgroundColor: isChosen ? colors.primary : colors.surface,
     borderColor: isChosen ? colors.primary : colors.outline,
-  } as const;
+  };
 
   return (
     <Touchable
@@ -43,7 +49,7 @@ function ConcernTile({ option, isChosen, disabled, onPress }: TileProps) {
       onPress={onPress}
       style={[styles.tile, look]}
     >
-      <SideIcon icon={icon} color={isChosen ? 'onFill' : 'primary'} size={32} />
+      {!isNarrow && <Icon icon={icon} color={isChosen ? 'onFill' : 'primary'} size={32} />}
       <Text variant="label" color={isChosen ? 'onFill' : 'text'}>
         {label}
       </Text>
@@ -70,5 +76,12 @@ export function ConcernPicker({ chosen, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 12, padding: 16, borderWidth: 1, borderRadius: radius.card },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 12,
+    padding: 16,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
 });

@@ -8,6 +8,7 @@ import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
+import { useIsNarrow } from '../../ui/useRoom';
 import { BriefCard } from './BriefCard';
 import { CompassCard } from './CompassCard';
 import { MoodWeekCard } from './MoodWeekCard';
@@ -15,6 +16,7 @@ import { MyJourneyCard } from './MyJourneyCard';
 
 export function MeScreen() {
   const { navigate } = useNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <Screen
       hasRings
@@ -22,7 +24,7 @@ export function MeScreen() {
       leading={
         <Button
           label="Settings"
-          icon={Settings}
+          icon={isNarrow ? undefined : Settings}
           variant="link"
           onPress={() => navigate('Settings')}
         />

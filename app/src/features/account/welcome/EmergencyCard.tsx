@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 import { useReach } from '../../../reach/useReach';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { useColors, useIsLargeText } from '../../../ui/theme';
+import { useColors } from '../../../ui/theme';
 import { radius } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { EmergencyRow, FirstLineRows } from '../../crisis/lines/Numbers';
@@ -35,10 +35,10 @@ function CallTile({ number, answeredBy, style }: TileProps) {
   );
 }
 
-/** Side by side where the region has both numbers, which leaves room for the agreements below. */
+/** Side by side where they fit, which leaves room for the agreements below. */
 function Numbers() {
   const region = useRegion();
-  const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   const [line] = linesOf(region, 'crisis');
 
   if (!region || !line?.phone) {
@@ -49,7 +49,7 @@ function Numbers() {
       </Stack>
     );
   }
-  const isStacked = isLargeText || line.phone.length > LONGEST_SHARING_NUMBER;
+  const isStacked = fontScale > 1 || line.phone.length > LONGEST_SHARING_NUMBER;
   return (
     <Row gap={8} align="stretch" wraps>
       <CallTile

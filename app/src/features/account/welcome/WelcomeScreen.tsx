@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { usePreferences } from '../../../preferences';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/Button';
@@ -11,16 +10,16 @@ import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useIsLargeText } from '../../../ui/theme';
+import { useIsShort } from '../../../ui/useRoom';
 import { EmergencyCard } from './EmergencyCard';
 
 /** Raise this when either agreement's meaning changes. It is stored with each acceptance. */
 const WORDING = 1;
-const HEIGHT_THAT_SHOWS_ALL = 760;
 
 export function WelcomeScreen() {
   const { clock } = useServices();
   const { changePreferences } = usePreferences();
-  const { height, fontScale } = useWindowDimensions();
+  const mayHideBoxes = useIsShort();
   const isLargeText = useIsLargeText();
   const [acceptsDisclaimer, setAcceptsDisclaimer] = useState(false);
   const [acceptsHealthData, setAcceptsHealthData] = useState(false);
@@ -33,7 +32,6 @@ export function WelcomeScreen() {
   });
 
   const acceptsBoth = acceptsDisclaimer && acceptsHealthData;
-  const mayHideBoxes = height / fontScale < HEIGHT_THAT_SHOWS_ALL;
   const agreeButton = (
     <Button label="Agree and continue" disabled={!acceptsBoth} onPress={agree.mutate} />
   );
