@@ -96,6 +96,7 @@ test('an open sheet still saves after access has run out', async () => {
 
 test('a double tap on a face saves one mood', async () => {
   const phone = await renderApp();
+  phone.clock.stop();
 
   await press('Low');
   await press('Low');
