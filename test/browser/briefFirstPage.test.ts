@@ -43,7 +43,7 @@ const variants = {
   'short names, which leave “bring up” more room': {
     patterns: Array(4).fill('Mornings felt harder than other times of day.'),
     weeks: [checkIn([3, 3, 3], 'Rest'), checkIn([1, 3, 5], 'Rest')],
-    lessons: Array(9).fill({ ...A_DAY, body: { title: 'What worry promises' } }),
+    lessons: Array(9).fill({ ...A_DAY, body: { title: 'What worry promises', framework: 'CBT' } }),
   },
   'nothing for later pages': {
     bringUp: 'Sleep\n'.repeat(5),
