@@ -6,6 +6,7 @@ import { createFakeStores, type Grant, sevenDayTrial } from '../../dev/fakes/fak
 import { logErrors } from '../../dev/logErrors.ts';
 import type { SendLimits } from '../../server/src/auth/codeRules.ts';
 import { createEmailCodeAuth } from '../../server/src/auth/emailCodeAuth.ts';
+import type { LogLine } from '../../server/src/log.ts';
 import type { Services } from '../../server/src/services.ts';
 
 /** The newest code sent to each address. */
@@ -18,6 +19,11 @@ function subscriptionThatIs(status: string, now: Date): Grant | null {
   if (status === 'active') return { status, until: addHours(now, 30 * 24) };
   if (status === 'expired') return { status: 'active', until: addHours(now, -24) };
   return null;
+}
+
+/** Tests damage rows on purpose. */
+function logSurprises(line: LogLine): void {
+  if (line.event === 'error' && line.code !== 'RECORD_DAMAGED') logErrors(line);
 }
 
 type Options = Pick<Services, 'db' | 'mediaDir' | 'now'> & {
@@ -42,7 +48,7 @@ export function createTestServices({ db, mediaDir, now, mailbox, sendLimits }: O
     mediaDir,
     masterKey,
     now,
-    log: logErrors,
+    log: logSurprises,
     rateLimits: { general: OUT_OF_REACH, strict: OUT_OF_REACH },
     trustedProxies: [],
   };
