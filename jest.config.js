@@ -60,6 +60,8 @@ export default {
   testTimeout: 180_000,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
+  // With nothing left running, a worker that large can still need over the default 0.5 s to end.
+  workerGracefulExitTimeout: 2500,
   projects: [
     projectFor('ios', iosPreset, [ACCEPTANCE, SCREENS]),
     projectFor('android', androidPreset, [ACCEPTANCE]),
