@@ -1,13 +1,20 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { clamp } from 'date-fns/clamp';
-import { strToU8, Zip } from 'fflate';
+import { strToU8, Zip, ZipDeflate } from 'fflate';
 import { giveWay } from '../import/inTurns.ts';
-import { addUncompressedFile, type UncompressedFile } from './uncompressedFile.ts';
 
 const CHUNK_BYTES = 32 * 1024;
 const BYTES_PER_APPEND = 512 * 1024;
 /** All that a zip's dates can express. A phone whose clock was reset must still export. */
 const ZIP_YEARS = { start: new Date(1980, 0), end: new Date(2099, 0) };
+
+/**
+ * Media won't shrink, and shrinking the text is not worth the wait. A file is not simply
+ * stored, since Java's reader refuses that in a stream.
+ */
+const UNCOMPRESSED = { level: 0, mem: 0 } as const;
+/** Marked as from DOS, which is the default, a name with an accent comes out of `unzip` garbled. */
+const A_UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
 
 type OpenFile = { write(text: string): Promise<void>; close(): Promise<void> };
 
@@ -40,13 +47,15 @@ export function createZipWriter(
     return append(concatBytes(...waiting.splice(0)));
   }
 
-  function begin(path: string): UncompressedFile {
+  function begin(path: string): ZipDeflate {
+    const file = new ZipDeflate(path, UNCOMPRESSED);
+    Object.assign(file, A_UNIX_FILE, { mtime: clamp(now, ZIP_YEARS) });
+    zip.add(file);
     total.files += 1;
-    // Media won't shrink, and shrinking the text would more than double the wait.
-    return addUncompressedFile(zip, path, clamp(now, ZIP_YEARS));
+    return file;
   }
 
-  async function write(file: UncompressedFile, bytes: Uint8Array): Promise<void> {
+  async function write(file: ZipDeflate, bytes: Uint8Array): Promise<void> {
     for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
       file.push(bytes.subarray(start, start + CHUNK_BYTES));
       if (total.bytes - appendedBytes >= BYTES_PER_APPEND) await flush();
@@ -54,7 +63,7 @@ export function createZipWriter(
     }
   }
 
-  async function close(file: UncompressedFile): Promise<void> {
+  async function close(file: ZipDeflate): Promise<void> {
     file.push(new Uint8Array(), true);
     await giveWay();
   }
