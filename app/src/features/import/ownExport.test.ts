@@ -134,6 +134,15 @@ test('a Journey that has begun here keeps its plan, and gains the finished lesso
   expect(await bodiesOn(phone, 'lesson_progress')).toHaveLength(3);
 });
 
+test('a plan comes back even if none of its lessons was opened', async () => {
+  const old = await phoneWithJourney();
+  const phone = await phoneWithJourney({ concerns: ['sleep'] });
+
+  await importInto(phone, (await exportOf(old)).zip);
+
+  expect(await bodiesOn(phone, 'journey_plans')).toEqual(await bodiesOn(old, 'journey_plans'));
+});
+
 test('a lesson that is only started here becomes finished', async () => {
   const { zip } = await exportOf(await livedInPhone());
   const phone = await phoneWithJourney();

@@ -37,8 +37,7 @@ function withAddition(record: PlainRecord, heldJson: string): PlainRecord | null
 }
 
 /** The plan that a new account is given is nobody's work until a lesson has been opened. */
-async function isJourneyOnlyInFile(db: Reader, records: PlainRecord[]): Promise<boolean> {
-  if (!records.some(({ collection }) => collection === 'lesson_progress')) return false;
+async function isJourneyUnopened(db: Reader): Promise<boolean> {
   return (await listRecords(db, 'lesson_progress', 'LIMIT 1')).length === 0;
 }
 
@@ -48,7 +47,7 @@ export async function planRecords(
   records: PlainRecord[],
   idSecret: string,
 ): Promise<PlannedRecord[]> {
-  const takesJourney = await isJourneyOnlyInFile(db, records);
+  const takesJourney = await isJourneyUnopened(db);
   const planned: PlannedRecord[] = [];
 
   const others = records.filter(({ collection }) => collection !== 'settings');
@@ -58,7 +57,10 @@ export async function planRecords(
 
     for (const record of batch) {
       const found = foundById.get(record.id);
-      const replaces = takesJourney && record.collection === 'journey_plans';
+      const replaces =
+        takesJourney &&
+        record.collection === 'journey_plans' &&
+        found !== JSON.stringify(record.body);
       const toSave = found && !replaces ? withAddition(record, found) : record;
       if (toSave) planned.push({ ...toSave, found, offer: found === null ? 'bringBack' : null });
     }
