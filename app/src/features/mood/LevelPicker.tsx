@@ -1,14 +1,11 @@
 import type { Level } from '@self-care/domain/records/moodEntry';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
+import { useColors, useIsLargeText } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { LEVELS } from './moodScale';
-
-/** For five names side by side, at the usual text size. */
-const WIDTH_NEEDED = 300;
 
 type Props = {
   role: 'button' | 'radio';
@@ -22,8 +19,7 @@ type Props = {
 /** A scale of five pictures, each with its name. */
 export function LevelPicker({ role, chosen, onChoose, nameOf, pictureOf, disabled }: Props) {
   const colors = useColors();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < WIDTH_NEEDED;
+  const isStacked = useIsLargeText();
   const chosenLook = { backgroundColor: colors.tint, borderColor: colors.primary };
 
   return (
@@ -52,7 +48,7 @@ export function LevelPicker({ role, chosen, onChoose, nameOf, pictureOf, disable
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8 },
   choice: {
     alignItems: 'center',
     gap: 8,
@@ -61,6 +57,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: radius.field,
   },
-  above: { flex: 1 },
+  // A fifth each, unless a name needs more.
+  above: { flexGrow: 1, minWidth: '19%' },
   beside: { flexDirection: 'row', paddingHorizontal: 8 },
 });
