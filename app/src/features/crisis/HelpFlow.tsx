@@ -6,7 +6,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { List, ListRow } from '../../ui/List';
 import { Text } from '../../ui/Text';
 import { hideToast } from '../../ui/toast';
-import { groundingForHelp } from '../moments/practices/grounding';
+import { grounding } from '../moments/practices/grounding';
 import { MomentPlayer } from '../moments/MomentPlayer';
 import { Tier0, Tier1 } from './checkIn/CalmerTiers';
 import { checkInMachine, type CheckInResult } from './checkIn/checkInMachine';
@@ -73,7 +73,9 @@ export function HelpFlow({
       <HelpPage key={aside} onBack={leaveAside} onClose={onClose}>
         {aside === 'region' && <RegionList onChosen={finishChoosingRegion} />}
         {aside === 'someoneElse' && <ForSomeoneElse />}
-        {aside === 'grounding' && <MomentPlayer moment={groundingForHelp} onFinish={leaveAside} />}
+        {aside === 'grounding' && (
+          <MomentPlayer moment={grounding.hereWhereYouAre} onFinish={leaveAside} />
+        )}
       </HelpPage>
     );
   }

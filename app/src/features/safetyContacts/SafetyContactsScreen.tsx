@@ -4,6 +4,7 @@ import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { EmptyState, UnreadState } from '../../ui/States';
+import { Text } from '../../ui/Text';
 import { useLocalQuery } from '../../useLocalQuery';
 import { ContactCard } from './ContactCard';
 import { listSafetyContacts } from './contactStorage';
@@ -35,12 +36,15 @@ export function SafetyContactsScreen() {
   return (
     <Screen
       title="Safety contacts"
-      hint="They appear beside the crisis numbers when you ask for help. The app never contacts them itself."
       footer={
         <Button label="Add a contact" onPress={() => navigation.navigate('SafetyContact', {})} />
       }
     >
       <Contacts />
+      <Text variant="caption" color="textMuted" align="center">
+        They appear beside the crisis numbers when you ask for help. The app never contacts them
+        itself.
+      </Text>
     </Screen>
   );
 }

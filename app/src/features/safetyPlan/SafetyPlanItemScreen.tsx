@@ -38,12 +38,13 @@ export function SafetyPlanItemScreen({
   const canSave = safetyPlanItem.shape.text.safeParse(text.trim()).success;
 
   async function confirmRemoving(opened: Opened): Promise<void> {
-    const question = {
+    const isSure = await dialogs.confirm({
       title: 'Remove this line?',
       message: 'The rest of your plan stays.',
       action: 'Remove',
-    };
-    if (await dialogs.confirm({ ...question, isDestructive: true })) remove.mutate(opened);
+      isDestructive: true,
+    });
+    if (isSure) remove.mutate(opened);
   }
 
   return (

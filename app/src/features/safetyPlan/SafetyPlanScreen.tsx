@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { SyncBadge } from '../../SyncBadge';
+import { Icon } from '../../ui/Icon';
 import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -33,10 +34,9 @@ function Part({ number, part, items }: PartProps) {
           </View>
         ))}
         <ListRow
-          icon={Plus}
           title="Add a line"
           fullName={`Add a line: ${part.title}`}
-          trailing={null}
+          trailing={<Icon icon={Plus} color="primary" />}
           onPress={open}
         />
       </List>

@@ -15,7 +15,7 @@ export function MemberCard() {
   return (
     <Card tone="tint" gap={4}>
       <Rings size={160} style={styles.rings} />
-      <Text variant="label" color="primary">
+      <Text variant="caption" color="primary">
         {account.email ?? 'Signed in with Apple'}
       </Text>
       <Text variant="heading">{title}</Text>

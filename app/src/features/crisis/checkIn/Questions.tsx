@@ -6,6 +6,7 @@ import { List } from '../../../ui/List';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useIsLargeText } from '../../../ui/theme';
+import { useIsNarrow } from '../../../ui/useRoom';
 import { EmergencyRow, FirstLineRows, OtherLineRows } from '../lines/Numbers';
 import { ContactRows, MorePeople } from '../PersonalHelp';
 import type { CheckInEvent } from './checkInMachine';
@@ -28,9 +29,11 @@ const THOUGHTS_ANSWERS = [
 ] as const;
 
 function Question({ text, children }: { text: string; children: ReactNode }) {
+  // On a small phone, each line of the question pushes an answer out of sight.
+  const variant = useIsNarrow() ? 'heading' : 'title';
   return (
     <Stack gap={12}>
-      <Text variant="title" aria-live="polite">
+      <Text variant={variant} aria-live="polite">
         {text}
       </Text>
       {children}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
 import { useMember } from '../../../member';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -16,8 +17,8 @@ export function CheckInOffer({ message }: { message: StoredMessage }) {
 
   return (
     <FooterNotices>
-      <Card gap={8}>
-        <Text variant="heading" aria-live="polite">
+      <Card gap={4} style={styles.endsInLink}>
+        <Text variant="heading" aria-live="polite" style={styles.question}>
           Before we go on, can we check how safe you feel?
         </Text>
         <Button
@@ -32,3 +33,8 @@ export function CheckInOffer({ message }: { message: StoredMessage }) {
     </FooterNotices>
   );
 }
+
+const styles = StyleSheet.create({
+  question: { marginBottom: 12 },
+  endsInLink: { paddingBottom: 8 },
+});

@@ -1,25 +1,23 @@
 import type { Moment } from '../moment';
 
-export const groundingForHelp: Moment = {
-  id: 'here-where-you-are',
-  category: 'grounding',
-  icon: 'anchor',
-  title: 'Here, where you are',
-  occasion: 'When everything is too much',
-  seconds: 120,
-  steps: [
-    'Stay as you are, with your eyes open. You can stop whenever you like.',
-    'Find whatever is holding you up: the ground, a seat, a bed. Let it take your weight.',
-    'Notice something that is touching your skin. Is it warm or cool? Rough or smooth?',
-    'Pick out three ordinary things around you, by sight or by touch. Name each one, slowly.',
-    'Find the furthest thing that you can see or hear, and then the nearest.',
-    'Tell yourself where you are and what day it is, in the plainest words you have.',
-  ],
-  closing: 'This minute is the only one you have to get through.',
-};
-
 export const grounding = {
-  hereWhereYouAre: groundingForHelp,
+  hereWhereYouAre: {
+    id: 'here-where-you-are',
+    category: 'grounding',
+    icon: 'anchor',
+    title: 'Here, where you are',
+    occasion: 'When everything is too much',
+    seconds: 120,
+    steps: [
+      'Stay as you are, with your eyes open. You can stop whenever you like.',
+      'Find whatever is holding you up: the ground, a seat, a bed. Let it take your weight.',
+      'Notice something that is touching your skin. Is it warm or cool? Rough or smooth?',
+      'Pick out three ordinary things around you, by sight or by touch. Name each one, slowly.',
+      'Find the furthest thing that you can see or hear, and then the nearest.',
+      'Tell yourself where you are and what day it is, in the plainest words you have.',
+    ],
+    closing: 'This minute is the only one you have to get through.',
+  },
   theSmallHours: {
     id: 'the-small-hours',
     category: 'grounding',
