@@ -1,5 +1,6 @@
 import { MAX_SYNC_RECORDS } from '@self-care/domain/api/sync';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { openTab, press, setOnline, waitUntilGone } from '../../../test/support/actions';
 import { openChat, send, STAND_IN_REPLY } from '../../../test/support/guide';
 import { moodNoted } from '../../../test/support/moods';
@@ -28,6 +29,18 @@ test('a mood saved offline says so, and syncs on reconnecting', async () => {
   expect(
     await screen.findByText('You’re back online, and everything is synced.'),
   ).toBeOnTheScreen();
+});
+
+test('a run that ends as the connection drops does not say that it is back', async () => {
+  const phone = await signedInPhone();
+  await phone.save('mood_entries', 'one', moodNoted(''));
+  phone.network.intercept('/sync', (send) => send().finally(() => phone.network.setOnline(false)));
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  const sync = startSync(phone, phone);
+
+  await sync.syncNow().finally(sync.stop);
+
+  expect(announce).not.toHaveBeenCalled();
 });
 
 test('a rejected mood brings a toast that says it is safe', async () => {

@@ -31,6 +31,8 @@ export function startSync(
     if (await takeNewsOfLoss(member.db)) return showToast(SOMETHING_DAMAGED);
 
     if (!wasOffline || !(await isEverythingSynced(member.db))) return;
+    // The connection may have dropped just as this run ended.
+    if (!network.isOnline()) return;
     wasOffline = false;
     if (pushed > 0) showToast('You’re back online, and everything is synced.');
   }
