@@ -34,11 +34,9 @@ async function startServerInProcess() {
 
   const now = () => new Date('2027-01-08T09:00Z');
   const services = createTestServices({ db, mediaDir: media.path, now, mailbox: new Map() });
-  // Histories damage rows on purpose.
-  const log = (line) => line.code !== 'RECORD_DAMAGED' && logErrors(line);
   return {
     ...services,
-    app: await buildServer({ ...services, log }),
+    app: await buildServer(services),
     memberTables: await listMemberTables(db),
   };
 }
