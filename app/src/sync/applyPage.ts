@@ -7,6 +7,7 @@ import { markFailed } from '../db/writeRecords';
 import { addNewRecords } from './addNewRecords';
 import { offerOwnCopy } from './damagedRecords';
 import { queueFilesAgain } from './mediaQueue';
+import { settleEchoes } from './settleEchoes';
 import { deleteStrayMessages } from './strayMessages';
 import { syncCursor } from './syncStorage';
 import type { Failure } from './takeBatch';
@@ -27,8 +28,8 @@ export async function applyPage(
 ): Promise<boolean> {
   let hasQueued = false;
   for (const failure of failures) await failUnlessEdited(tx, failure);
-  const otherRecords = await addNewRecords(tx, page.records);
-  for (const raw of otherRecords) {
+  const notNew = await addNewRecords(tx, page.records);
+  for (const raw of await settleEchoes(tx, notNew)) {
     if ((await applyOrKeepRaw(tx, raw)) === 'queued') hasQueued = true;
   }
   for (const damaged of page.damaged) {
