@@ -1,5 +1,6 @@
 import { openTab, press } from './actions';
 import { renderApp } from './renderApp';
+import { saveSettings } from './saveSettings';
 
 export async function openSettings(options) {
   const phone = await renderApp(options);
@@ -9,9 +10,5 @@ export async function openSettings(options) {
 }
 
 export function withSettings(settings) {
-  return async ({ save }) => {
-    for (const [name, value] of Object.entries(settings)) {
-      await save('settings', name, { name, value });
-    }
-  };
+  return (phone) => saveSettings(phone, settings);
 }

@@ -36,12 +36,6 @@ export async function zipFrom(prepare) {
   return (await exportOf(phone)).zip;
 }
 
-export async function saveSettings(phone, settings) {
-  for (const [name, value] of Object.entries(settings)) {
-    await phone.save('settings', name, { name, value });
-  }
-}
-
 export async function planFor(phone, file) {
   return planImport(phone.vault, await read(file));
 }

@@ -2,15 +2,10 @@ import { backupOf, csvOf, journalOf } from '@self-care/domain/import/testFiles';
 import { screen, waitFor, within, fireEvent } from '@testing-library/react-native';
 import { openTab, press, type } from '../../../../test/support/actions';
 import { launch, renderApp } from '../../../../test/support/renderApp';
+import { saveSettings } from '../../../../test/support/saveSettings';
 import { openSettings } from '../../../../test/support/settings';
 import { onboardedPhone } from '../../../../test/support/signedInPhone';
-import {
-  deleteAll,
-  importInto,
-  plainFilesOn,
-  saveSettings,
-  zipFrom,
-} from '../../../../test/support/transfer';
+import { deleteAll, importInto, plainFilesOn, zipFrom } from '../../../../test/support/transfer';
 import { bodiesOn, notesOn } from '../../../../test/support/twoPhones';
 import { setUpVault, syncedPhone } from '../../../../test/support/vault';
 import { readSettings } from '../../db/settings';

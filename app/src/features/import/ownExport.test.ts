@@ -10,9 +10,9 @@ import {
   phoneWithJourney,
 } from '../../../../test/support/livedInPhone';
 import { moodNoted, withMoods } from '../../../../test/support/moods';
+import { saveSettings } from '../../../../test/support/saveSettings';
 import { onboardedPhone } from '../../../../test/support/signedInPhone';
 import {
-  saveSettings,
   deleteAll,
   entriesOn,
   exportOf,

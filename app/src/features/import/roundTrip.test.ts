@@ -3,13 +3,8 @@ import { collectionNames } from '@self-care/domain/records/collections';
 import { setting } from '@self-care/domain/records/setting';
 import { expect, test } from 'vitest';
 import { livedInPhone, phoneWithJourney } from '../../../../test/support/livedInPhone';
-import {
-  saveSettings,
-  entriesOn,
-  exportOf,
-  planFor,
-  savePlan,
-} from '../../../../test/support/transfer';
+import { saveSettings } from '../../../../test/support/saveSettings';
+import { entriesOn, exportOf, planFor, savePlan } from '../../../../test/support/transfer';
 import { bodiesOn } from '../../../../test/support/twoPhones';
 import { phoneState } from '../../db/phoneState';
 import { readSettings } from '../../db/settings';

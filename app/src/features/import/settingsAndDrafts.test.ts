@@ -1,14 +1,9 @@
 import { expect, test } from 'vitest';
 import { walk } from '../../../../test/support/library';
 import { phoneWithJourney } from '../../../../test/support/livedInPhone';
+import { saveSettings } from '../../../../test/support/saveSettings';
 import { onboardedPhone } from '../../../../test/support/signedInPhone';
-import {
-  saveSettings,
-  exportOf,
-  importInto,
-  planFor,
-  zipFrom,
-} from '../../../../test/support/transfer';
+import { exportOf, importInto, planFor, zipFrom } from '../../../../test/support/transfer';
 import { bodiesOn } from '../../../../test/support/twoPhones';
 import { readSettings } from '../../db/settings';
 import { readBringUp, saveBringUp } from '../brief/briefStorage';
