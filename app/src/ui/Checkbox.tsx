@@ -31,7 +31,7 @@ export function Checkbox({ label, isChecked, onChange, disabled, children }: Pro
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >
-      <View style={[styles.box, look]}>
+      <View style={[styles.box, look, disabled && styles.dimmed]}>
         {isChecked && <Icon icon={Check} color="onFill" size={20} />}
       </View>
       <Stack gap={0} fills>
@@ -43,7 +43,9 @@ export function Checkbox({ label, isChecked, onChange, disabled, children }: Pro
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, paddingVertical: 10 },
+  dimmed: { opacity: 0.45 },
+  // Only the box dims when it is disabled, since its words are still there to be read.
+  row: { opacity: 1, flexDirection: 'row', gap: 12, paddingVertical: 10 },
   box: {
     width: 28,
     height: 28,

@@ -23,9 +23,9 @@ export function Touchable({ onPress, style, role = 'button', disabled, ...rest }
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
       {...rest}
     />

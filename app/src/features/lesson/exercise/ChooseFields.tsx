@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Checkbox } from '../../../ui/Checkbox';
 import { toggled } from '../../../ui/choices';
-import { TextField } from '../../../ui/TextField';
+import { AnswerField } from './AnswerField';
 import type { FieldProps } from './fieldProps';
 import { Question } from './Question';
 
@@ -23,7 +23,6 @@ export function ChooseFields({ exercise, texts, onChange, isReadOnly }: FieldPro
   );
 
   function change(next: Choices): void {
-    if (isReadOnly) return;
     setChoices(next);
     onChange(0, [...next.ticked, next.own].join('\n').trim());
   }
@@ -36,18 +35,17 @@ export function ChooseFields({ exercise, texts, onChange, isReadOnly }: FieldPro
             key={option}
             label={option}
             isChecked={ticked.includes(option)}
+            disabled={isReadOnly}
             onChange={() => change({ ticked: toggled(ticked, option), own })}
           />
         ))}
       </View>
-      <TextField
+      <AnswerField
         label="Or add your own"
-        multiline
-        scrollEnabled={false}
+
         readOnly={isReadOnly}
         value={own}
         onChangeText={(text) => change({ ticked, own: text })}
-        style={{ minHeight: 48 }}
       />
     </Question>
   );

@@ -23,7 +23,7 @@ export function WhyReadOnly({ obstacle }: Pick<LessonAnswers, 'obstacle'>) {
   const navigation = useNavigation();
   return (
     <Stack gap={0} align="start">
-      <Text variant="label" color="primary">
+      <Text variant="label" color="textMuted">
         {REASONS[obstacle ?? 'readOnly']}
       </Text>
       {obstacle === 'phrase' && (

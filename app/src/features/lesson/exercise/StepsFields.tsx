@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Stack';
-import { TextField } from '../../../ui/TextField';
+import { AnswerField } from './AnswerField';
 import { isWritten } from './attempt';
 import type { FieldProps } from './fieldProps';
 import { Question } from './Question';
@@ -38,17 +38,16 @@ export function StepsFields({ exercise, texts, onChange, isReadOnly }: FieldProp
   return (
     <Question text={exercise.question} hint={exercise.hint}>
       {steps.map((step, index) => (
-        <TextField
+        <AnswerField
           key={index}
           label={`Step ${index + 1}`}
-          multiline
-          scrollEnabled={false}
+
           submitBehavior="blurAndSubmit"
           returnKeyType="done"
           readOnly={isReadOnly}
           value={step}
           onChangeText={(text) => change(steps.map((old, each) => (each === index ? text : old)))}
-          style={{ minHeight: 48 }}
+
           action={
             <IconButton
               icon={ArrowUp}

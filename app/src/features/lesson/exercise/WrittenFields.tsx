@@ -1,10 +1,10 @@
-import { TextField } from '../../../ui/TextField';
+import { AnswerField } from './AnswerField';
 import type { FieldProps } from './fieldProps';
 import { Question } from './Question';
 import { isLetter, questionsOf } from './questions';
 
 const PLAN_LEADS = ['If', 'Then'];
-/** A field's size hints at how much is wanted. Each grows with what is typed. */
+/** A field's size hints at how much is wanted. */
 const HEIGHTS = { record: 72, plan: 72, prompts: 112, letter: 240 };
 
 export function WrittenFields(props: FieldProps<'prompts' | 'record' | 'plan'>) {
@@ -17,15 +17,14 @@ export function WrittenFields(props: FieldProps<'prompts' | 'record' | 'plan'>) 
       text={question}
       hint={exercise.kind === 'record' ? exercise.fields[index]?.hint : undefined}
     >
-      <TextField
+      <AnswerField
         label={question}
         hidesLabel
-        multiline
-        scrollEnabled={false}
+
         readOnly={isReadOnly}
         value={texts[index] ?? ''}
         onChangeText={(text) => onChange(index, text)}
-        style={{ minHeight: HEIGHTS[isLetter(exercise) ? 'letter' : exercise.kind] }}
+        minHeight={HEIGHTS[isLetter(exercise) ? 'letter' : exercise.kind]}
       />
     </Question>
   ));
