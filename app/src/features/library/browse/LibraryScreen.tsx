@@ -1,15 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../../ui/IconButton';
 import { listPadding } from '../../../ui/Page';
 import { Screen } from '../../../ui/Screen';
+import { SearchField } from '../../../ui/SearchField';
 import { Stack } from '../../../ui/Stack';
 import { EmptyState, UnreadState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
-import { TextField } from '../../../ui/TextField';
 import { Title } from '../../../ui/Title';
 import { useLocalQuery } from '../../../useLocalQuery';
 import type { Reader } from '../../../db/database';
@@ -44,19 +42,7 @@ export function LibraryScreen() {
     <Stack style={styles.header}>
       <Title text="Library" />
 
-      <TextField
-        label="Search the Library"
-        hidesLabel
-        placeholder="Search lessons"
-        value={typed}
-        onChangeText={setTyped}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        action={
-          typed !== '' && <IconButton icon={X} label="Clear search" onPress={() => setTyped('')} />
-        }
-      />
+      <SearchField label="Search the Library" value={typed} onChangeText={setTyped} />
     </Stack>
   );
   const footer = (

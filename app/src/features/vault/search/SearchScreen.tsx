@@ -1,14 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchIcon from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../ui/IconButton';
 import { listPadding } from '../../../ui/Page';
 import { Screen } from '../../../ui/Screen';
+import { SearchField } from '../../../ui/SearchField';
 import { EmptyState, ErrorState, LoadingState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
-import { TextField } from '../../../ui/TextField';
 import { GUTTER } from '../../../ui/tokens';
 import { EntryRow } from '../list/EntryRow';
 import { termsOf } from './matching';
@@ -61,23 +59,7 @@ export function SearchScreen() {
   return (
     <Screen isBare>
       <View style={styles.field}>
-        <TextField
-          autoFocus
-          hidesLabel
-          label="Words to find"
-          placeholder="Search your Vault"
-          returnKeyType="search"
-          autoCapitalize="none"
-          autoCorrect={false}
-
-          value={typed}
-          onChangeText={setTyped}
-          action={
-            typed !== '' && (
-              <IconButton icon={X} label="Clear search" onPress={() => setTyped('')} />
-            )
-          }
-        />
+        <SearchField autoFocus label="Words to find" value={typed} onChangeText={setTyped} />
       </View>
       <FlashList
         data={search.found}

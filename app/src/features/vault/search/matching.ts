@@ -6,7 +6,7 @@ const WORDS_BEFORE = 4;
 const EXCERPT_LENGTH = 240;
 
 /** A heading or a list item has no full stop, and would run into the next line. */
-const BARE_LINE_END = /(?<=[\p{L}\p{N}]) *\n/gu;
+const BARE_LINE_END = /(?<=[^\s.,;:!?…]) *\n/g;
 
 type Excerpt = { before: string; found: string; after: string };
 
@@ -42,5 +42,9 @@ export function excerptOf(text: string, terms: string[] = []): Excerpt {
 
   const start = Math.max(0, place - WORDS_BEFORE);
   const lead = words.slice(start, place).map((word) => `${word} `);
-  return { before: (start > 0 ? '…' : '') + lead.join(''), found, after: ` ${rest}` };
+  return {
+    before: (start > 0 ? '…' : '') + lead.join('').replace(/^· /, ''),
+    found,
+    after: ` ${rest}`,
+  };
 }
