@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useMember } from '../../member';
 import { explain } from '../../memberError';
 import { Button } from '../../ui/Button';
@@ -8,10 +8,16 @@ import { EmptyState, LoadingState } from '../../ui/States';
 import { useIsOnline } from '../../useIsOnline';
 import { refreshCatalogue } from './store/catalogue';
 
-type Props = { fetch(): Promise<void>; title: string; offlineMessage: string };
+type Props = {
+  fetch(): Promise<void>;
+  title: string;
+  offlineMessage: string;
+  /** Something to do while offline. */
+  children?: ReactNode;
+};
 
 /** Stands in for something that is not on the phone, and fetches it as soon as it can. */
-export function Fetching({ fetch, title, offlineMessage }: Props) {
+export function Fetching({ fetch, title, offlineMessage, children }: Props) {
   const isOnline = useIsOnline();
   const { mutate, error } = useMutation({ mutationFn: fetch, onError: () => undefined });
 
@@ -19,7 +25,13 @@ export function Fetching({ fetch, title, offlineMessage }: Props) {
     if (isOnline) mutate();
   }, [isOnline, mutate]);
 
-  if (!isOnline) return <EmptyState icon={CloudOff} title={title} message={offlineMessage} />;
+  if (!isOnline) {
+    return (
+      <EmptyState icon={CloudOff} title={title} message={offlineMessage}>
+        {children}
+      </EmptyState>
+    );
+  }
   if (!error) return <LoadingState />;
   return (
     <EmptyState icon={CloudOff} title={title} message={explain(error)}>

@@ -1,16 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMember } from '../../../member';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
-import { Notice } from '../../../ui/Notice';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useIsOnline } from '../../../useIsOnline';
-import { ReadOnlyNotice } from '../../subscription/ReadOnlyNotice';
 import { useCanWrite } from '../../subscription/useAccess';
 import type { ListedModule } from '../store/browseQueries';
 import { keepModule, removeModule } from '../store/keptModules';
@@ -53,12 +50,7 @@ export function DownloadRow({ module }: { module: ListedModule }) {
       </Row>
     );
   }
-  if (!canWrite) return <ReadOnlyNotice />;
-  if (!isOnline) {
-    return (
-      <Notice icon={WifiOff} message="This module isn’t on this phone, so it needs a connection." />
-    );
-  }
+  if (!canWrite || !isOnline) return null;
   return (
     <Row>
       <Button

@@ -13,6 +13,7 @@ import { Withdrawn } from '../Withdrawn';
 import { countOf } from '../wording';
 import { DownloadRow } from './DownloadRow';
 import { LessonRow } from './LessonRow';
+import { OutOfReachNotice } from './OutOfReachNotice';
 
 export function ModuleScreen({ route }: StaticScreenProps<{ moduleId: string }>) {
   const { moduleId } = route.params;
@@ -64,6 +65,7 @@ export function ModuleScreen({ route }: StaticScreenProps<{ moduleId: string }>)
         <Title text={module.title} hint={module.summary} />
       </Stack>
       <Stack gap={12}>
+        {!module.isKept && <OutOfReachNotice />}
         <List>
           {lessons.map((lesson, index) => (
             <LessonRow

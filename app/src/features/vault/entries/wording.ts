@@ -10,7 +10,7 @@ type Stamp = Pick<EntryContent, 'localDate' | 'localTime'>;
 export const WHY_UNREADABLE: Record<Unreadable, { title: string; message: string }> = {
   keyMissing: {
     title: 'Locked entry',
-    message: 'This phone needs a recovery phrase to open it.',
+    message: 'It needs the recovery phrase that it was written under.',
   },
   damaged: {
     title: 'This entry won’t open',

@@ -1,6 +1,9 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { UnreachableError } from '../../../api/apiErrors';
 import { MemberError } from '../../../memberError';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/Button';
@@ -17,12 +20,17 @@ type Props = {
   size: 'tile' | 'whole';
   whileOpening?: ReactNode;
 };
-type Opening = { jpeg?: Uint8Array; problem?: string };
+type Problem = { icon: LucideIcon; state: string; message: string };
+type Opening = { jpeg?: Uint8Array; problem?: Problem };
 
-function problemOf(error: unknown): string {
-  return error instanceof MemberError
-    ? error.message
-    : 'Check that this phone has some free space.';
+function problemOf(error: unknown): Problem {
+  if (error instanceof UnreachableError) {
+    const message = 'It needs a connection the first time you open it here.';
+    return { icon: CloudDownload, state: 'isn’t on this phone yet', message };
+  }
+  const message =
+    error instanceof MemberError ? error.message : 'Check that this phone has some free space.';
+  return { icon: ImageOff, state: 'didn’t open', message };
 }
 
 function OpenedPicture({ path, label, size, whileOpening }: Props) {
@@ -53,15 +61,15 @@ function OpenedPicture({ path, label, size, whileOpening }: Props) {
       <View
         accessible
         role="img"
-        aria-label={`${label} didn’t open`}
+        aria-label={`${label} ${problem.state}`}
         style={[styles.fill, styles.centred]}
       >
-        <Icon icon={ImageOff} color="textMuted" />
+        <Icon icon={problem.icon} color="textMuted" />
       </View>
     );
   }
   return (
-    <EmptyState icon={ImageOff} title="This photo didn’t open" message={problem}>
+    <EmptyState icon={problem.icon} title={`This photo ${problem.state}`} message={problem.message}>
       <Button label="Try again" variant="outlined" onPress={() => setOpening({})} />
     </EmptyState>
   );
