@@ -1,4 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Check from 'lucide-react-native/icons/check';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Leaf from 'lucide-react-native/icons/leaf';
 import { Card } from '../../../ui/Card';
 import { List, ListRow } from '../../../ui/List';
 import { Screen } from '../../../ui/Screen';
@@ -12,6 +16,8 @@ import { SharePdfButton } from '../../report/SharePdfButton';
 import { daysOf, nameMonth } from '../../mood/year/month';
 import { monthReport } from './monthReport';
 import { type MonthSummary, readMonthSummary } from './readMonthSummary';
+
+const ICONS = { step: Check, lesson: BookOpen, moment: Leaf, streak: Footprints };
 
 function MoodSection({ month, moodDays, moodWords }: MonthSummary) {
   return (
@@ -33,11 +39,11 @@ function Summary({ summary }: { summary: MonthSummary }) {
           <TrailList weeks={summary.weeks} />
         </Section>
       )}
-      {summary.lists.map(({ title, items }) => (
+      {summary.lists.map(({ kind, title, items }) => (
         <Section key={title} title={title}>
           <List>
             {items.map((item, index) => (
-              <ListRow key={index} title={item} />
+              <ListRow key={index} icon={ICONS[kind]} title={item} />
             ))}
           </List>
         </Section>

@@ -1,8 +1,7 @@
 import type { Reader } from '../../../db/database';
 import { formatDay } from '../../../dates';
 import { countInWords } from '../../../ui/inWords';
-import type { StoredCompletion } from '../../moments/momentStorage';
-import { allMoments } from '../../moments/practices/allMoments';
+import { findMoment } from '../../moments/practices/allMoments';
 import { describeMonth } from '../describeMonth';
 import { daysOf } from '../../mood/year/month';
 import { listCommonTags } from '../progressStorage';
@@ -14,7 +13,7 @@ import { describeMoods } from './describeMoods';
 export type MonthSummary = Pick<MonthRecords, 'month' | 'moodDays' | 'weeks'> & {
   overview: string;
   moodWords: string;
-  lists: { title: string; items: string[] }[];
+  lists: { kind: 'step' | 'lesson' | 'moment' | 'streak'; title: string; items: string[] }[];
 };
 
 function withTimes(title: string, times: number): string {
@@ -22,11 +21,10 @@ function withTimes(title: string, times: number): string {
   return `${title} (${times === 2 ? 'twice' : countInWords(times, 'time')})`;
 }
 
-function listPractices(completions: StoredCompletion[]): string[] {
-  const timesOf = (id: string) => completions.filter(({ body }) => body.momentId === id).length;
-  return allMoments
-    .map(({ id, title }) => ({ title, times: timesOf(id) }))
-    .filter(({ times }) => times > 0)
+/** Each title once, the most frequent first. */
+function tally(titles: string[]): string[] {
+  return [...new Set(titles)]
+    .map((title) => ({ title, times: titles.filter((each) => each === title).length }))
     .sort((a, b) => b.times - a.times)
     .map(({ title, times }) => withTimes(title, times));
 }
@@ -43,11 +41,12 @@ export async function readMonthSummary(db: Reader, month: string): Promise<Month
   const { moodDays, weeks, lessons, completions, streaks } = records;
 
   const steps = weeks.flatMap(({ body: { step } }) => (step?.isDone ? [step.text] : []));
-  const lists = [
-    { title: 'Small steps you took', items: steps },
-    { title: 'Lessons you finished', items: lessons.map(({ body }) => body.title) },
-    { title: 'Moments you practised', items: listPractices(completions) },
-    { title: 'Time for yourself', items: listLongestStreak(streaks) },
+  const practices = completions.flatMap(({ body }) => findMoment(body.momentId)?.title ?? []);
+  const lists: MonthSummary['lists'] = [
+    { kind: 'step', title: 'Small steps you took', items: tally(steps) },
+    { kind: 'lesson', title: 'Lessons you finished', items: lessons.map(({ body }) => body.title) },
+    { kind: 'moment', title: 'Moments you practised', items: tally(practices) },
+    { kind: 'streak', title: 'Time for yourself', items: listLongestStreak(streaks) },
   ];
 
   return {
