@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { MoodEntry } from '@self-care/domain/records/moodEntry';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { formatDay } from '../../dates';
 import { useMember } from '../../member';
 import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
@@ -62,7 +63,7 @@ export function MoodLogSheet({ route }: StaticScreenProps<{ entry: StoredMood }>
 
   if (!canWrite) {
     return (
-      <Screen title="This mood">
+      <Screen title="This mood" hint={formatDay(opened.body.localDate, 'EEEE d MMMM yyyy')}>
         <MoodSummary entry={opened.body} />
         <LinkedEntryButton entry={opened.body} />
         <ReadOnlyNotice />

@@ -72,6 +72,7 @@ export function Bullseye({ placed, earlier, onMove }: Props) {
 }
 
 const styles = StyleSheet.create({
-  board: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  // The square has room for a name at any angle, which leaves its top edge empty.
+  board: { marginTop: -20, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
   centreName: { position: 'absolute', width: 48, fontSize: 11, lineHeight: 13 },
 });

@@ -57,6 +57,7 @@ export function CheckIn({ compass, draft, setDraft, onSaved }: Props) {
   return (
     <CompassFrame
       title="How close did this week feel?"
+      hint="Drag each dot, in or out."
 
       footer={
         <Button
@@ -69,7 +70,7 @@ export function CheckIn({ compass, draft, setDraft, onSaved }: Props) {
     >
       <Bullseye placed={placed} earlier={compass.latest?.placed ?? []} onMove={move} />
       <Text color="textMuted">
-        Drag each dot, or use these buttons. The centre means living it fully.
+        The centre means living it fully. These buttons move the dots too.
       </Text>
       <Stack gap={0}>
         {placed.map((value) => (

@@ -32,7 +32,7 @@ export function ValueRow({ value }: { value: Value }) {
     return (
       <Stack gap={0} style={[styles.stacked, { borderColor: hairline }]}>
         <Text>{label}</Text>
-        <Row gap={0} wraps spreads>
+        <Row gap={24} wraps style={styles.links}>
           <Button label="Reword" fullName={`Reword: ${label}`} variant="link" onPress={reword} />
           <Button
             label="Set aside"
@@ -62,5 +62,6 @@ export function ValueRow({ value }: { value: Value }) {
 
 const styles = StyleSheet.create({
   stacked: { paddingHorizontal: GUTTER, paddingVertical: 12, borderTopWidth: 1 },
+  links: { rowGap: 0 },
   actions: { marginRight: -12, marginVertical: -4 },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Concern } from '@self-care/domain/concerns';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Signpost from 'lucide-react-native/icons/signpost';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { listInWords } from '../../../ui/inWords';
 import { ProgressBar } from '../../../ui/ProgressBar';
@@ -33,7 +34,7 @@ export function MapHeader({ journey, firstShown }: { journey: Journey; firstShow
   const focus = useIsShort() ? undefined : describeFocus(concerns);
 
   return (
-    <Stack>
+    <Stack gap={12}>
       <Title text="Your Journey" hint={focus} />
       <ReadOnlyNotice />
       <Stack gap={8}>
@@ -41,7 +42,7 @@ export function MapHeader({ journey, firstShown }: { journey: Journey; firstShow
           {describeProgress(journey)}
         </Text>
         <ProgressBar label="Journey progress" done={journey.finishedCount} total={journey.total} />
-        <Row gap={0} wraps spreads>
+        <Row gap={0} wraps spreads style={styles.links}>
           {canWrite && (
             <Button
               label="Change focus"
@@ -63,3 +64,5 @@ export function MapHeader({ journey, firstShown }: { journey: Journey; firstShow
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ links: { marginTop: -4, marginBottom: -8 } });

@@ -13,6 +13,16 @@ test('the chart’s words follow its range', async () => {
   expect(await screen.findByText('3 November felt good on the whole.')).toBeOnTheScreen();
 });
 
+test('an empty timeline takes the first mood', async () => {
+  await renderApp();
+  await press(/Mood timeline/);
+  await screen.findByText('Bring your history');
+
+  await press('Low');
+
+  expect(await screen.findByText('8 January felt low on the whole.')).toBeOnTheScreen();
+});
+
 test('a dismissed insight stays away after a restart', async () => {
   const phone = await renderApp({ prepare: withMoods(hardMornings) });
   await press(/Mood timeline/);
