@@ -22,8 +22,6 @@ function endStream(response: ServerResponse, { reply, replyFault }: ModelScript)
   switch (replyFault) {
     case 'stallsMidway':
       return;
-    case 'lingers':
-      return response.write(`${chunk({}, 'stop')}data: [DONE]\n\n`);
     case 'endsEarly':
       return response.end();
     case 'resets':

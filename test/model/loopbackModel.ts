@@ -6,13 +6,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { sendAssessment, streamReply } from './completions.ts';
 import { defaultScript, type ModelScript } from './modelScript.ts';
 
-type Call = {
-  url?: string;
-  fromPort?: number;
-  authorization?: string;
-  body: { stream?: boolean };
-  isOpen: boolean;
-};
+type Call = { url?: string; authorization?: string; body: { stream?: boolean }; isOpen: boolean };
 
 type LoopbackModel = {
   /** What `createOpenAiGuideModel` takes. */
@@ -36,14 +30,7 @@ export async function startLoopbackModel(changes?: Partial<ModelScript>): Promis
   async function answer(request: IncomingMessage, response: ServerResponse): Promise<unknown> {
     const sent = await text(request);
     const { authorization } = request.headers;
-    const { url, socket } = request;
-    const call: Call = {
-      url,
-      fromPort: socket.remotePort,
-      authorization,
-      body: JSON.parse(sent),
-      isOpen: true,
-    };
+    const call: Call = { url: request.url, authorization, body: JSON.parse(sent), isOpen: true };
     calls.push(call);
     response.on('close', () => (call.isOpen = false));
     if (script.delayMs > 0) await pause(script.delayMs);

@@ -2,7 +2,6 @@ export type Fault =
   | 'refuses'
   | 'stalls'
   | 'stallsMidway'
-  | 'lingers'
   | 'endsEarly'
   | 'resets'
   | 'sendsErrorEvent'
