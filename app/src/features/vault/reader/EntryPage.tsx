@@ -15,7 +15,6 @@ import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { ReadOnlyNotice } from '../../subscription/ReadOnlyNotice';
 import { useCanWrite } from '../../subscription/useAccess';
 import type { ReadableEntry } from '../entries/entry';
 import { describeStamp } from '../entries/wording';
@@ -89,7 +88,6 @@ export function EntryPage({ entry }: { entry: ReadableEntry }) {
       {hasText && <RichTextView text={text} />}
       {photos.length > 0 && <PhotoGrid entryId={entry.id} photos={photos} />}
       {type === 'photo' && canWrite && <AddPhotos entry={entry} />}
-      <ReadOnlyNotice />
     </Screen>
   );
 }
