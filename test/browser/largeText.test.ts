@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { press, signUp } from './steps.ts';
+import { acceptDisclaimer, openApp, press, signUp } from './steps.ts';
 
 /** What a keyboard leaves of the smallest phone. */
 const ABOVE_THE_KEYBOARD = { width: 320, height: 310 };
@@ -35,4 +35,14 @@ test('at twice the text size with the keyboard open, Save is in view and no labe
 
   await expect(page.getByRole('button', { name: 'Save mood' })).toBeInViewport({ ratio: 1 });
   expect(await texts.evaluateAll(listCutLabels)).toEqual([]);
+});
+
+test('with the keyboard open, an error scrolls out from under the footer', async ({ page }) => {
+  await openApp(page);
+  await acceptDisclaimer(page);
+  await page.setViewportSize(ABOVE_THE_KEYBOARD);
+
+  await press(page, 'Email me a code');
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });

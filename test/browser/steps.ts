@@ -4,7 +4,7 @@ export function press(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: typeof name === 'string' }).click();
 }
 
-async function acceptDisclaimer(page) {
+export async function acceptDisclaimer(page) {
   await press(page, /18 or over/, 'checkbox');
   await press(page, /storing the health data/, 'checkbox');
   await press(page, 'Agree and continue');

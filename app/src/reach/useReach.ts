@@ -1,22 +1,27 @@
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useServices } from '../services';
-import { showToast } from '../ui/toast';
 import { callLink, textLink } from './phoneLinks';
 
-type Reach = {
+export type Reach = {
   call(number: string): void;
   text(number: string, keyword: string | null): void;
   visit(site: string): void;
+  /** Another way to get through, once the phone has failed to. Show it beside the button. */
+  failure: string | null;
 };
 
 export function useReach(): Reach {
   const { links } = useServices();
+  const [failure, setFailure] = useState<string | null>(null);
 
   function open(url: string, otherWay: string): void {
-    links.open(url).catch(() => showToast(otherWay));
+    setFailure(null);
+    links.open(url).catch(() => setFailure(otherWay));
   }
 
   return {
+    failure,
     call: (number) =>
       open(callLink(number), `The call didn’t start. You can dial ${number} from any phone.`),
     text: (number, keyword) =>

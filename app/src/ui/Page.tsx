@@ -12,6 +12,7 @@ import { LargestScaleContext } from './Text';
 import { useColors } from './theme';
 import { Title } from './Title';
 import { GUTTER } from './tokens';
+import { RevealContext, useReveal } from './useReveal';
 
 /** As in the system's own bars. Any larger, and the help button would squeeze out the rest. */
 const LARGEST_HEADER_SCALE = 1.3;
@@ -56,17 +57,18 @@ function ScrollingBody({ title, hint, footer, scroller, children }: PageProps) {
   const { background, hairline } = useColors();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const revealer = useReveal();
 
   return (
     <>
       <KeyboardAwareScrollView
-        {...scroller}
+        {...(scroller ?? revealer.scroller)}
         bottomOffset={footerHeight + ROOM_UNDER_CURSOR}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
       >
         {title !== undefined && <Title text={title} hint={hint} />}
-        {children}
+        <RevealContext value={revealer.reveal}>{children}</RevealContext>
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>

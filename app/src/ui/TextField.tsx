@@ -1,6 +1,7 @@
 import { countCharacters } from '@self-care/domain/text';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { ErrorText } from './ErrorText';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { useColors } from './theme';
@@ -54,11 +55,7 @@ export function TextField({ label, hidesLabel, error, limit, action, style, ...i
         />
         {action}
       </Row>
-      {problem && (
-        <Text variant="caption" color="care" role="alert" aria-live="polite">
-          {problem}
-        </Text>
-      )}
+      {problem && <ErrorText text={problem} />}
     </Stack>
   );
 }

@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useReach } from '../../reach/useReach';
 import { List, ListRow } from '../../ui/List';
 import { Section } from '../../ui/Section';
 import { useGateQuery } from '../../useLocalQuery';
@@ -20,7 +19,6 @@ function useContacts(): UseQueryResult<StoredContact[]> {
 
 export function ContactRows() {
   const contacts = useContacts();
-  const reach = useReach();
 
   if (contacts.isError) {
     return (
@@ -38,7 +36,7 @@ export function ContactRows() {
       icon={UserRound}
       title={`Call ${body.name}`}
       detail={body.phone}
-      onPress={() => reach.call(body.phone)}
+      onPress={(reach) => reach.call(body.phone)}
     />
   ));
 }

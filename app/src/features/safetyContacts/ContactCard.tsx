@@ -4,6 +4,7 @@ import { useReach } from '../../reach/useReach';
 import { SyncBadge } from '../../SyncBadge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { ErrorText } from '../../ui/ErrorText';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import type { StoredContact } from './contactStorage';
@@ -35,6 +36,7 @@ export function ContactCard({ contact }: { contact: StoredContact }) {
           onPress={() => navigation.navigate('SafetyContact', { contact })}
         />
       </Row>
+      {reach.failure && <ErrorText text={reach.failure} />}
       <SyncBadge record={contact} />
     </Card>
   );

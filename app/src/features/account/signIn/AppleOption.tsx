@@ -5,6 +5,7 @@ import { requestAppleNonce, signInWithApple } from '../../../api/authApi';
 import { explain } from '../../../memberError';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/Button';
+import { ErrorText } from '../../../ui/ErrorText';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
@@ -47,11 +48,7 @@ export function AppleOption() {
         ) : (
           <AppleButton onPress={signIn.mutate} />
         )}
-        {signIn.isError && (
-          <Text variant="caption" color="care" align="center" role="alert" aria-live="polite">
-            {explain(signIn.error)}
-          </Text>
-        )}
+        {signIn.isError && <ErrorText text={explain(signIn.error)} align="center" />}
         <Text variant="caption" color="textMuted" align="center">
           Joined by email before? Share that same address, or Apple opens a new account.
         </Text>

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 import { useReach } from '../../../reach/useReach';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { ErrorText } from '../../../ui/ErrorText';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
@@ -17,14 +18,18 @@ const PADDING = 16;
 /** A longer number would break across two lines of a shared row. */
 const LONGEST_SHARING_NUMBER = 9;
 
-type TileProps = { number: string; answeredBy: string; style: ViewStyle };
+type TileProps = {
+  number: string;
+  answeredBy: string;
+  style: ViewStyle;
+  onCall(number: string): void;
+};
 
-function CallTile({ number, answeredBy, style }: TileProps) {
-  const reach = useReach();
+function CallTile({ number, answeredBy, style, onCall }: TileProps) {
   const look = [styles.tile, style, { borderColor: useColors().outline }];
 
   return (
-    <Touchable onPress={() => reach.call(number)} style={look}>
+    <Touchable onPress={() => onCall(number)} style={look}>
       <Text variant="label" color="care">
         Call {number}
       </Text>
@@ -38,6 +43,7 @@ function CallTile({ number, answeredBy, style }: TileProps) {
 /** Side by side where they fit, which leaves room for the agreements below. */
 function Numbers() {
   const region = useRegion();
+  const reach = useReach();
   const { fontScale } = useWindowDimensions();
   const [line] = linesOf(region, 'crisis');
 
@@ -51,18 +57,23 @@ function Numbers() {
   }
   const isStacked = fontScale > 1 || line.phone.length > LONGEST_SHARING_NUMBER;
   return (
-    <Row gap={8} align="stretch" wraps>
-      <CallTile
-        number={region.emergency}
-        answeredBy="Emergency services"
-        style={isStacked ? styles.wholeRow : styles.narrower}
-      />
-      <CallTile
-        number={line.phone}
-        answeredBy={describeLine(line)}
-        style={isStacked ? styles.wholeRow : styles.wider}
-      />
-    </Row>
+    <Stack gap={8}>
+      <Row gap={8} align="stretch" wraps>
+        <CallTile
+          number={region.emergency}
+          answeredBy="Emergency services"
+          style={isStacked ? styles.wholeRow : styles.narrower}
+          onCall={reach.call}
+        />
+        <CallTile
+          number={line.phone}
+          answeredBy={describeLine(line)}
+          style={isStacked ? styles.wholeRow : styles.wider}
+          onCall={reach.call}
+        />
+      </Row>
+      {reach.failure && <ErrorText text={reach.failure} />}
+    </Stack>
   );
 }
 

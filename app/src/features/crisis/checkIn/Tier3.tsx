@@ -1,8 +1,10 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet } from 'react-native';
 import { useReach } from '../../../reach/useReach';
+import { ErrorText } from '../../../ui/ErrorText';
 import { Icon } from '../../../ui/Icon';
 import { List } from '../../../ui/List';
+import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
 import { Title } from '../../../ui/Title';
@@ -25,15 +27,18 @@ function EmergencyButton() {
     );
   }
   return (
-    <Touchable
-      onPress={() => reach.call(region.emergency)}
-      style={[styles.call, { backgroundColor: colors.care }]}
-    >
-      <Icon icon={Phone} color="onFill" size={32} />
-      <Text variant="title" role="none" color="onFill">
-        Call {region.emergency}
-      </Text>
-    </Touchable>
+    <Stack gap={8}>
+      <Touchable
+        onPress={() => reach.call(region.emergency)}
+        style={[styles.call, { backgroundColor: colors.care }]}
+      >
+        <Icon icon={Phone} color="onFill" size={32} />
+        <Text variant="title" role="none" color="onFill">
+          Call {region.emergency}
+        </Text>
+      </Touchable>
+      {reach.failure && <ErrorText text={reach.failure} align="center" />}
+    </Stack>
   );
 }
 

@@ -1,13 +1,10 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
 import { Fragment } from 'react';
-import { useReach } from '../../../reach/useReach';
 import { ReachRow } from './ReachRow';
 import { type CrisisLine, describeLine } from './regions';
 
 export function LineRows({ lines }: { lines: CrisisLine[] }) {
-  const reach = useReach();
-
   return lines.map((line) => {
     const { label, phone, textLine } = line;
     const detail = describeLine(line);
@@ -18,7 +15,7 @@ export function LineRows({ lines }: { lines: CrisisLine[] }) {
             icon={Phone}
             title={`Call ${phone}`}
             detail={detail}
-            onPress={() => reach.call(phone)}
+            onPress={(reach) => reach.call(phone)}
           />
         )}
         {textLine && (
@@ -30,7 +27,7 @@ export function LineRows({ lines }: { lines: CrisisLine[] }) {
                 : `Text ${textLine.number}`
             }
             detail={detail}
-            onPress={() => reach.text(textLine.number, textLine.keyword)}
+            onPress={(reach) => reach.text(textLine.number, textLine.keyword)}
           />
         )}
       </Fragment>

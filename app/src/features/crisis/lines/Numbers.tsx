@@ -1,6 +1,5 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Siren from 'lucide-react-native/icons/siren';
-import { useReach } from '../../../reach/useReach';
 import { List, ListRow } from '../../../ui/List';
 import { Section } from '../../../ui/Section';
 import { LineRows } from './LineRows';
@@ -12,7 +11,6 @@ const DIRECTORY = 'findahelpline.com';
 
 export function EmergencyRow() {
   const region = useRegion();
-  const reach = useReach();
 
   if (!region) {
     return (
@@ -29,20 +27,18 @@ export function EmergencyRow() {
       icon={Siren}
       title={`Call ${region.emergency}`}
       detail={`Emergency services · ${region.name}`}
-      onPress={() => reach.call(region.emergency)}
+      onPress={(reach) => reach.call(region.emergency)}
     />
   );
 }
 
 function DirectoryRow({ title }: { title: string }) {
-  const reach = useReach();
-
   return (
     <ReachRow
       icon={Globe}
       title={title}
       detail={`${DIRECTORY} · Needs a connection`}
-      onPress={() => reach.visit(DIRECTORY)}
+      onPress={(reach) => reach.visit(DIRECTORY)}
     />
   );
 }
