@@ -8,14 +8,18 @@ import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { FirstPaywallScreen } from '../features/subscription/PaywallScreens';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
-import { EmptyState, ErrorState } from '../ui/States';
+import { EmptyState, ErrorState, LoadingState } from '../ui/States';
 import { useIsOnline } from '../useIsOnline';
 import { RestartContext } from './ErrorBoundary';
 import { Tabs } from './Tabs';
 import { type Gate, useGate } from './useGate';
 
 function OpeningScreen() {
-  return <Screen hasRings />;
+  return (
+    <Screen hasRings>
+      <LoadingState />
+    </Screen>
+  );
 }
 
 function FailedScreen() {

@@ -31,12 +31,8 @@ function MemoryItems({ canEdit }: { canEdit: boolean }) {
     );
   }
 
-  const isFull =
-    memory.data.length >= MAX_MEMORY_ITEMS &&
-    memory.data.every(({ body }) => body.kind !== 'context');
   return (
     <Stack gap={12}>
-      {isFull && <Notice icon={Bookmark} message={MEMORY_FULL} />}
       {memory.data.map((item) => (
         <MemoryCard key={item.id} item={item} canEdit={canEdit} />
       ))}
@@ -50,7 +46,10 @@ export function GuideMemoryScreen() {
   const isPaused = useSettings().data?.memoryPaused ?? false;
   const saveSetting = useSaveSetting();
   const values = useLocalQuery(['activeValues'], listActiveValues).data ?? [];
-  const canAdd = canWrite && !isPaused;
+  const memory = useLocalQuery(['sourcedMemory'], listSourcedMemory).data ?? [];
+  const isFull =
+    memory.length >= MAX_MEMORY_ITEMS && memory.every(({ body }) => body.kind !== 'context');
+  const canAdd = canWrite && !isPaused && !isFull;
 
   return (
     <Screen
@@ -69,6 +68,7 @@ export function GuideMemoryScreen() {
           onChange={(value) => saveSetting({ name: 'memoryPaused', value })}
         />
       </List>
+      {isFull && <Notice icon={Bookmark} message={MEMORY_FULL} />}
       <MemoryItems canEdit={canWrite} />
       {canAdd && (
         <TellGuideButton
