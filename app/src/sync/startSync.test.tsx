@@ -31,6 +31,19 @@ test('a mood saved offline says so, and syncs on reconnecting', async () => {
   ).toBeOnTheScreen();
 });
 
+test('“back online” is taken back when the connection drops again', async () => {
+  const phone = await renderApp();
+  await setOnline(phone, false);
+  await press('Okay');
+  await screen.findByText(/Saved on this phone/);
+  await setOnline(phone, true);
+  await screen.findByText(/back online/);
+
+  await setOnline(phone, false);
+
+  expect(screen.queryByText(/back online/)).not.toBeOnTheScreen();
+});
+
 test('a run that ends as the connection drops does not say that it is back', async () => {
   const phone = await signedInPhone();
   await phone.save('mood_entries', 'one', moodNoted(''));

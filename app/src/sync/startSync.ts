@@ -1,7 +1,7 @@
 import { refreshAccount } from '../features/subscription/accountStorage';
 import type { OpenedMember, RunningSync } from '../member';
 import type { Services } from '../services';
-import { showToast } from '../ui/toast';
+import { showToast, withdrawToast } from '../ui/toast';
 import { takeNewsOfLoss } from './damagedRecords';
 import { runSync } from './runSync';
 import { createScheduler } from './scheduler';
@@ -11,6 +11,7 @@ import { uploadMedia } from './uploadMedia';
 import { wakeAfterSaves } from './wakeAfterSaves';
 
 const ACCOUNT_REFRESH_MS = 60 * 60_000;
+const BACK_ONLINE = 'You’re back online, and everything is synced.';
 const SOMETHING_FAILED = 'Something couldn’t sync. It is safe on this phone.';
 const SOMETHING_DAMAGED =
   'Something you saved is damaged on our server. It will come back if another of your phones has it.';
@@ -34,7 +35,7 @@ export function startSync(
     // The connection may have dropped just as this run ended.
     if (!network.isOnline()) return;
     wasOffline = false;
-    if (pushed > 0) showToast('You’re back online, and everything is synced.');
+    if (pushed > 0) showToast(BACK_ONLINE);
   }
 
   async function syncMedia(): Promise<void> {
@@ -61,8 +62,9 @@ export function startSync(
   const subscriptions = [
     wakeAfterSaves(member.db, appState, records),
     network.onChange(() => {
-      if (network.isOnline()) wakeAll();
-      else wasOffline = true;
+      if (network.isOnline()) return wakeAll();
+      wasOffline = true;
+      withdrawToast(BACK_ONLINE);
     }),
     appState.onChange((state) => {
       if (state === 'active') wakeAll();

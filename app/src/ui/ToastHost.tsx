@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +12,8 @@ import { Touchable } from './Touchable';
 
 /** Room for the tab bar, or for the button or composer that rides on the keyboard. */
 const CLEAR_OF_FOOTER = 88;
+/** Room for the help button, at its largest. */
+const CLEAR_OF_HEADER = 80;
 
 type NoteProps = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -45,17 +48,18 @@ function Note({ text1, isVisible, props: { action } }: NoteProps) {
 
 const config = { note: (params: NoteProps) => <Note {...params} /> };
 
-/** Toasts sit at the bottom, since the help button is at the top. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   // The library avoids the keyboard on iOS alone. On Android it would hide a failed save.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  // A toast that is waiting must not outlive its launch.
+  useEffect(() => hideToast, []);
 
   return (
     <Toast
       config={config}
       type="note"
-      position="bottom"
+      topOffset={insets.top + CLEAR_OF_HEADER}
       bottomOffset={Math.max(insets.bottom, keyboardHeight) + CLEAR_OF_FOOTER}
       animationConfig={{ type: 'timing', duration: duration.fade }}
     />

@@ -1,8 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMember } from '../../member';
+import { explain } from '../../memberError';
 import { Button } from '../../ui/Button';
+import { ErrorText } from '../../ui/ErrorText';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
+import { useToastPlace } from '../../ui/useToastPlace';
 import type { GuideHold } from './afterCheckIn';
 import { saveCrisisCheck, type StoredCheck } from './crisisStorage';
 import { EmergencyRow, FirstLineRows, OtherLineRows } from './lines/Numbers';
@@ -22,22 +27,30 @@ const WORDS = {
 /** Stands in the guide's place after a tier 2 or 3 check-in. */
 export function GuideHoldScreen({ hold }: { hold: Exclude<GuideHold, { kind: 'none' }> }) {
   const { db } = useMember();
+  const { title, hint } = WORDS[hold.kind];
+  // Above the numbers, a large hint would push every one of them out of sight.
+  const isHintLast = useIsLargeText();
   const acknowledge = useMutation({
     mutationFn: ({ id, body }: StoredCheck) =>
       saveCrisisCheck(db, id, { ...body, hasAcknowledgedLines: true }),
+    // The error shows under the button.
+    onError: () => {},
   });
+  useToastPlace('later');
 
   return (
-    <Screen {...WORDS[hold.kind]}>
+    <Screen title={title} hint={isHintLast ? undefined : hint}>
       <List>
         <EmergencyRow />
         <ContactRows />
         <FirstLineRows />
         <OtherLineRows />
       </List>
+      {isHintLast && <Text color="textMuted">{hint}</Text>}
       {hold.kind === 'linesFirst' && (
         <Button label="I’ve seen these numbers" onPress={() => acknowledge.mutate(hold.check)} />
       )}
+      {acknowledge.isError && <ErrorText text={explain(acknowledge.error)} />}
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { passTime, press, waitUntilGone } from '../../../../test/support/actions';
 import { createPhone } from '../../../../test/support/createPhone';
 import { openChat } from '../../../../test/support/guide';
 import { launch, relaunch, renderApp } from '../../../../test/support/renderApp';
+import { showToast } from '../../ui/toast';
 
 async function openHelpSignedOut(regionCode = 'US') {
   const phone = createPhone({ locale: { regionCode, uses24HourClock: true } });
@@ -25,6 +26,25 @@ test('signed out and offline, a crisis line is two taps away', async () => {
   await press(/Call 988/);
 
   expect(phone.links.opened).toEqual(['tel:988']);
+});
+
+test('a call that does not start leaves the number to dial', async () => {
+  const phone = await openHelpSignedOut();
+  phone.links.open = () => Promise.reject(new Error('No dialler'));
+
+  await press(/Call 988/);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/You can dial 988 from any phone/);
+});
+
+test('a toast waits until help is closed', async () => {
+  await openHelpSignedOut();
+
+  await act(async () => showToast('Something couldn’t sync.'));
+  expect(screen.queryByText('Something couldn’t sync.')).not.toBeOnTheScreen();
+  await press('Close');
+
+  expect(await screen.findByText('Something couldn’t sync.')).toBeOnTheScreen();
 });
 
 test('the second question still shows the numbers', async () => {

@@ -6,6 +6,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { List, ListRow } from '../../ui/List';
 import { Text } from '../../ui/Text';
 import { hideToast } from '../../ui/toast';
+import { useToastPlace } from '../../ui/useToastPlace';
 import { grounding } from '../moments/practices/grounding';
 import { MomentPlayer } from '../moments/MomentPlayer';
 import { Tier0, Tier1 } from './checkIn/CalmerTiers';
@@ -57,6 +58,7 @@ export function HelpFlow({
     { input: { followsHighRisk } },
   );
   useEffect(hideToast, []);
+  useToastPlace('later');
 
   const { value: step, context } = checkIn;
   const ground = () => setAside('grounding');
@@ -96,12 +98,14 @@ export function HelpFlow({
       )}
       {step === 'tier3' && <Tier3 />}
       <List>
-        <ListRow
-          icon={Leaf}
-          title="Ground yourself"
-          detail="Two minutes, right here"
-          onPress={ground}
-        />
+        {step !== 'tier1' && (
+          <ListRow
+            icon={Leaf}
+            title="Ground yourself"
+            detail="Two minutes, right here"
+            onPress={ground}
+          />
+        )}
         {(step === 'askingIfSafe' || step === 'tier0') && (
           <ListRow
             icon={HandHeart}

@@ -1,15 +1,20 @@
+import type { ReactElement } from 'react';
 import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
 import { UnreadState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
+import { useToastPlace } from '../../../ui/useToastPlace';
+import { useIsOnline } from '../../../useIsOnline';
 import { useLocalQuery } from '../../../useLocalQuery';
 import { useNow } from '../../../useNow';
 import { hasGoneIdle } from '../conversationRules';
 import { ChatToolbar } from './ChatToolbar';
 import { CheckInOffer } from './CheckInOffer';
 import { Composer } from './Composer';
+import { EndNoticeContext } from './EndNotice';
 import { LiveTextContext } from './LiveReply';
 import { MessageList } from './MessageList';
+import { OfflineNotice } from './OfflineNotice';
 import { Openers } from './Openers';
 import { readChat } from './readChat';
 import { UnansweredNotice } from './UnansweredNotice';
@@ -28,6 +33,8 @@ const heading = (
 export function Chat({ chat, draft }: { chat: GuideChat; draft: Draft }) {
   const now = useNow();
   const stored = useLocalQuery(['chat'], readChat);
+  const isOnline = useIsOnline();
+  useToastPlace('top');
 
   if (!stored.isSuccess) {
     return (
@@ -43,35 +50,46 @@ export function Chat({ chat, draft }: { chat: GuideChat; draft: Draft }) {
   const heldAfter =
     pausingMessage?.body.riskFlag === 'possible' ? pausingMessage.body.position : undefined;
 
-  const composer = (
-    <Composer chat={chat} draft={draft}>
-      {lastMessage && isUnanswered && (
-        <UnansweredNotice
-          failure={chat.failure}
-          onRetry={() => chat.askForReply(lastMessage.body.conversationId)}
-        />
-      )}
-    </Composer>
-  );
+  function renderNotice(): ReactElement | null {
+    if (pausingMessage) return null;
+    if (!isOnline) return <OfflineNotice />;
+    if (!lastMessage || !isUnanswered) return null;
+    return (
+      <UnansweredNotice
+        failure={chat.failure}
+        onRetry={() => chat.askForReply(lastMessage.body.conversationId)}
+      />
+    );
+  }
 
+  const notice = renderNotice();
   return (
     <Screen
       isBare
       leading={heading}
-      footer={pausingMessage ? <CheckInOffer message={pausingMessage} /> : composer}
+      footer={
+        pausingMessage ? (
+          <CheckInOffer message={pausingMessage} />
+        ) : (
+          <Composer chat={chat} draft={draft} />
+        )
+      }
     >
       <ChatToolbar closable={chat.isBusy ? null : conversation} />
       <LiveTextContext value={pausingMessage ? null : chat.liveText}>
-        {conversation ? (
-          <MessageList
-            key={conversation.id}
-            conversation={conversation}
-            heldAfter={heldAfter}
-            isIdle={isIdle}
-          />
-        ) : (
-          <Openers onChoose={(opener) => draft.setText(opener + draft.text)} />
-        )}
+        <EndNoticeContext value={notice}>
+          {conversation ? (
+            <MessageList
+              key={conversation.id}
+              conversation={conversation}
+              heldAfter={heldAfter}
+              isIdle={isIdle}
+              hasNotice={notice !== null}
+            />
+          ) : (
+            <Openers onChoose={(opener) => draft.setText(opener + draft.text)} />
+          )}
+        </EndNoticeContext>
       </LiveTextContext>
     </Screen>
   );

@@ -9,6 +9,9 @@ import { declineCheckIn } from '../checkInOffer';
 import type { StoredMessage } from '../messageStorage';
 import { FooterNotices } from './FooterNotices';
 
+/** Any larger, and on a small phone the offer would hide the message that it asks about. */
+const LARGEST_QUESTION_SCALE = 1.15;
+
 export function CheckInOffer({ message }: { message: StoredMessage }) {
   const { db } = useMember();
   const navigation = useNavigation();
@@ -18,7 +21,12 @@ export function CheckInOffer({ message }: { message: StoredMessage }) {
   return (
     <FooterNotices>
       <Card gap={4} style={styles.endsInLink}>
-        <Text variant="heading" aria-live="polite" style={styles.question}>
+        <Text
+          variant="heading"
+          aria-live="polite"
+          maxFontSizeMultiplier={LARGEST_QUESTION_SCALE}
+          style={styles.question}
+        >
           Before we go on, can we check how safe you feel?
         </Text>
         <Button

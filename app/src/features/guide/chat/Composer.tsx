@@ -1,25 +1,16 @@
 import { MAX_MESSAGE_LENGTH, message } from '@self-care/domain/records/message';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
 import { TextField } from '../../../ui/TextField';
 import { radius } from '../../../ui/tokens';
 import { useIsOnline } from '../../../useIsOnline';
 import { FooterNotices } from './FooterNotices';
-import { OfflineNotice } from './OfflineNotice';
 import { UnsentRiskOffer } from './UnsentRiskOffer';
 import type { Draft } from './useDraft';
 import type { GuideChat } from './useGuideChat';
 
-type Props = {
-  chat: GuideChat;
-  draft: Draft;
-  /** A notice about the conversation. Offline, the lack of a connection takes its place. */
-  children: ReactNode;
-};
-
-export function Composer({ chat, draft, children }: Props) {
+export function Composer({ chat, draft }: { chat: GuideChat; draft: Draft }) {
   const isOnline = useIsOnline();
   const text = draft.text.trim();
   const canSend = isOnline && !chat.isBusy && message.shape.text.safeParse(text).success;
@@ -29,7 +20,6 @@ export function Composer({ chat, draft, children }: Props) {
       <FooterNotices>
         {/* Emptying the draft unmounts the offer, which is what makes it once a draft. */}
         {text !== '' && <UnsentRiskOffer text={text} isStuck={!canSend} />}
-        {isOnline ? children : <OfflineNotice />}
       </FooterNotices>
       <TextField
         label="Message"
