@@ -1,5 +1,6 @@
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
+import { join } from 'node:path';
 
 const SOURCE_FILES = '\\.[jt]sx?$';
 
@@ -25,10 +26,11 @@ const COMPILED_PACKAGES = [
 /** A global is slow to reach from Jest's sandbox, and React reaches for these with each element. */
 const BUSY_GLOBALS = ['globalThis', 'Object', 'Array', 'Symbol', 'Error', 'Math'];
 
-/** Metro names the engine to Babel. The preset does not, and so compiles for a far older one. */
+/** Compiles as Metro does for the store: with the app's own settings, and for Hermes. */
 function compilerFor(preset) {
   const [babelJest, options] = preset.transform[SOURCE_FILES];
-  return [babelJest, { ...options, caller: { ...options.caller, engine: 'hermes' } }];
+  const configFile = join(import.meta.dirname, 'app/babel.config.js');
+  return [babelJest, { configFile, caller: { ...options.caller, engine: 'hermes' } }];
 }
 
 function projectFor(name, preset, testMatch) {

@@ -15,6 +15,9 @@ jest.mock(
 // Its maker has no mock. Tests read no shape, and the real ones are a quarter of all that renders.
 jest.mock('react-native-svg', () => jest.requireActual('./svgViews.js'));
 
+// Gesture Handler's mock reads this deprecated view, which would warn in every file. We never use it.
+Object.defineProperty(jest.requireActual('react-native'), 'DrawerLayoutAndroid', { value: null });
+
 // The preset makes this a mock, which would record each of React's many thousand calls.
 performance.now = Date.now;
 
