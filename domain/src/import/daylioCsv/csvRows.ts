@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { evenOut } from '../tidyText.ts';
 
 /** Rows are numbered as a spreadsheet shows them. One whose quotes do not pair up has no values. */
-type CsvRow = { number: number; values: string[] | null };
+export type CsvRow = { number: number; values: string[] | null };
 
 /** Excel writes a million such lines under a sheet whose columns were formatted to the bottom. */
 const BARE_SEPARATORS = /^[\s,;]*$/;

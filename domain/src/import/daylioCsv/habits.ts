@@ -18,7 +18,7 @@ export type Habits = {
 };
 
 export async function findHabits(
-  rows: Iterable<TableRow>,
+  rows: Iterable<TableRow | null>,
   answer: DateOrder | null,
 ): Promise<Habits> {
   let dates = NO_EVIDENCE;
@@ -26,7 +26,9 @@ export async function findHabits(
   const moodNames: Tally<string> = new Map();
   const activities: Tally<string> = new Map();
 
-  await forEachInTurns(rows, ({ cells }) => {
+  await forEachInTurns(rows, (row) => {
+    if (!row) return;
+    const { cells } = row;
     dates = withEvidenceOf(cells, dates);
     hasDottedTimes ||= isDottedTime(cells.time);
     countIn(moodNames, singleSpaced(cells.mood));

@@ -33,6 +33,7 @@ export async function readDaylioCsv(
   const habits = await findHabits(tableRows(text, layout), answers.dateOrder ?? null);
   const problems: Problem[] = [];
   const moods = await collectInTurns(tableRows(text, layout), (row) => {
+    if (!row) return null;
     const report = (reason: string) => problems.push({ place: `Row ${row.number}`, reason });
     return readRowMood(row, habits, report);
   });
