@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { newEmail } from '../../test/server/buildTestServer.ts';
+import { newEmail } from '../../test/server/newEmail.ts';
 import { openTestDatabase } from '../../test/server/openTestDatabase.ts';
 import { createFakeAuth } from './fakeAuth.ts';
 import { fakeMasterKey as masterKey } from './fakeMasterKey.ts';

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { session } from '@self-care/domain/api/auth';
 import type { Duration } from 'date-fns';
 import { milliseconds } from 'date-fns/milliseconds';
@@ -8,6 +7,7 @@ import { buildServer } from '../../server/src/buildServer.ts';
 import type { App } from '../../server/src/http/createApp.ts';
 import type { LogLine } from '../../server/src/log.ts';
 import type { Services } from '../../server/src/services.ts';
+import { newEmail } from './newEmail.ts';
 import { temporaryFolder } from './temporaryFolder.ts';
 import { createTestMember, type TestMember } from './testMember.ts';
 import { createTestServices, type Mailbox } from './testServices.ts';
@@ -27,10 +27,6 @@ type TestServer = {
   /** Signs in a new member, or a known address on another phone. */
   signIn(email?: string): Promise<TestMember>;
 };
-
-export function newEmail(): string {
-  return `${randomUUID()}@example.com`;
-}
 
 /** The real server inside a test's own process, on a clock that moves only when told. */
 export async function buildTestServer(

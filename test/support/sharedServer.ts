@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 export const realFetch = globalThis.nodeFetch ?? fetch;
 
 /** One real server serves a whole run. Tests keep apart by each having members of their own. */
@@ -16,10 +14,6 @@ async function post(path, body) {
   const response = await realFetch(serverUrl() + path, init);
   if (!response.ok) throw new Error(`${path} answered ${await response.text()}`);
   return response;
-}
-
-export function newEmail() {
-  return `${randomUUID()}@example.com`;
 }
 
 export async function codeSentTo(email) {

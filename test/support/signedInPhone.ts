@@ -6,8 +6,9 @@ import { refreshAccount } from '../../app/src/features/subscription/accountStora
 import { vaultOf } from '../../app/src/features/vault/vault';
 import { runSync } from '../../app/src/sync/runSync';
 import { uploadMedia } from '../../app/src/sync/uploadMedia';
+import { newEmail } from '../server/newEmail';
 import { createPhone } from './createPhone';
-import { createSession, newEmail, setEntitlement } from './sharedServer';
+import { createSession, setEntitlement } from './sharedServer';
 
 const AGREEMENT = { agreedAt: '2027-01-01T00:00:00.000Z', wording: 1 };
 const agreements = { disclaimer: AGREEMENT, healthData: AGREEMENT };

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import { buildTestServer, newEmail } from '../../../test/server/buildTestServer.ts';
+import { buildTestServer } from '../../../test/server/buildTestServer.ts';
 import { databaseHolds } from '../../../test/server/databaseHolds.ts';
+import { newEmail } from '../../../test/server/newEmail.ts';
 import { openTestDatabase } from '../../../test/server/openTestDatabase.ts';
 
 const db = await openTestDatabase();

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { fakeMasterKey as masterKey } from '../../../dev/fakes/fakeMasterKey.ts';
-import { buildTestServer, newEmail } from '../../../test/server/buildTestServer.ts';
+import { buildTestServer } from '../../../test/server/buildTestServer.ts';
+import { newEmail } from '../../../test/server/newEmail.ts';
 import { openTestDatabase } from '../../../test/server/openTestDatabase.ts';
 import { startDeadService } from '../../../test/server/startDeadService.ts';
 import { startMailServer } from '../../../test/server/startMailServer.ts';

@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
-import { buildTestServer, newEmail } from '../../../test/server/buildTestServer.ts';
+import { buildTestServer } from '../../../test/server/buildTestServer.ts';
+import { newEmail } from '../../../test/server/newEmail.ts';
 import { openTestDatabase } from '../../../test/server/openTestDatabase.ts';
 
 const db = await openTestDatabase();

@@ -1,6 +1,7 @@
 import { expect, test, vi } from 'vitest';
+import { newEmail } from '../../../../test/server/newEmail';
 import { resumeSession, tracesOf } from '../../../../test/support/session';
-import { createSession, newEmail } from '../../../../test/support/sharedServer';
+import { createSession } from '../../../../test/support/sharedServer';
 import { signedInPhone } from '../../../../test/support/signedInPhone';
 import { deleteAccount, fetchAccount } from '../../api/accountApi';
 import { addNewKey } from '../vault/keys/keyring';

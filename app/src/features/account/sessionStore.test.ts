@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
+import { newEmail } from '../../../../test/server/newEmail';
 import { moodNoted } from '../../../../test/support/moods';
 import { refuseOnceClosed, resumeSession } from '../../../../test/support/session';
-import { createSession, newEmail, revokeSession } from '../../../../test/support/sharedServer';
+import { createSession, revokeSession } from '../../../../test/support/sharedServer';
 import { signedInPhone } from '../../../../test/support/signedInPhone';
 import { notesOn } from '../../../../test/support/twoPhones';
 import { fetchAccount } from '../../api/accountApi';

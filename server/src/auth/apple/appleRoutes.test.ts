@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { buildTestServer, newEmail } from '../../../../test/server/buildTestServer.ts';
+import { buildTestServer } from '../../../../test/server/buildTestServer.ts';
 import { databaseHolds } from '../../../../test/server/databaseHolds.ts';
+import { newEmail } from '../../../../test/server/newEmail.ts';
 import { openTestDatabase } from '../../../../test/server/openTestDatabase.ts';
 import { startAppleId } from '../../../../test/server/standIns/startAppleId.ts';
 import { createTokenIssuer } from '../../../../test/server/standIns/tokenIssuer.ts';

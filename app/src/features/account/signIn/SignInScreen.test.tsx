@@ -1,11 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fakeAppleSignIn } from '../../../../../test/fakes/fakePrompts';
+import { newEmail } from '../../../../../test/server/newEmail';
 import { leaveAppFor, openTab, press, setOnline, type } from '../../../../../test/support/actions';
 import { createPhone } from '../../../../../test/support/createPhone';
 import { moodNoted, withMoods } from '../../../../../test/support/moods';
 import { launch, renderApp } from '../../../../../test/support/renderApp';
 import { refuseOnceClosed } from '../../../../../test/support/session';
-import { codeSentTo, newEmail, revokeSession } from '../../../../../test/support/sharedServer';
+import { codeSentTo, revokeSession } from '../../../../../test/support/sharedServer';
 import { onboardedPhone, signedInPhone } from '../../../../../test/support/signedInPhone';
 import { acceptDisclaimer, askForCode, signIn } from '../../../../../test/support/signIn';
 import { notesOn } from '../../../../../test/support/twoPhones';
