@@ -31,13 +31,17 @@ function control(native: AudioPlayer, keepAwake: KeepAwake, onChange: OnChange):
   let letSleep: (() => void) | null = null;
   let isWanted = false;
 
+  function allowSleep(): void {
+    letSleep?.();
+    letSleep = null;
+  }
+
   function pause(): void {
     isWanted = false;
     // The library resumes by itself when the app returns, which may be behind the lock.
     native.muted = true;
     native.pause();
-    letSleep?.();
-    letSleep = null;
+    allowSleep();
   }
 
   async function seekTo(seconds: number): Promise<void> {
@@ -50,7 +54,6 @@ function control(native: AudioPlayer, keepAwake: KeepAwake, onChange: OnChange):
     if (stoppedAs === 'ended') await seekTo(0);
     await prepareToPlay();
     if (!isWanted) return;
-    letSleep ??= keepAwake();
     native.muted = false;
     native.play();
   }
@@ -62,6 +65,9 @@ function control(native: AudioPlayer, keepAwake: KeepAwake, onChange: OnChange):
       pause();
     }
     const state = stoppedAs ?? (status.playing ? 'playing' : 'paused');
+    // The system pauses it too, as when headphones come out, and the phone must then still lock.
+    if (state === 'playing') letSleep ??= keepAwake();
+    else allowSleep();
     onChange({ state, position: status.currentTime, duration: status.duration });
   });
 
