@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { readSettings } from '../../app/src/db/settings';
+import { showToast } from '../../app/src/ui/toast';
 import { fakeBiometrics } from '../fakes/fakePrompts';
 import { leaveAppFor, press, setOnline, setSwitch } from '../support/actions';
 import { relaunch } from '../support/renderApp';
@@ -40,6 +41,27 @@ test('unlocking returns to the same screen', async () => {
   await press('Unlock');
 
   expect(await screen.findByText(CONTENT)).toBeOnTheScreen();
+});
+
+test('word of a failed save waits behind the lock', async () => {
+  const phone = await turnLockOn();
+  await act(async () => showToast('Your last changes weren’t saved.'));
+
+  await leaveAppFor(phone, { seconds: 90 });
+  expect(screen.queryByText('Your last changes weren’t saved.')).not.toBeOnTheScreen();
+  phone.biometrics.answer = true;
+  await press('Unlock');
+
+  expect(await screen.findByText('Your last changes weren’t saved.')).toBeOnTheScreen();
+});
+
+test('a prompt that fails to open says so on the lock', async () => {
+  const phone = await turnLockOn();
+  phone.biometrics.confirmIdentity = () => Promise.reject(new Error('No prompt'));
+
+  await leaveAppFor(phone, { seconds: 90 });
+
+  expect(await screen.findByRole('alert')).toBeOnTheScreen();
 });
 
 test('half a minute away does not lock', async () => {

@@ -47,6 +47,18 @@ test('a toast waits until help is closed', async () => {
   expect(await screen.findByText('Something couldn’t sync.')).toBeOnTheScreen();
 });
 
+test('opening help does not lose word of a failed save', async () => {
+  await openHelpSignedOut();
+  await press('Close');
+  await act(async () => showToast('Your last changes weren’t saved.'));
+
+  await press('Need help now');
+  expect(screen.queryByText('Your last changes weren’t saved.')).not.toBeOnTheScreen();
+  await press('Close');
+
+  expect(await screen.findByText('Your last changes weren’t saved.')).toBeOnTheScreen();
+});
+
 test('the second question still shows the numbers', async () => {
   await openHelpSignedOut();
 

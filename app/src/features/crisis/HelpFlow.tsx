@@ -2,10 +2,9 @@ import type { Tier } from '@self-care/domain/records/crisisCheck';
 import { useMachine } from '@xstate/react';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Leaf from 'lucide-react-native/icons/leaf';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { List, ListRow } from '../../ui/List';
 import { Text } from '../../ui/Text';
-import { hideToast } from '../../ui/toast';
 import { useToastPlace } from '../../ui/useToastPlace';
 import { grounding } from '../moments/practices/grounding';
 import { MomentPlayer } from '../moments/MomentPlayer';
@@ -57,7 +56,6 @@ export function HelpFlow({
     }),
     { input: { followsHighRisk } },
   );
-  useEffect(hideToast, []);
   useToastPlace('later');
 
   const { value: step, context } = checkIn;

@@ -5,6 +5,7 @@ import { usePreferences } from '../../preferences';
 import { useServices } from '../../services';
 import { Rings } from '../../ui/Rings';
 import { useColors } from '../../ui/theme';
+import { placeToasts } from '../../ui/toast';
 import { IsHiddenContext } from '../../ui/useInViewCheck';
 import { LockScreen } from './LockScreen';
 
@@ -45,6 +46,8 @@ export function LockGate({ children }: { children: ReactNode }) {
   const hasLock = preferences.hasLock || status === 'failed';
   const isLocked = hasLock && member !== null && !isProven;
   const isHidden = isLocked || isAway;
+  // A toast would show above the lock, and word of a failed save would run out unseen.
+  useEffect(() => (isHidden ? placeToasts('later') : undefined), [isHidden]);
 
   return (
     <UnlockContext value={unlock}>

@@ -3,13 +3,14 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect, useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 import { MemberContext } from '../../member';
+import { explain } from '../../memberError';
 import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
+import { ErrorText } from '../../ui/ErrorText';
 import { HelpButton } from '../../ui/HelpButton';
 import { ListRow } from '../../ui/List';
 import { Page } from '../../ui/Page';
 import { EmptyState } from '../../ui/States';
-import { hideToast } from '../../ui/toast';
 import { useSystemBack } from '../../ui/useSystemBack';
 import { HelpFlow } from '../crisis/HelpFlow';
 import { useChooseRegion } from '../crisis/lines/useRegion';
@@ -37,15 +38,16 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
   const queryClient = useQueryClient();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
 
-  const { mutate: askToUnlock } = useMutation({
+  const { mutate: askToUnlock, error } = useMutation({
     async mutationFn() {
       if (await biometrics.confirmIdentity('Unlock Self Care')) onUnlock();
     },
+    // The error shows under the button.
+    onError: () => {},
   });
 
   useEffect(() => {
     Keyboard.dismiss();
-    hideToast();
     // A covered screen keeps its data, or the form on it would unmount with what was typed.
     queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
     askToUnlock();
@@ -57,7 +59,12 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
   return (
     <Page
       trailing={<HelpButton onPress={() => setIsHelpOpen(true)} />}
-      footer={<Button label="Unlock" onPress={askToUnlock} />}
+      footer={
+        <>
+          <Button label="Unlock" onPress={askToUnlock} />
+          {error && <ErrorText text={explain(error)} align="center" />}
+        </>
+      }
     >
       <EmptyState
         icon={LockKeyhole}
