@@ -9,6 +9,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { queryOnce } from '../../dev/localPostgres';
 import { logErrors } from '../../dev/logErrors';
 import { findRecord } from '../../app/src/db/readRecords';
+import { readBringUp } from '../../app/src/features/brief/briefStorage';
 import { enterPhrase } from '../../app/src/features/vault/keys/recovery';
 import { vaultOf } from '../../app/src/features/vault/vault';
 import { openDatabase as openServerDatabase } from '../../server/src/db/database';
@@ -57,6 +58,12 @@ describe.each(['1.0.0'])('what release %s stored', (release) => {
     return buildTestServer({ db });
   }
 
+  async function phoneFromExport() {
+    const phone = await phoneWithJourney();
+    await importInto(phone, new Uint8Array(readFileSync(pathOf('export.zip'))));
+    return phone;
+  }
+
   test('the phone’s database opens with every record', async () => {
     const { db } = await upgradedPhone();
 
@@ -91,19 +98,20 @@ describe.each(['1.0.0'])('what release %s stored', (release) => {
   });
 
   test('the export imports with every Vault entry and file', async () => {
-    const phone = await phoneWithJourney();
+    expect(await entriesOn(await phoneFromExport())).toMatchObject(expected.entries);
+  });
 
-    await importInto(phone, new Uint8Array(readFileSync(pathOf('export.zip'))));
+  test('the export imports with what never syncs', async () => {
+    const phone = await phoneFromExport();
 
-    expect(await entriesOn(phone)).toMatchObject(expected.entries);
+    expect(await readBringUp(phone.db)).toBe(expected.bringUp);
+    expect(await phone.db.all('SELECT * FROM reading_places')).toEqual(expected.readingPlaces);
   });
 
   test.each(['mood_entries', 'messages', 'memory_items', 'safety_contacts', 'safety_plan_items'])(
     'the export imports with its %s',
     async (name) => {
-      const phone = await phoneWithJourney();
-
-      await importInto(phone, new Uint8Array(readFileSync(pathOf('export.zip'))));
+      const phone = await phoneFromExport();
 
       const bodies = expected.records
         .filter(({ collection }) => collection === name)
