@@ -12,6 +12,7 @@ import {
 import { relaunch, renderApp } from '../../../../test/support/renderApp';
 import { bodiesOn } from '../../../../test/support/twoPhones';
 import { openVault } from '../../../../test/support/vaultScreens';
+import { saveDraft } from './draftStorage';
 
 const NO_RISK = { type: 'flag', riskFlag: 'none' };
 const UNAVAILABLE = 'The guide is unavailable, try again.';
@@ -84,6 +85,17 @@ test('an unsent draft is there after a kill', async () => {
   await openTab('Guide');
 
   expect(await screen.findByDisplayValue('I haven’t told anyone')).toBeOnTheScreen();
+});
+
+test('a draft that an import brings while the chat is out of sight shows on return', async () => {
+  const phone = await openChat();
+  await type('Message', 'Today');
+  await openTab('Me');
+  await saveDraft(phone.db, 'Today, and last year');
+
+  await openTab('Guide');
+
+  expect(await screen.findByDisplayValue('Today, and last year')).toBeOnTheScreen();
 });
 
 test('a message that was sent does not come back as a draft', async () => {
