@@ -3,6 +3,7 @@ import { queryOnce } from '../../../dev/localPostgres';
 import { moodNoted } from '../../../test/support/moods';
 import { signedInPhone } from '../../../test/support/signedInPhone';
 import { notesOn, syncAll, twoPhones } from '../../../test/support/twoPhones';
+import { readSettings } from '../db/settings';
 import { takeNewsOfLoss } from './damagedRecords';
 
 function damage({ userId }, id) {
@@ -82,6 +83,22 @@ test.each([
     expect([await notesOn(stale), await notesOn(current)]).toEqual([notes, notes]);
   },
 );
+
+test('an older consent never takes the place of a damaged withdrawal', async () => {
+  const [stale, current] = await twoPhones();
+  const consentTo = (value) =>
+    current.save('settings', 'guideConsent', { name: 'guideConsent', value });
+  await consentTo({ agreedAt: '2027-01-01T00:00:00.000Z', wording: 1, provider: 'Test AI' });
+  await syncAll(current, stale);
+  await consentTo(null);
+  await current.sync();
+  await damage(current, 'guideConsent');
+  const fresh = await signedInPhone({ email: current.email });
+
+  await syncAll(stale, fresh);
+
+  expect((await readSettings(fresh.db)).guideConsent).toBeUndefined();
+});
 
 test('a phone that holds only an older copy has news of the loss', async () => {
   const [stale] = await staleAndCurrentPhone(moodNoted('second'));

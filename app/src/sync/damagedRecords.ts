@@ -21,8 +21,11 @@ export async function offerOwnCopy(
 ): Promise<Applied> {
   const key = isCollectionName(collection) ? { collection, id } : null;
   const held = key && (await findVersion(tx, key.collection, key.id));
-  if (!held || !makesUpFor(held, version)) await hasUntoldLoss.write(tx, true);
+  const isLost = !held || !makesUpFor(held, version);
+  if (isLost) await hasUntoldLoss.write(tx, true);
   if (!held) return 'settled';
+  // The lost change may have been a withdrawal. While its row stays damaged, the guide refuses.
+  if (isLost && id === 'guideConsent') return 'settled';
 
   await queueAgain(tx, key);
   return 'queued';
