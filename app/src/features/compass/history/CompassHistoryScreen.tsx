@@ -57,7 +57,8 @@ export function CompassHistoryScreen() {
         header={
           <Stack gap={24}>
             <Title text="Compass history" />
-            <RecentMovement />
+            {/* It reads the same weeks, and would repeat the list's failure. */}
+            {!weeks.isLoadingError && <RecentMovement />}
           </Stack>
         }
         empty={

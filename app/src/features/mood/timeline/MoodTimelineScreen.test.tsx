@@ -34,3 +34,16 @@ test('a dismissed insight stays away after a restart', async () => {
 
   expect(await screen.findByText('No new pattern stands out at the moment.')).toBeOnTheScreen();
 });
+
+test('after a failed read, one Try again brings back the whole timeline', async () => {
+  const { db } = await renderApp({ prepare: withMoods(hardMornings) });
+  await db.transaction((tx) => tx.run('ALTER TABLE mood_entries RENAME TO out_of_reach'));
+  await press(/Mood timeline/);
+  await screen.findByText('This didn’t open');
+  await db.transaction((tx) => tx.run('ALTER TABLE out_of_reach RENAME TO mood_entries'));
+
+  await press('Try again');
+
+  expect(await screen.findByText(/^Mornings/)).toBeOnTheScreen();
+  expect(screen.queryByText('This didn’t open')).toBeNull();
+});

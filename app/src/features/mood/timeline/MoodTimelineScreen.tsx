@@ -25,8 +25,13 @@ export function MoodTimelineScreen() {
         header={
           <Stack>
             <Title text="Mood timeline" />
-            {awaitsFirstMood ? <QuickLogCard /> : <ChartCard />}
-            <InsightCards />
+            {/* These read the same moods, and would each repeat the list's failure. */}
+            {!moods.isLoadingError && (
+              <>
+                {awaitsFirstMood ? <QuickLogCard /> : <ChartCard />}
+                <InsightCards />
+              </>
+            )}
           </Stack>
         }
         empty={<ImportInvitation />}
