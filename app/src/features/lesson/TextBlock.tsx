@@ -5,18 +5,21 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { useFrameworkColors } from '../library/useFrameworkColors';
 
 const LIST_MARK = '- ';
 
 function Line({ line }: { line: string }) {
-  if (!line.startsWith(LIST_MARK)) return <Text style={styles.prose}>{line}</Text>;
+  // Text that is already large is not enlarged further, or long words would break.
+  const prose = useIsLargeText() ? undefined : styles.prose;
+  if (!line.startsWith(LIST_MARK)) return <Text style={prose}>{line}</Text>;
   return (
     <Row align="start">
-      <Text aria-hidden color="primary" style={[styles.prose, styles.bullet]}>
+      <Text aria-hidden color="primary" style={[prose, styles.bullet]}>
         •
       </Text>
-      <Text style={styles.prose}>{line.slice(LIST_MARK.length)}</Text>
+      <Text style={prose}>{line.slice(LIST_MARK.length)}</Text>
     </Row>
   );
 }

@@ -11,6 +11,7 @@ import { Notice } from '../../../ui/Notice';
 import { Row, Stack } from '../../../ui/Stack';
 import { UnreadState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme';
 import { useLocalQuery } from '../../../useLocalQuery';
 import { useToday } from '../../../useNow';
 import { TellGuideButton } from '../../memory/TellGuideButton';
@@ -27,10 +28,13 @@ function InsightCard({ insight, today }: { insight: Insight; today: string }) {
   const dismiss = useMutation({
     mutationFn: () => dismissInsight(db, random.id(), insight.key, today),
   });
+  const usualVariant = insight.isFirm ? 'heading' : 'body';
+  // In large text, either of those would break a long word in the member's tag.
+  const variant = useIsLargeText() ? 'label' : usualVariant;
 
   return (
     <Card tone="tint" gap={4} style={styles.card}>
-      <Text variant={insight.isFirm ? 'heading' : 'body'}>{insight.text}</Text>
+      <Text variant={variant}>{insight.text}</Text>
       <Row wraps spreads style={styles.actions}>
         <Button
           label={`Try “${moment.title}”`}

@@ -6,9 +6,9 @@ import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Row } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
+import { LargestScaleContext, Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
-import { GUTTER, MIN_TARGET, typeStyles } from '../../../ui/tokens';
+import { GUTTER, LARGEST_OVERLAY_SCALE, MIN_TARGET, typeStyles } from '../../../ui/tokens';
 import { useLeave } from '../../../ui/useLeave';
 import type { EntrySlot } from '../entries/entry';
 import { KindLabel } from '../KindLabel';
@@ -56,10 +56,12 @@ export function EntryEditor({ slot, content, isNew }: Props) {
           </Row>
           <Button label="Done" variant="link" onPress={finish} />
         </Row>
-        {state.problem && (
-          <RetryNotice message={`${state.problem} Your words are still here.`} onRetry={flush} />
-        )}
-        {isTooLarge && <Notice icon={Smartphone} message={TOO_LARGE_TO_SYNC} />}
+        <LargestScaleContext value={LARGEST_OVERLAY_SCALE}>
+          {state.problem && (
+            <RetryNotice message={`${state.problem} Your words are still here.`} onRetry={flush} />
+          )}
+          {isTooLarge && <Notice icon={Smartphone} message={TOO_LARGE_TO_SYNC} />}
+        </LargestScaleContext>
         <TextInput
           multiline
           scrollEnabled={false}
