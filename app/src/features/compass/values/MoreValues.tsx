@@ -56,7 +56,7 @@ export function MoreValues({ values }: { values: Value[] }) {
       )}
       <Section
         title="Add a value"
-        hint={isFull ? 'Your Compass is full. Set one aside to make room.' : undefined}
+        hint={isFull ? 'Your Compass is full. Setting values aside makes room.' : undefined}
       >
         <AddOwnField
           label="A value of your own"

@@ -5,7 +5,7 @@ import { countInWords } from '../../../ui/inWords';
 export function describeCountProblem(count: number): string | null {
   if (count > MAX_VALUES) {
     const excess = countInWords(count - MAX_VALUES, 'value');
-    return `Changes on another phone have left more than the Compass holds. Set ${excess} aside to check in.`;
+    return `With changes from another phone, you have more than seven. Set ${excess} aside to check in.`;
   }
   if (count < MIN_VALUES) {
     const missing = countInWords(MIN_VALUES - count, 'more value');

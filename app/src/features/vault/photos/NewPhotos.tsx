@@ -9,7 +9,7 @@ export function NewPhotos({ onKept }: { onKept(entryId: string): void }) {
       <EmptyState
         icon={KINDS.photo.icon}
         title="Keep a moment"
-        message="Up to ten photos, with their location removed. One taken here stays out of your photo library."
+        message="Up to ten, with locations removed. Any you take here stay out of your photo library."
       />
       <AddPhotos entry={null} onKept={onKept} />
     </Screen>

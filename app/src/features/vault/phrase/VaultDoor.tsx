@@ -39,7 +39,7 @@ function Locked() {
   return (
     <EmptyState
       icon={KeyRound}
-      title="Your Vault is here, and locked"
+      title="Safe, and locked"
       message="This phone doesn’t have the key. The twelve words of your recovery phrase will open it."
     >
       <Stack gap={4}>
@@ -71,7 +71,8 @@ export function VaultDoor({ needs }: { needs: keyof typeof DOORS }) {
   const Door = DOORS[needs];
   return (
     <>
-      <ReadOnlyNotice />
+      {/* Above a locked Vault, it would suggest that paying opens it. */}
+      {needs === 'setup' && <ReadOnlyNotice />}
       <Door />
     </>
   );
