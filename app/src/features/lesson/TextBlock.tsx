@@ -28,11 +28,12 @@ type Props = { block: Extract<Block, { type: 'text' }>; framework: Framework };
 
 export function TextBlock({ block: { kind, heading, text }, framework }: Props) {
   const { fill, ink } = useFrameworkColors(framework);
+  const isLargeText = useIsLargeText();
   const lines = text.split(/\s*\n\s*/).map((line, index) => <Line key={index} line={line} />);
 
   if (kind === 'caution') {
     return (
-      <Card>
+      <Card style={isLargeText && styles.wideLines}>
         <Row gap={8}>
           <Icon icon={HeartHandshake} color="care" size={20} />
           <Text variant="label" color="care" role="heading">
@@ -68,6 +69,7 @@ export function TextBlock({ block: { kind, heading, text }, framework }: Props) 
 
 const styles = StyleSheet.create({
   prose: { fontSize: 18, lineHeight: 29 },
+  wideLines: { paddingHorizontal: 12 },
   bullet: { flexShrink: 0 },
   heading: { marginTop: 8, marginBottom: -4 },
   example: { paddingLeft: 16, borderLeftWidth: 4 },
