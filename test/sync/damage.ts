@@ -27,9 +27,12 @@ export async function findDamage(history) {
   const { token } = history.session;
   const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
 
+  const damaged = [];
   let page = { cursor: FIRST_CURSOR, hasMore: true };
   while (page.hasMore) {
     const body = JSON.stringify({ cursor: page.cursor, changes: [] });
     page = await (await deliver(history, { url: '/sync', method: 'POST', headers, body })).json();
+    damaged.push(...page.damaged);
   }
+  return damaged;
 }

@@ -18,10 +18,15 @@ async function retryWhatHadNoRoom({ app: { db } }) {
 export async function settle(history) {
   while (history.lateRequests.length > 0) await deliverLate(history);
   if (history.collection === 'vault_entries') await setAccountFull(history, false);
-  await findDamage(history);
+  for (const phone of history.phones) phone.app.life.spare();
+
+  // A phrase opens nothing until its key has been given back.
+  const damaged = await findDamage(history);
+  if (damaged.some(({ collection }) => collection === 'vault_keys')) {
+    for (const phone of history.phones) await syncFully(history, phone);
+  }
 
   for (const phone of history.phones) {
-    phone.app.life.spare();
     await syncFully(history, phone);
     if (history.collection !== 'vault_entries') continue;
     await followPrompts(history, phone);
