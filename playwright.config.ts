@@ -1,6 +1,17 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/browser/findChromium.ts';
 
+/** Chromium loads its toolbar as web pages, anew for each test. */
+const TOOLBAR_PAGES = 'InitialWebUI,WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIReloadButton';
+/** Our list takes the place of Playwright's, which turns these off too. */
+const BACKGROUND_SERVICES = 'HttpsUpgrades,MediaRouter,OptimizationHints,PaintHolding,Translate';
+
+/** Together these save about a sixth of the browser tests' processor time. */
+const NO_NEEDLESS_WORK = [
+  '--disable-gpu-compositing',
+  `--disable-features=SpareRendererForSitePerProcess,${TOOLBAR_PAGES},${BACKGROUND_SERVICES}`,
+];
+
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/startDev.ts',
@@ -17,6 +28,6 @@ export default defineConfig({
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: NO_NEEDLESS_WORK },
   },
 });

@@ -10,7 +10,8 @@ export default defineConfig({
     expect: { poll: { timeout: TIMEOUT_MS / 2 } },
     // No test mocks a module, so files can share what they have loaded.
     isolate: false,
-    maxWorkers: '100%',
+    // Jest runs beside it, and each worker has to load everything again.
+    maxWorkers: '50%',
     restoreMocks: true,
     unstubEnvs: true,
     setupFiles: 'test/support/startFileClean.ts',
