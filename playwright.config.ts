@@ -4,7 +4,17 @@ import { findChromium } from './test/browser/findChromium.ts';
 /** Chromium loads its toolbar as web pages, anew for each test. */
 const TOOLBAR_PAGES = 'InitialWebUI,WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIReloadButton';
 /** Our list takes the place of Playwright's, which turns these off too. */
-const BACKGROUND_SERVICES = 'HttpsUpgrades,MediaRouter,OptimizationHints,PaintHolding,Translate';
+const BACKGROUND_SERVICES = [
+  'AimEnabled',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+].join(',');
 
 /** Together these save about a sixth of the browser tests' processor time. */
 const NO_NEEDLESS_WORK = [
