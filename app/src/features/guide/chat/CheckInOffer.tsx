@@ -2,31 +2,31 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { useMember } from '../../../member';
+import { explain } from '../../../memberError';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { ErrorText } from '../../../ui/ErrorText';
 import { Text } from '../../../ui/Text';
+import { useToastPlace } from '../../../ui/useToastPlace';
 import { declineCheckIn } from '../checkInOffer';
 import type { StoredMessage } from '../messageStorage';
 import { FooterNotices } from './FooterNotices';
 
-/** Any larger, and on a small phone the offer would hide the message that it asks about. */
-const LARGEST_QUESTION_SCALE = 1.15;
-
 export function CheckInOffer({ message }: { message: StoredMessage }) {
   const { db } = useMember();
   const navigation = useNavigation();
-  const decline = useMutation({ mutationFn: () => declineCheckIn(db, message) });
+  const decline = useMutation({
+    mutationFn: () => declineCheckIn(db, message),
+    // The error shows under the button.
+    onError: () => {},
+  });
   const { conversationId, riskFlag } = message.body;
+  useToastPlace('later');
 
   return (
     <FooterNotices>
       <Card gap={4} style={styles.endsInLink}>
-        <Text
-          variant="heading"
-          aria-live="polite"
-          maxFontSizeMultiplier={LARGEST_QUESTION_SCALE}
-          style={styles.question}
-        >
+        <Text variant="heading" aria-live="polite" style={styles.question}>
           Before we go on, can we check how safe you feel?
         </Text>
         <Button
@@ -37,6 +37,7 @@ export function CheckInOffer({ message }: { message: StoredMessage }) {
           }
         />
         <Button label="Not now, keep talking" variant="link" onPress={decline.mutate} />
+        {decline.isError && <ErrorText text={explain(decline.error)} />}
       </Card>
     </FooterNotices>
   );

@@ -1,15 +1,13 @@
 import { createContext, type ReactElement, use } from 'react';
-import { LargestScaleContext } from '../../../ui/Text';
-
-/** Any larger, and on a small phone it would leave no room for the last message. */
-const LARGEST_NOTICE_SCALE = 1.25;
+import { View } from 'react-native';
 
 /** Reaches its row directly, so that typing does not render the list again. */
 export const EndNoticeContext = createContext<ReactElement | null>(null);
 
-/** Says why no reply is coming. It scrolls with the conversation, which a pinned one would hide. */
-export function EndNotice() {
-  return (
-    <LargestScaleContext value={LARGEST_NOTICE_SCALE}>{use(EndNoticeContext)}</LargestScaleContext>
-  );
+/**
+ * Says why no reply is coming. It scrolls with the conversation, which a pinned one would hide.
+ * In large text it is too tall for the list to follow unasked, and its way to help comes last.
+ */
+export function EndNotice({ onShow }: { onShow(): void }) {
+  return <View onLayout={onShow}>{use(EndNoticeContext)}</View>;
 }

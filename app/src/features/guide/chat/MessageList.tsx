@@ -67,7 +67,7 @@ export const MessageList = memo(function MessageList({
 
   function renderRow({ item, index }: { item: Row; index: number }) {
     if (item === 'idle') return <Aside text="Your next message starts a new conversation." />;
-    if (item === 'notice') return <EndNotice />;
+    if (item === 'notice') return <EndNotice onShow={() => list.current?.scrollToEnd()} />;
     return (
       <View>
         {needsAiNotice(item, messages[index - 1], conversation.body.startedAt) && (

@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
+import { useToastPlace } from '../../../ui/useToastPlace';
 
 const TYPING_PAUSE_MS = 600;
 
@@ -12,6 +13,8 @@ const TYPING_PAUSE_MS = 600;
 export function UnsentRiskOffer({ text, isStuck }: { text: string; isStuck: boolean }) {
   const navigation = useNavigation();
   const [offer, setOffer] = useState<'notMade' | 'open' | 'answered'>('notMade');
+  // Above the keyboard, the offer stands just where the chat's toasts do.
+  useToastPlace(offer === 'open' ? 'later' : 'top');
 
   useEffect(() => {
     if (!isStuck || offer !== 'notMade') return;
