@@ -1,4 +1,3 @@
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { type ComponentType, use } from 'react';
 import { DeletedScreen } from '../features/account/leaving/DeletedScreen';
 import { useSignOut } from '../features/account/leaving/useSignOut';
@@ -6,11 +5,10 @@ import { SignInScreen } from '../features/account/signIn/SignInScreen';
 import { WelcomeScreen } from '../features/account/welcome/WelcomeScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { FirstPaywallScreen } from '../features/subscription/PaywallScreens';
-import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
-import { EmptyState, ErrorState, LoadingState } from '../ui/States';
-import { useIsOnline } from '../useIsOnline';
+import { ErrorState, LoadingState } from '../ui/States';
 import { RestartContext } from './ErrorBoundary';
+import { FirstSyncScreen } from './FirstSyncScreen';
 import { Tabs } from './Tabs';
 import { type Gate, useGate } from './useGate';
 
@@ -26,22 +24,6 @@ function FailedScreen() {
   return (
     <Screen>
       <ErrorState onRetry={use(RestartContext)} />
-    </Screen>
-  );
-}
-
-function FirstSyncScreen() {
-  const signOut = useSignOut();
-  const isOnline = useIsOnline();
-  return (
-    <Screen>
-      <EmptyState
-        icon={CloudDownload}
-        title={isOnline ? 'Getting things ready' : 'Waiting for a connection'}
-        message="This first step needs a connection. After it, the app works offline."
-      >
-        <Button label="Sign out" variant="link" onPress={signOut.mutate} />
-      </EmptyState>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { ArrivingNotice } from '../../ArrivingNotice';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { useToday } from '../../useNow';
@@ -33,6 +34,7 @@ export function BriefScreen({ route }: StaticScreenProps<{ ticks: Tick[] } | und
       hint="Something to hand over, so you don’t have to remember it all."
       footer={<Button label="See the brief" onPress={preview} />}
     >
+      <ArrivingNotice />
       <RangeFields range={range} today={today} onChange={setRange} />
       <BringUpField {...bringUp} />
       <ContentFields range={range} ticks={ticks} parts={parts} onChange={setParts} />

@@ -3,12 +3,14 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { ArrivingNotice } from '../../ArrivingNotice';
 import { Button } from '../../ui/Button';
 import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { useIsNarrow } from '../../ui/useRoom';
+import { UnreadNotice } from '../../UnreadNotice';
 import { BriefCard } from './BriefCard';
 import { CompassCard } from './CompassCard';
 import { MoodWeekCard } from './MoodWeekCard';
@@ -31,6 +33,8 @@ export function MeScreen() {
       }
     >
       <Stack>
+        <UnreadNotice />
+        <ArrivingNotice />
         <CompassCard />
         <MyJourneyCard />
         <MoodWeekCard />

@@ -54,11 +54,13 @@ export function MoodWeekCard() {
           </Text>
         )}
       </Stack>
-      <Row gap={0} spreads aria-hidden>
-        {days.map((day) => (
-          <Day key={day} localDate={day} mean={means.get(day)} />
-        ))}
-      </Row>
+      {!moods.isLoadingError && (
+        <Row gap={0} spreads aria-hidden>
+          {days.map((day) => (
+            <Day key={day} localDate={day} mean={means.get(day)} />
+          ))}
+        </Row>
+      )}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fakeClock } from '../../../../test/fakes/fakeClock';
 import { press } from '../../../../test/support/actions';
+import { breakDatabase } from '../../../../test/support/breakDatabase';
 import { hardMornings, moodAt, withMoods } from '../../../../test/support/moods';
 import { renderApp } from '../../../../test/support/renderApp';
 
@@ -22,6 +23,18 @@ test('at 3 a.m., a Moment for last evening’s mood comes before the Compass', a
   await screen.findByText('A Moment for a hard night');
   await screen.findByText('Your weekly Compass');
   expect(screen.getAllByText(/A Moment for|Your weekly Compass/)[0]).toHaveTextContent(/A Moment/);
+});
+
+test('a card that could not be read is owned up to, and comes on trying again', async () => {
+  let mend;
+  await renderApp({ prepare: (phone) => void (mend = breakDatabase(phone, /compass_values/)) });
+  await screen.findByText(/couldn’t be read/);
+
+  mend();
+  await press('Try again');
+
+  await screen.findByText('Your weekly Compass');
+  expect(screen.queryByText(/couldn’t be read/)).not.toBeOnTheScreen();
 });
 
 test('a card about hard mornings opens a Moment for the morning', async () => {

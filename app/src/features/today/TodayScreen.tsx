@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Leaf from 'lucide-react-native/icons/leaf';
+import { ArrivingNotice } from '../../ArrivingNotice';
 import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme';
+import { UnreadNotice } from '../../UnreadNotice';
 import { useNow } from '../../useNow';
 import { CompassPrompt } from '../compass/checkIn/CompassPrompt';
 import { CurrentStepCard } from '../compass/step/SmallStepCard';
@@ -42,6 +44,8 @@ export function TodayScreen() {
         <FollowUpCard />
         <ReadOnlyNotice />
         <QuickLogCard />
+        <UnreadNotice />
+        <ArrivingNotice />
         <TrialEndingNotice />
         {leadsWithMoment && <SuggestedMomentCard now={now} />}
         <CompassPrompt />

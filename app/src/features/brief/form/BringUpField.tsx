@@ -1,11 +1,11 @@
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/Button';
+import { RetryNotice } from '../../../ui/RetryNotice';
 import { Section } from '../../../ui/Section';
 import { Row, Stack } from '../../../ui/Stack';
 import { UnreadState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
-import { RetryNotice } from '../../vault/RetryNotice';
 import type { BringUp } from './useBringUp';
 
 const LABEL = 'What I want to bring up';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CompassIcon from 'lucide-react-native/icons/compass';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/States';
+import { UnreadNotice } from '../../../UnreadNotice';
 import { useToday } from '../../../useNow';
 import { ReadOnlyNotice } from '../../subscription/ReadOnlyNotice';
 import { useCanWrite } from '../../subscription/useAccess';
@@ -46,6 +47,7 @@ export function LatestCheckIn({ compass: { latest, isDue } }: { compass: Compass
       footer={canChooseStep && stepButton}
     >
       <ReadOnlyNotice />
+      <UnreadNotice />
       <WeekDetail week={latest} />
       <DeleteWeekButton weekStart={weekStart} />
     </CompassFrame>

@@ -10,6 +10,7 @@ import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { Title } from '../../../ui/Title';
 import { useIsShort } from '../../../ui/useRoom';
+import { UnreadNotice } from '../../../UnreadNotice';
 import { useSettings } from '../../../useSettings';
 import { countOf } from '../../library/wording';
 import { ReadOnlyNotice } from '../../subscription/ReadOnlyNotice';
@@ -37,6 +38,7 @@ export function MapHeader({ journey, firstShown }: { journey: Journey; firstShow
     <Stack gap={12}>
       <Title text="Your Journey" hint={focus} />
       <ReadOnlyNotice />
+      <UnreadNotice />
       <Stack gap={8}>
         <Text variant="caption" color="textMuted">
           {describeProgress(journey)}

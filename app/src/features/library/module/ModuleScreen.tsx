@@ -5,6 +5,7 @@ import { Screen } from '../../../ui/Screen';
 import { Row, Stack } from '../../../ui/Stack';
 import { UnreadState } from '../../../ui/States';
 import { Title } from '../../../ui/Title';
+import { UnreadNotice } from '../../../UnreadNotice';
 import { useLocalQuery } from '../../../useLocalQuery';
 import { AuthorshipNote } from '../AuthorshipNote';
 import { FrameworkBadge } from '../FrameworkBadge';
@@ -65,6 +66,7 @@ export function ModuleScreen({ route }: StaticScreenProps<{ moduleId: string }>)
         <Title text={module.title} hint={module.summary} />
       </Stack>
       <Stack gap={12}>
+        <UnreadNotice />
         {!module.isKept && <OutOfReachNotice />}
         <List>
           {lessons.map((lesson, index) => (

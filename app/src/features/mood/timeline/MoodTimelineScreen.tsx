@@ -1,3 +1,4 @@
+import { ArrivingNotice } from '../../../ArrivingNotice';
 import { describeDay } from '../../../dates';
 import { PagedList } from '../../../PagedList';
 import { Screen } from '../../../ui/Screen';
@@ -25,6 +26,7 @@ export function MoodTimelineScreen() {
         header={
           <Stack>
             <Title text="Mood timeline" />
+            <ArrivingNotice />
             {/* These read the same moods, and would each repeat the list's failure. */}
             {!moods.isLoadingError && (
               <>

@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Leaf from 'lucide-react-native/icons/leaf';
+import { ArrivingNotice } from '../../../ArrivingNotice';
 import { Card } from '../../../ui/Card';
 import { List, ListRow } from '../../../ui/List';
 import { Screen } from '../../../ui/Screen';
@@ -66,6 +67,7 @@ export function MonthSummaryScreen({ route }: StaticScreenProps<{ month: string 
       hint={summary?.overview}
       footer={summary && <SharePdfButton makeReport={() => monthReport(summary)} />}
     >
+      <ArrivingNotice />
       {summary ? <Summary summary={summary} /> : <UnreadState query={query} />}
     </Screen>
   );

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, TextInput } from 'react-native';
 import { TOO_LARGE_TO_SYNC } from '../../../db/writeRecords';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
+import { RetryNotice } from '../../../ui/RetryNotice';
 import { Screen } from '../../../ui/Screen';
 import { Row } from '../../../ui/Stack';
 import { LargestScaleContext, Text } from '../../../ui/Text';
@@ -12,7 +13,6 @@ import { GUTTER, LARGEST_OVERLAY_SCALE, MIN_TARGET, typeStyles } from '../../../
 import { useLeave } from '../../../ui/useLeave';
 import type { EntrySlot } from '../entries/entry';
 import { KindLabel } from '../KindLabel';
-import { RetryNotice } from '../RetryNotice';
 import { useAnnounceKept } from '../useAnnounceKept';
 import { TextEditor } from './TextEditor';
 import { useEntryDraft } from './useEntryDraft';

@@ -2,10 +2,10 @@ import type { RichText } from '@self-care/domain/vault/richText';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../../services';
+import { RetryNotice } from '../../../ui/RetryNotice';
 import { useColors } from '../../../ui/theme';
 import { GUTTER } from '../../../ui/tokens';
 import { RichTextView } from '../reader/RichTextView';
-import { RetryNotice } from '../RetryNotice';
 
 const SLOW_START_MS = 3000;
 const PROBLEMS = {

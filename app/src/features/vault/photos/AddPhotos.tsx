@@ -6,6 +6,7 @@ import type { Photo } from '../../../device/photos/reencode';
 import { explain } from '../../../memberError';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/Button';
+import { RetryNotice } from '../../../ui/RetryNotice';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/toast';
@@ -13,7 +14,6 @@ import { useConfirmLeaving } from '../../../useConfirmLeaving';
 import type { ReadableEntry } from '../entries/entry';
 import { keepPhotos } from '../media/keepMedia';
 import { PermissionNotice } from '../PermissionNotice';
-import { RetryNotice } from '../RetryNotice';
 import { useAnnounceKept } from '../useAnnounceKept';
 import { useVault } from '../useVault';
 

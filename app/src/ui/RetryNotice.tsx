@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
+import { Button } from './Button';
+import { Notice } from './Notice';
 
 export function RetryNotice({ message, onRetry }: { message: string; onRetry(): void }) {
   return (
