@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
+import { ErrorText } from '../../ui/ErrorText';
 import { Row, Stack } from '../../ui/Stack';
 import { useIsLargeText } from '../../ui/theme';
 import { CATEGORIES, type Moment } from './moment';
@@ -69,6 +70,7 @@ export function MomentPlayer(props: Props) {
             <Chip label="My own pace" isChosen={isSelfPaced} onPress={switchPace} />
             <Chip label="Read aloud" isChosen={voice.isOn} onPress={voice.toggle} />
           </Row>
+          {voice.problem && <ErrorText text={voice.problem} align="center" />}
         </Stack>
       )}
     </Stack>

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { leaveAppFor, passTime, press } from '../../../../test/support/actions';
+import { breakDatabase, DISK_FULL } from '../../../../test/support/breakDatabase';
 import { relaunch, renderApp } from '../../../../test/support/renderApp';
 import { bodiesOn } from '../../../../test/support/twoPhones';
 import { grounding } from './practices/grounding';
@@ -29,6 +30,18 @@ test('grounding plays to its end and is logged, even without a subscription', as
   );
 });
 
+test('a practice that a full disk could not log is logged on trying again', async () => {
+  const phone = await play();
+  const mend = breakDatabase(phone, /INTO moment_completions/, DISK_FULL);
+  for (let step = 0; step < steps.length; step++) await press('Next step');
+  await screen.findByText(/out of space/);
+
+  mend();
+  await press('Try again');
+
+  await waitFor(async () => expect(await bodiesOn(phone, 'moment_completions')).toHaveLength(1));
+});
+
 test('the other practices need a subscription', async () => {
   await renderApp({ entitlement: 'expired' });
 
@@ -54,6 +67,15 @@ test('the voice reads each step once it is switched on', async () => {
   await press('Next step');
 
   expect(phone.speech.said).toEqual([steps[0], steps[1]]);
+});
+
+test('a phone with no voice says so under the button', async () => {
+  const phone = await play();
+  phone.speech.hasVoice = false;
+
+  await press('Read aloud', 'checkbox');
+
+  expect(await screen.findByRole('alert', { name: /voice isn’t available/ })).toBeOnTheScreen();
 });
 
 test('opening help silences the voice', async () => {

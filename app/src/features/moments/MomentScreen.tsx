@@ -2,7 +2,9 @@ import { type StaticScreenProps, useIsFocused, useNavigation } from '@react-navi
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useMember } from '../../member';
+import { explain } from '../../memberError';
 import { useServices } from '../../services';
+import { RetryNotice } from '../../ui/RetryNotice';
 import { Screen } from '../../ui/Screen';
 import { LoadingState } from '../../ui/States';
 import { hideToast } from '../../ui/toast';
@@ -25,21 +27,27 @@ function MembersPlayer({ moment }: { moment: Moment }) {
   const log = useMutation({
     mutationFn: () => logCompletion(db, random.id(), moment.id, clock.now()),
     onSuccess: haptics.tap,
+    // The notice below says so, since a toast would leave no way to try again.
+    onError: () => undefined,
   });
   const keepPace = useMutation({
     mutationFn: (isOwn: boolean) => db.transaction((tx) => prefersOwnPace.write(tx, isOwn)),
   });
 
-  if (ownPace.isPending) return <LoadingState />;
+  // Not `isPending`: a failed read is pending again after any save, which would restart the practice.
+  if (!ownPace.isFetched) return <LoadingState />;
   return (
-    <MomentPlayer
-      moment={moment}
-      startsSelfPaced={ownPace.data === true}
-      isCovered={!isFocused}
-      onPaceChange={keepPace.mutate}
-      onComplete={log.mutate}
-      onFinish={navigation.goBack}
-    />
+    <>
+      {log.isError && <RetryNotice message={explain(log.error)} onRetry={log.mutate} />}
+      <MomentPlayer
+        moment={moment}
+        startsSelfPaced={ownPace.data === true}
+        isCovered={!isFocused}
+        onPaceChange={keepPace.mutate}
+        onComplete={log.mutate}
+        onFinish={navigation.goBack}
+      />
+    </>
   );
 }
 
