@@ -36,7 +36,11 @@ export function LessonReader({ module, lesson, links, place }: KeptLesson) {
   const number = lessons.findIndex(({ id }) => id === lesson.id) + 1;
   const facts = { moduleId: module.id, lessonId: lesson.id, title: lesson.title, framework };
 
-  const { mutate: start } = useMutation({ mutationFn: () => startLesson(db, facts) });
+  const { mutate: start } = useMutation({
+    mutationFn: () => startLesson(db, facts),
+    // The member has saved nothing yet, so there is nothing for them to try again.
+    onError: () => undefined,
+  });
   useEffect(() => {
     if (canWrite) start();
   }, [canWrite, start]);
@@ -53,7 +57,8 @@ export function LessonReader({ module, lesson, links, place }: KeptLesson) {
   }
 
   // Earlier answers change the page's length, so its place cannot be found without them.
-  if (!answers.earlier && !answers.query.isError) {
+  // Only the first read holds it back: one that failed runs again each time the place is saved.
+  if (!answers.query.isFetched) {
     return (
       <Screen isBare>
         <LoadingState />

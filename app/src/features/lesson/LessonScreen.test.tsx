@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { leaveAppFor, press, setOnline, type } from '../../../../test/support/actions';
+import { breakDatabase, DISK_FULL } from '../../../../test/support/breakDatabase';
 import {
   aLesson,
   aModule,
@@ -229,6 +230,30 @@ test('a lesson resumes where it was left, even at another text size', async () =
   await fireEvent(screen.getByTestId('lesson'), 'contentSizeChange', 390, 4000);
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1000, animated: false });
+});
+
+test('a lesson stays on the screen while answers that failed to open are read again', async () => {
+  const phone = await renderApp({ prepare: (each) => publishLesson(each) });
+  const mend = breakDatabase(phone, /vault_keys/);
+  await openNextLesson();
+  const page = screen.getByTestId('lesson');
+  await screen.findByText('This didn’t open');
+
+  mend();
+  await press('Try again');
+
+  await screen.findByLabelText('What happened?');
+  expect(page).toBeOnTheScreen();
+});
+
+test('only opening a lesson on a full disk complains of nothing', async () => {
+  const phone = await renderApp({ prepare: (each) => publishLesson(each) });
+  breakDatabase(phone, /INTO lesson_progress/, DISK_FULL);
+
+  await openNextLesson();
+
+  await screen.findByRole('button', { name: 'Mark complete' });
+  expect(screen.queryByText(/out of space/)).not.toBeOnTheScreen();
 });
 
 test('without a recording the phone’s voice reads, and stops when help opens', async () => {

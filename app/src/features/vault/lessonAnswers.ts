@@ -33,7 +33,7 @@ export type EarlierAnswers = {
 export type LessonAnswers = {
   /** Newest first, with this visit's once it is saved. Until read: `<UnreadState query={query} />`. */
   earlier: EarlierAnswers[] | undefined;
-  query: { isError: boolean; refetch(): unknown };
+  query: { isFetched: boolean; isError: boolean; refetch(): unknown };
   /**
    * Why nothing can be saved yet. For `phrase`, offer `navigate('EnterPhrase')`. `firstSync` passes
    * once a new phone has connected. A Vault that was never set up is no obstacle.
