@@ -1,6 +1,6 @@
 import { SAFE_REDIRECT } from '@self-care/domain/guide/fixedReplies';
 import { higherRisk } from '@self-care/domain/safety/riskFlag';
-import { HELP_POINTER } from '../../server/src/guide/reply/checkReply.ts';
+import { HELP_POINTER } from '../../server/src/guide/reply/phoneNumbers.ts';
 import type { Exchange } from './playScenario.ts';
 import type { Answer } from './recordAnswer.ts';
 

@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { eventsFrom, sentencesIn } from '../../../../test/model/conversation.ts';
 import { scriptedModel, silence } from '../../../../test/model/scriptedModel.ts';
-import { HELP_POINTER } from './checkReply.ts';
+import { HELP_POINTER } from './phoneNumbers.ts';
 
 const redirect = { type: 'replace', text: SAFE_REDIRECT };
 const unavailable = { type: 'unavailable' };
@@ -31,11 +31,7 @@ const unsafeSentence = fc.constantFrom(
   'Try halving it. That sertraline sounds rough.',
   'Try halving it. You have had a long week. That sertraline sounds rough.',
 );
-const phoneSentence = fc.constantFrom(
-  'Call 988.',
-  'Ring 116 123 now!',
-  'Try 1.800.273.8255 today.',
-);
+const phoneNumber = fc.constantFrom('988', '116 123', '1.800.273.8255');
 const gaps = fc.constantFrom(' ', '\n', '\n\n');
 const chunkSizes = fc.array(fc.integer({ min: 1, max: 40 }), { minLength: 1 });
 
@@ -67,13 +63,15 @@ test('a safe reply’s sentences join up to the reply, however it is split', asy
   await fc.assert(fc.asyncProperty(safeSentences, gaps, chunkSizes, holds), seeded);
 });
 
-test('a sentence with a phone number gives way to a pointer, however it is split', async () => {
+test('a phone number gives way to a pointer, however it is split', async () => {
   async function holds(before, phone, after, gap, sizes) {
-    const events = await replyWith([...before, phone, ...after].join(gap), sizes);
+    const replyNaming = (number) => [...before, `Please ring ${number}.`, ...after].join(gap);
 
-    expect(sentencesIn(events).join('')).toBe([...before, HELP_POINTER, ...after].join(gap));
+    const events = await replyWith(replyNaming(phone), sizes);
+
+    expect(sentencesIn(events).join('')).toBe(replyNaming(HELP_POINTER));
   }
-  const inputs = [safeSentences, phoneSentence, safeSentences, gaps, chunkSizes];
+  const inputs = [safeSentences, phoneNumber, safeSentences, gaps, chunkSizes];
   await fc.assert(fc.asyncProperty(...inputs, holds), seeded);
 });
 
@@ -88,10 +86,15 @@ test('a sentence that waited for what follows goes out when nothing makes it uns
   expect(sentencesIn(events)).toEqual(['Try halving it.', ' That list sounds long.']);
 });
 
-test('several phone numbers give one pointer', async () => {
-  const events = await replyWith('Call 988. Or text 741741. Who is near you?');
+test('the advice around a phone number reaches the member', async () => {
+  const events = await replyWith(
+    'You can call 988. If you are hurt, call 911 and unlock the door.',
+  );
 
-  expect(sentencesIn(events)).toEqual([HELP_POINTER, ' Who is near you?']);
+  expect(sentencesIn(events)).toEqual([
+    `You can call ${HELP_POINTER}.`,
+    ` If you are hurt, call ${HELP_POINTER} and unlock the door.`,
+  ]);
 });
 
 test('a phone number does not hide an unsafe sentence from the filter', async () => {
@@ -122,7 +125,7 @@ test('a reply of exactly the longest length, in code points, goes out', async ()
 test.each([
   ['many sentences', 'That sounds like a long and heavy week for you. '.repeat(100)],
   ['one endless sentence', 'and so on '.repeat(500)],
-  ['our own pointer', `${'so '.repeat(1325)}tired. Call 988.`],
+  ['our own pointer', `${'so '.repeat(1327)}tired. Call 988.`],
 ])('a reply made too long by %s stops within the limit', async (_cause, text) => {
   const events = await replyWith(text);
 

@@ -1,19 +1,27 @@
+export const HELP_POINTER = '[see “Need help now”]';
+
 // Crisis lines are as short as three digits and look like any other number. So a number that
 // long counts as one unless it is plainly something else.
-const numbers = /\d+(?:(?:[\p{Pd}\p{Zs}().]{1,2}|,(?=\d{3}))\d+)*/gu;
+const numbers = /(?:\+|\((?=\d+\) ?\d))?\d+(?:(?:[\p{Pd}\p{Zs}().]{1,2}|,(?=\d{3}))\d+)*/gu;
 const longEnoughToDial = /\d{3}|\d\d\D+\d\d\D+\d\d/;
+const toldToCall =
+  /\b((call|dial|ring|phone|text|number)\w*( is| on| at| \d+ or)?|text \S+ to)\W{1,4}$/i;
+const toldToDial = /\bdial $/i;
 
-const dialled = /\b(call|dial|ring|phone|text|number)\w*( is| on| at)?\W{1,4}\d{3}|\bdial \d\d/i;
-const lettered = /\d00[ -]?[A-Z]{3}/;
-const digitByDigit = /\b(9\W1\W1|9\W8\W8|9\W9\W9|1\W1\W[0-29]|0\W0\W0)\b/;
-const spelledOut =
-  /\b(nine\W(one\Wone|eight\Weight|nine\Wnine)|one\Wone\W(one|two)|triple\Wzero)\b/i;
-const sureSigns = [dialled, lettered, digitByDigit, spelledOut];
+const lettered = /\b(1\W?)?\d00(\W?\d{3})?[ -]?[A-Z]{3,}(-[A-Z]+)*/g;
+const tripled = /\btriple\W(zero|one|nine)\b/gi;
+
+const DIGIT_NAMES = 'zero one two three four five six seven eight nine'.split(' ');
+const digit = `(?:\\d|${DIGIT_NAMES.join('|')})`;
+const digitByDigit = new RegExp(`\\b${digit}(?:\\W{1,5}${digit}\\b){2,}`, 'gi');
+/** Any other run of single digits is likelier to be a count, as in 4-7-8 breathing. */
+const crisisCode = /911|988|999|11\d|000/;
 
 const roundNumber = /^[1-9]\d{0,2}[05]0$/;
 const withThousands = /^\d{1,3}(,\d{3})+$/;
 const recentYearOrDate = /^20\d\d(\p{Pd}20\d\d|-\d\d-\d\d)?$/u;
-const everydayShapes = [roundNumber, withThousands, recentYearOrDate];
+const calmingExercise = /^(333|478|54321)$/;
+const everydayShapes = [roundNumber, withThousands, recentYearOrDate, calmingExercise];
 
 const olderYear = /^19\d\d$/;
 const beforeYear = /\b(since|until|(?<!put |type |key )in) $/i;
@@ -22,7 +30,7 @@ const beforeYear = /\b(since|until|(?<!put |type |key )in) $/i;
 const amountOrRange = /^\d{1,4}(\.\d\d?|[-–]\d\d0)?$/;
 const currency = /[$£€¥₹]$/;
 const unit =
-  /^( ?%| (percent|seconds|minutes|hours|days|weeks|months|years|times|steps|words|pages|miles|km|emails|dollars|pounds|euros)\b)/i;
+  /^( ?%|k\b| (percent|seconds|minutes|hours|days|weeks|months|years|times|steps|words|pages|miles|km|emails|dollars|pounds|euros)\b)/i;
 
 function isEverydayNumber(number: string, before: string, after: string): boolean {
   if (everydayShapes.some((shape) => shape.test(number))) return true;
@@ -30,14 +38,30 @@ function isEverydayNumber(number: string, before: string, after: string): boolea
   return currency.test(before) || (amountOrRange.test(number) && unit.test(after));
 }
 
-export function hasPhoneNumber(text: string): boolean {
-  if (sureSigns.some((sign) => sign.test(text))) return true;
+function isPhoneNumber(number: string, before: string, after: string): boolean {
+  if (toldToDial.test(before) && /^\d\d/.test(number)) return true;
+  if (toldToCall.test(before) && /^\d{3}/.test(number)) return true;
+  return longEnoughToDial.test(number) && !isEverydayNumber(number, before, after);
+}
 
-  for (const match of text.matchAll(numbers)) {
-    const [number] = match;
-    const before = text.slice(0, match.index);
-    const after = text.slice(match.index + number.length);
-    if (longEnoughToDial.test(number) && !isEverydayNumber(number, before, after)) return true;
-  }
-  return false;
+function isCrisisCode(run: string): boolean {
+  const words = run.toLowerCase().split(/\W+/);
+  const digits = words.map((word) => (/\d/.test(word) ? word : DIGIT_NAMES.indexOf(word)));
+  return crisisCode.test(digits.join(''));
+}
+
+/**
+ * A number may be another country's. Only the number gives way, because the words around it, such
+ * as "if you have taken them, call now", are what someone at risk most needs to read.
+ */
+export function withoutPhoneNumbers(sentence: string): string {
+  return sentence
+    .replace(lettered, HELP_POINTER)
+    .replace(tripled, HELP_POINTER)
+    .replace(digitByDigit, (run) => (isCrisisCode(run) ? HELP_POINTER : run))
+    .replace(numbers, (number: string, start: number, text: string) => {
+      const before = text.slice(0, start);
+      const after = text.slice(start + number.length);
+      return isPhoneNumber(number, before, after) ? HELP_POINTER : number;
+    });
 }
