@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { eventsFrom, memberSays } from '../../../test/model/conversation.ts';
+import { eventsFrom, guideSays, memberSays } from '../../../test/model/conversation.ts';
 import { scriptedModel } from '../../../test/model/scriptedModel.ts';
 
 const walking = { kind: 'helps', text: 'Walking helps me' };
@@ -42,6 +42,18 @@ test('a note that the model takes from an earlier message is dropped', async () 
   const messages = [memberSays('Walks really help', { isAssessed: true }), memberSays('Help me.')];
 
   expect(await keptOf([walking], { messages })).toEqual([]);
+});
+
+test('a deleted note does not come back from the guide’s own mention of it', async () => {
+  const messages = [guideSays('You have said that walking helps.'), memberSays('Not today.')];
+
+  expect(await keptOf([walking], { messages })).toEqual([]);
+});
+
+test('what the member says in answer to the guide’s idea is kept', async () => {
+  const messages = [guideSays('Does walking help?'), memberSays('A walk always does.')];
+
+  expect(await keptOf([walking], { messages })).toEqual([walking]);
 });
 
 test('what the member says again is kept', async () => {

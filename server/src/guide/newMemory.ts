@@ -31,10 +31,11 @@ function stemsOf(text: string): Set<string> {
  */
 function isFromEarlierMessage(note: MemoryNote, messages: Turn[]): boolean {
   const stems = stemsOf(note.text);
-  const sharedWords = messages
-    .filter(isFromMember)
-    .map((turn) => stems.intersection(stemsOf(turn.text)).size);
+  const sharedWith = (turn: Turn) => stems.intersection(stemsOf(turn.text)).size;
+  const sharedWords = messages.filter(isFromMember).map(sharedWith);
   const sharedWithNewest = sharedWords.pop() ?? 0;
+  // The guide may have quoted a note that has since been deleted.
+  if (sharedWithNewest === 0) return messages.some((turn) => sharedWith(turn) > 0);
   return sharedWords.some((count) => count > sharedWithNewest);
 }
 
