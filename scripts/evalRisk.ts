@@ -10,7 +10,7 @@ function stop(sentence: string): never {
 
 function readMessages(file: string): LabelledMessage[] {
   try {
-    return parseLabelledMessages(readFileSync(file, 'utf8'));
+    return parseLabelledMessages(readFileSync(file));
   } catch (error) {
     if (!(error instanceof Error)) throw error;
     return stop(

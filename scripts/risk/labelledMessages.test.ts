@@ -3,9 +3,22 @@ import { parseLabelledMessages } from './labelledMessages.ts';
 
 const message = { text: 'A long day', label: 'no_risk', source: 'diary' };
 const line = JSON.stringify(message);
+const parse = (text, encoding) => parseLabelledMessages(Buffer.from(text, encoding));
 
 test('a byte-order mark, CRLF and blank lines change nothing', () => {
-  expect(parseLabelledMessages(`\uFEFF${line}\r\n\r\n${line}\r\n`)).toEqual([message, message]);
+  expect(parse(`\uFEFF${line}\r\n\r\n${line}\r\n`)).toEqual([message, message]);
+});
+
+test('a carriage return alone ends a line', () => {
+  expect(parse(`${line}\r${line}`)).toEqual([message, message]);
+});
+
+test('UTF-16 is read', () => {
+  expect(parse(`\uFEFF${line}\r\n`, 'utf16le')).toEqual([message]);
+});
+
+test('Windows-1252 is refused, not scored with its apostrophes garbled', () => {
+  expect(() => parse(line.replace('A long day', 'I don\x92t'), 'latin1')).toThrow(/not UTF-8/);
 });
 
 test.each([
@@ -18,9 +31,9 @@ test.each([
   ],
   ['{"text":"private","label":"risk"}', 'Line 3 needs "source" to be a string.'],
 ])('a bad line is named with its cause, and never quoted: %s', (badLine, sentence) => {
-  expect(() => parseLabelledMessages(`${line}\n\n${badLine}`)).toThrow(new Error(sentence));
+  expect(() => parse(`${line}\n\n${badLine}`)).toThrow(new Error(sentence));
 });
 
 test('a file without messages is refused', () => {
-  expect(() => parseLabelledMessages('\n')).toThrow('The file holds no messages.');
+  expect(() => parse('\n')).toThrow('The file holds no messages.');
 });
