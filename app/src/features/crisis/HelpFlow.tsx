@@ -2,7 +2,7 @@ import type { Tier } from '@self-care/domain/records/crisisCheck';
 import { useMachine } from '@xstate/react';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Leaf from 'lucide-react-native/icons/leaf';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { List, ListRow } from '../../ui/List';
 import { Text } from '../../ui/Text';
 import { useToastPlace } from '../../ui/useToastPlace';
@@ -54,8 +54,10 @@ export function HelpFlow({
         returnToGuide: () => onNothingChanged?.(),
       },
     }),
-    { input: { followsHighRisk } },
   );
+  useEffect(() => {
+    if (followsHighRisk) send({ type: 'highRiskFound' });
+  }, [followsHighRisk, send]);
   useToastPlace('later');
 
   const { value: step, context } = checkIn;

@@ -21,6 +21,18 @@ test('a check-in from a phone whose clock is a year fast does not pause the guid
   expect(holdAt('2027-01-08T09:00', [check(3, '2028-01-08T09:00')])).toBe('none');
 });
 
+test('a check-in from a fast clock does not hide a later tier 2', () => {
+  const checks = [check(0, '2028-01-08T09:00'), check(2, '2027-01-08T08:59')];
+
+  expect(holdAt('2027-01-08T09:00', checks)).toBe('linesFirst');
+});
+
+test('a check-in from a fast clock does not stop a later one being followed up', () => {
+  const lastNight = check(2, '2027-01-07T23:00');
+
+  expect(followUpAt('2027-01-08T09:00', [check(3, '2028-01-01T09:00'), lastNight])).toBe(lastNight);
+});
+
 test.each([2, 3])('tier %i is followed up the next day', (tier) => {
   const lastNight = check(tier, '2027-01-07T23:00');
 

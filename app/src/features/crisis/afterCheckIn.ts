@@ -15,13 +15,18 @@ function minutesSince({ body }: StoredCheck, now: Date): number {
   return (now.getTime() - Date.parse(body.finishedAt)) / MINUTE_MS;
 }
 
+/** One from a phone whose clock runs a year fast would otherwise be the latest for a year. */
+function withoutFarFuture(checks: StoredCheck[], now: Date): StoredCheck[] {
+  return checks.filter((check) => minutesSince(check, now) > -PAUSE_MINUTES);
+}
+
 /** `checks` are newest first. */
 export function guideHoldOf(checks: StoredCheck[], now: Date): GuideHold {
-  // Measured both ways, so that a phone whose clock runs a year fast pauses nobody for a year.
-  const recent = checks.filter((check) => Math.abs(minutesSince(check, now)) < PAUSE_MINUTES);
+  const past = withoutFarFuture(checks, now);
+  const recent = past.filter((check) => minutesSince(check, now) < PAUSE_MINUTES);
   if (recent.some(({ body }) => body.tier === 3)) return { kind: 'paused' };
 
-  const [latest] = checks;
+  const [latest] = past;
   if (latest?.body.tier === 2 && !latest.body.hasAcknowledgedLines) {
     return { kind: 'linesFirst', check: latest };
   }
@@ -33,7 +38,7 @@ export function findCheckToFollowUp(
   today: string,
   now: Date,
 ): StoredCheck | null {
-  const check = checks.find(({ body }) => body.tier >= 2);
+  const check = withoutFarFuture(checks, now).find(({ body }) => body.tier >= 2);
   if (!check || check.body.isFollowedUp || check.body.localDate >= today) return null;
 
   const minutes = minutesSince(check, now);

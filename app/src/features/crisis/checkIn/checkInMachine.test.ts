@@ -2,18 +2,19 @@ import { expect, test } from 'vitest';
 import { createActor } from 'xstate';
 import { checkInMachine } from './checkInMachine';
 
-function checkIn(events, followsHighRisk = false) {
+function checkIn(events) {
   const recorded = [];
   const machine = checkInMachine.provide({
     actions: { record: ({ context }) => recorded.push(context.tier) },
   });
-  const actor = createActor(machine, { input: { followsHighRisk } }).start();
+  const actor = createActor(machine).start();
   for (const event of events) actor.send(event);
   return { shown: actor.getSnapshot().value, recorded };
 }
 
 const safe = (answer) => ({ type: 'safe', answer });
 const thoughts = (answer) => ({ type: 'thoughts', answer });
+const highRisk = { type: 'highRiskFound' };
 
 test.each([
   ['yes', 'no', 0],
@@ -35,8 +36,14 @@ test('not being safe is tier 3 at once', () => {
   expect(checkIn([safe('no')])).toEqual({ shown: 'tier3', recorded: [3] });
 });
 
-test('calm answers after a high-risk message are tier 1', () => {
-  expect(checkIn([safe('yes'), thoughts('no')], true).shown).toBe('tier1');
+test.each([
+  ['before', [highRisk, safe('yes'), thoughts('no')]],
+  ['between', [safe('yes'), highRisk, thoughts('no')]],
+  ['after', [safe('yes'), thoughts('no'), highRisk]],
+])('a high-risk flag %s calm answers makes them tier 1', (_when, events) => {
+  const { shown, recorded } = checkIn(events);
+
+  expect([shown, recorded.at(-1)]).toEqual(['tier1', 1]);
 });
 
 test('leaving half-way records no tier', () => {

@@ -9,23 +9,26 @@ export type CheckInEvent =
   | { type: 'thoughts'; answer: CheckInAnswers['thoughts'] }
   | { type: 'nothingChanged'; earlierTier: Tier }
   | { type: 'back' }
+  | { type: 'highRiskFound' }
   | { type: 'acknowledgeLines' };
 
-type Input = { followsHighRisk: boolean };
+type Context = CheckInResult & { followsHighRisk: boolean };
 
 export const checkInMachine = setup({
-  types: { context: {} as CheckInResult & Input, events: {} as CheckInEvent, input: {} as Input },
+  types: { context: {} as Context, events: {} as CheckInEvent },
   // The screen provides both.
   actions: { record: () => {}, returnToGuide: () => {} },
   guards: { isTier: ({ context }, tier: Tier) => context.tier === tier },
 }).createMachine({
-  context: ({ input }) => ({
-    ...input,
+  context: {
+    followsHighRisk: false,
     answers: { safe: null, thoughts: null },
     tier: 0,
     hasAcknowledgedLines: false,
-  }),
+  },
   initial: 'askingIfSafe',
+  // A slow model can raise its flag at any step.
+  on: { highRiskFound: { actions: assign({ followsHighRisk: true }) } },
   states: {
     askingIfSafe: {
       on: {
@@ -72,7 +75,13 @@ export const checkInMachine = setup({
     },
     backWithGuide: { entry: ['record', 'returnToGuide'] },
     // A slip, or a double tap on the first question, can answer the second with a no.
-    tier0: { entry: 'record', on: { back: 'askingAboutThoughts' } },
+    tier0: {
+      entry: 'record',
+      on: {
+        back: 'askingAboutThoughts',
+        highRiskFound: { target: 'tier1', actions: assign({ followsHighRisk: true, tier: 1 }) },
+      },
+    },
     tier1: { entry: 'record', on: { back: 'askingAboutThoughts' } },
     tier2: {
       entry: 'record',
