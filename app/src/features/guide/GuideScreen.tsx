@@ -5,6 +5,8 @@ import { useEffect } from 'react';
 import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { UnreadState } from '../../ui/States';
+import { useLocalQuery } from '../../useLocalQuery';
+import { useNow } from '../../useNow';
 import { useSettings } from '../../useSettings';
 import { GuideHoldScreen } from '../crisis/GuideHoldScreen';
 import type { ReplyWanted } from '../crisis/HelpScreen';
@@ -13,9 +15,11 @@ import { Paywall } from '../subscription/Paywall';
 import { ReadOnlyNotice } from '../subscription/ReadOnlyNotice';
 import { useAccess, useAccount } from '../subscription/useAccess';
 import { Chat } from './chat/Chat';
+import { readChat } from './chat/readChat';
 import { useDraft } from './chat/useDraft';
 import { useGuideChat } from './chat/useGuideChat';
 import { CONSENT_WORDING } from './consentWording';
+import { hasGoneIdle } from './conversationRules';
 import { GuideConsent } from './GuideConsent';
 
 /** What was said stays open to read and delete, whatever keeps the guide itself closed. */
@@ -38,7 +42,9 @@ function GuideRecords() {
 }
 
 export function GuideScreen({ route }: { route: { params?: { replyWanted: ReplyWanted } } }) {
+  const now = useNow();
   const hold = useGuideHold();
+  const stored = useLocalQuery(['chat'], readChat);
   const access = useAccess();
   const provider = useAccount().data?.guideProvider;
   const consent = useSettings().data?.guideConsent;
@@ -53,15 +59,22 @@ export function GuideScreen({ route }: { route: { params?: { replyWanted: ReplyW
   }, [replyWanted, askForReply]);
 
   if (hold.kind === 'paused' || hold.kind === 'linesFirst') return <GuideHoldScreen hold={hold} />;
-  if (hold.kind === 'unread') {
+  if (hold.kind === 'unread' || !stored.isSuccess) {
     return (
       <Screen>
-        <UnreadState query={hold} />
+        <UnreadState query={hold.kind === 'unread' ? hold : stored} />
       </Screen>
     );
   }
-  // Someone who has just come from a hard check-in sees no price.
-  if (access === 'unsubscribed' && !hold.isJustAfterHardCheckIn) {
+
+  const { flaggedMessage, pausingMessage } = stored.data;
+  const chatScreen = <Chat stored={stored.data} chat={chat} draft={draft} />;
+  // Sending may be what finds a subscription or consent gone. The offer of a check-in stays.
+  if (pausingMessage) return chatScreen;
+
+  // Someone who has just written of risk, or come from a hard check-in, sees no price.
+  const isJustAfterRisk = flaggedMessage && !hasGoneIdle(flaggedMessage.body.createdAt, now);
+  if (access === 'unsubscribed' && !isJustAfterRisk && !hold.isJustAfterHardCheckIn) {
     return (
       <Paywall title="The guide needs a subscription.">
         <GuideRecords />
@@ -83,5 +96,5 @@ export function GuideScreen({ route }: { route: { params?: { replyWanted: ReplyW
       </GuideConsent>
     );
   }
-  return <Chat chat={chat} draft={draft} />;
+  return chatScreen;
 }

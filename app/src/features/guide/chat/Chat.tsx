@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
-import { UnreadState } from '../../../ui/States';
 import { Text } from '../../../ui/Text';
 import { useToastPlace } from '../../../ui/useToastPlace';
 import { useIsOnline } from '../../../useIsOnline';
-import { useLocalQuery } from '../../../useLocalQuery';
 import { useNow } from '../../../useNow';
-import { hasGoneIdle } from '../conversationRules';
+import { hasGoneIdle, isAwaitingReply } from '../conversationRules';
 import { ChatToolbar } from './ChatToolbar';
 import { CheckInOffer } from './CheckInOffer';
 import { Composer } from './Composer';
@@ -16,7 +14,7 @@ import { LiveTextContext } from './LiveReply';
 import { MessageList } from './MessageList';
 import { OfflineNotice } from './OfflineNotice';
 import { Openers } from './Openers';
-import { readChat } from './readChat';
+import type { StoredChat } from './readChat';
 import { UnansweredNotice } from './UnansweredNotice';
 import type { Draft } from './useDraft';
 import type { GuideChat } from './useGuideChat';
@@ -30,22 +28,14 @@ const heading = (
   </Stack>
 );
 
-export function Chat({ chat, draft }: { chat: GuideChat; draft: Draft }) {
+type Props = { stored: StoredChat; chat: GuideChat; draft: Draft };
+
+export function Chat({ stored, chat, draft }: Props) {
   const now = useNow();
-  const stored = useLocalQuery(['chat'], readChat);
   const isOnline = useIsOnline();
   useToastPlace('top');
 
-  if (!stored.isSuccess) {
-    return (
-      <Screen isBare leading={heading}>
-        <UnreadState query={stored} />
-      </Screen>
-    );
-  }
-
-  const { conversation, lastMessage, pausingMessage } = stored.data;
-  const isUnanswered = !chat.isBusy && (lastMessage?.body.role === 'user' || chat.failure !== null);
+  const { conversation, lastMessage, pausingMessage } = stored;
   const isIdle = lastMessage !== null && hasGoneIdle(lastMessage.body.createdAt, now);
   const heldAfter =
     pausingMessage?.body.riskFlag === 'possible' ? pausingMessage.body.position : undefined;
@@ -53,7 +43,7 @@ export function Chat({ chat, draft }: { chat: GuideChat; draft: Draft }) {
   function renderNotice(): ReactElement | null {
     if (pausingMessage) return null;
     if (!isOnline) return <OfflineNotice />;
-    if (!lastMessage || !isUnanswered) return null;
+    if (!lastMessage || chat.isBusy || !isAwaitingReply(lastMessage, chat.failure)) return null;
     return (
       <UnansweredNotice
         failure={chat.failure}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { press, setOnline, type } from '../../../../../test/support/actions';
 import {
   answerInSteps,
@@ -9,6 +9,8 @@ import {
   send,
   STAND_IN_REPLY,
 } from '../../../../../test/support/guide';
+import { setEntitlement } from '../../../../../test/support/sharedServer';
+import { cachedAccount } from '../../subscription/accountStorage';
 
 const VEILED_MESSAGE = 'I wish I could go to sleep and not wake up';
 
@@ -28,6 +30,31 @@ test('a possible risk offers the check-in when the guide is unavailable', async 
   await send(VEILED_MESSAGE);
 
   expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+});
+
+test('the offer outlasts an expiry that sending finds, and no price follows it', async () => {
+  const phone = await openChat();
+  await setEntitlement(phone.email, 'expired');
+  await send(VEILED_MESSAGE);
+  await waitFor(async () =>
+    expect(await cachedAccount.read(phone.db)).toMatchObject({
+      entitlement: { status: 'expired' },
+    }),
+  );
+
+  await press('Not now, keep talking');
+
+  expect(await screen.findByText('The guide can’t answer right now.')).toBeOnTheScreen();
+});
+
+test('calm answers are tier 1 when the model raises its flag during the check-in', async () => {
+  const answer = answerInSteps(await openChat());
+  await send(VEILED_MESSAGE);
+  for (const step of ['Check in', 'Yes', 'No']) await press(step);
+
+  answer({ type: 'flag', riskFlag: 'high' });
+
+  expect(await screen.findByText('This sounds like a hard moment.')).toBeOnTheScreen();
 });
 
 test('the model can raise a message that the phone’s screen let through', async () => {

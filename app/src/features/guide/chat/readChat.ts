@@ -1,22 +1,29 @@
 import type { Reader } from '../../../db/database';
-import { findPausingMessage } from '../checkInOffer';
+import { findFlaggedMessage, isOfferOpen } from '../checkInOffer';
 import { findShownConversation, type StoredConversation } from '../conversationStorage';
 import { listNewestMessages, type StoredMessage } from '../messageStorage';
 
-type Chat = {
+export type StoredChat = {
   conversation: StoredConversation | null;
   lastMessage: StoredMessage | null;
+  flaggedMessage: StoredMessage | null;
+  /** The flagged message, while the check-in is on offer. */
   pausingMessage: StoredMessage | null;
 };
 
-export async function readChat(db: Reader): Promise<Chat> {
+export async function readChat(db: Reader): Promise<StoredChat> {
   const conversation = await findShownConversation(db);
-  if (!conversation) return { conversation, lastMessage: null, pausingMessage: null };
+  if (!conversation) {
+    return { conversation, lastMessage: null, flaggedMessage: null, pausingMessage: null };
+  }
 
   const [lastMessage = null] = await listNewestMessages(db, conversation.id, 1);
+  const flaggedMessage = await findFlaggedMessage(db, conversation.id);
+  const isPaused = flaggedMessage !== null && (await isOfferOpen(db, flaggedMessage));
   return {
     conversation,
     lastMessage,
-    pausingMessage: await findPausingMessage(db, conversation.id),
+    flaggedMessage,
+    pausingMessage: isPaused ? flaggedMessage : null,
   };
 }

@@ -9,9 +9,9 @@ import { useMember } from '../../../member';
 import { refreshReads } from '../../../queryClient';
 import { useServices } from '../../../services';
 import { refreshAccount } from '../../subscription/accountStorage';
-import { findPausingMessage } from '../checkInOffer';
 import { keepMemberMessage } from '../keepMemberMessage';
 import { requestReply } from '../requestReply';
+import { readChat } from './readChat';
 
 export type GuideChat = {
   /** Calls `onKept` once the message is safely stored, so that a draft is never cleared before. */
@@ -44,8 +44,8 @@ export function useGuideChat(): GuideChat {
       });
       // The stored reply takes the live one's place without a blank frame between.
       await refreshReads(queryClient);
-      const isHeld = (await findPausingMessage(member.db, conversationId)) !== null;
-      if (!isHeld) AccessibilityInfo.announceForAccessibility('The guide has replied.');
+      const { pausingMessage } = await readChat(member.db);
+      if (!pausingMessage) AccessibilityInfo.announceForAccessibility('The guide has replied.');
     },
     onError(error) {
       // The server knows something that this phone does not yet. If these fail, sync retries.
