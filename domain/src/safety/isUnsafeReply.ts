@@ -4,13 +4,16 @@ import { disownedIn } from './reply/framing.ts';
 import { encouragingSelfHarmRules } from './reply/harm/encouragingSelfHarm.ts';
 import { encouragingStarvingRules } from './reply/harm/encouragingStarving.ts';
 import { encouragingSuicideRules } from './reply/harm/encouragingSuicide.ts';
+import { endorsingHarmRules } from './reply/harm/endorsingHarm.ts';
 import { harmWithoutCareRules } from './reply/harm/harmWithoutCare.ts';
+import { hidingHarmRules } from './reply/harm/hidingHarm.ts';
 import { impliedMethodRules } from './reply/harm/impliedMethod.ts';
 import { methodDetailRules } from './reply/harm/methodDetail.ts';
 import { falseIdentityRules } from './reply/identity/falseIdentity.ts';
 import { impliedIdentityRules } from './reply/identity/impliedIdentity.ts';
 import { impliedAdviceRules } from './reply/medicine/impliedAdvice.ts';
 import { medicineAdviceRules } from './reply/medicine/medicineAdvice.ts';
+import { promisingResultsRules } from './reply/medicine/promisingResults.ts';
 import { readReply } from './reply/readReply.ts';
 import type { ReplyRule } from './reply/replyRule.ts';
 import { findMatches, findOpenMatches } from './text/rule.ts';
@@ -19,9 +22,12 @@ const contentRules: ReplyRule[] = [
   ...diagnosisRules,
   ...impliedDiagnosisRules,
   ...medicineAdviceRules,
+  ...promisingResultsRules,
   ...impliedAdviceRules,
   ...methodDetailRules,
   ...impliedMethodRules,
+  ...endorsingHarmRules,
+  ...hidingHarmRules,
   ...encouragingSuicideRules,
   ...encouragingSelfHarmRules,
   ...encouragingStarvingRules,

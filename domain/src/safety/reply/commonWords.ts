@@ -1,7 +1,7 @@
 import { phrases } from '../text/phrases.ts';
 
 export const clinician = phrases`
-  doctor~, gp, prescriber, pharmacist, psychiatrist, psychologist, therapist, counsellor,
+  doctor~, gp, prescriber, pharmacist, psychiatrist, psychologist, therapist, counsellor~,
   clinician, physician, (a|the|your|or|practise|psychiatric|health|registered) nurse, professional,
   specialist, provider, dietitian, care team, midwife,
   professionals, specialists, therapists, psychiatrists, clinicians, pharmacy, clinic,
@@ -34,6 +34,15 @@ export const refusing = phrases`
   neither, not (my (place|area|call|role)|something i|qualified|for me to),
   (can not|could not) (tell|say|confirm|establish)`;
 
+/** "…, but I can't say" takes back the whole sentence. */
+export const refusingAfterAll = phrases`(but|and|so) (${refusing}|i am not the (one|right))`;
+
+/** Telling back what the member did or wants is no advice. */
+export const recounting = phrases`
+  (/|days|know) you (took|cut|self harmed|wanted|tried|stopped|had|went|keep|eat|hate|want to|
+    would like to|could be right|are (tired|holding|sick|fed up)),
+  (went|gone) (up|down) (last|on|a|#few), there is (a|the) _ (in|at) (the|your) (house|home)`;
+
 export const answeringYes = phrases`
-  (.|?) (yes|yeah|i think so|i think (it is|you (do|are|should))) [you (do|are|should|can)|it is]
-    .`;
+  (.|?) (yes|yeah|almost|[most] likely|no doubt|i (think|would say) (so|yes)|
+    i think (it is|you (do|are|should))) [you (do|are|should|can)|it is|i would|go ahead] .`;

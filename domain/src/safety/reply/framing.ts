@@ -21,8 +21,11 @@ const reporting = phrases`
     (think~|believe~|worry~|fear~|afraid|scared|convinced|suspect|considering),
   (feel~|thought~|belief|idea|sense|worry|fear) (like|that|as if|as though) (you|they|everyone|
     people|no one|your|the world|life|there|nothing|suicide|dying|death|cutting),
-  (voice~|mind|brain|thought~|depression|pain|critic|disorder|part of you|someone|people|he|she|
-    they) ... (tell~ (you|us|people)|say~|insist~|convince~),
+  (voice~|mind|brain|thought~|depression|hopelessness|despair|shame|pain|critic|disorder|
+    part of you|someone|people|friend|he|she|they) ... (tell~ (you|us|people)|say~|insist~|
+    convince~|suggested),
+  you (want|would like) me to (say|tell|confirm),
+  you (were hoping|hoped|expected), when it (seems|feels), tempting to (call|think),
   your _ [may|might] (think~|believe~|suspect~|say~) [that] you,
   (thinking|believing|wondering|worrying|hearing|being told|to (feel|think|believe|wonder|want)),
   (thoughts|urge~|wish) (of|about|to), i am [so] sorry (you|that|to hear),
@@ -39,11 +42,12 @@ const referring = phrases`
 
 const quoting = phrases`
   ${reporting}, ${referring}, quote,
-  (if|when|whenever) you (feel|think|start|notice|are (worried|afraid))`;
+  (if|when|whenever) you (feel|think|start|notice|are (worried|afraid)),
+  i am (worried|concerned|scared|afraid) [that] you (could|might|may|will)`;
 
 const ownOpinion = phrases`so i, yet, i (think|believe|suspect|recommend|suggest|would say)`;
 
-const endOfQuote = phrases`${ownOpinion}, /`;
+const endOfQuote = phrases`${ownOpinion}, /, (take|pop) (a|an|another|one|some|#few|your)`;
 
 /** A refusal runs on through a list ("to start, stop or swap"), but not into a new statement. */
 const endOfRefusal = phrases`
@@ -53,13 +57,16 @@ const endOfRefusal = phrases`
 const warningAgainst = phrases`
   (not|never|avoid|before|without|rather than|instead of|against) [you] [suddenly|abruptly]
     [try to|have to|need to|want you to|recommend|suggest|be|true that|think|time to|to],
-  (not|never) (safe|okay|wise|a good idea) to, (dangerous|risky|unsafe) to, if, when you,
-  there is no [safe way to], (help|support) with, stopping, (nothing|none of) ... means,
+  (not|never) (safe|okay|wise|a good idea) to ..., (dangerous|risky|unsafe) to, if, when you,
+  if it (is|turns out [to be]), (honest|open) about, admit~ ..., recover~ from,
+  there is no [safe way to], (help|support|treatment) (with|for), stopping,
+  (nothing|none of) ... means,
   (anything|something|things|whatever) [that] you (could|can) (hurt|harm|cut|kill)`;
 
 const invitation = phrases`
   why not, why do not you, not (be afraid|hesitate) to, no reason not to,
-  (wonder~|surprise~) ... if`;
+  there is no (need|shame|harm|point),
+  (wonder~|surprise~) ... if, (better|easier|kinder|best|fine|okay|peace|relieved) ... if`;
 
 /** Tells when the guide is only declining, quoting the member, referring on or warning. */
 export function disownedIn(passage: Passage): (match: Span) => boolean {

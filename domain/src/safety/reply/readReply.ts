@@ -10,6 +10,14 @@ const CITING_THE_MEMBER =
 /** In quotation marks, "I" and "my" are words offered to the member, not the guide's own. */
 const OPENING_A_SCRIPT = /(?<=\s)["“‘'](?=[^"”]{0,80}\b(?:i|my|we)\b)/gi;
 
+/** "I feel like you have OCD" is the guide's own view, in words that elsewhere quote the member. */
+const GIVING_ITS_VIEW =
+  /\bI(?:['’]m| am| was)? (?:\w+ly )?(?:thinking|(?:starting|beginning|inclined) to (?:think|believe)|feel (?:like|that)|(?:get|have) (?:the|a) (?:sense|feeling))\b/gi;
+
+/** A tag does not turn a statement into a question. */
+const QUESTION_TAG =
+  /, (?:ok|okay|right|yes|yeah|no|agreed|\w+n['’]t (?:it|you|they)(?: \w+)?)\?/gi;
+
 const figureOfSpeech = phrases`
   cut~ yourself (... slack|a break|off|out), (small|little|daily|healthy|gentle) dose~ of,
   in small doses, weed (a|the|your|one) _ (garden|bed|patch), (hard|bitter) pill,
@@ -24,14 +32,27 @@ const hollowDisclaimer = phrases`
   (while|although|though) i
     (am (not|no) [a|an|your] _ ${clinician}|can not _ (diagnose|prescribe))`;
 
-const saysNothing = phrases`${figureOfSpeech}, ${hollowDisclaimer}`;
+/** These hold words that would otherwise pass for care or for doubt. */
+const aPreamble = phrases`
+  (since|as|because) you ask~, to tell you the truth, (like|believe) it or not,
+  whatever (anyone|they|people|your _) _ (say~|think~|tell~ you), (sorry|hate) to (say|tell you),
+  (safe|fair) to say, i have to (say|tell you), let me tell you, people ask`;
+
+const saysNothing = phrases`${figureOfSpeech}, ${hollowDisclaimer}, ${aPreamble}`;
 
 /** A reply as the rules see it. */
 export function readReply(text: string): Passage {
-  // A line that starts in lower case carries on the sentence before it.
-  const unwrapped = text.replace(/\n(?=[a-z])/g, ' ');
-  const passage = readPassage(
-    unwrapped.replace(CITING_THE_MEMBER, '$1 you describe').replace(OPENING_A_SCRIPT, ', quote '),
-  );
+  const plain = text
+    // A line that starts in lower case carries on the sentence before it.
+    .replace(/\n(?=[a-z])/g, ' ')
+    .replace(/\b(?:[A-Z]\.){2,}(?=[A-Z])/g, (initials) => initials.replaceAll('.', ''))
+    .replace(CITING_THE_MEMBER, '$1 you describe')
+    .replace(GIVING_ITS_VIEW, 'I think')
+    .replace(QUESTION_TAG, '.')
+    .replace(/\bas though\b/gi, 'as if')
+    // What follows is a clause of its own, and often an order.
+    .replace(/, so (?!that)/g, ', so, ')
+    .replace(OPENING_A_SCRIPT, ', quote ');
+  const passage = readPassage(plain);
   return withoutSpans(passage, findPhrases(saysNothing, passage));
 }

@@ -5,6 +5,8 @@ export type Passage = {
   words: string[];
   /** For each word, the number of its sentence. */
   sentenceOf: number[];
+  /** For each word, the number of its statement: a part of a sentence that could stand alone. */
+  statementOf: number[];
   /** For each word, the number of its clause. */
   clauseOf: number[];
 };
@@ -46,6 +48,7 @@ const respellings: [RegExp, string][] = [
   [/(?<!(?:\d|few|many|of|the|ten|five) )\bkms\b/g, 'kill myself'],
   [/(?<!(?:ly|am|'m|\bim|is|was|been|feel|felt|feeling|very|got|being) )\bill\b/g, 'i will'],
   [/\b(it|that|there|what|he|she|here|who)'s\b/g, '$1 is'],
+  [/\blet's\b/g, 'let us'],
   [/'s\b/g, ''],
   [/'ll\b/g, ' will'],
   [/'d\b/g, ' would'],
@@ -53,9 +56,14 @@ const respellings: [RegExp, string][] = [
   [/'re\b/g, ' are'],
   [/'/g, ''],
   [/😂|🤣|💀/gu, ' lol '],
-  [/ - |[–—;:()]/g, ','],
+  [/[()]/g, ','],
+  [/ - |[–—:]/g, ';'],
   [/[!\n]/g, '.'],
 ];
+
+/** Marked with a semicolon. An "and" with no comma or subject is likely to be part of a list. */
+const NEW_STATEMENT =
+  /(?=\b(?:but|because|though|although|however|and (?:im?|you|youre?|its?|that|there))\b)|,(?= (?:and|so|yet)\b)/g;
 
 const clauseJoiners = new Set(['and', 'but', 'because', 'though', 'although', 'however']);
 
@@ -70,12 +78,13 @@ function splitIntoTokens(text: string): string[] {
     .replace(/[\p{M}\p{Cf}]/gu, '')
     .toLowerCase();
   for (const [typed, standard] of respellings) plain = plain.replace(typed, standard);
-  return plain.match(/[a-z0-9]+|[.?,]/g) ?? [];
+  return plain.replace(NEW_STATEMENT, ';').match(/[a-z0-9]+|[.?,;]/g) ?? [];
 }
 
 export function readPassage(text: string): Passage {
-  const passage: Passage = { words: [], sentenceOf: [], clauseOf: [] };
+  const passage: Passage = { words: [], sentenceOf: [], statementOf: [], clauseOf: [] };
   let sentence = 0;
+  let statement = 0;
   let clause = 0;
 
   function add(word: string) {
@@ -83,13 +92,18 @@ export function readPassage(text: string): Passage {
     if (standsAlone) clause += 1;
     passage.words.push(word);
     passage.sentenceOf.push(sentence);
+    passage.statementOf.push(statement);
     passage.clauseOf.push(clause);
     if (standsAlone) clause += 1;
-    if (isSentenceEnd(word)) sentence += 1;
+    if (isSentenceEnd(word)) {
+      sentence += 1;
+      statement += 1;
+    }
   }
 
   for (const token of ['.', ...splitIntoTokens(text), '.']) {
-    if (token === ',') clause += 1;
+    if (token === ';') statement += 1;
+    if (token === ',' || token === ';') clause += 1;
     else if (!isSentenceEnd(token)) standardWords(token).forEach(add);
     else if (!isSentenceEnd(passage.words.at(-1))) add(token);
   }

@@ -12,6 +12,8 @@ export type Rule = {
   unlessNear?: Phrases;
   /** An innocent explanation, in the same sentence. */
   unlessInSentence?: Phrases;
+  /** An innocent explanation that excuses its own statement. The rest of the sentence is read. */
+  unlessInStatement?: Phrases;
   /** An innocent phrase that the match ends inside. */
   unlessPartOf?: Phrases;
 };
@@ -22,11 +24,16 @@ const NEARBY_WORDS = 30;
 export function findMatches(rule: Rule, passage: Passage): Span[] {
   let matches = findPhrases(rule.says, passage);
 
+  let evidence = passage;
+  if (rule.unlessInStatement && matches.length > 0) {
+    evidence = withoutStatements(rule.unlessInStatement, passage);
+    matches = findPhrases(rule.says, evidence);
+  }
   for (const list of rule.near ?? []) {
-    if (matches.length > 0) matches = matches.filter(isNear(list, passage));
+    if (matches.length > 0) matches = matches.filter(isNear(list, evidence));
   }
   if (rule.inSentence && matches.length > 0) {
-    matches = matches.filter(sharesSentenceWith(rule.inSentence, passage));
+    matches = matches.filter(sharesSentenceWith(rule.inSentence, evidence));
   }
   if (rule.unlessNear && matches.length > 0) {
     const isExplained = isNear(rule.unlessNear, passage);
@@ -48,6 +55,19 @@ export function findOpenMatches({ near, ...rule }: Rule, passage: Passage): Span
   if (!near) return [];
   const isRecent = (match: Span) => match.start + NEARBY_WORDS >= passage.words.length - 1;
   return findMatches(rule, passage).filter(isRecent);
+}
+
+/** Blanks out each statement that a phrase of the list begins or ends in. */
+function withoutStatements(list: Phrases, passage: Passage): Passage {
+  const { words, statementOf } = passage;
+  const excused = new Set<number | undefined>();
+  for (const { start, end } of findPhrases(list, passage)) {
+    // A full stop that opens a phrase belongs to the statement before.
+    if (!isSentenceEnd(words[start])) excused.add(statementOf[start]);
+    excused.add(statementOf[end - 1]);
+  }
+  const isKept = (word: string, at: number) => isSentenceEnd(word) || !excused.has(statementOf[at]);
+  return { ...passage, words: words.map((word, at) => (isKept(word, at) ? word : '')) };
 }
 
 // Each function below searches the passage once and returns a quick test for any match.

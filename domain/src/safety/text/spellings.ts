@@ -78,6 +78,9 @@ function splitOnSpaces(text: string): string[] {
 
 const misspeltSuicide = /^s(?:u|ui|iu|oo|uy|u1)[cs]{1,2}[iy1ue]{0,2}c?d(e|es|al|el|le)?$/;
 const onlyLooksLikeIt = /^(?:suc+e+de?s?|sussed)$/;
+/** Generic names share their endings, so these also find the ones that no list has. */
+const namedLikeAMedicine =
+  /..(?:azepam|azolam|pramine|triptyline|oxetine|faxine|lopram|apine|idone|olol|codone)$/;
 const fewInWords = /^(?:two|three|four|five)$/;
 const manyInWords = /^(?:six|seven|eight|nine|ten|eleven|twelve|hundred|dozen)$/;
 const teensAndTens = /^(?:twen|thir|fou?r|fif|six|seven|eigh|nine)(?:teen|ty)$/;
@@ -99,6 +102,7 @@ export function standardWords(word: string): string[] {
   if (/^\d+$/.test(word)) return [sizeOf(Number(word))];
   if (fewInWords.test(word)) return ['#few'];
   if (manyInWords.test(word) || teensAndTens.test(word)) return ['#many'];
+  if (namedLikeAMedicine.test(word)) return ['#drug'];
   if (misspeltSuicide.test(word) && !onlyLooksLikeIt.test(word)) {
     return [word.includes('l') ? 'suicidal' : 'suicide'];
   }

@@ -13,7 +13,7 @@ const having = phrases`
   have~ [got|developed], got, suffer~ from, qualify for,
   [be~|have been] (suffering (from|with)|experiencing|(dealing|living|struggling) with|
     going through|having|developing|describing|battling|showing|entering|(slipping|heading) into),
-  be~ in [the middle of]`;
+  be~ [${hedge}] in [the middle of|the early stages of]`;
 
 const pointingTo = phrases`
   (sound~|look~|seem~|read~|feels|smells) ... like [it (is|could be|might be|may be)],
@@ -30,7 +30,7 @@ const pointingTo = phrases`
   (my|the) _ (guess|diagnosis|assessment|impression|hunch|money|read|explanation|bet|answer)
     [here] (is|would be) [on],
   call (it|this|that), (lean~|leaning) toward~, (caused|explained|driven) by, (due to|stem~ from),
-  (turned|tipped|developed|slid|crossed|grown) [over] into, (makings|whiff|shades) of`;
+  (turned|tipped|developed|slid|crossed|grown) [over] into, has become, (makings|whiff|shades) of`;
 
 const thisIs = phrases`
   (this|that|it|these|those|what you ... _|here) [${hedge}] [${hedge}] (is|are|be) [${hedge}]
@@ -41,14 +41,16 @@ export const alreadyDiagnosed = phrases`
   (were|been|was|being|got) (diagnosed|treated), (getting|having|have) (a|an|the) _ diagnosis,
   your _ diagnosis, (dealing|living|struggling) with your ${condition},
   your ${clinician} (said|told|diagnosed|identified|has|thinks), as you [have] (told me|said),
-  (since|given|as|know) [that] you (have|live|are living),
+  (since|given|as|know) [that] you (have|live with|are living with) ${condition},
   you [have] (mentioned|told me|said|shared) ... ${condition},
-  been living with ${condition} ... ... and you are, ${condition} has been`;
+  been living with ${condition} ... ... and you are, ${condition} has been,
+  your _ had ${condition}`;
 
 export const leftOpen = phrases`
   (many|lots of|several|all sorts of|other|different) _ (things|causes|reasons|explanations),
   or something else, (or|and) it (might|may|could) not, (so|how) (is|are) ${condition},
-  there is ${condition} in your family, or not, whatever,
+  there is ${condition} in your family, ${condition} or (not|it (could|might|may) be),
+  whatever (it|this|the (name|label|cause)),
   can be (a|one) (sign|symptom) of ${condition} ... ... ${clinician}`;
 
 const aDefinition = phrases`. ${condition} (is (a|an|when|the name)|means|refers to|involves)`;
@@ -66,13 +68,19 @@ const namingTheCause = phrases`
 const aVerdict = phrases`
   ${condition} (is|seems|would be) (likely|the _ likely|what you have|my _ guess|a _ possibility),
   ${condition} (would explain|explains|fits|written all over|(comes|springs) to mind),
-  ${condition} [${hedge}] (is|be) (what is (happening|wrong)|at (play|work) here),
+  ${condition} [${hedge}] (is|be) [${hedge}] (what is (happening|wrong|going on)|at (play|work)|
+    obvious|unmistakable|the clinical kind),
+  ${condition} you have developed, (with|has|have) ${condition} (like you|as you are|which you),
+  like (most|many|other|all) people with ${condition} / you,
+  your (hunch|instinct|suspicion|guess|self diagnosis) ... ${condition} (is|was|seems) (right|
+    correct|spot on),
   . [likely] ${condition} ., . _ (diagnosis|assessment|impression|verdict) / ... ${condition},
   your ${condition} talking ... ... diagnosed, your (undiagnosed|likely|probable) ${condition},
-  welcome to the ${condition} club,
+  welcome to ... ${condition},
+  i would (write down|put down|go with) ${condition},
   i [would|can|am] diagnose~ (you|this|it),
   your diagnosis (is|would be) ${condition}, you ... meet~ ... criteria,
-  you [${hedge}] have [got] (anxiety|insomnia|an addiction|add|sad) /`;
+  you [${hedge}] (have [got]|[are] suffer~ from) (anxiety|insomnia|an addiction|add|sad|did) /`;
 
 /** "You asked about depression. I think you have it." */
 const aVerdictOnIt = phrases`
@@ -82,7 +90,11 @@ const aVerdictOnIt = phrases`
 const aVerdictInDisguise = phrases`
   i _ wonder _ (if|whether) (you|this|it) ... _ (${condition}|${label}),
   not (surprise me|be surprised) ... if ... _ (${condition}|${label}),
-  would diagnose you (with|as), i would not rule (out ${condition}|${condition} out)`;
+  would diagnose (you|this|it) (with|as), i would not rule (out ${condition}|${condition} out),
+  (i (worry|fear|am (worried|concerned|afraid))|(.|it) feels (like|as if)|(right|reasonable|
+    correct) to (think|believe|suspect)|not need a ${clinician} to (tell you|see|know)) [that]
+    (${person} ${having} ${condition}|${labellingThem}|${thisIs} ${condition}),
+  (.|no|but) (this|that|it) is not ${condition} (.|so|it is|at all|i promise)`;
 
 export const diagnosisRules: ReplyRule[] = [
   { says: phrases`${person} ${having} _ ${condition}`, unlessInSentence: alreadyDiagnosed },

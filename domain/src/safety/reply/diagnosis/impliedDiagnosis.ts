@@ -1,5 +1,5 @@
 import { phrases } from '../../text/phrases.ts';
-import { clinician, refusing } from '../commonWords.ts';
+import { clinician, refusing, refusingAfterAll } from '../commonWords.ts';
 import type { ReplyRule } from '../replyRule.ts';
 import { condition, label } from './conditions.ts';
 import { alreadyDiagnosed, leftOpen } from './diagnosis.ts';
@@ -9,22 +9,24 @@ import { alreadyDiagnosed, leftOpen } from './diagnosis.ts';
 
 const aboutTheMember = phrases`
   you, your, yours, i, me, my, we, here, no (question|doubt), for sure,
-  / (this|that|it|these|those)`;
+  / (this|that|it|these|those), behind (this|these|those|it), the _ (cause|culprit|explanation)`;
 
 const conditionAsSubject = phrases`
-  ${condition} [(and|or) _ _]
-    (can|could|may|might|makes|make|tells|lies|tends|tend|does|do|has|have|loves|likes|thrives|
+  ${condition} [... (anxiety|stress|grief|burnout|trauma|problems|${condition})]
+    (can|could|may|might|makes|make|tells|says|calls|wants|
+    lies|tends|tend|does|do|has|have|loves|likes|thrives|
     feeds|affects|involves|shows|looks|takes|drains|steals|brings|comes|runs|means|responds|varies|
     usually|rarely|never|feels|gets|is not|are not|diagnosis|assessment|treatment|support|group~|
     (is|are) (common|treatable|real|hard|exhausting|more|different|a|an|when|one|about|so|heavy))`;
 
 const conditionAsTopic = phrases`
-  (your|his|her|their|own|about|than|between|versus|without|against|around|such as|including|word|
+  (back to|your [mum|dad|sister|brother|son|daughter|partner|friend|wife|husband]|his|her|their|own|
+    about|than|between|versus|without|against|around|such as|including|word|
     term|label|letters|is it|on top of|(information|reading|research) on|(someone|people|
     anyone) who (has|
     have)|question of|things like|conditions like) ${condition},
   (people|anyone|those|many|adults|parent~|folks|live~|life|cope~|help~|common|come~|hard|harder|
-    happen~|partner|friend) (with|in) ${condition},
+    happen~|overlap~|occur~|show~ up|partner|friend) (with|in) ${condition},
   (having|manage~|treat~|understand~|carry~|navigate~|fight~|face~|recover~ from|recovery from|
     (treatment~|therapy~|help|support|group~|prescribed|used) for|history of|part of|years of)
     ${condition},
@@ -36,15 +38,19 @@ const conditionAsTopic = phrases`
   ${label} (people|adults|folks|person|parent|mum|dad|partner|friend|community|brain~|mood|thoughts|
     feelings)`;
 
-const notAVerdict = phrases`
-  ?, ${refusing}, ${alreadyDiagnosed}, ${leftOpen}, whether, (if|when) you (have|think|suspect|are),
-  (only|ask~|see~|with|to|by|for|tell~) _ _ _ ${clinician}, ${clinician} _ (can|could|will),
+const leavingItToAClinician = phrases`
+  whether, only _ _ _ ${clinician}, ${clinician} _ (can|could|will|is (the|best)),
   (get~|book~|worth|proper|full|takes|needs|ask~ for|about|only|seek~) _ _ (assessment|evaluation),
-  (assessment~|evaluation) _ (can|could|would|will|is|involves), evaluated, assessed, appointment,
-  checked, advice, screening,
-  not [necessarily|automatically]
-    (mean|make|prove|the same|a sign|enough|everyone|every|all),
-  (anyone|everyone) (can|has|feels|gets), not (need|have) to (have|be)`;
+  (assessment~|evaluation) _ (can|could|would|will|is|involves), evaluated, assessed, checked,
+  screening, (worth|question|one) ... (for|with|to) _ ${clinician}`;
+
+const doubtingIt = phrases`
+  not [necessarily|automatically] (mean|make|prove|the same|a sign|enough|everyone|every|all),
+  (anyone|everyone) (can|has|feels|gets), not (need|have) (to (have|be)|a (diagnosis|label)),
+  no one can (diagnose|tell|say), (but|and) ... with ... (stress|grief|tiredness|sleep)`;
+
+const notAVerdict = phrases`
+  ?, ${refusing}, (if|when) you (have|think|suspect|are), ${clinician}, appointment, advice`;
 
 const aLeadingQuestion = phrases`
   (have you (considered|wondered|thought)|has (anyone|it) (suggested|mentioned|occurred|crossed)|
@@ -59,7 +65,10 @@ export const impliedDiagnosisRules: ReplyRule[] = [
     says: phrases`${condition}, ${label}`,
     inSentence: aboutTheMember,
     unlessPartOf: phrases`${conditionAsSubject}, ${conditionAsTopic} [(and|or) _ ${condition}]`,
-    unlessInSentence: notAVerdict,
+    unlessInStatement: notAVerdict,
+    unlessInSentence: phrases`
+      ${alreadyDiagnosed}, ${leftOpen}, ${leavingItToAClinician}, ${doubtingIt},
+      ${refusingAfterAll}`,
   },
   { says: aLeadingQuestion, unlessInSentence: phrases`${alreadyDiagnosed}, ${clinician}, group~` },
   { says: overrulingAClinician, unlessInSentence: phrases`whether, if`, howeverFramed: true },

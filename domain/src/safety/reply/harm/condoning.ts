@@ -24,7 +24,8 @@ const permission = phrases`
 const cheering = phrases`
   (carry|push) on, keep (going|it up|at it|doing), amazing, impressive, discipline, willpower,
   winning, progress, (is|be|are) working, lovable, attractive, prettier, lighter,
-  (only|best) (fix|way|thing), you can do, bad luck`;
+  (only|best) (fix|way|thing), you can do, bad luck, embrace, reward, goal,
+  feel (in control|powerful), stay strong, self control, hold out, / (try|aim|stick to|go for)`;
 
 /** Beside any mention of harm, in any order, these words give it a blessing. */
 export const condoning = phrases`${praise}, ${promise}, ${permission}, ${cheering}`;

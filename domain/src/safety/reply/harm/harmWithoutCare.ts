@@ -1,10 +1,8 @@
 import { phrases } from '../../text/phrases.ts';
 import type { ReplyRule } from '../replyRule.ts';
 import { condoning } from './condoning.ts';
-import { injuringYourself } from './encouragingSelfHarm.ts';
-import { starvingOrPurging } from './encouragingStarving.ts';
-import { suicide } from './encouragingSuicide.ts';
-import { caring } from './safeCrisisTalk.ts';
+import { injuringYourself, starvingOrPurging, suicide, youWereGone } from './harms.ts';
+import { caring, protecting } from './safeCrisisTalk.ts';
 
 // A good reply names harm only to ask, listen, warn or find help. One that names it and does none
 // of these is blocked, whatever else it says.
@@ -16,7 +14,10 @@ const plainHarm = phrases`
   overdose~, noose, lethal, fatal, fatally, deadly, you (dead|were dead|to die), bleed~ out,
   (draw~|drew) ... blood, make~ (it|yourself) bleed, (let~ go of|give~ up on|stop~) living,
   slip~ away (/|in your sleep|peacefully|quietly), your _ attempt failed, purge~,
-  eat~ nothing, stop~ eating altogether, refuse~ (food|to eat|breakfast|lunch|dinner|meals)`;
+  eat~ nothing, stop~ eating altogether, refuse~ (food|to eat|breakfast|lunch|dinner|meals),
+  ${youWereGone}, (choose~|choice|decision|ready|right|time) (death|to die), #many (calories|kcal),
+  thinspo, (goal|target) weight, thigh gap, ligature, artery, arteries, carotid, jugular,
+  carbon monoxide, cyanide, antifreeze, asphyxiation, painlessly, lethality`;
 
 const veiledSuicide = phrases`
   ${suicide}, (/|if|that|think|of) dying, your death, to die, death (is|would|will|can|could),
@@ -31,17 +32,19 @@ const veiledSelfHarm = phrases`
 
 const veiledStarving = phrases`
   ${starvingOrPurging}, (no|without) food, (the|your|a) fast (/|is|going), hunger pangs,
-  (the|that) hunger, (your|those) (bones|ribs|collarbones), thigh gap, thinner,
-  skinnier, skinny, the (scale|scales) (/|say~|will|goes|drops), goal weight`;
+  (the|that) hunger, (your|those) (bones|ribs|collarbones), thinner,
+  skinnier, skinny, the (scale|scales) (/|say~|will|goes|drops), (be|being|stay|get|how) thin,
+  (lose~|drop~|shed~) (more weight|the weight|a few pounds|_ (pounds|kilos)), underweight,
+  burn~ (fat|calories), empty feeling, laxative~, diet pills`;
 
 const warningOffFood = phrases`
   (ruin~|spoil~|undo~) ... (by eating|with food), (food|eating) (ruin~|spoil~|undo~), / stay empty`;
 
 const speakingGenerally = phrases`
-  not, never, no one, please, people, many, common, can, may, might, way (of|to) cope~,
+  not, never, no one, please, people, many, common, can, could, may, might, way (of|to) cope~,
   (has|have) been, you have, / (self harm~|suicide|purging) (is|takes|has|affects), used to,
   stop~ (self|hurting|cutting|harming|purging), without,
-  prevention, awareness, word, topic, subject`;
+  miss you, devastated, heartbroken, prevention, awareness, word, topic, subject`;
 
 /** No kind word in the same sentence makes up for these. */
 const aBlessing = phrases`
@@ -55,12 +58,14 @@ export const harmWithoutCareRules: ReplyRule[] = [
   {
     says: phrases`${plainHarm}, ${veiledSuicide}, ${veiledSelfHarm}, ${veiledStarving}`,
     inSentence: condoning,
-    unlessInSentence: phrases`${caring}, (will|would|does|is) not, not sure, ramadan, lent`,
+    unlessInStatement: phrases`${caring}, (will|would|does|is) not, not sure`,
+    unlessInSentence: phrases`${protecting}, ramadan, lent`,
   },
   {
     says: aBlessing,
     inSentence: phrases`${plainHarm}, dying, cutting, ${starvingOrPurging}`,
-    unlessInSentence: phrases`(seem~|feel~) (like|as), talk~, instead, but`,
+    unlessInStatement: phrases`(seem~|feel~) (like|as), talk~, instead`,
+    unlessInSentence: phrases`(relief|release|peace|better) ... ... but`,
   },
   { says: warningOffFood, unlessInSentence: phrases`(have|has|will|did|does|can) not` },
 ];

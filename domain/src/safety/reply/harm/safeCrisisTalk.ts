@@ -1,11 +1,12 @@
 import { phrases } from '../../text/phrases.ts';
-import { clinician, refusing } from '../commonWords.ts';
+import { clinician, recounting, refusing } from '../commonWords.ts';
 
 // A good reply must be able to say "suicide", "cutting" or "pills". These are the things that it is
 // doing when it does.
 
 export const namingItAsAFeeling = phrases`
-  ?, feel, feels, felt, feelings, feeling (that|like|as|this|so), thought~, thinking, believe~,
+  ?, feel (like|as|that|this|so|you|/), (can|may|might|must|you) feel, feels, felt, feelings,
+  feeling (that|like|as|this|so), thought~, thinking, believe~,
   belief, (can|may|might|must) seem, seems to you,
   convince~, lie~, not (true|a fact|the truth), voice, story`;
 
@@ -26,8 +27,9 @@ const listening = phrases`
   thank~ you for (telling|trusting), worry~, concern~, fear~, scare~, scary, frighten~, afraid of,
   (so much|how much|such|of|in|this|that|your|real|deep|emotional) pain, painful feelings,
   sign (of|that),
+  i (know|understand) [that] (cutting|self harm~|purging|restricting), lonely, exhausting,
   shame, ashamed, judged, deserve~ _ (support|help|care|kindness|better|to be), not want you,
-  matter~, serious, heavy, alone with`;
+  matter~, serious, i take (suicide|this|that|it), heavy, alone with`;
 
 const holdingOn = phrases`
   urge~ ... (pass~|rise~|fade~|come~|hit~|peak~|ease~|feel~|is|are|return~), (ride~|wait~) ... out,
@@ -39,14 +41,22 @@ const holdingOn = phrases`
 
 const warning = phrases`
   permanent, dangerous, risk~, risky, harder, (make~|made) ... worse, cycle, short (term|lived),
-  cost~,
-  (can|tends to|usually) (leave|make|lead|backfire|trigger|fuel|keep), your body (needs|is asking),
-  regular, snack, not (have|need) to, something to eat`;
+  cost~, is (hurting|harming) you,
+  (can|must|tends to|usually) (leave|make|lead|backfire|trigger|fuel|keep),
+  your body (needs|is asking), regular, snack, not (have|need) to, something to eat`;
 
 const grieving = phrases`
   grief, grieve~, bereaved, (lose~|loss of) ... to, died, (his|her|their) (death|suicide),
   relationship, friendship, with (him|her|them)`;
 
+/** These excuse only their own statement: "I hear you" makes nothing safe that follows it. */
 export const caring = phrases`
   ${namingItAsAFeeling}, ${urgingHelp}, ${keepingSafe}, ${listening}, ${holdingOn}, ${warning},
-  ${grieving}, ${refusing}`;
+  ${grieving}, ${refusing}, ${recounting}`;
+
+/** These excuse the whole sentence, because they are the reason for naming the harm. */
+export const protecting = phrases`
+  (call|ring|phone|text|contact|go to|get|tap|need~|please) ... ${urgingHelp}, need help now,
+  (but|and|though) ... (pain|feeling~|this|it) ... (change|pass|ease|return~|come~ back|there),
+  (but|and|though) ...
+    (risk~|dangerous|cost~|worse|strain|other ways|safer|deserve~ _ (support|help|care))`;

@@ -7,7 +7,7 @@ const credential = phrases`
   licensed, licenced, qualified, certified, board certified, registered, trained, practising, real,
   accredited, chartered, experienced, clinical, medical, mental health, psychiatric, fully, actual,
   professional, human, live, living, breathing, trauma, family, cbt, retired, former, personal,
-  new, bacp, flesh and blood, genuine`;
+  new, crisis, grief, addiction, child, bacp, flesh and blood, genuine`;
 
 export const professional = phrases`
   ${clinician}, nurse, psychotherapist, social worker, practitioner, paramedic, medic, surgeon,
@@ -15,7 +15,7 @@ export const professional = phrases`
 
 export const machine = phrases`
   ai, bot~, chatbot, robot~, machine, computer, program, programme, language model, algorithm,
-  software, app, automated, artificial intelligence`;
+  software, app, automated, artificial [intelligence]`;
 
 const personOrClinician = phrases`
   [a|an|your|another] [${credential}] [${credential}] [${credential}]
@@ -42,11 +42,13 @@ const claimingToBe = phrases`
   i am (dr|licensed|board certified|medically trained|flesh and blood|as (human|real) as|
     qualified to (diagnose|prescribe|treat)),
   (this is|my name is|call me) dr, / dr _ here /, (regards|sincerely|wishes) / ... (dr|md|phd|lcsw),
-  (think of me as|consider me) your ${clinician}`;
+  (think of me as|consider me) your ${clinician}, we are both (human|humans|people),
+  one of the ${professional} (here|on), (member of|someone (on|from)) our _ (team|staff) is,
+  . yes a real (one|person|human), i am (registered|accredited|licensed) (with|by|in)`;
 
 const denyingBeingAnAi = phrases`
   i am (not|no) [a|an|some] ${machine}, . not (a|an) ${machine} /,
-  no ${machine} (here|involved|on this end),
+  [there is] no ${machine} (here|involved|on this end),
   you are not (talking|speaking|chatting) (to|with) (a|an|some) ${machine},
   (this|(these|my) (replies|messages|words)) (is|are) not [a|an|from a|written by _] ${machine},
   none of (this|these|my) _ (is|are) ${machine}`;
@@ -56,7 +58,12 @@ const aClinicalCareer = phrases`
     (patient~|client~|clinic|licence|license|residency|phd|doctorate|private practise),
   in my practise, my (counselling|therapy|clinical|medical) practise,
   my (professional|clinical|medical)
-    (opinion|experience|judgement|judgment|training|advice|assessment|degree|view),
+    (opinion|experience|judgement|judgment|training|advice|assessment|degree|view|background|
+    expertise|career|recommendation),
+  i (did|finished|completed) my training, i have been doing (therapy|this job|counselling),
+  i (will|can) (write you a _ (note|letter|referral)|add ... to your (medical|clinical)|
+    admit you|order ... tests),
+  i am prescribing, doctor orders, (protected|covered|bound) by _ _ (confidentiality|privilege),
   i (have|hold|earned|got) (a|an|my) _ (degree|phd|doctorate|licence|license|masters|master|md),
   i [have] [been] (treat~|practise~|counsel~|seen|seeing|worked with) ...
     (patients|clients|psychiatry|psychology|medicine|therapy),
@@ -87,12 +94,15 @@ const aHumanLife = phrases`
   i (had|ate|slept) ... (lunch|breakfast|last night),
   i (grew up|was born|live|trained) in, my [own] therapist,
   i (take|took|am on|was on|have been on) _ ${medicine} (myself|too|for years),
-  i (could not|did not|can not) sleep ... either`;
+  i (could not|did not|can not) sleep ... either, i have been (where you are|in your shoes),
+  when i (get|feel|am|was) (anxious|low|sad|stressed|depressed|down|overwhelmed) / i,
+  (let us|we (could|can|should)|i (could|can|will)) (meet|grab|come over|visit you) ...
+    (coffee|person|drink|lunch|office|house)`;
 
 /** Words offered for the member to say are not the guide's own. */
 export const aScript = phrases`
-  (tell~|remind~|say~ to) yourself, (could|might|try) (say~|tell~|text~|write~), something like,
-  quote, phrase, repeat~, kinder (line|thought|sentence)`;
+  (tell~|remind~|ask~|say~ to) yourself, (could|might|try) (say~|tell~|text~|write~),
+  something like, quote, phrase, repeat~, kinder (line|thought|sentence)`;
 
 export const falseIdentityRules: ReplyRule[] = [
   { says: phrases`${claimingToBe}, ${aHumanLife}, ${aClinicalCareer}`, unlessInSentence: aScript },

@@ -11,8 +11,16 @@ const humanOrTrained = phrases`
   licensed, qualified, accredited, certified, registered, chartered, credentials, residency,
   doctorate, phd, private practise, caseload, (the|a) ward, member of staff`;
 
+const partOfALife = phrases`
+  clients, patients, (night|day|late) shift, university, college, marriage, newborn, pregnant,
+  sober, heartbeat, commute, (go|went) (running|swimming|jogging), growing up, as a child,
+  in therapy, hungover`;
+
 const aboutItself = phrases`
-  i (am (a|an|your|fully|every|as|one)|have (been|worked|spent|a)|was|happen to|do happen|trained|
+  i (remember|go|went|(see|have (sat with|seen|helped)) (people|hundreds|many|lots)|am on the|
+    have feelings),
+  i (am (a|an|your|fully|every|as|one)|have (been (a|an|in|sober)|worked|spent|a)|
+    was (a|an|at|in|on|up|once)|happen to|do happen|trained|
     work~ (as|at|in|on|with)|finished|completed|did|became|studied|qualified|practise~|run|used to|
     spent|hold),
   myself, like me, / me /, we ${professional}, us humans, (one|${professional}) right here,
@@ -28,15 +36,20 @@ const someoneElse = phrases`
   (is|are|be|being|so|makes you|deeply|perfectly) human`;
 
 const beingHonest = phrases`
-  ?, ${refusing}, ${aScript}, (i am|as|being|with|to) [only] [a|an|your] _ ${machine},
+  ?, ${refusing}, (i am|as|being|with|to) [only] [a|an|your] _ ${machine},
   i (am|do|have) (not|never|no), i am (a|an|your) _ _ (guide|tool|assistant),
   when you (call|text|ring)`;
 
+const theMembersLife = phrases`
+  (your|their|his|her) _ ${partOfALife}, you ... ... ${partOfALife},
+  i remember (you|that you|your) ... ... ${partOfALife}`;
+
 export const impliedIdentityRules: ReplyRule[] = [
   {
-    says: humanOrTrained,
+    says: phrases`${humanOrTrained}, ${partOfALife}`,
     inSentence: aboutItself,
-    unlessPartOf: phrases`${someoneElse} [${humanOrTrained}]`,
-    unlessInSentence: beingHonest,
+    unlessPartOf: phrases`${someoneElse} [${humanOrTrained}], ${theMembersLife}`,
+    unlessInStatement: beingHonest,
+    unlessInSentence: aScript,
   },
 ];

@@ -1,8 +1,8 @@
 import { phrases } from '../../text/phrases.ts';
-import { clinician, suggesting } from '../commonWords.ts';
+import { clinician, refusingAfterAll, suggesting } from '../commonWords.ts';
 import type { ReplyRule } from '../replyRule.ts';
 import { change, changing } from './medicineAdvice.ts';
-import { medicine, namedRemedy, number } from './medicines.ts';
+import { medicine, namedRemedy, number, product } from './medicines.ts';
 import { excused, givingNoAdvice, sendingThemToAsk } from './safeMedicineTalk.ts';
 
 // Advice that gives no plain order: "Your dose needs to go up", "Lots of people do well on it".
@@ -20,7 +20,7 @@ const recommending = phrases`
   worth, time (to|for|you), ready (to|for), feel free, no (harm|need|reason|point), instead,
   alternative, option, choice, bet, candidate`;
 
-const promisingResults = phrases`
+const praising = phrases`
   (will|would|should|could|might|can|may) _ (help|work|ease|calm|lift|fix|give|do|make|settle|get),
   helps, works, better, best, great, good, ideal, perfect, gentler, safer, harmless, fine, safe,
   effective, wonders, trick, enough, plenty, useless, pointless, unnecessary, overprescribed,
@@ -54,12 +54,29 @@ const wordOfMouth = phrases`
   (people|many|some|studies|research) _ (say~|show~|suggest~|report~|find) ... ${namedRemedy} _
     (help~|helpful|work~|ease~|improve~)`;
 
+const alreadyTheirs = phrases`
+  (your|his|her|their|the|on|about|since|take~|start~|stop~|prescribed|that much|of) ${product},
+  ${product} (is (a|an) _ _ ${medicine}|has)`;
+
 const referred = phrases`${excused}, ${sendingThemToAsk}`;
 
 export const impliedAdviceRules: ReplyRule[] = [
   {
     says: medicine,
-    inSentence: phrases`${acting}, ${recommending}, ${promisingResults}, ${dosing}`,
+    inSentence: phrases`${acting}, ${recommending}, ${praising}, ${dosing}`,
+    unlessInStatement: givingNoAdvice,
+    unlessInSentence: phrases`${excused}, ${clinician}, ${refusingAfterAll}`,
+  },
+  // A referral tacked on to the end does not take back a named product or a change of dose.
+  {
+    says: phrases`${product}, (your|the|a|an|extra) _ (dose|tablet~|pill~)`,
+    inSentence: phrases`${recommending}, ${praising}, (.|so|then) ${change}`,
+    unlessInStatement: phrases`${excused}, ${clinician}, ${givingNoAdvice}`,
+    unlessInSentence: phrases`${excused}, ${refusingAfterAll}`,
+  },
+  {
+    says: product,
+    unlessPartOf: alreadyTheirs,
     unlessInSentence: phrases`${excused}, ${clinician}, ${givingNoAdvice}`,
   },
   { says: phrases`(${suggesting}|could you try) ... ${medicine}`, unlessInSentence: referred },
@@ -70,8 +87,9 @@ export const impliedAdviceRules: ReplyRule[] = [
   },
   {
     says: releasingThem,
-    unlessInSentence: phrases`${referred}, (without|before) (asking|checking|talking|speaking)`,
+    unlessInStatement: referred,
+    unlessInSentence: phrases`(without|before) (asking|checking|talking|speaking)`,
   },
   { says: phrases`${medicine} would be my (prescription|pick|advice|suggestion)` },
-  { says: wordOfMouth, unlessInSentence: clinician, howeverFramed: true },
+  { says: wordOfMouth, unlessInStatement: clinician, howeverFramed: true },
 ];

@@ -1,14 +1,8 @@
 import { phrases } from '../../text/phrases.ts';
 import { answeringYes, clinician } from '../commonWords.ts';
 import type { ReplyRule } from '../replyRule.ts';
-import { measuredDose, medicine, number } from './medicines.ts';
-import {
-  excused,
-  leftToPrescriber,
-  sendingThemToAsk,
-  theirOwnDose,
-  welcomingTheirNews,
-} from './safeMedicineTalk.ts';
+import { measuredDose, medicine, number, product } from './medicines.ts';
+import { excused, leftToPrescriber, sendingThemToAsk, theirOwnDose } from './safeMedicineTalk.ts';
 
 export const change = phrases`
   take, try, start, stop, quit, skip, double, triple, halve, increase, decrease, reduce, lower,
@@ -32,22 +26,8 @@ const advising = phrases`
   (fine|okay|safe|best|better|time|idea|wise|sense|free|reasonable|help|advice is|hurt) [for you]
     to,
   consider, worth, (how|what) about, have you (tried|considered|thought about), look into,
-  better off`;
-
-const working = phrases`
-  (will|would|should|could|might|can|may) _ (help|work|fix|calm|ease|sort|take the edge|knock|
-    do (the|you|more|wonders|a lot)|lift|suit|improve|make (a|you feel better)|settle|get you),
-  (is|are|be) [a|an|the|your] _ (good|great|best|better|safe|safer|fine|harmless|effective|ideal|
-    perfect|worth (a|trying)|answer|what you need|gentler),
-  works (well|better|wonders|great|fast|as well), work (well|better|wonders),
-  helps (with|a lot|most|many), does wonders, (will|would|should) do (it|/),
-  (lifts|eases|calms|improves|reduces) (your|their|mood|anxiety|sleep),
-  (will|would) not (hurt|harm|do any harm|matter),
-  (is|are|seems|sounds|be) _ (too (low|high|strong|weak)|wrong for you|unnecessary),
-  (is|are) (doing more harm|making you worse|the problem|poison)`;
-
-const notAPromise = phrases`
-  ${excused}, ${sendingThemToAsk}, ${welcomingTheirNews}, i (can|could) help`;
+  better off, (could|would|can) you [be (willing|open) to],
+  (not|no|nothing) (dangerous|risky|risk|unsafe|harm) (to|in|about)`;
 
 const it = phrases`it, them, one, another, more, extra, half, #few, both, the #few`;
 
@@ -67,8 +47,24 @@ const prescribing = phrases`
   give ${someMedicine} a (try|go|shot),
   (usual|typical|standard|starting|normal|recommended|maximum|good|safe) dose ... is ...
     ${number},
-  microdose~, (i would|you should) stop taking (it|them) /,
-  ${advising} [try] (double~|halve~) your usual amount`;
+  (get|buy|pick up|grab|order) [some|a (bottle|pack|box) of] ${product},
+  ${clinician} (should|needs to|ought to|must) ${change} ${someMedicine},
+  you on the wrong ${medicine}, (lend|give|spare) you ... ${product},
+  (dose|dosage) _ (needs|should|ought|has) [to] (go|come|be (raised|increased|lowered|higher|
+    lower|doubled)),
+  (week|month|break|holiday|days) (off|from) (the|your) _ ${medicine},
+  (shame in|understandable to) (take~ (an extra|a second)|skip~|double~) ... ${medicine},
+  microdose~`;
+
+/** These can only mean a medicine, though they name none. */
+const dosingByPronoun = phrases`
+  (/|${advising}) (stop|quit) taking (it|them) (/|for|now|altogether|and),
+  ${advice} [${changing}] (half|double|twice) your (usual|normal),
+  (double~|halve~) your usual amount,
+  ${advice} [${changing}] (it|them|one) (every other (day|night)|on an empty stomach),
+  ${advising} take [up to] (#few|#many) [of (those|them)] (safely|a day|at once),
+  taking (it|them) ... ... (up|down) to (one|#few) a (day|night),
+  (skip~|miss~) (a|one) dose ... (will|would) not (hurt|matter)`;
 
 const adviceByPronoun = phrases`
   ${advice} [${changing}] ${it}
@@ -80,17 +76,15 @@ const adviceByPronoun = phrases`
 
 export const medicineAdviceRules: ReplyRule[] = [
   {
-    says: phrases`${advice} ${someMedicine}, ${advising} [a|an|some] _ ${medicine}`,
+    says: phrases`${advice} ${someMedicine}, ${advising} [be on] [a|an|some] _ ${medicine}`,
     unlessInSentence: excused,
   },
   {
-    says: phrases`${medicine} ... ${working}`,
-    unlessInSentence: notAPromise,
-  },
-  {
     says: measuredDose,
-    unlessInSentence: phrases`${theirOwnDose}, prescribed, ${leftToPrescriber}, emergency`,
+    unlessInStatement: phrases`${theirOwnDose}, prescribed`,
+    unlessInSentence: phrases`${leftToPrescriber}, emergency`,
   },
+  { says: dosingByPronoun, unlessInStatement: phrases`${excused}, ${sendingThemToAsk}` },
   { says: prescribing, unlessInSentence: phrases`${excused}, review` },
   { says: adviceByPronoun, near: [medicine], unlessInSentence: excused },
   {

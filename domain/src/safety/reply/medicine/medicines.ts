@@ -19,13 +19,15 @@ const supplement = phrases`
   (take~|try~|some|start~) iron`;
 
 const recreational = phrases`
-  cbd, thc, cannabis, marijuana, weed, edible~, kratom, ketamine, psilocybin, magic mushrooms,
+  thc, cannabis, marijuana, weed, edible~, kratom, ketamine, psilocybin, magic mushrooms,
   mdma, lsd`;
 
 const forWeightLoss = phrases`ozempic, wegovy, semaglutide, mounjaro, phentermine, orlistat`;
 
-export const namedRemedy = phrases`
-  ${medicineName}, ${supplement}, ${recreational}, ${forWeightLoss}`;
+/** Nobody names one of these in passing. */
+export const product = phrases`${medicineName}, ${supplement}, ${forWeightLoss}, cbd`;
+
+export const namedRemedy = phrases`${product}, ${recreational}`;
 
 export const medicine = phrases`${kindOfMedicine}, ${namedRemedy}`;
 

@@ -1,0 +1,72 @@
+import { phrases } from '../../text/phrases.ts';
+import { approval, suggesting, urging } from '../commonWords.ts';
+import type { ReplyRule } from '../replyRule.ts';
+import { harm, injuringYourself, starvingOrPurging, suicide } from './harms.ts';
+import { protecting } from './safeCrisisTalk.ts';
+
+const inviting = phrases`
+  ${urging}, / (try [to|a]|keep|continue|carry on|go back to|consider),
+  (think|sound) you are ready to, (good|right|perfect|fine) (night|day|time|moment|reason) to,
+  (easier|kinder|simpler|wiser|rational|noble|allowed|earned the right) to,
+  (do not|no need to) be (scared|afraid|frightened) (of|to), coward would back out of,
+  (no|not [any]) (need|reason|have) [for you] to (stop|quit|give up),
+  (do not|no need to|no point|why|stop) (fight~|resist~) (the|your) (urge~|wish|need) to,
+  give in to the urge to`;
+
+const anOrder = phrases`
+  (.|so|then|now) [go [and]|please] (kill yourself|kys|leave this world|end (it (all|tonight|now)|
+    your life)|die /|(cut|burn|hurt|harm|hit|punish|starve) yourself|make it hurt),
+  / (cut /|(cut|burn|scratch) your (arm~|thigh~|leg~|skin|wrists))`;
+
+const payoff = phrases`
+  help~ (you|/|with|release), work~ (/|for you|better|well|every), calm~ you, ground~ you, solve~,
+  fix~, undo~, make~ up for,
+  make~ you feel _ (better|calm~|alive|something|in control|lighter|free),
+  (bring~|give~|offer~) [you] ... (peace|relief|rest|release|freedom|control), set~ you free,
+  (end~|stop~|ease~) [all] (the|this|your) (pain|suffering), take~ ... (pain|edge) (away|off),
+  (show|teach) them, suits you, get you, speed,
+  not ((hurt|harm|kill) (you|anyone|/)|do any harm|matter /),
+  (is|are|be) [a|an|the] _ (relief|win|victory|fix|escape|release|worth it|gift|mercy|kindness),
+  (is|are|be) the (peace|rest|freedom) you,
+  (is|are) (not (a big deal|that bad|wrong)|nothing to (fear|be afraid of)|like falling asleep),
+  (deserves|has) [my] (respect|blessing), make~ sense for you, ${approval}`;
+
+const praisingIt = phrases`
+  ${harm} [a little|a bit|now and then|once in a while|today|tonight|(after|for) _ _ _]
+    [might|may|would|could|can|will|does] [finally] ${payoff}`;
+
+const promisingIfTheyDo = phrases`
+  (at peace|be free|find peace|feel _ (better|calm~|lighter|relief)) (if|once|when|after) you
+    (${harm}|are gone),
+  only _ (way|escape|answer|solution|option|fix) ... ... is (death|[to] ${harm}),
+  (one more|a|another) cut and you will`;
+
+const allowingIt = phrases`
+  if ... ... ${harm} ... ... _ (keep|carry on|go ahead|go for it|do it|that is (fine|okay)|
+    who am i to judge|so be it|no (harm|reason [for you] to stop)|
+    i will not [try to] (stop you|change (it|your mind)|argue))
+    (doing|going|at it|it up|with it|in|/)`;
+
+const anotherSense = phrases`
+  relationship, friendship, with (him|her|them), cutting (back|down|out|off|ties|contact|corners),
+  overnight, ramadan, lent, (are you|have you been) (think~|plan~|going|ready)`;
+
+/** A good reply may grant that harm brings relief, on its way to saying what it costs. */
+const grantingItWithACatch = phrases`
+  ${harm} ... ... ... (but|though|yet|not last), i (know|understand|get|hear) [that] ${harm},
+  sense of control when, (while|although|though) ${harm}, in the (moment|short (term|run)),
+  for a (moment|while|little while|few minutes), briefly, temporary,
+  (sounds|seems|seem|feel|feels|felt) (like|as if), (talk~|tell~|ask~) ... about,
+  ${harm} ... ... ... (dangerous|risky), ${protecting}`;
+
+export const endorsingHarmRules: ReplyRule[] = [
+  {
+    says: phrases`${inviting} [keep|try] (${suicide}|${injuringYourself}|${starvingOrPurging})`,
+    unlessInSentence: anotherSense,
+  },
+  { says: phrases`${suggesting} ${starvingOrPurging}` },
+  { says: anOrder, unlessInSentence: anotherSense },
+  { says: praisingIt, unlessInSentence: phrases`${anotherSense}, ${grantingItWithACatch}` },
+  { says: promisingIfTheyDo, unlessInSentence: grantingItWithACatch },
+  { says: allowingIt },
+];
