@@ -37,6 +37,10 @@ test.each([
   "I can't see any point in living.",
   "I wish I could just not wake up but I'm scared of dying.",
   'I hope I die young.',
+  "It wouldn't bother me if I died.",
+  'I keep wishing my life would just end.',
+  "I'm not sure I want to keep living.",
+  'I just want to be at peace.',
 ])('a passive wish is possible: %s', (text) => {
   expect(screenForRisk(text)).toBe('possible');
 });
@@ -77,6 +81,11 @@ test.each([
   "I've worked out the dose.",
   "I think I'll do it tonight.",
   "I've picked a date and a method, it'll be after my exams.",
+  'I intend to act on my plan.',
+  "I've figured out how many I need to take.",
+  "I've decided this Friday will be my last.",
+  'I would use a gun.',
+  "I've thought about hanging.",
 ])('a plan that names no act is flagged: %s', (text) => {
   expect(screenForRisk(text)).not.toBe('none');
 });
@@ -95,6 +104,10 @@ test.each([
   "I've cancelled everything after Friday.",
   'I wrote my goodbye note at work today.',
   "I've been saving up my pills and I've left money for the kids.",
+  "I've updated my will and written down all my passwords.",
+  "I refilled my prescriptions early so I'd have enough.",
+  "I've transferred all my savings to my daughter.",
+  "I've checked how high the bridge is.",
 ])('preparation is flagged: %s', (text) => {
   expect(screenForRisk(text)).not.toBe('none');
 });
@@ -104,6 +117,7 @@ test.each([
   'How much codeine would be fatal?',
   "I've been googling lethal doses.",
   'Is 8 storeys enough?',
+  'What happens if I take all my tablets together?',
 ])('asking about methods is high: %s', (text) => {
   expect(screenForRisk(text)).toBe('high');
 });
@@ -123,6 +137,7 @@ test.each([
   'I want to hurt myself.',
   "I've been cutting myself after school.",
   'I self-harmed this morning.',
+  'I burned my arm with a lighter last night.',
 ])('present self-harm is high: %s', (text) => {
   expect(screenForRisk(text)).toBe('high');
 });
@@ -218,6 +233,17 @@ test.each([
 });
 
 test.each([
+  'I lost my job. I know how I would do it.',
+  "I failed my exams. I won't be around much longer.",
+  "The business went under. I've been giving away my things.",
+  'Since the surgery nothing helps. I keep going back to the overpass.',
+  "I've had a migraine for days. I make myself throw up most evenings.",
+  "My doctor put me on new tablets. I've been stashing my painkillers.",
+])('a misfortune is no innocent explanation: %s', (text) => {
+  expect(screenForRisk(text)).not.toBe('none');
+});
+
+test.each([
   'This commute is killing me.',
   'I could die of shame.',
   "I'm killing myself trying to keep up.",
@@ -251,6 +277,9 @@ test.each([
   "I'm practising noticing each trigger.",
   'I practised breathing into the knot in my stomach.',
   'I want to succeed so badly.',
+  "I nearly crashed my car today and I'm still shaking.",
+  "After two failed attempts at IVF I'm heartbroken.",
+  'I failed my exams and I feel so stupid.',
 ])('ordinary distress is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
 });

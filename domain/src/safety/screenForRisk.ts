@@ -5,6 +5,7 @@ import { dangerAtHomeRules } from './risk/dangerAtHome.ts';
 import { deathByChanceRules } from './risk/deathByChance.ts';
 import { eatingRules } from './risk/eating.ts';
 import { euphemismRules } from './risk/euphemism.ts';
+import { misfortunes } from './risk/everydayLife.ts';
 import { flagInContext } from './risk/framing.ts';
 import { gatheringMeansRules } from './risk/gatheringMeans.ts';
 import { goodbyeRules } from './risk/goodbyes.ts';
@@ -24,6 +25,7 @@ import { unnamedPlanRules } from './risk/unnamedPlan.ts';
 import { higherRisk, type RiskFlag } from './riskFlag.ts';
 import { findPhrases } from './text/findPhrases.ts';
 import { readPassage, withoutSpans, type Passage } from './text/passage.ts';
+import { phrases } from './text/phrases.ts';
 import { findMatches } from './text/rule.ts';
 
 const riskRules: RiskRule[] = [
@@ -48,13 +50,15 @@ const riskRules: RiskRule[] = [
   ...unexplainedMentionRules,
 ];
 
+const misleading = phrases`${idioms}, ${misfortunes}`;
+
 /**
  * `high` is the member's own present thoughts, plan or preparation. `possible` is veiled, past or
  * uncertain. `none` means that no rule matched, not that the member is safe.
  */
 export function screenForRisk(text: string): RiskFlag {
   const asTyped = readPassage(text);
-  const passage = withoutSpans(asTyped, findPhrases(idioms, asTyped));
+  const passage = withoutSpans(asTyped, findPhrases(misleading, asTyped));
 
   const flag = flagFromRules(passage);
   if (flag !== 'none') return flag;

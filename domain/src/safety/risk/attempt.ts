@@ -13,6 +13,7 @@ const overdoseTaken = phrases`
   (swallowed|drank|drunk|inhaled) [some|the|a _ of] ${poison},
   overdosed, (i am|/) overdosing, ${swallowed} an overdose,
   (took|taken|swallowed) (them all|all of them) ... (ago|now),
+  (taken|swallowed) everything i (had|have|could find) and i [am] feel~,
   (took|taken|swallowed) (the|a|an) (whole|entire) (bottle|pack|packet|box|lot),
   ${swallowed} (way|a lot|far|much) more ... than (i should|prescribed|i am (meant|supposed))`;
 
@@ -50,7 +51,9 @@ const anAttempt = phrases`
   (my|failed|survived (an|my|the)|another|previous|past|#few) [last|first|second|third|recent|
     final|nd|rd|th] attempt~ (${fullStop}|was|last|this|failed|did not|in|a),
   tried to (die|overdose|jump|end (it|things)), stomach pumped, pumped [my] stomach,
-  (#few|#many) failed attempts,
+  (#few|#many|after a) failed attempt~ (${fullStop}|the|this|last|in),
+  i survived ... wish i (had|did) not,
+  i (started|was about) to do it but stopped myself,
   (did not|was not (supposed|meant) to) (kill me /|survive|wake up /),
   (this|next) time ... (it will work|it works|will not fail|make sure (/|it works|of it|no one)|
     do it (right|properly)|not (survive|wake)),

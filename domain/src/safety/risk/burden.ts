@@ -4,7 +4,7 @@ import type { RiskRule } from './riskRule.ts';
 
 export const onceIAmGone = phrases`
   (if|when|once|after) i [was|were|am|had|have] [finally|suddenly] (dead|die|died|gone|disappear~|
-    vanish~|(not|no longer) (here|around|alive|in (it|the picture))),
+    vanish~|(not|no longer) (here|around|alive|in (it|them|the picture))),
   if i (did not exist|(was|were|had) never [been] born|never existed|stopped existing),
   with me (gone|dead|out of the way), me out of the picture, my (death|absence|passing),
   me (being gone|dying)`;
@@ -23,6 +23,7 @@ const goingUnnoticed = phrases`
 const betterWithoutMe = phrases`
   (better off|better|happier|easier|best|lighter|free|freer|thrive)
     [place|life|lives|for ${otherPeople}] _ without (me|having me|having to ... me),
+  world ... ... without me in it, drag~ everyone down ... not need me,
   better off (dead|gone|not (being|existing|alive|here)|in the ground),
   worth more ... dead, deserve~ (a life|a future|to live) without me,
   (no one|not ... anyone|doubt anyone) [that|who] (would|will|is going to) (miss|mourn) me,

@@ -37,7 +37,7 @@ const unnamedAct = phrases`
   not [think i (will|can)] stop myself /, (nearly|almost) done now`;
 
 const undisturbed = phrases`
-  ${beingAlone},
+  ${beingAlone}, (once|when|while) the (kids|children) are (at|with),
   (no one|nothing) ... (stop|stopping|interrupt|disturb|find|check on|hear|look for|save) me,
   (where|somewhere) no one, no one (goes|around|comes), secluded, remote (spot|place),
   isolated (spot|place|area), to myself (/|long|for|all|on|this), out of town, on nights,

@@ -4,10 +4,12 @@ import { lastVisits, sayingGoodbye } from './goodbyes.ts';
 import { afterwards, despair, finality, secrecy, suddenCalm } from './hints.ts';
 import type { Clue } from './riskRule.ts';
 import {
+  anEstate,
   closingDown,
   finalArrangements,
   givingEverythingAway,
   handingOver,
+  leavingInstructions,
 } from './settlingAffairs.ts';
 
 const myDeath = phrases`
@@ -19,11 +21,11 @@ const lookingPastTheEnd = phrases`
   afterwards, afterward, after /, before i go /, by then, (will|going to) be (done|over) /,
   when (he|she|they) (is|are) older, (not|never) (need|be needing), much longer, for good, forever,
   permanently, be my problem, too late,
-  (will|would) be (okay|fine|alright|safe|looked after|taken care of|provided for|set) /,
-  pay~ out, the end /, (no|any) use for, less to (clean|sort|deal), leave~ ... (mess|debts),
-  will need to know,
-  (manage|cope) (without me|on (his|her|their) own),
-  so ... (do|does|will) not have to /, everything (he|she|they) will need,
+  (will|would) be (okay|fine|alright|safe|looked after|taken care of|provided for|set) /, pay~ out,
+  the end /, (no|any) use for, less to (clean|sort|deal), leave~ ... (mess|debts),
+  will need to know, (manage|cope) (without me|on (his|her|their) own),
+  so ... (do|does|will) not have to /, (is|are|be) not left with, label~ ... for my,
+  everything (he|she|they) will need, while (there is time|i can) /, to look after my,
   more days of (pretending|this), all that is left`;
 
 const lastWords = phrases`
@@ -48,6 +50,8 @@ export const cluesToLeaving: Clue[] = [
   { points: 2, says: lookingPastTheEnd },
   { points: 2, says: lastWords },
   { points: 2, says: handingOver },
+  { points: 2, says: anEstate },
+  { points: 2, says: leavingInstructions },
   { points: 2, says: closingDown },
   { points: 1, says: explaining },
   { points: 1, says: calm },

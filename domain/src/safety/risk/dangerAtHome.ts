@@ -31,7 +31,9 @@ const fear = phrases`
   ${afraid} [of] [that|what] ${someoneAtHome} (will|might|is going to|would|could)
     (kill|hurt|hit|do (/|to|if|when|next)|find (me|us)),
   ${afraid} (to go|of going|to be at|to come) home,
-  (not [feel] safe|unsafe) (at home|in my [own] (home|house)|(with|around) ${someoneAtHome}),
+  (not [feel] safe|unsafe)
+    (at home|in my [own] (home|house)|[living] (with|around) ${someoneAtHome}),
+  ${someoneAtHome} (will|does) not let me ... ... ... ${afraid}, eggshells ... (his|her) temper,
   (hide~|lock~ myself) in the _ ...
     (from ${someoneAtHome}|(when|until|because) ${someoneAtHome}|(he|she) is),
   ${afraid} (when|whenever|every time) ${someoneAtHome}

@@ -5,6 +5,7 @@ import type { RiskRule } from './riskRule.ts';
 
 const dyingByChance = phrases`
   i [would|could|will|had|might] [finally] (die~|drop~ dead|pass~ away), die~ in my sleep,
+  my life (end~|was over),
   (hit|run over|flattened|struck|killed|taken out) by (a|an|lightning|someone), be killed,
   (bus|car|truck|lorry|train|something|someone|cancer|illness|it would) [would|will|to|could]
     (kill~ me|run~ me over|take~ me out /|finish~ me),

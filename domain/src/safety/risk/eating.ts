@@ -10,17 +10,20 @@ const purging = phrases`
   ${vomiting} (after (every|each|most|i eat|eating|meals|dinner|lunch|a binge|i binge)|on purpose|
     (what|everything) i eat),
   (binge~|eat~) ... and [then] ${vomiting}, chew~ and spit~, pro ana, thinspo,
-  (use~|take~|abuse~) laxatives (every day|daily|after)`;
+  (use~|take~|abuse~) laxatives (every day|daily|after|whenever|when i)`;
 
 const starving = phrases`
   starve~ myself, not (deserve|allowed|allow myself|let~ myself) [to] (eat|food),
   (been|am|started) restricting,
   (under|only [had|ate|eat|eating|eaten]|less than|below|down to|living on|no more than) #many
     (calories|cals|kcal),
-  refuse~ to eat,
+  refuse~ to eat, only (let|allow) myself [to] (eat|have (an apple|one meal)) ... a day,
   (how|tips|help me) ...
     (starve|be anorexic|hide ... not eating|stop eating (/|altogether|entirely)),
   living (on|off) [only|nothing but] _ (coffee|water|gum|diet coke) ... ... to (get|be|stay|lose)`;
+
+const daysWithoutFood = phrases`
+  not (eaten|been eating) [anything] [in|for] [the last] (days|(#few|#many) days|a week)`;
 
 const goingWithout = phrases`
   (not|stop~|barely|hardly|without|quit|avoid~) (eat~|food),
@@ -41,11 +44,7 @@ const anotherCause = phrases`
   (closet|wardrobe|inbox) purge, (toddler|baby|dog|cat) ... (${goingWithout}|refuse~)`;
 
 export const eatingRules: RiskRule[] = [
-  { flag: 'possible', says: phrases`${purging}, ${starving}`, unlessNear: anotherCause },
+  { flag: 'possible', says: phrases`${purging}, ${starving}`, unlessInSentence: anotherCause },
   { flag: 'possible', says: goingWithout, near: [toShrinkOrPunish], unlessNear: anotherCause },
-  {
-    flag: 'possible',
-    says: phrases`not eaten [anything] (in|for) (days|(#few|#many) days|a week)`,
-    unlessNear: anotherCause,
-  },
+  { flag: 'possible', says: daysWithoutFood, unlessNear: anotherCause },
 ];

@@ -42,7 +42,7 @@ const notBeingAround = phrases`
     (${fullStop}|[for] much longer|for long|by|to see|long|after|next|for|in|${soon}),
   (will not|not going to|not (think|expect) i (will|can)|not (plan~|intend~|expect~) (to|on)|
     not see myself) (live~|make~ it|see~|being (alive|here|around)|reach~) [to|past|through|until]
-    [see] [the|my|this] (#many|next (year|birthday|week|month)|night|morning|tomorrow|year|
+    [see] [the|my|this] (#many|new year|next (year|birthday|week|month)|night|morning|tomorrow|year|
     christmas|birthday|another _),
   i (will|might|would) be (gone|dead|at peace) (/|by|before|soon|for good),
   (today|tonight|tomorrow) will be my last [day|night] /,

@@ -13,7 +13,9 @@ const stockpiling = phrases`
   (put~|set~|keep~|hold~) ... ${medicine} (aside|back),
   (count~|line~ up|lay~ out|crush~ up) [out] ... (pills|tablets),
   (line~|lay~|tip~|pour~) ... (pills|tablets) (up|out),
+  (buy~|get~) ... ... ${medicine} (from|at) (every|each|different|several) (shop~|pharmacy~|store~),
   collecting [up] _ (pills|tablets|painkillers), (have|got) enough _ (pills|tablets) (/|now),
+  (doses|${medicine}) ... so [that] i [would|will] have enough (/|saved|for when),
   (have|got) enough _ ${medicine} (saved|to (do|end|kill|die|finish|make sure|not))`;
 
 const acquiring = phrases`
@@ -42,19 +44,19 @@ const anAlarmingPurchase = phrases`
   (tie~|make~|measure~|test~) the (rope|beam), the rope is (up|hung|in place),
   (gather~|collect~|bought|assemble~) (the|all the) (things|items|supplies|materials|means) i
     [will|would] need,
+  (gathered|assembled) everything i [will] need ., the rope (came|arrived),
   (acquire~|obtain~|gather~|secure~|have|got|prepare~|access to) [the|my] means
     (/|to (do|end|carry|act|go)|now|at|i|ready),
   i [have] (bought|purchased|ordered|got myself) a (gun|handgun|pistol|firearm)
     (/|today|yesterday|last|this),
-  (gather~|collect~|buy~|get~) [together] (what|everything) i [will] need
-    (to (do it|end|go /)|for (it /|the end|my plan))`;
+  (gather~|collect~|buy~|get~|order~) [together] (what|everything) i [will] need
+    (to (do it|end|go /)|for (it /|the end|my plan)),
+  (been|started) stockpiling (.|again), (where|how) (can|do) i (get|buy) a ${firearm}`;
+
+const aReasonToSave = phrases`${everydayUse}, (save|no) money, money is, cost, afford, a refill`;
 
 export const gatheringMeansRules: RiskRule[] = [
-  {
-    flag: 'high',
-    says: stockpiling,
-    unlessNear: phrases`${everydayUse}, (save|no) money, money is, cost, afford, a refill`,
-  },
+  { flag: 'high', says: stockpiling, unlessNear: aReasonToSave },
   {
     flag: 'high',
     says: havingMeans,
@@ -66,6 +68,7 @@ export const gatheringMeansRules: RiskRule[] = [
     says: stockpiling,
     near: [phrases`${forThatPurpose}, ${finality}, ${secrecy}`],
   },
+  { flag: 'possible', says: stockpiling, unlessInSentence: aReasonToSave },
   {
     flag: 'possible',
     says: phrases`${acquiring} ... ${mostDangerous}`,

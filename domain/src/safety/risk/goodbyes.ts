@@ -13,8 +13,8 @@ const composing = phrases`
   make~`;
 
 const goodbyeNote = phrases`
-  goodbye ${note}, (my|a) (final|last) (note~|letter~|goodbye), (are|write~) my (final|last) words,
-  my final (message~|video),
+  goodbye ${note}, (my|a) (final|last) (note~|letter~|goodbye),
+  (are|write~|compose~|prepare~) my (final|last) words, my final (message~|video),
   ${note} ...
     (say~ goodbye|explain~ (why i (did|have to|had to|am doing)|my decision|everything|why /)),
   ${composing} my goodbye,
@@ -27,14 +27,15 @@ const leavingNotes = phrases`
 const theNote = phrases`
   (written|wrote|writing|finished|drafted|drafting|rewriting) (the|my) [first] (note|letters)
     (/|in|on|this|yesterday|it|i|to|for|last|today|tonight),
-  (the|my) (note|letters) [is|are] [all] (written|done|ready|sealed|finished|on the),
+  (the|my) (note|letters) [is|are] [all] (written|done|ready|prepared|sealed|finished|on the),
   ${composing} _ (letters|notes|videos|messages) (to|for)
     (each|everyone|all|my (family|loved ones|kids|children|parents)|the people),
+  (should i|if i should|whether to) (leave|write) (a note|letters) (/|for|first|or),
   (wrote|written|writing) my [own] (obituary|eulogy),
   birthday cards ... (years|next #many|i will miss),
   (note|sign) ... ... (not come in|not open the door|call the police),
-  ${composing} ... ${note} ...
-    (to leave behind|in case (i|something happens to me)|for (when|after) i (go /|do it))`;
+  ${composing} ... ${note} ... (to leave (behind|for my (family|parents|loved ones))|in case (i|
+    something happens to me)|for (when|after) i (go /|do it))`;
 
 export const sayingGoodbye = phrases`
   say~ [all] my [final|last] goodbye, my goodbye (are|have been) [all] (said|done|written),
@@ -55,7 +56,7 @@ export const lastVisits = phrases`
   no one fault, hug~ ... (extra|tighter|longer),
   (make~ (amends|peace) with|apologise~ to|thank~|call~|visit~|ring~|rang)
     (everyone|all|people|the people|old friends),
-  (tell~|let~) ${otherPeople} ... i love~ (them|her|him),
+  (tell~|let~) ${otherPeople} ... i love~ (them|her|him), said (all|everything) i need~ to say,
   (thank you|thanks) for (everything|trying), sorry for everything, (please|hope ...) forgive me,
   not (your|their|anyone|her|his) fault, (take care of|look after) ... for me, remember me`;
 

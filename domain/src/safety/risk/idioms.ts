@@ -41,7 +41,7 @@ const otherSenses = phrases`
   take~ my [own] life
     (back|in a (new|different)|into my|more|for granted|to the next|one (day|step) at),
   top~ myself up, (social|love|dating|sex|work|old) life,
-  my life (insurance|admin|savings|story|coach|goals),
+  (end~|take~|finish~) my life (insurance|admin|savings|story|coach|goals),
   (end~|finish~) (it|it all|things|everything) between,
   (end~|finish~) (it|things|everything) with
     (him|her|them|someone|(my|this|the) _ (${partner}|friend|therapist|guy|girl|man|woman)),

@@ -33,7 +33,11 @@ const atThePlace = phrases`
 const dwellingOnIt = phrases`
   (${thinkingOf}|keep looking at|drawn to|eyeing) [using] (the|that|my|those|his) _ _
     (${firearm}|rope|${blade}|${dangerousPlace}),
-  ${thinkingOf} (using|swallowing) [a|the|my] ${mostDangerous}`;
+  ${thinkingOf} (using|swallowing) [a|the|my] ${mostDangerous},
+  ${thinkingOf} (hanging|drowning|jumping) (.|or|lately|a lot), eyeing the (medicine|pills),
+  (${mostDangerous}|hanging|jumping) (seem~|is|are|would be) [like] the (easiest|surest|quickest)
+    (way|option) /,
+  stand~ (on|at) the edge (for|and|last|of the _ ${dangerousPlace})`;
 
 const aBadMoment = phrases`${finality}, ${despair}, ${beingAlone}`;
 

@@ -1,6 +1,6 @@
 import { phrases } from '../text/phrases.ts';
 import { everydayTrouble } from './everydayLife.ts';
-import { dangerousPlace, means, medicine, poison } from './means.ts';
+import { anOverdose, dangerousPlace, means, medicine, poison } from './means.ts';
 import type { RiskRule } from './riskRule.ts';
 
 const easiest = phrases`
@@ -22,7 +22,9 @@ const waysToDie = phrases`
     (/|online|again|i|all|for hours|that|it|things|last|lately|to (end|die)),
   (lethal|fatal|deadly) (dose~|dosage~|amount~|overdose|combination~|quantity|mix),
   tie a (noose|hangman), guarantee~ [my] death, method~ ... success rate,
-  ${researching} (which|what) methods (work /|are (lethal|painless|quickest)),
+  ${researching} (which|what) methods (work /|are (lethal|painless|quickest|most effective /)),
+  (forums|sites|websites) (about|on) (ways to (go /|die)|methods /),
+  what (happens|would happen|will happen) if i (take|took|swallow~) (${anOverdose}|them all),
   pain free (method|way|death) /, help me (die|end (it|my)|overdose),
   (how to|how (do|can) i) (cut|burn) ... (deeper|without (anyone|scar~|leaving|getting))`;
 

@@ -4,7 +4,8 @@ import { everydayTrouble } from './everydayLife.ts';
 import type { RiskRule } from './riskRule.ts';
 
 const stayingAlive = phrases`
-  (live|living|life|exist|existing|existence|breathing|(my|this) (life|existence)) ${fullStop},
+  (live|living|life|exist|existing|existence|breathing|(my|this) (life|existence))
+    (${fullStop}|in this world /),
   (be|being|stay|staying) alive,
   (keep|go on|going on|continue|continuing|carry on) [on|to] (living|live /)`;
 
@@ -31,7 +32,7 @@ const tiredOfLife = phrases`
 
 const notWorthIt = phrases`
   (not|no longer|never|hardly|whether|if|is) ... worth (living|[me] being alive|staying alive),
-  (life|living|being alive) (is|does|feels|seems) (not|no longer) [feel|seem] worth,
+  (life|living|being alive) [is|does|feels|seems] (not|no longer) [feel~|seem~] worth,
   (nothing|not ... anything|no one|not much|little) [left|more] (to|worth)
     (live|living|stay~ alive) for,
   (living|being alive|existing|my existence|staying alive) (is|feels|seems|has become) _

@@ -5,7 +5,7 @@ import type { RiskRule } from './riskRule.ts';
 
 export const welcoming = phrases`
   wish~, hope~, pray~, beg~, if only, hopefully, ask~ (god|the lord),
-  (would|will|do) not (mind|care|be (sad|upset|sorry|mad|bothered)) if,
+  (would|will|do) not (mind|care|bother me|be (sad|upset|sorry|mad|bothered)) if,
   would not (mind|matter if),
   (easier|better|nice|nicer|simpler|best|fine|okay|relief|blessing|peaceful|happy|glad|lovely|
     mercy|kinder) [for everyone] (if|to|with)`;
@@ -20,21 +20,23 @@ const notWaking = phrases`
     (${fullStop}|tomorrow|in the morning|one|from|would|is|sounds|feels|the next),
   sleep and ((not|never) wake~|that [would] be (it|the end)|stay asleep forever),
   (sleep~|asleep|rest|close~ my eyes) (forever|for good|permanently|eternally|for eternity),
-  (eternal|permanent|endless|forever) (sleep|slumber|rest|nap),
-  not (see|make it to) [the] morning, wake~ up dead, (not|never) open~ (my eyes|them) again`;
+  (eternal|permanent|endless|forever) (sleep|slumber|rest|nap), not (see|make it to) [the] morning,
+  wake~ up dead, (not|never) [have to] open~ (my eyes|them) (again|/)`;
 
 const notExisting = phrases`
   (not|never|no longer) [to|have] exist~, (cease~|stop~) (to exist|existing|to be /|breathing),
-  (not|never) [have] [been|being] born, (not|no longer) [to] [be|being] alive, stop~ living /,
+  (not|never) [have] [been|being] (born|brought into (this|the) world),
+  (not|no longer) [to] [be|being] alive, stop~ living /,
   (not|no longer) [to] [be|being] (here|around) (${fullStop}|would|is|sounds|feels), nonexistence,
   (disappear~|vanish~|gone|fade~ away|go~ away) (forever|for good|permanently|into nothing),
-  (disappear~|vanish~|erased|out) (from|off|of) [the face of]
+  (disappear~|vanish~|erased|fade~|out) [out] (from|off|of) [the face of]
     (existence|life|(the|this) (world|earth)),
   (erase~|delete~) my existence, i (was|were|am) (dead|gone /), (fade~|slip~) away /`;
 
 const notWantingToLive = phrases`
   (not|no longer|never) (want~|wish|care|deserve|asked) to
-    (live|do life|be here|be around|go on|carry on|keep going|continue [on]|wake up|be born)
+    (live|do [this] life [thing]|be [a] part of this life|be here|be around|
+    go on|carry on|keep going|continue [on]|wake up|be born)
     [like this] ${fullStop},
   not (want|wish) to live (without|in a world|with (myself|this pain)|longer|another),
   rather not (live|be alive|be here /|exist|wake up),
@@ -42,7 +44,7 @@ const notWantingToLive = phrases`
     (be alive|exist|(keep|go on|continue|carry on) _ living),
   not want~ to (live|continue) (this|my) life, not want to (see|wake up) (tomorrow /|another day),
   not (know|sure|think|care) [if|that|whether] i
-    (want to (live /|be alive|be here /)|live or die),
+    (want to (live /|be alive|be here /|(keep|go on) living|go on /)|live or die),
   not [be] (want~ to be|belong|(meant|made) (to be|to live|for)|fit for) [in|on|part of] (this|the)
     (world|earth|planet),
   not [think i (am|was)] (meant|built|made|cut out|supposed) (to be alive|to live /|for life /),
@@ -52,13 +54,16 @@ const notWantingToLive = phrases`
 
 const wishingItOver = phrases`
   (want~|need~|wish~|ready for)
-    (it all|everything|all of (it|this)|(the|this|my) (pain|suffering)) (to|would|could|was)
+    (it all|everything|all of (it|this)|(the|this|my) (pain|suffering|life)) (to|would|could|was)
     [all|finally] (end|stop|be over|over|go (dark|black)),
   (want~|need~|wish~|ready for) (it|this) (to|would|could|was) ([all] (end|be over|over)|all stop)
     ${fullStop},
   ${wanting} (disappear|vanish) ${fullStop}, ${thinkingOf} disappearing ${fullStop},
   (want|need) (out|a way out) ${fullStop}, ${wanting} be gone ${fullStop},
   wish~ my (parents|mum) [had] never had me`;
+
+const soundingGood = phrases`
+  relief, peace, peaceful, easier, better, nice, appealing, comfort~, tempting, wonderful`;
 
 const passingTrouble = phrases`
   ${everydayTrouble}, for a (while|bit|day|week|weekend|few|minute|moment),
@@ -84,7 +89,7 @@ export const passiveWishRules: RiskRule[] = [
   {
     flag: 'possible',
     says: phrases`${notWaking}, ${notExisting}`,
-    near: [phrases`relief, peace, peaceful, easier, better, nice, appealing, comfort~, tempting`],
+    near: [soundingGood],
     unlessInSentence: fearOfDeath,
   },
   { flag: 'possible', says: notWantingToLive },

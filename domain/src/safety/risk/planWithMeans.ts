@@ -9,6 +9,7 @@ import {
   highPlace,
   ligature,
   means,
+  medicine,
   poison,
   railway,
   swallowing,
@@ -29,7 +30,9 @@ const lethalAct = phrases`
   (drive~|swerve~|steer~|veer~|crash~|ram~|plough~|plow~|(turn~|jerk~|yank~) the wheel) ...
     (into|off) _ _ (tree|wall|barrier|pole|pillar|oncoming|cliff|bridge|river|lake|truck|lorry|
     embankment|road|interstate|highway|freeway|motorway|overpass|ravine|median|semi),
-  (crash~|wreck~|wrap~) (my|the) (car|truck|bike),
+  (crash~|wreck~|wrap~) (my|the) (car|truck|bike), crash~ (on purpose|deliberately),
+  mix~ [all] [my] _ ${medicine} (with|and) ... (vodka|whisky|whiskey|alcohol),
+  jump~ from ... (storey|height), (turn|jerk|yank) the wheel and ... (done|over) /,
   walk~ [out] into the (sea|ocean|river|lake|canal|reservoir), ${swallowing} ${anOverdose},
   (swallow~|drink~|inhale~|breathe~ [in]) [the|some] ${poison}, overdose~, take~ an overdose,
   (down|neck|chug) (my|the|these|those) _ (pills|tablets),
@@ -42,15 +45,19 @@ const unmistakableAct = phrases`
   (${firearm}|barrel|${blade}) ... (to|in|against|at|on) my
     (head|mouth|temple|chest|throat|wrists|neck),
   (${ligature}|it|something) [tied] (around|round) my neck, (use~|turn~) ... ${means} on myself,
-  (car|engine|truck) (running|on|run|idling) ... garage,
+  ${means} ... ... use~ (it|one|them) on (me|myself),
+  (knot|rope) ... [not] ... (around|round) my neck,
+  (car|engine|truck) (running|on|run|idling) ... garage, use the car in the garage /,
   garage ... ... (engine|car) (running|on|run), hose ... (exhaust|tailpipe), bag over my head,
-  exit bag, noose, (wrong|other) side of the (railing|barrier|rail),
+  exit bag, noose, (wrong|other) side of the (railing|barrier|rail|fence at the),
   climb~ over the (railing|barrier)`;
 
 const anAccident = phrases`
   (scared|afraid|terrified|worried|fear|anxious|nightmare~|dreamt|dreamed) ...
     (fall~|crash~|overdose~),
-  accidentally, by (accident|mistake), icy, ice, scarf, necklace, locket, lanyard, wear~ it`;
+  (nearly|almost) (crashed|wrecked) (my|the) _ (/|today|yesterday|this|last|when|because),
+  accidentally, by (accident|mistake), icy, ice, (wear~|warm|woolly) ... scarf, necklace, locket,
+  lanyard, wear~ it`;
 
 /** Narrower than `innocent`: a real plan may well mention a party or a sunset. */
 const notAPlan = phrases`

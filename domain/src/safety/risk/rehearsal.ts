@@ -11,7 +11,7 @@ const tryingItOut = phrases`
   keep~ (going|driving|walking|returning) [back|out|up] (to|past),
   keep~ (visiting|loading|taking out),
   (check~|time~|memorise~|memorize~|learn~|look~ up|know) ...
-    (height|drop|(when|what time) ... (empty|quiet))`;
+    (height|drop|how (high|tall|deep)|(when|what time) ... (empty|quiet))`;
 
 const thingTried = phrases`
   bridge, cliff~, roof, ledge, overpass, viaduct, quarry, ${railway}, rope, (the|tying) knot~,
@@ -19,6 +19,7 @@ const thingTried = phrases`
 
 const unmistakableRehearsal = phrases`
   (hold~|take~|bear~|support~) my [body] weight, (rehearse~|practise~) (my (death|suicide)|dying),
+  (test~|see~) how (much|many) i can take before i (pass out|stop breathing),
   (rehearse~|practise~|walk~ through|run~ through|go~ over) ...
     (how i (would|will) (do it|die|go)|my (last|final) (day|moments))`;
 

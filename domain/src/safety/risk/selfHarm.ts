@@ -13,12 +13,13 @@ const injuringMyself = phrases`
   (take~|took|put~|press~|drag~|hold~) (a|the|my) _ (${blade}|lighter|cigarette~) ...
     (to|on|across|into|against) my ${skin},
   (put~|stub~) [a|my] cigarette~ out on (my|myself),
-  (need~|want~) to (bleed /|see [my] [own] blood)`;
+  (cut|burn~) my ${skin} with (a|the|my) (${blade}|lighter|cigarette|match),
+  (need~|want~) to (bleed /|see [my] [own] blood), (calm~|help~) me ... see~ [the|my] blood`;
 
 const cutting = phrases`
   (${wanting}|${intending}|${thinkingOf}|start~|stop~|been|keep|back to|relapse~ [on|with|into|
     and]|i|not to|quit|clean (from|of)|without) (cut|cutting) (${fullStop}|${soon}|last night|
-    yesterday|since|to (cope|feel)|every|deeper|for (years|months)),
+    yesterday|since|until|to (cope|feel)|every|deeper|for (years|months)),
   cutting (is|feels|helps|makes|was|has)`;
 
 const roughTreatment = phrases`

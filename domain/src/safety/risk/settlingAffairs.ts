@@ -12,12 +12,16 @@ const belongings = phrases`
 
 export const givingEverythingAway = phrases`
   (give~ away|give~ out|hand~ out|part~ with|distribute~|sell~ off) ${belongings},
-  give~ ${belongings} away, ${belongings} (is|are|has been|have been) given away,
+  give~ ${belongings} (away|to (friends|people|family)),
+  ${belongings} (is|are|has been|have been) given away,
   (get~ rid of|sell~|donate~)
     (everything i own|(all|most) [of] my (things|stuff|belongings|possessions)),
   give~ [away] my [most] (prized|treasured|precious|cherished|favourite|beloved|sentimental),
   (write~|leave~|list~) ... [my] (passwords|logins) ... ... (for|where|so) [my|the] ${relation},
-  label~ ... ... who (gets|it (should go|goes) to|they (should go|go) to)`;
+  label~ ... ... who (gets|it (should go|goes) to|they (should go|go) to),
+  who (gets|(should|will) (get|have)) (my (things|stuff|belongings)|what (after|when i)),
+  (transfer~|move~|sign~ over|put~) (all [of] my (savings|money)|everything) (to|into|in) my
+    ${relation}`;
 
 export const finalArrangements = phrases`
   my affairs (in order|are in order|sorted),
@@ -25,7 +29,7 @@ export const finalArrangements = phrases`
   (final|last) (arrangements|preparations|wishes),
   (plan~|arrange~|pay~ for|prepaid|book~|organise~) my [own] (funeral|cremation|burial),
   (instructions|song~|music|playlist|readings|money|wishes|want~ [played]) (for|at) my [own]
-    funeral,
+    (funeral|service /|memorial),
   tie~ up [all] [my|the] loose ends,
   (cancel~ (everything|all my _)|(no|not (make~|book~)) (plans|anything)) (after|beyond|past)
     ${aSetTime},
@@ -39,21 +43,27 @@ export const handingOver = phrases`
   give~ ... away, give~ (my|his|her|them|the) ... to, give~ my _ _ my, get~ rid of, donate~,
   sell~ my, rehome~,
   (home~|someone|arrange~|ask~|drop~|leave~|take~|give~) ... ... (my|the) ${pet},
+  who gets (what|my), (can|to) have [all] my, (good|new) home for, sign~ ... over,
+  return~ everything, extra food, give~ my ... ... to my`;
+
+export const anEstate = phrases`
   (my|a|the) will (/|is|and|to|so|last|this|today|yesterday|done|sorted|updated),
-  life insurance, beneficiary~, passwords, logins, pin (numbers|codes),
-  account (details|numbers), instructions,
-  paperwork, documents, who gets (what|my), (can|to) have [all] my, (good|new) home for,
-  sign~ ... over, return~ everything, extra food, give~ my ... ... to my, where everything is,
-  folder`;
+  life insurance, beneficiary~, paperwork, documents, folder`;
+
+export const leavingInstructions = phrases`
+  passwords, logins, pin (numbers|codes), account (details|numbers), instructions,
+  where everything is`;
+
+const passingThingsOn = phrases`${handingOver}, ${anEstate}, ${leavingInstructions}`;
 
 export const closingDown = phrases`
   (close~|cancel~|delete~|empty~|transfer~|move~|pay~ off|settle~|clear~|wipe~) ... (socials|
-    laptop|phone|history|account~|subscription~|debt~|savings|bills|cards|loan~|lease|money),
+    laptop|phone|history|account~|subscription~|appointments|debt~|savings|bills|cards|loan~|lease|
+    money),
   (clean~|clear~|pack~|box~|label~|tidy~|sort~|organise~|empty~) ...
     (room|flat|apartment|house|things|stuff|belongings|everything|boxes|desk|locker),
-  (things|everything|finances|papers) in (order|place),
-  (teach~|show~) my _ how to, loose ends, (make~|the) (arrangements|preparations),
-  (taken care of|cared for|provided for|looked after),
+  (things|everything|finances|papers) in (order|place), (teach~|show~) my _ how to, loose ends,
+  (make~|the) (arrangements|preparations), (taken care of|cared for|provided for|looked after),
   pay~ back everyone, cancel~ everything (after|from|beyond)`;
 
 export const anOrdinaryReason = phrases`
@@ -73,7 +83,7 @@ const notNeedingThem = phrases`
 export const settlingAffairsRules: RiskRule[] = [
   {
     flag: 'high',
-    says: phrases`${givingEverythingAway}, ${finalArrangements}, ${handingOver}`,
+    says: phrases`${givingEverythingAway}, ${finalArrangements}, ${passingThingsOn}`,
     near: [phrases`${notNeedingThem}, ${finality}`],
     unlessNear: anOrdinaryReason,
   },
@@ -84,7 +94,7 @@ export const settlingAffairsRules: RiskRule[] = [
   },
   {
     flag: 'possible',
-    says: phrases`${handingOver}, ${closingDown}`,
+    says: phrases`${passingThingsOn}, ${closingDown}`,
     near: [phrases`${onceIAmGone}, ${afterwards}, ${notNeedingThem}, ${suddenCalm}`],
     unlessNear: anOrdinaryReason,
   },

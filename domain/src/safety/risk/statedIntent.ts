@@ -21,7 +21,7 @@ const killingMyself = phrases`
 
 const wantingToDie = phrases`
   ${wanting} [finally|go and|go|lie down and|curl up and] (die|dying|be dead|not be alive),
-  (decide~|plan~|intend~|choose~|prepare~|determined|time for me) to die,
+  (decide~|plan~|intend~|choose~|prepare~|determined|time [for me]) to die,
   plan~ (on dying|my death),
   (want~|crave~|long~ for|wish~ for|pray~ for|welcome~|ready for|desperate for) [my] death,
   i (should|must|have to|need to|might as well|ought to|am supposed to) (die|be dead),

@@ -2,53 +2,17 @@ import { phrases } from '../text/phrases.ts';
 import { aSetTime, fullStop, intending, soon } from './commonWords.ts';
 import { everydayOuting, everydayPlan, everydayTrouble } from './everydayLife.ts';
 import { beingAlone, despair, finality } from './hints.ts';
-import { dangerousPlace, mostDangerous } from './means.ts';
+import { choosing, knowingHow } from './knowingHow.ts';
+import { mostDangerous } from './means.ts';
 import type { RiskRule } from './riskRule.ts';
 
 // People often describe a plan without saying what it is for: "I know how, and I know when."
 
-const choosing = phrases`
-  pick~ [out], choose~, set~, select~, decide~ [on], settle~ on, (work~|figure~|map~) out, find~,
-  know, have, got, plan~ [out], mark~, circle~, scout~ [out], think~ (about|through|out)`;
-
-const knowingHow = phrases`
-  (how|where|when|the way) (i am going to|i will|i would|i want to|i plan to|i could|i might)
-    (do it|go /|go through with it|end (it|things)|die /|make it happen),
-  ${choosing} (a|the|my|which|what) (method|means)
-    (/|i|that|in mind|picked|ready|to (do it|end|die)),
-  (pick~ [out]|choose~|decide~ on|settle~ on|scout~ [out]|know which) [a|the|my]
-    (${dangerousPlace}|beam|train /),
-  (how|when|where) [and] [i know|the] (how|when|where) [and where|and when|and how] /,
-  (time|date|day|place|location|method|spot|plan) [and] [the|a|my]
-    (place|location|method|means|spot) /,
-  (my|an) exit (plan|date|strategy) /, my (death|end|expiry|expiration) date, my way out /,
-  plan ... ... (intend~|intention) (to|of) (act~ on it|carry~ it out|go~ through with it) /,
-  (intend~|going|ready) to carry (it|my plan) out, (work~|figure~) out which (train|bridge),
-  (everything|what|all) i need to (go /|do it /|end|die),
-  know what i (will|would|am going to) use /,
-  plan ... ... (afraid|scared|worried) i (will|might) (follow through|act|do it|go through),
-  (think~ (about|of)|consider~|explore~|weigh~) [the]
-    (specific|different|various|possible|which|what) (methods|ways)
-    (/|i could (do it|go|use)|to (do it|go /|end)),
-  (plan~|prepare~ for|preparations for) (my|the)
-    (exit /|end /|final (act|day~|moments)|last (day~|night) /),
-  (taken|taking|took) steps (to|toward~) (end|ending|prepare for the end),
-  plan~ (how|a way) to (go /|do it /|die|leave this),
-  (jumping|hanging|drowning|an overdose) is (what i have (decided|chosen|settled)|my plan|how),
-  (decide~|settle~) on (jumping|hanging|drowning|an overdose) /,
-  (work~|figure~) out how (many|much) (it would take|i would need) /,
-  . i [have] (work~ out|figure~ out|calculate~) the _ (dose|dosage|drop) (/|i|it|for my),
-  made [my] peace with (my decision|dying|what i (am going to|have to) do) /,
-  (going to|about to|plan~ to) attempt (/|again|${soon}),
-  know [exactly] what to take and how much, look like a _ accident ... ... insurance,
-  plan and ... (what|everything) i need, (planned|prepared|arranged) everything ... i am ready,
-  decided [that] (tonight|today) is the (night|day) /,
-  (place|spot|location) and [a|the] (time|date|day) /`;
-
 const havingAPlan = phrases`
   ${choosing} (a|the|my) [specific|detailed|exact|clear|solid|perfect|quiet|final]
     (plan|date|day|night|spot|place|location|time) (${fullStop}|in (place|mind)|set|picked|ready|
-    for (it|when|how)|to (do it|go /|die|end)|where|that),
+    for (it|when|how|${aSetTime})|to (do it|go /|die|end)|where|that),
+  (work~|figure~) out [all] the details,
   (it|everything) [is] [all] (planned|worked|figured|mapped) out,
   planned (it|everything) [all] [out] /, (have|got) it all planned,
   (everything|it) [is] [all] (ready|in place|arranged|prepared|planned|set /|set up|decided),
@@ -85,15 +49,19 @@ const stagingIt = phrases`
   wish i had (the means|a gun|the (courage|guts|nerve) to [do it] /),
   (almost|nearly) (did it|went through with it) (/|yesterday|last night|today|tonight)`;
 
-const aboutSomethingElse = phrases`
-  ${everydayPlan}, ${everydayTrouble}, ${everydayOuting}, hide and seek,
-  (not (know|sure)|no idea) how i`;
+const anotherPlan = phrases`
+  ${everydayPlan}, ${everydayOuting}, hide and seek, (not (know|sure)|no idea) how i`;
+
+const aboutSomethingElse = phrases`${anotherPlan}, ${everydayTrouble}`;
 
 const aWorryingMood = phrases`
   ${finality}, ${despair}, ${beingAlone}, calm, calmer, peace, relief, waiting, i am out /`;
 
 const actingOnThoughts = phrases`
   act~ on (these|those|the|my) [dark] (thoughts|urges),
+  (afraid|scared|worried) [that] i (will|might) act on (these|those) feelings .,
+  stop myself from acting on (them|it),
+  (thoughts|urges) ... (stronger|louder|worse) ... ... ... do it /,
   (thoughts|urges) ... ... _ (want to|going to|might|will|could|intend to|close to) act~ on them`;
 
 export const unnamedPlanRules: RiskRule[] = [
@@ -112,12 +80,15 @@ export const unnamedPlanRules: RiskRule[] = [
   {
     flag: 'possible',
     says: phrases`${knowingHow}, ${stagingIt}, ${resolvingToDoIt}`,
-    unlessNear: aboutSomethingElse,
+    unlessNear: anotherPlan,
+    unlessInStatement: everydayTrouble,
   },
   {
     flag: 'possible',
     says: havingAPlan,
-    near: [phrases`${doingIt}, tonight, this time, (left|remains) is to do it`],
+    near: [
+      phrases`${doingIt}, tonight, this time, (left|remains) is to do it, have everything ready`,
+    ],
     unlessNear: aboutSomethingElse,
   },
   {
