@@ -1,6 +1,6 @@
 import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { explain } from './memberError';
-import { showToast } from './ui/toast';
+import { showFailure } from './ui/toast';
 
 // By default a screen hears of a change on a timer. The second of two quick taps could get there
 // first, find its button still enabled, and save or send twice.
@@ -15,7 +15,7 @@ export function createQueryClient(): QueryClient {
       mutations: {
         networkMode: 'always',
         gcTime: 0,
-        onError: (error) => showToast(explain(error)),
+        onError: (error) => showFailure(explain(error)),
       },
     },
   });

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { readSettings } from '../../app/src/db/settings';
-import { showToast } from '../../app/src/ui/toast';
+import { showFailure } from '../../app/src/ui/toast';
 import { fakeBiometrics } from '../fakes/fakePrompts';
 import { leaveAppFor, press, setOnline, setSwitch } from '../support/actions';
 import { relaunch } from '../support/renderApp';
@@ -45,7 +45,7 @@ test('unlocking returns to the same screen', async () => {
 
 test('word of a failed save waits behind the lock', async () => {
   const phone = await turnLockOn();
-  await act(async () => showToast('Your last changes weren’t saved.'));
+  await act(async () => showFailure('Your last changes weren’t saved.'));
 
   await leaveAppFor(phone, { seconds: 90 });
   expect(screen.queryByText('Your last changes weren’t saved.')).not.toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useServices } from '../services';
+import { useToastPlace } from '../ui/useToastPlace';
 import { callLink, textLink } from './phoneLinks';
 
 export type Reach = {
@@ -11,9 +12,11 @@ export type Reach = {
   failure: string | null;
 };
 
+/** Toasts wait while the caller is in view, so its screen has to show its own errors. */
 export function useReach(): Reach {
   const { links } = useServices();
   const [failure, setFailure] = useState<string | null>(null);
+  useToastPlace('later');
 
   function open(url: string, otherWay: string): void {
     setFailure(null);

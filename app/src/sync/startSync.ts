@@ -1,7 +1,7 @@
 import { refreshAccount } from '../features/subscription/accountStorage';
 import type { OpenedMember, RunningSync } from '../member';
 import type { Services } from '../services';
-import { showToast, withdrawToast } from '../ui/toast';
+import { showFailure, showToast, withdrawToast } from '../ui/toast';
 import { takeNewsOfLoss } from './damagedRecords';
 import { runSync } from './runSync';
 import { createScheduler } from './scheduler';
@@ -28,8 +28,8 @@ export function startSync(
   async function syncRecords(): Promise<void> {
     const { pushed, failed } = await runSync(member, files);
     media.wakeUnlessFailing();
-    if (failed > 0) showToast(SOMETHING_FAILED);
-    if (await takeNewsOfLoss(member.db)) return showToast(SOMETHING_DAMAGED);
+    if (failed > 0) showFailure(SOMETHING_FAILED);
+    if (await takeNewsOfLoss(member.db)) return showFailure(SOMETHING_DAMAGED);
 
     if (!wasOffline || !(await isEverythingSynced(member.db))) return;
     // The connection may have dropped just as this run ended.
@@ -40,7 +40,7 @@ export function startSync(
 
   async function syncMedia(): Promise<void> {
     const refused = await uploadMedia(member, files, records.wake);
-    if (refused > 0) showToast(SOMETHING_FAILED);
+    if (refused > 0) showFailure(SOMETHING_FAILED);
   }
 
   async function syncAccount(): Promise<void> {

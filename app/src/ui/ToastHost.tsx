@@ -6,7 +6,7 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Row } from './Stack';
 import { LargestScaleContext, Text } from './Text';
 import { useColors } from './theme';
-import { hideToast, type ToastAction } from './toast';
+import { clearToasts, type ToastAction } from './toast';
 import { duration, GUTTER, LARGEST_OVERLAY_SCALE, MIN_TARGET, radius } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -17,7 +17,7 @@ const CLEAR_OF_HEADER = 80;
 
 type NoteProps = ToastConfigParams<{ action?: ToastAction }>;
 
-function Note({ text1, isVisible, props: { action } }: NoteProps) {
+function Note({ text1, isVisible, hide, props: { action } }: NoteProps) {
   const colors = useColors();
   // The library only slides a toast away, which would leave its button to a screen reader.
   if (!isVisible) return null;
@@ -32,7 +32,7 @@ function Note({ text1, isVisible, props: { action } }: NoteProps) {
           <Touchable
             style={styles.action}
             onPress={() => {
-              hideToast();
+              hide();
               action.onPress();
             }}
           >
@@ -53,7 +53,7 @@ export function ToastHost() {
   // The library avoids the keyboard on iOS alone. On Android it would hide a failed save.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   // A toast that is waiting must not outlive its launch.
-  useEffect(() => hideToast, []);
+  useEffect(() => clearToasts, []);
 
   return (
     <Toast

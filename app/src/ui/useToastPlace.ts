@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useCallback, useEffect, useSyncExternalStore } from 'react';
+import { use, useCallback, useLayoutEffect, useSyncExternalStore } from 'react';
 import { placeToasts, type ToastPlace } from './toast';
 import { useInViewCheck } from './useInViewCheck';
 
@@ -20,5 +20,6 @@ export function useToastPlace(place: ToastPlace): void {
   );
   const isInView = useSyncExternalStore(onFocusChange, useInViewCheck());
 
-  useEffect(() => (isInView ? placeToasts(place) : undefined), [isInView, place]);
+  // Before the screen is drawn, so that no frame has a toast on its help.
+  useLayoutEffect(() => (isInView ? placeToasts(place) : undefined), [isInView, place]);
 }

@@ -38,7 +38,8 @@ test('a call that does not start leaves the number to dial', async () => {
 });
 
 test('a toast waits until help is closed', async () => {
-  await openHelpSignedOut();
+  await renderApp();
+  await press('Need help now');
 
   await act(async () => showToast('Something couldn’t sync.'));
   expect(screen.queryByText('Something couldn’t sync.')).not.toBeOnTheScreen();
@@ -48,8 +49,7 @@ test('a toast waits until help is closed', async () => {
 });
 
 test('opening help does not lose word of a failed save', async () => {
-  await openHelpSignedOut();
-  await press('Close');
+  await renderApp();
   await act(async () => showToast('Your last changes weren’t saved.'));
 
   await press('Need help now');

@@ -1,6 +1,6 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useServices } from '../../services';
-import { showToast } from '../../ui/toast';
+import { showFailure } from '../../ui/toast';
 import { WorkingScreen } from '../../WorkingScreen';
 import { useVault } from '../vault/useVault';
 import { createImportFlow } from './importFlow';
@@ -20,7 +20,7 @@ export function ImportScreen() {
 
   useEffect(() => {
     return () => {
-      if (flow.get().name === 'saving') showToast(LEFT_PART_WAY);
+      if (flow.get().name === 'saving') showFailure(LEFT_PART_WAY);
       flow.leave();
     };
   }, [flow]);

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useServices } from '../../services';
-import { showToast } from '../../ui/toast';
+import { showFailure } from '../../ui/toast';
 import { useSettings } from '../../useSettings';
 import { scheduleReminders } from './schedule';
 
@@ -17,7 +17,7 @@ export function useReminderSchedule(isSignedOut: boolean): void {
 
     function schedule(): void {
       scheduleReminders(reminders, { moodReminderTimes, compassReminder }).catch(() =>
-        showToast('Reminders couldn’t be updated. The app will try again when you next open it.'),
+        showFailure('Reminders couldn’t be updated. The app will try again when you next open it.'),
       );
     }
     schedule();

@@ -1,6 +1,6 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useServices } from '../../../services';
-import { showToast } from '../../../ui/toast';
+import { showFailure } from '../../../ui/toast';
 import { useConfirmLeaving } from '../../../useConfirmLeaving';
 import { type Autosave, createAutosave, type SaveState } from './autosave';
 
@@ -8,7 +8,7 @@ import { type Autosave, createAutosave, type SaveState } from './autosave';
 async function saveAfterLeaving(autosave: Autosave): Promise<void> {
   if (await autosave.flush()) return;
   const retry = { label: 'Try again', onPress: () => saveAfterLeaving(autosave) };
-  showToast('Your last changes weren’t saved.', retry);
+  showFailure('Your last changes weren’t saved.', retry);
 }
 
 /** Also saves on leaving the app or the screen, and asks before leaving a save that has failed. */

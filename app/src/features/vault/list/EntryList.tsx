@@ -8,7 +8,7 @@ import { useServices } from '../../../services';
 import { IconButton } from '../../../ui/IconButton';
 import { Row, Stack } from '../../../ui/Stack';
 import { Title } from '../../../ui/Title';
-import { showToast } from '../../../ui/toast';
+import { showFailure } from '../../../ui/toast';
 import { usePagedQuery } from '../../../useLocalQuery';
 import { ReadOnlyNotice } from '../../subscription/ReadOnlyNotice';
 import { useCanWrite } from '../../subscription/useAccess';
@@ -28,7 +28,7 @@ function useRescueOnShowing(): void {
   useFocusEffect(
     useCallback(() => {
       rescueRecordings(vault, recorder).catch((error) =>
-        showToast(`A recording is waiting to be saved. ${explain(error)}`),
+        showFailure(`A recording is waiting to be saved. ${explain(error)}`),
       );
     }, [vault, recorder]),
   );

@@ -9,7 +9,7 @@ import { Button } from '../../../ui/Button';
 import { RetryNotice } from '../../../ui/RetryNotice';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { showToast } from '../../../ui/toast';
+import { showFailure } from '../../../ui/toast';
 import { useConfirmLeaving } from '../../../useConfirmLeaving';
 import type { ReadableEntry } from '../entries/entry';
 import { keepPhotos } from '../media/keepMedia';
@@ -43,7 +43,7 @@ export function AddPhotos({ entry, onKept }: Props) {
     onSuccess(entryId, picked) {
       announceKept();
       // Some of Android's pickers ignore the limit that they are given.
-      if (picked.length > room) showToast(`Some were left out. ${LIMIT}`);
+      if (picked.length > room) showFailure(`Some were left out. ${LIMIT}`);
       onKept?.(entryId);
     },
   });

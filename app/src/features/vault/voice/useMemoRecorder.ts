@@ -5,7 +5,7 @@ import type { Memo } from '../../../device/audio/memo';
 import type { Recording } from '../../../device/audio/recorder';
 import { useMember } from '../../../member';
 import { useServices } from '../../../services';
-import { showToast } from '../../../ui/toast';
+import { showFailure } from '../../../ui/toast';
 
 const METER_BARS = 36;
 const SILENCE = { seconds: 0, levels: new Array<number>(METER_BARS).fill(0) };
@@ -39,7 +39,7 @@ export function useMemoRecorder(onRecorded: (memo: Memo) => void): MemoRecorder 
       if (!isWanted.current) recording.stop();
       const memo = await recording.finished;
       if (memo) onRecorded(memo);
-      else showToast('Nothing was recorded.');
+      else showFailure('Nothing was recorded.');
     },
   });
 
