@@ -53,6 +53,17 @@ test('a consent for another provider is not offered, and the report says so', as
   expect(problems).toMatchObject([{ place: 'An agreement that you gave before' }]);
 });
 
+test('a consent that is left out does not count as here already', async () => {
+  const phone = await onboardedPhone();
+  const old = await onboardedPhone();
+  const before = await planFor(phone, (await exportOf(old)).zip);
+  await saveSettings(old, { guideConsent: { ...guideConsent, provider: 'Another' } });
+
+  const after = await planFor(phone, (await exportOf(old)).zip);
+
+  expect(after.heldCount).toBe(before.heldCount);
+});
+
 test.each([
   ['has other words', 'Here', [], 'Here'],
   ['has other words', 'Here', ['addToDraft'], 'Here\n\nFrom the file'],

@@ -31,7 +31,7 @@ export async function planImport(vault: Vault, imported: Imported): Promise<Plan
 
   const problems: Problem[] = [];
   const settings = await planSettings(db, arrivals.records, problems);
-  const unfitted = settings.concat(await planRecords(db, arrivals.records, idSecret));
+  const unfitted = settings.planned.concat(await planRecords(db, arrivals.records, idSecret));
   const records = await fitValues(db, await fitMemory(db, unfitted, problems), problems);
 
   const entries: PlannedEntry[] = [];
@@ -48,7 +48,7 @@ export async function planImport(vault: Vault, imported: Imported): Promise<Plan
   const inFile = arrivals.records.length + arrivals.entries.length;
   return {
     ...followDeletions({ records, entries, values, places }),
-    heldCount: inFile - unfitted.length - entries.length,
+    heldCount: inFile - settings.lapsedCount - unfitted.length - entries.length,
     problems: imported.problems.concat(problems),
   };
 }

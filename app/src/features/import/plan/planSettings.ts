@@ -17,7 +17,7 @@ export async function planSettings(
   db: Reader,
   records: PlainRecord[],
   problems: Problem[],
-): Promise<PlannedRecord[]> {
+): Promise<{ planned: PlannedRecord[]; lapsedCount: number }> {
   const settings = records.filter((record) => record.collection === 'settings');
   const foundByName = await findRecords(db, settings);
   const held = await readSettings(db);
@@ -25,9 +25,10 @@ export async function planSettings(
   const guideTerms = { wording: CONSENT_WORDING, provider: account?.guideProvider };
 
   const planned: PlannedRecord[] = [];
+  let lapsedCount = 0;
   for (const record of settings) {
     const verdict = weighSetting(record.body, held, guideTerms);
-    if (verdict === 'lapsed' && !problems.includes(LAPSED)) problems.push(LAPSED);
+    if (verdict === 'lapsed') lapsedCount += 1;
     if (verdict === 'lapsed' || verdict === 'leave') continue;
 
     const offers = {
@@ -37,5 +38,6 @@ export async function planSettings(
     } as const;
     planned.push({ ...record, found: foundByName.get(record.id), offer: offers[verdict] });
   }
-  return planned;
+  if (lapsedCount > 0) problems.push(LAPSED);
+  return { planned, lapsedCount };
 }
