@@ -4,6 +4,8 @@ import {
   setItemAsync,
   WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 } from 'expo-secure-store';
+import { Platform } from 'react-native';
+import { withCheckedWrites } from './checkedWrites';
 
 /** Names hold letters, digits, dots, hyphens and underscores. Values stay under 2 KB. */
 export type SecureStore = {
@@ -14,8 +16,10 @@ export type SecureStore = {
 
 const options = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
-export const secureStore: SecureStore = {
+const keychain: SecureStore = {
   read: (name) => getItemAsync(name, options),
   write: (name, value) => setItemAsync(name, value, options),
   remove: (name) => deleteItemAsync(name, options),
 };
+
+export const secureStore = Platform.OS === 'android' ? withCheckedWrites(keychain) : keychain;
