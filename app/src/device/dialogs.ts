@@ -1,5 +1,6 @@
 import { Alert } from 'react-native';
 
+/** It can be read above the lock, so it never quotes what a member wrote or names anyone. */
 type Question = { title: string; message: string; action: string; isDestructive?: boolean };
 
 export type Dialogs = { confirm(question: Question): Promise<boolean> };

@@ -2,12 +2,13 @@ import { createContext, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOptionalMember } from '../../member';
 import { usePreferences } from '../../preferences';
-import { useServices } from '../../services';
+import { ServicesContext, useServices } from '../../services';
 import { Rings } from '../../ui/Rings';
 import { useColors } from '../../ui/theme';
 import { placeToasts } from '../../ui/toast';
 import { IsHiddenContext } from '../../ui/useInViewCheck';
 import { LockScreen } from './LockScreen';
+import { useGuardedServices } from './useGuardedServices';
 
 const LOCK_AFTER_MS = 60_000;
 
@@ -46,6 +47,7 @@ export function LockGate({ children }: { children: ReactNode }) {
   const hasLock = preferences.hasLock || status === 'failed';
   const isLocked = hasLock && member !== null && !isProven;
   const isHidden = isLocked || isAway;
+  const guardedServices = useGuardedServices({ isLocked, mayLock: hasLock && isAway });
   // A toast would show above the lock, and word of a failed save would run out unseen.
   useEffect(() => (isHidden ? placeToasts('later') : undefined), [isHidden]);
 
@@ -56,7 +58,9 @@ export function LockGate({ children }: { children: ReactNode }) {
         aria-hidden={isHidden}
         style={[styles.app, isHidden && styles.hidden]}
       >
-        <IsHiddenContext value={isHidden}>{children}</IsHiddenContext>
+        <ServicesContext value={guardedServices}>
+          <IsHiddenContext value={isHidden}>{children}</IsHiddenContext>
+        </ServicesContext>
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>
