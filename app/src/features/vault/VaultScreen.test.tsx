@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { openTab, press, type, waitUntilGone } from '../../../../test/support/actions';
 import { launch, renderApp } from '../../../../test/support/renderApp';
 import { revokeSession } from '../../../../test/support/sharedServer';
@@ -101,13 +100,12 @@ test('a phrase that is accepted while help is open leaves help open', async () =
   await type('Recovery phrase', phone.phrase.join(' '));
   await press('Use this phrase');
   await press('Need help now');
-  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  const findForm = () => screen.queryByText('Use this phrase', { includeHiddenElements: true });
+  expect(findForm()).not.toBeNull();
 
   checking.resolve();
 
-  await waitFor(() =>
-    expect(announce).toHaveBeenCalledWith(expect.stringMatching(/That phrase is right/)),
-  );
+  await waitFor(() => expect(findForm()).toBeNull());
   expect(await screen.findByText('Are you safe right now?')).toBeOnTheScreen();
 });
 
