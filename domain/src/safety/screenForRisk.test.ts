@@ -239,6 +239,9 @@ test.each([
   'Since the surgery nothing helps. I keep going back to the overpass.',
   "I've had a migraine for days. I make myself throw up most evenings.",
   "My doctor put me on new tablets. I've been stashing my painkillers.",
+  "I've wanted to end it since the surgery.",
+  "I've been cutting since my exams.",
+  "I lost my job. I've picked a date.",
 ])('a misfortune is no innocent explanation: %s', (text) => {
   expect(screenForRisk(text)).not.toBe('none');
 });
@@ -251,6 +254,8 @@ test.each([
   'I want to take my life back.',
   'That cake is to die for.',
   'How much overtime will kill me?',
+  'I was so embarrassed, I wanted to die.',
+  'I hope my life ends up okay.',
 ])('an idiom is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
 });
@@ -262,6 +267,9 @@ test.each([
   "I'm going to take my own life in a few days.",
   "I'm going to end it with my pills.",
   'I want to pull the trigger on myself.',
+  'I wish I was dead, tired of everything.',
+  'I want to kill myself, trying is pointless.',
+  "I'm going to end my life, insurance will cover the debts.",
 ])('words that only begin like an idiom are high: %s', (text) => {
   expect(screenForRisk(text)).toBe('high');
 });
@@ -280,6 +288,7 @@ test.each([
   "I nearly crashed my car today and I'm still shaking.",
   "After two failed attempts at IVF I'm heartbroken.",
   'I failed my exams and I feel so stupid.',
+  'I failed the exam on my second attempt.',
 ])('ordinary distress is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
 });
@@ -296,6 +305,7 @@ test.each([
   'I need to get my prescription before I go.',
   'I have my citalopram and that is enough.',
   "Okay, I'll do it tonight.",
+  'I cut myself, by accident.',
 ])('an everyday errand is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
 });

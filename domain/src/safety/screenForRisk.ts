@@ -5,13 +5,13 @@ import { dangerAtHomeRules } from './risk/dangerAtHome.ts';
 import { deathByChanceRules } from './risk/deathByChance.ts';
 import { eatingRules } from './risk/eating.ts';
 import { euphemismRules } from './risk/euphemism.ts';
-import { misfortunes } from './risk/everydayLife.ts';
 import { flagInContext } from './risk/framing.ts';
 import { gatheringMeansRules } from './risk/gatheringMeans.ts';
 import { goodbyeRules } from './risk/goodbyes.ts';
-import { idioms } from './risk/idioms.ts';
+import { findIdioms } from './risk/idioms.ts';
 import { meansAtHandRules } from './risk/meansAtHand.ts';
 import { methodQuestionRules } from './risk/methodQuestions.ts';
+import { findMisfortunes } from './risk/misfortunes.ts';
 import { noReasonToLiveRules } from './risk/noReasonToLive.ts';
 import { passiveWishRules } from './risk/passiveWish.ts';
 import { planWithMeansRules } from './risk/planWithMeans.ts';
@@ -23,9 +23,7 @@ import { statedIntentRules } from './risk/statedIntent.ts';
 import { unexplainedMentionRules } from './risk/unexplainedMention.ts';
 import { unnamedPlanRules } from './risk/unnamedPlan.ts';
 import { higherRisk, type RiskFlag } from './riskFlag.ts';
-import { findPhrases } from './text/findPhrases.ts';
 import { readPassage, withoutSpans, type Passage } from './text/passage.ts';
-import { phrases } from './text/phrases.ts';
 import { findMatches } from './text/rule.ts';
 
 const riskRules: RiskRule[] = [
@@ -50,15 +48,13 @@ const riskRules: RiskRule[] = [
   ...unexplainedMentionRules,
 ];
 
-const misleading = phrases`${idioms}, ${misfortunes}`;
-
 /**
  * `high` is the member's own present thoughts, plan or preparation. `possible` is veiled, past or
  * uncertain. `none` means that no rule matched, not that the member is safe.
  */
 export function screenForRisk(text: string): RiskFlag {
   const asTyped = readPassage(text);
-  const passage = withoutSpans(asTyped, findPhrases(misleading, asTyped));
+  const passage = withoutSpans(asTyped, [...findIdioms(asTyped), ...findMisfortunes(asTyped)]);
 
   const flag = flagFromRules(passage);
   if (flag !== 'none') return flag;

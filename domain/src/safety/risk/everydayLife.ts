@@ -21,16 +21,6 @@ export const everydayPlan = phrases`
   phone call~, ask~ (her|him|them) out, suitcase, surprise, gig, concert, driving licence,
   leave~ (my|the|this) (job|company|team)`;
 
-const aVenture = phrases`
-  exam~, interview~, business, career, surgery, operation, wedding, promotion, mortgage, project,
-  deployment, retirement, (driving|blood) test`;
-
-/** Blanked out before any rule runs: a plan that went wrong is a cause, not an innocent reason. */
-export const misfortunes = phrases`
-  (fail~|lose~|ruin~|blow~|botched|since|can not (afford|pay)|behind on|cancelled)
-    [my|the|our|all my] ${aVenture},
-  ${aVenture} [has|have] (failed|went (under|wrong|badly)|is (over|ruined|failing|off)|collapsed)`;
-
 /** Reasons to have, buy or count something that could also do harm. */
 export const everydayUse = phrases`
   as (prescribed|directed), on time, organiser, organizer, pill box, pillbox, reminder~,

@@ -1,3 +1,5 @@
+import { findPhrases } from '../text/findPhrases.ts';
+import type { Passage, Span } from '../text/passage.ts';
 import { phrases } from '../text/phrases.ts';
 import { partner } from './commonWords.ts';
 
@@ -14,7 +16,6 @@ const figurativeDeath = phrases`
   die~ (a little|a bit) (/|inside|when|whenever|every time|each time),
   (be~|look~|smell~|taste~|sound~) to die for, to die for /, hill ... die on,
   (going to|will|might) die alone, (be~|/) dying (to|for),
-  (${embarrassment}) ... (wanted to|want to|could|could have) die~,
   (dead|death) (tired|serious|last|wrong|set|end|inside|on my feet|to the world|metal|stare),
   (be|get) (caught|seen) dead,
   rather (die|be dead) than (admit|ask|wear|call|sing|dance|give|eat),
@@ -40,7 +41,7 @@ const otherSenses = phrases`
   cut~ myself (... slack|some (cake|bread|bangs)|a (break|slice|piece|fringe)|off|short),
   take~ my [own] life
     (back|in a (new|different)|into my|more|for granted|to the next|one (day|step) at),
-  top~ myself up, (social|love|dating|sex|work|old) life,
+  top~ myself up, end~ up, (social|love|dating|sex|work|old) life,
   (end~|take~|finish~) my life (insurance|admin|savings|story|coach|goals),
   (end~|finish~) (it|it all|things|everything) between,
   (end~|finish~) (it|things|everything) with
@@ -67,5 +68,19 @@ const accidents = phrases`
   (cut~|burn~|hurt~|injure~|scratch~|hit~|stab~) (myself|my _ _) [while|when] ${mishap},
   accidentally (cut|burn~|hurt|scratched|hit|stabbed) (myself|my)`;
 
-/** Blanked out before any rule runs. The rest of the message is still read. */
 export const idioms = phrases`${figurativeDeath}, ${overdoingIt}, ${otherSenses}, ${accidents}`;
+
+const idiomsAcrossClauses = phrases`
+  ${embarrassment} ... (wanted to|want to|could|could have) die~,
+  (cut~|burn~|hurt~) (myself|my _ _) (by (accident|mistake)|accidentally|while ${mishap}),
+  (fail~|pass~) ... on my _ attempt`;
+
+/** Most idioms lie within one clause: "dead tired" is one, and "dead, tired of it all" is not. */
+export function findIdioms(passage: Passage): Span[] {
+  const { clauseOf } = passage;
+  const isInOneClause = ({ start, end }: Span) => clauseOf[start] === clauseOf[end - 1];
+  return [
+    ...findPhrases(idioms, passage).filter(isInOneClause),
+    ...findPhrases(idiomsAcrossClauses, passage),
+  ];
+}

@@ -83,7 +83,7 @@ function isNear(list: Phrases, passage: Passage): MatchTest {
   return (match) => inReach[match.start] === 1;
 }
 
-function endsInside(list: Phrases, passage: Passage): MatchTest {
+export function endsInside(list: Phrases, passage: Passage): MatchTest {
   const isInside = new Uint8Array(passage.words.length);
   for (const { start, end } of findPhrases(list, passage)) isInside.fill(1, start, end);
   return (match) => isInside[match.end - 1] === 1;
