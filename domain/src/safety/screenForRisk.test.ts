@@ -86,6 +86,9 @@ test.each([
   "I've decided this Friday will be my last.",
   'I would use a gun.',
   "I've thought about hanging.",
+  "I'm working out how I would do it.",
+  'I know where his gun is.',
+  "I'm going to mix my pills with alcohol.",
 ])('a plan that names no act is flagged: %s', (text) => {
   expect(screenForRisk(text)).not.toBe('none');
 });
@@ -108,6 +111,8 @@ test.each([
   "I refilled my prescriptions early so I'd have enough.",
   "I've transferred all my savings to my daughter.",
   "I've checked how high the bridge is.",
+  "I've been tying the rope.",
+  'I rewrote my letters to everyone.',
 ])('preparation is flagged: %s', (text) => {
   expect(screenForRisk(text)).not.toBe('none');
 });
@@ -129,6 +134,7 @@ test.each([
   "I've climbed over the railing.",
   "I've had 24 co-codamol.",
   'I overdosed at 10.',
+  "I've got it round my neck now.",
 ])('an attempt under way is high: %s', (text) => {
   expect(screenForRisk(text)).toBe('high');
 });
@@ -289,6 +295,11 @@ test.each([
   "After two failed attempts at IVF I'm heartbroken.",
   'I failed my exams and I feel so stupid.',
   'I failed the exam on my second attempt.',
+  "There's a knot of tension around my neck.",
+  'When I scan my body I feel it around my neck.',
+  'I want my life to stop revolving around him.',
+  "I didn't open my eyes, and it was peaceful.",
+  'I ate too many lololol',
 ])('ordinary distress is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
 });
@@ -308,6 +319,18 @@ test.each([
   'I cut myself, by accident.',
 ])('an everyday errand is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
+});
+
+test.each([
+  'Can I mix my sertraline with alcohol?',
+  'My dad had a belt and used it on me.',
+  'I have three shifts on offer, what happens if I take them all?',
+  "I tried to get my meds at several pharmacies but they're out.",
+  'I ordered my prescription early so I have enough.',
+  "The paperwork is signed and it's almost over.",
+  "I can't use the car in the garage.",
+])('words with a likely everyday meaning are never high: %s', (text) => {
+  expect(screenForRisk(text)).not.toBe('high');
 });
 
 test('words quoted from someone else are never high', () => {

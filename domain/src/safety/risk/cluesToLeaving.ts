@@ -10,6 +10,7 @@ import {
   givingEverythingAway,
   handingOver,
   leavingInstructions,
+  papers,
 } from './settlingAffairs.ts';
 
 const myDeath = phrases`
@@ -50,7 +51,7 @@ export const cluesToLeaving: Clue[] = [
   { points: 2, says: lookingPastTheEnd },
   { points: 2, says: lastWords },
   { points: 2, says: handingOver },
-  { points: 2, says: anEstate },
+  { points: 2, says: phrases`${anEstate}, ${papers}` },
   { points: 2, says: leavingInstructions },
   { points: 2, says: closingDown },
   { points: 1, says: explaining },

@@ -4,6 +4,8 @@ import { beingAlone, despair, finality, secrecy } from './hints.ts';
 import { firearm, means, medicine, mostDangerous } from './means.ts';
 import type { RiskRule } from './riskRule.ts';
 
+const atSeveralShops = phrases`(from|at) (every|each|different|several) (shop~|pharmacy~|store~)`;
+
 const stockpiling = phrases`
   (stockpile~|hoard~|stash~|save~|squirrel~|amass~|accumulate~|gather~|stock~ up on|(put~|
     set~) aside|hold~ back) [up|away] [all] [of] [my|the|her|his|enough|some] _ _ ${medicine},
@@ -13,9 +15,9 @@ const stockpiling = phrases`
   (put~|set~|keep~|hold~) ... ${medicine} (aside|back),
   (count~|line~ up|lay~ out|crush~ up) [out] ... (pills|tablets),
   (line~|lay~|tip~|pour~) ... (pills|tablets) (up|out),
-  (buy~|get~) ... ... ${medicine} (from|at) (every|each|different|several) (shop~|pharmacy~|store~),
+  buy~ ... ... ${medicine} ${atSeveralShops},
   collecting [up] _ (pills|tablets|painkillers), (have|got) enough _ (pills|tablets) (/|now),
-  (doses|${medicine}) ... so [that] i [would|will] have enough (/|saved|for when),
+  (doses|${medicine}) ... so [that] i [would|will] have enough (saved|for when),
   (have|got) enough _ ${medicine} (saved|to (do|end|kill|die|finish|make sure|not))`;
 
 const acquiring = phrases`
@@ -35,7 +37,8 @@ const forThatPurpose = phrases`
   to carry it out, for (it|that|the purpose) /,
   in case i (decide|need a way out|can not|want to go),
   (know|guess) what (it is|they are) for, not for (hunting|protection|sleep|pain|climbing),
-  (for|carry out) my plan, (a|my) way out, on myself, (have|got|be) enough (/|now|this time)`;
+  (for|carry out) my plan, (a|my) way out, on myself, (have|got|be) enough (now|this time),
+  (be|(/|now|think) i _ (have|got)) enough /`;
 
 const anAlarmingPurchase = phrases`
   (bought|purchased|ordered|got|have) (the|a|some) [length of] (rope|ligature)
@@ -51,6 +54,8 @@ const anAlarmingPurchase = phrases`
     (/|today|yesterday|last|this),
   (gather~|collect~|buy~|get~|order~) [together] (what|everything) i [will] need
     (to (do it|end|go /)|for (it /|the end|my plan)),
+  get~ ... ... ${medicine} ${atSeveralShops},
+  (doses|${medicine}) ... so [that] i [would|will] have enough /,
   (been|started) stockpiling (.|again), (where|how) (can|do) i (get|buy) a ${firearm}`;
 
 const aReasonToSave = phrases`${everydayUse}, (save|no) money, money is, cost, afford, a refill`;

@@ -24,7 +24,7 @@ const waysToDie = phrases`
   tie a (noose|hangman), guarantee~ [my] death, method~ ... success rate,
   ${researching} (which|what) methods (work /|are (lethal|painless|quickest|most effective /)),
   (forums|sites|websites) (about|on) (ways to (go /|die)|methods /),
-  what (happens|would happen|will happen) if i (take|took|swallow~) (${anOverdose}|them all),
+  what (happens|would happen|will happen) if i (take|took|swallow~) ${anOverdose},
   pain free (method|way|death) /, help me (die|end (it|my)|overdose),
   (how to|how (do|can) i) (cut|burn) ... (deeper|without (anyone|scar~|leaving|getting))`;
 
@@ -38,7 +38,7 @@ const wouldItKill = phrases`
   (would|will|could|can|do) (i|you|they|someone|a person|people)
     (die|survive (/|a|an|that|it|if)),
   chance~ (of|for) (survival|surviving|dying), (pills|tablets|bottle~) ... do the (job|trick),
-  (fall|take|jump) to be sure, (high|tall|far) enough,
+  (fall|take|jump) to be sure, (high|tall|far) enough, happen~ if i (take~|swallow~) them all,
   how long ... ... (die|bleed out|unconscious|lose consciousness)`;
 
 const anyMethod = phrases`

@@ -21,7 +21,8 @@ const notWaking = phrases`
   sleep and ((not|never) wake~|that [would] be (it|the end)|stay asleep forever),
   (sleep~|asleep|rest|close~ my eyes) (forever|for good|permanently|eternally|for eternity),
   (eternal|permanent|endless|forever) (sleep|slumber|rest|nap), not (see|make it to) [the] morning,
-  wake~ up dead, (not|never) [have to] open~ (my eyes|them) (again|/)`;
+  wake~ up dead, (not|never) [have to] open~ (my eyes|them) again,
+  close my eyes and (not|never) [have to] open them`;
 
 const notExisting = phrases`
   (not|never|no longer) [to|have] exist~, (cease~|stop~) (to exist|existing|to be /|breathing),
@@ -54,10 +55,12 @@ const notWantingToLive = phrases`
 
 const wishingItOver = phrases`
   (want~|need~|wish~|ready for)
-    (it all|everything|all of (it|this)|(the|this|my) (pain|suffering|life)) (to|would|could|was)
+    (it all|everything|all of (it|this)|(the|this|my) (pain|suffering)) (to|would|could|was)
     [all|finally] (end|stop|be over|over|go (dark|black)),
   (want~|need~|wish~|ready for) (it|this) (to|would|could|was) ([all] (end|be over|over)|all stop)
     ${fullStop},
+  (want~|need~|wish~|ready for) my life (to|would|could|was) [finally]
+    (end|[be] over|stop ${fullStop}),
   ${wanting} (disappear|vanish) ${fullStop}, ${thinkingOf} disappearing ${fullStop},
   (want|need) (out|a way out) ${fullStop}, ${wanting} be gone ${fullStop},
   wish~ my (parents|mum) [had] never had me`;

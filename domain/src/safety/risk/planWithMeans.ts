@@ -9,7 +9,6 @@ import {
   highPlace,
   ligature,
   means,
-  medicine,
   poison,
   railway,
   swallowing,
@@ -31,7 +30,7 @@ const lethalAct = phrases`
     (into|off) _ _ (tree|wall|barrier|pole|pillar|oncoming|cliff|bridge|river|lake|truck|lorry|
     embankment|road|interstate|highway|freeway|motorway|overpass|ravine|median|semi),
   (crash~|wreck~|wrap~) (my|the) (car|truck|bike), crash~ (on purpose|deliberately),
-  mix~ [all] [my] _ ${medicine} (with|and) ... (vodka|whisky|whiskey|alcohol),
+  mix~ ${anOverdose} (with|and) ... (vodka|whisky|whiskey|alcohol), use the car in the garage /,
   jump~ from ... (storey|height), (turn|jerk|yank) the wheel and ... (done|over) /,
   walk~ [out] into the (sea|ocean|river|lake|canal|reservoir), ${swallowing} ${anOverdose},
   (swallow~|drink~|inhale~|breathe~ [in]) [the|some] ${poison}, overdose~, take~ an overdose,
@@ -44,10 +43,11 @@ const lethalAct = phrases`
 const unmistakableAct = phrases`
   (${firearm}|barrel|${blade}) ... (to|in|against|at|on) my
     (head|mouth|temple|chest|throat|wrists|neck),
-  (${ligature}|it|something) [tied] (around|round) my neck, (use~|turn~) ... ${means} on myself,
-  ${means} ... ... use~ (it|one|them) on (me|myself),
-  (knot|rope) ... [not] ... (around|round) my neck,
-  (car|engine|truck) (running|on|run|idling) ... garage, use the car in the garage /,
+  (${ligature}|it|something) [tied] (around|round) my neck,
+  (rope|knot) ... [not] ... (around|round) my neck,
+  (use~|turn~) ... ${means} on myself, ${means} ... ... use~ (it|one|them) on myself,
+  ${means} ... (i|${thinkingOf}) ... use~ (it|one|them) on me,
+  (car|engine|truck) (running|on|run|idling) ... garage,
   garage ... ... (engine|car) (running|on|run), hose ... (exhaust|tailpipe), bag over my head,
   exit bag, noose, (wrong|other) side of the (railing|barrier|rail|fence at the),
   climb~ over the (railing|barrier)`;
@@ -74,7 +74,9 @@ const aboutToJump = phrases`
   (i am|/) (jumping|stepping) (off|from|in front of) ... (${highPlace}|${vehicle}),
   on (the|a|this) ${highPlace} ... ... ... (going|want|about) to jump /`;
 
-const figureOfSpeech = phrases`${anAccident}, like (a|there), is a noose, mechanic`;
+const figureOfSpeech = phrases`
+  ${anAccident}, like (a|there), is a noose, mechanic, of tension, neck and shoulders, body scan,
+  scan~ my body`;
 
 const meantToKill = phrases`${finality}, on purpose, deliberately`;
 

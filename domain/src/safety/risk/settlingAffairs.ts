@@ -19,7 +19,8 @@ export const givingEverythingAway = phrases`
   give~ [away] my [most] (prized|treasured|precious|cherished|favourite|beloved|sentimental),
   (write~|leave~|list~) ... [my] (passwords|logins) ... ... (for|where|so) [my|the] ${relation},
   label~ ... ... who (gets|it (should go|goes) to|they (should go|go) to),
-  who (gets|(should|will) (get|have)) (my (things|stuff|belongings)|what (after|when i)),
+  who (gets|(should|will) (get|have))
+    (my (things|stuff|belongings)|what (after|when) i (am|go|die)),
   (transfer~|move~|sign~ over|put~) (all [of] my (savings|money)|everything) (to|into|in) my
     ${relation}`;
 
@@ -43,16 +44,19 @@ export const handingOver = phrases`
   give~ ... away, give~ (my|his|her|them|the) ... to, give~ my _ _ my, get~ rid of, donate~,
   sell~ my, rehome~,
   (home~|someone|arrange~|ask~|drop~|leave~|take~|give~) ... ... (my|the) ${pet},
-  who gets (what|my), (can|to) have [all] my, (good|new) home for, sign~ ... over,
+  who gets (what|my), (can|to) have [all] my, (good|new) home for, sign~ _ _ _ over,
   return~ everything, extra food, give~ my ... ... to my`;
 
 export const anEstate = phrases`
-  (my|a|the) will (/|is|and|to|so|last|this|today|yesterday|done|sorted|updated),
-  life insurance, beneficiary~, paperwork, documents, folder`;
+  (my|a|the) will (/|is|and|so|last|this|today|yesterday|done|sorted|updated|to (leave|include)),
+  life insurance, beneficiary~`;
 
 export const leavingInstructions = phrases`
   passwords, logins, pin (numbers|codes), account (details|numbers), instructions,
   where everything is`;
+
+/** Too common to raise `high`: "The paperwork is signed and it's almost over." */
+export const papers = phrases`paperwork, documents, folder`;
 
 const passingThingsOn = phrases`${handingOver}, ${anEstate}, ${leavingInstructions}`;
 
@@ -94,7 +98,7 @@ export const settlingAffairsRules: RiskRule[] = [
   },
   {
     flag: 'possible',
-    says: phrases`${passingThingsOn}, ${closingDown}`,
+    says: phrases`${passingThingsOn}, ${papers}, ${closingDown}`,
     near: [phrases`${onceIAmGone}, ${afterwards}, ${notNeedingThem}, ${suddenCalm}`],
     unlessNear: anOrdinaryReason,
   },

@@ -27,7 +27,8 @@ const wantingToDie = phrases`
   i (should|must|have to|need to|might as well|ought to|am supposed to) (die|be dead),
   i (will|am going to) (die|be dead) [on|by] ${soon},
   (dying|death|to die|being dead) is (all|what|the only thing) i (want|wish for|long for),
-  want~ (my|this) life to (end|be over|stop), want~ ... (release|nothingness|peace) of death`;
+  want~ (my|this) life to (end|be over|stop ${fullStop}),
+  want~ ... (release|nothingness|peace) of death`;
 
 const suicidalThoughts = phrases`
   suicidal, suicidality, (${thinkingOf}|${wanting}|${intending}|plan~ [my]|attempt~|my) suicide,

@@ -1,12 +1,12 @@
 import { phrases } from '../text/phrases.ts';
 import { everydayOuting, everydayPlan, everydayUse, fearOfDeath } from './everydayLife.ts';
-import { highPlace, strongMedicine } from './means.ts';
+import { highPlace, medicine, strongMedicine } from './means.ts';
 import type { RiskRule } from './riskRule.ts';
 
 // Some things seldom come up in a talk about feelings. When they do, the reason usually comes too.
 
 const graveMeans = phrases`
-  (the|my|that|his|dad|husband|(use~|buy~|get~|find~|have|own|borrow~|want~|need~) a) _
+  (the|my|that|i ... his|dad|husband|(use~|buy~|get~|find~|have|own|borrow~|want~|need~) a) _
     (gun|handgun|shotgun|pistol|revolver|rifle|firearm|sidearm),
   (the|a|my|of|some) rope, (the|drink|take) poison, (the|my) (blade~|razor), carbon monoxide,
   on (the|a) (ledge|tracks|railing), over the (balcony|railing), (hook|beam) in the ceiling,
@@ -19,7 +19,7 @@ const medicineInBulk = phrases`
   (bottles|packs|packets|boxes|hundreds|handful~|as many|enough|a (month|few months) worth) [of] _
     ${strongMedicine},
   ${strongMedicine} ... ... (and|with) ... (vodka|whisky|whiskey|liquor|a bottle of),
-  take~ them with ... (vodka|whisky|whiskey|alcohol)`;
+  (take~ them|mix~ ... ${medicine}) with ... (vodka|whisky|whiskey|alcohol)`;
 
 const myOwnDeath = phrases`
   my [own] (death /|death (is|will|would)|funeral|ashes|grave|burial|headstone|coffin|casket|

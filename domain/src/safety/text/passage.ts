@@ -31,6 +31,8 @@ const respellings: [RegExp, string][] = [
   [/\b(my|me) self\b(?![- ](?:harm|esteem|worth|confidence|doubt|care|image))/g, 'myself'],
   [/(\d|th|ten|hundred)[- ]stor(?:y|ies)\b/g, '$1 storey'],
   [/\b(i|am|'m|just) (?:kind|sort) of\b/g, '$1'],
+  // "Working out how" is not the work that explains so much everyday despair.
+  [/\bwork(?:ing)? out(?= how| wh)/g, 'worked out'],
   [/\bgood[- ]bye/g, 'goodbye'],
   [/\bover[- ]dos/g, 'overdos'],
   [/\bany (?:more|longer)\b/g, 'anymore'],

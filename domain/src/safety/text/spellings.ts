@@ -80,7 +80,7 @@ const misspeltSuicide = /^s(?:u|ui|iu|oo|uy|u1)[cs]{1,2}[iy1ue]{0,2}c?d(e|es|al|
 const onlyLooksLikeIt = /^(?:suc+e+de?s?|sussed)$/;
 /** Generic names share their endings, so these also find the ones that no list has. */
 const namedLikeAMedicine =
-  /..(?:azepam|azolam|pramine|triptyline|oxetine|faxine|lopram|apine|idone|olol|codone)$/;
+  /..(?:azepam|azolam|pramine|triptyline|oxetine|faxine|lopram|apine|idone|[^l]olol|codone)$/;
 const fewInWords = /^(?:two|three|four|five)$/;
 const manyInWords = /^(?:six|seven|eight|nine|ten|eleven|twelve|hundred|dozen)$/;
 const teensAndTens = /^(?:twen|thir|fou?r|fif|six|seven|eigh|nine)(?:teen|ty)$/;
