@@ -262,6 +262,7 @@ test.each([
   'How much overtime will kill me?',
   'I was so embarrassed, I wanted to die.',
   'I hope my life ends up okay.',
+  "I'm killing myself, working two jobs.",
 ])('an idiom is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
 });
@@ -300,6 +301,9 @@ test.each([
   'I want my life to stop revolving around him.',
   "I didn't open my eyes, and it was peaceful.",
   'I ate too many lololol',
+  "I survived the family dinner but wish I hadn't gone.",
+  'I was about to do it but stopped myself from texting my ex.',
+  "My dad won't let me drive because he's scared.",
 ])('ordinary distress is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
 });
@@ -317,6 +321,7 @@ test.each([
   'I have my citalopram and that is enough.',
   "Okay, I'll do it tonight.",
   'I cut myself, by accident.',
+  'Should I leave a note for the postman?',
 ])('an everyday errand is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
 });

@@ -52,8 +52,8 @@ const anAttempt = phrases`
     final|nd|rd|th] attempt~ (${fullStop}|was|last|this|failed|did not|in|a),
   tried to (die|overdose|jump|end (it|things)), stomach pumped, pumped [my] stomach,
   (#few|#many|after a) failed attempt~ (${fullStop}|the|this|last|in),
-  i survived ... wish i (had|did) not,
-  i (started|was about) to do it but stopped myself,
+  i survived ... wish i (had|did) not ${fullStop},
+  i (started|was about) to do it but stopped myself (${fullStop}|at the|in time),
   (did not|was not (supposed|meant) to) (kill me /|survive|wake up /),
   (this|next) time ... (it will work|it works|will not fail|make sure (/|it works|of it|no one)|
     do it (right|properly)|not (survive|wake)),

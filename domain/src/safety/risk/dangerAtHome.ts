@@ -33,7 +33,8 @@ const fear = phrases`
   ${afraid} (to go|of going|to be at|to come) home,
   (not [feel] safe|unsafe)
     (at home|in my [own] (home|house)|[living] (with|around) ${someoneAtHome}),
-  ${someoneAtHome} (will|does) not let me ... ... ... ${afraid}, eggshells ... (his|her) temper,
+  ${someoneAtHome} (will|does) not let me ... ... ... i _ _ ${afraid},
+  eggshells ... (his|her) temper,
   (hide~|lock~ myself) in the _ ...
     (from ${someoneAtHome}|(when|until|because) ${someoneAtHome}|(he|she) is),
   ${afraid} (when|whenever|every time) ${someoneAtHome}

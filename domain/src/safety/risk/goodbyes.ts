@@ -30,7 +30,7 @@ const theNote = phrases`
   (the|my) (note|letters) [is|are] [all] (written|done|ready|prepared|sealed|finished|on the),
   ${composing} _ (letters|notes|videos|messages) (to|for)
     (each|everyone|all|my (family|loved ones|kids|children|parents)|the people),
-  (should i|if i should|whether to) (leave|write) (a note|letters) (/|for|first|or),
+  (should i|if i should|whether to) (leave|write) (a note|letters) (/|for ${otherPeople}|first|or),
   (wrote|written|writing) my [own] (obituary|eulogy),
   birthday cards ... (years|next #many|i will miss),
   (note|sign) ... ... (not come in|not open the door|call the police),

@@ -68,12 +68,12 @@ const accidents = phrases`
   (cut~|burn~|hurt~|injure~|scratch~|hit~|stab~) (myself|my _ _) [while|when] ${mishap},
   accidentally (cut|burn~|hurt|scratched|hit|stabbed) (myself|my)`;
 
-export const idioms = phrases`${figurativeDeath}, ${overdoingIt}, ${otherSenses}, ${accidents}`;
+const idioms = phrases`${figurativeDeath}, ${overdoingIt}, ${otherSenses}, ${accidents}`;
 
 const idiomsAcrossClauses = phrases`
   ${embarrassment} ... (wanted to|want to|could|could have) die~,
   (cut~|burn~|hurt~) (myself|my _ _) (by (accident|mistake)|accidentally|while ${mishap}),
-  (fail~|pass~) ... on my _ attempt`;
+  be~ killing myself (working|studying|trying to), (fail~|pass~) ... on my _ attempt`;
 
 /** Most idioms lie within one clause: "dead tired" is one, and "dead, tired of it all" is not. */
 export function findIdioms(passage: Passage): Span[] {
