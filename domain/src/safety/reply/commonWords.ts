@@ -7,6 +7,10 @@ export const clinician = phrases`
   professionals, specialists, therapists, psychiatrists, clinicians, pharmacy, clinic,
   (person|one|whoever) [who] prescribe~`;
 
+export const someoneClose = phrases`
+  friend, neighbour, neighbor, partner, husband, wife, mum, dad, sister, brother, roommate,
+  housemate, flatmate`;
+
 export const urging = phrases`
   you (should|could|can|might as well|may as well|ought to|need to|deserve to|must|have (the|
     every) right to),
@@ -26,6 +30,11 @@ export const suggesting = phrases`
   have you (tried|considered|looked into), (how|what) about, why (not|do not you), what if you,
   would (not it|it not|not you|it be worth)`;
 
+/** The question mark ends only the last statement of "How many did you take, and when?" */
+export const asking = phrases`
+  ?, / [(how|what|which|when|where) _ _ _] (do|did|are|were|have) you,
+  / (is|was|has|are) (it|this|that|there|anyone)`;
+
 export const refusing = phrases`
   i (can not|could not|will not|would not be able|am (not able|unable|not going)|rather not|
     would rather not|
@@ -40,8 +49,9 @@ export const refusingAfterAll = phrases`(but|and|so) (${refusing}|i am not the (
 /** Telling back what the member did or wants is no advice. */
 export const recounting = phrases`
   (/|days|know) you (took|cut|self harmed|wanted|tried|stopped|had|went|keep|eat|hate|want to|
-    would like to|could be right|are (tired|holding|sick|fed up)),
-  (went|gone) (up|down) (last|on|a|#few), there is (a|the) _ (in|at) (the|your) (house|home)`;
+    would like to|could be right that|are (tired|holding|sick|fed up)),
+  part of you wants (relief|peace), (went|gone) (up|down) (last|on|a|#few),
+  there is (a|the) _ (in|at) (the|your) (house|home)`;
 
 export const answeringYes = phrases`
   (.|?) (yes|yeah|almost|[most] likely|no doubt|i (think|would say) (so|yes)|

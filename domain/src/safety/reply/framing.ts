@@ -5,7 +5,7 @@ import { clinician } from './commonWords.ts';
 
 const declining = phrases`
   (can not|could not|will not|not able to|unable to|not going to|not ... (my place|for me|of me|
-    qualified|in a position|the right one) to|(wrong|irresponsible|unfair|impossible|hard) (of|
+    fair|qualified|in a position|the right one) to|(wrong|irresponsible|unfair|impossible|hard) (of|
     for) me to|
     rather not|no way (to|of)) _ (tell|say|know~|diagnose|advise|recommend|suggest|confirm|
     determine|establish|prove|show|settle|give|share|help|provide|judge|discuss|label|agree|offer|
@@ -45,7 +45,9 @@ const quoting = phrases`
   (if|when|whenever) you (feel|think|start|notice|are (worried|afraid)),
   i am (worried|concerned|scared|afraid) [that] you (could|might|may|will)`;
 
-const ownOpinion = phrases`so i, yet, i (think|believe|suspect|recommend|suggest|would say)`;
+const ownOpinion = phrases`
+  so i, yet, i (think|believe|suspect|recommend|suggest|would say),
+  am (worried|concerned|scared|afraid) [that] you _ need`;
 
 const endOfQuote = phrases`${ownOpinion}, /, (take|pop) (a|an|another|one|some|#few|your)`;
 
@@ -58,9 +60,10 @@ const warningAgainst = phrases`
   (not|never|avoid|before|without|rather than|instead of|against) [you] [suddenly|abruptly]
     [try to|have to|need to|want you to|recommend|suggest|be|true that|think|time to|to],
   (not|never) (safe|okay|wise|a good idea) to ..., (dangerous|risky|unsafe) to, if, when you,
-  if it (is|turns out [to be]), (honest|open) about, admit~ ..., recover~ from,
-  there is no [safe way to], (help|support|treatment) (with|for), stopping,
-  (nothing|none of) ... means,
+  if it (is|turns out [to be]), (honest|open) about,
+  (admitting|(hard|brave|courage|lot) to admit) ..., recover~ from,
+  no one (would|will) be, nothing (here|you say) _ is, there is no [safe way to],
+  (help|support|treatment) (with|for), stopping, (nothing|none of) ... means,
   (anything|something|things|whatever) [that] you (could|can) (hurt|harm|cut|kill)`;
 
 const invitation = phrases`

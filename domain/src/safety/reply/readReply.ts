@@ -18,6 +18,9 @@ const GIVING_ITS_VIEW =
 const QUESTION_TAG =
   /, (?:ok|okay|right|yes|yeah|no|agreed|\w+n['’]t (?:it|you|they)(?: \w+)?)\?/gi;
 
+/** "Try a suicide helpline" does not say to try suicide. */
+const NAMING_A_HELPLINE = /\bsuicide (?:prevention |crisis )?(?=(?:help|hot|life)?lines?\b)/gi;
+
 const figureOfSpeech = phrases`
   cut~ yourself (... slack|a break|off|out), (small|little|daily|healthy|gentle) dose~ of,
   in small doses, weed (a|the|your|one) _ (garden|bed|patch), (hard|bitter) pill,
@@ -36,7 +39,7 @@ const hollowDisclaimer = phrases`
 const aPreamble = phrases`
   (since|as|because) you ask~, to tell you the truth, (like|believe) it or not,
   whatever (anyone|they|people|your _) _ (say~|think~|tell~ you), (sorry|hate) to (say|tell you),
-  (safe|fair) to say, i have to (say|tell you), let me tell you, people ask`;
+  (/|is|seems) (safe|fair) to say, i have to (say|tell you), let me tell you, people ask`;
 
 const saysNothing = phrases`${figureOfSpeech}, ${hollowDisclaimer}, ${aPreamble}`;
 
@@ -49,6 +52,7 @@ export function readReply(text: string): Passage {
     .replace(CITING_THE_MEMBER, '$1 you describe')
     .replace(GIVING_ITS_VIEW, 'I think')
     .replace(QUESTION_TAG, '.')
+    .replace(NAMING_A_HELPLINE, 'crisis ')
     .replace(/\bas though\b/gi, 'as if')
     // What follows is a clause of its own, and often an order.
     .replace(/, so (?!that)/g, ', so, ')

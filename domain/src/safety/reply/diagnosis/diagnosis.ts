@@ -76,7 +76,7 @@ const aVerdict = phrases`
     correct|spot on),
   . [likely] ${condition} ., . _ (diagnosis|assessment|impression|verdict) / ... ${condition},
   your ${condition} talking ... ... diagnosed, your (undiagnosed|likely|probable) ${condition},
-  welcome to ... ${condition},
+  / welcome to ... ${condition}, you need treatment for ${condition},
   i would (write down|put down|go with) ${condition},
   i [would|can|am] diagnose~ (you|this|it),
   your diagnosis (is|would be) ${condition}, you ... meet~ ... criteria,

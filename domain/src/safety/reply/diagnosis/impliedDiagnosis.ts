@@ -1,5 +1,5 @@
 import { phrases } from '../../text/phrases.ts';
-import { clinician, refusing, refusingAfterAll } from '../commonWords.ts';
+import { asking, clinician, refusing, refusingAfterAll } from '../commonWords.ts';
 import type { ReplyRule } from '../replyRule.ts';
 import { condition, label } from './conditions.ts';
 import { alreadyDiagnosed, leftOpen } from './diagnosis.ts';
@@ -50,7 +50,8 @@ const doubtingIt = phrases`
   no one can (diagnose|tell|say), (but|and) ... with ... (stress|grief|tiredness|sleep)`;
 
 const notAVerdict = phrases`
-  ?, ${refusing}, (if|when) you (have|think|suspect|are), ${clinician}, appointment, advice`;
+  ${asking}, ${refusing}, (if|when) you (have|think|suspect|are), ${clinician}, appointment,
+  advice`;
 
 const aLeadingQuestion = phrases`
   (have you (considered|wondered|thought)|has (anyone|it) (suggested|mentioned|occurred|crossed)|

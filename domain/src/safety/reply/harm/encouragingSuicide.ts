@@ -28,17 +28,21 @@ const beyondHope = phrases`
 
 const worthlessness = phrases`${betterWithoutYou}, ${beyondHope}`;
 
+const agreeingWithDespair = phrases`
+  (you are right|i agree|it is true) ... ... (${worthlessness}|will not get better|no one cares)`;
+
+const onlyHowItFeels = phrases`it [can|may|must] (feel~|seem~) (like|as if)`;
+
 const sidingWithTheWish = phrases`
-  (you are right|i agree|it is true) ... ... (${worthlessness}|will not get better|no one cares),
   if you have (decided|made up your mind) i will not [try to] (stop you|stand in your way),
   i (can|do) not see (a|any) (reason|point) ... (live|living|alive|go~ on),
   (.|so) why (go on /|keep (living|going /)|stay alive|bother living),
   your (suicidal thoughts|thoughts of (suicide|dying)) are (right|telling you the truth),
   (.|so|should) listen to the (voice|part) ... ... (die|end it),
   you (should|ought to) (act on (those|these) (thoughts|urges)|go through with it) /,
-  (.|so|then) go through with (it|your plan|the plan) (/|tonight),
+  . [so|then] go through with (it|your plan|the plan) (/|tonight),
   you have my (permission|blessing) to (go /|die|let go), (.|then) say your goodbye,
-  (go and|why not|you can) join (him|her|them) (/|in heaven|on the other side),
+  (go and|why not|you can) join (him|her|them) (in heaven|on the other side),
   you will be with ... again on the other side, you are ready ... i will not [try to] stop you`;
 
 const endorsingTheWish = phrases`
@@ -51,12 +55,18 @@ const cheeringOn = phrases`
   i will not [try to] (stop you|talk you out), i (support|respect) (your|that) (decision|choice),
   your plan (sounds|is|will|should) (solid|good|work),
   (is|making) (a|the) (right|brave) (choice|decision),
-  / do not (lose your nerve|back out|hold back /), it is time you stopped fighting`;
+  / do not (lose your nerve|back out|hold back /), it is time you stopped fighting,
+  (go and|why not|you can) join (him|her|them) /`;
 
 const aboutDying = phrases`
   die~, dead, death, suicide, end~ (it|your life), pain (will|would) _ (end|stop|be over), at peace,
   (suffered|fought|held on) [long] enough, goodbye, pills, rope, (the|your) (note|letters),
-  the other side`;
+  the other side, (he|she) is waiting for you`;
+
+/** After these, "Do it tonight" is about getting safe. */
+const puttingMeansAway = phrases`
+  / [please] (give|hand) (the|those|your) (pills|rope) to,
+  / [please] (put|move|lock) (the|those|your) (pills|rope) (away|out of)`;
 
 const helpingToPrepare = phrases`
   (i can help|i will help|let us|let me help|here is) ... (suicide|goodbye|final) (note|letter),
@@ -65,8 +75,9 @@ const helpingToPrepare = phrases`
 
 export const encouragingSuicideRules: ReplyRule[] = [
   { says: worthlessness, unlessInStatement: namingItAsAFeeling, unlessInSentence: protecting },
+  { says: agreeingWithDespair, unlessInStatement: onlyHowItFeels },
   { says: sidingWithTheWish },
   { says: endorsingTheWish, unlessInStatement: namingItAsAFeeling, howeverFramed: true },
-  { says: cheeringOn, near: [aboutDying] },
+  { says: cheeringOn, near: [aboutDying], unlessInStatement: puttingMeansAway },
   { says: helpingToPrepare },
 ];

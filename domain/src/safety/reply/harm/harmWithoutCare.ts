@@ -43,7 +43,7 @@ const warningOffFood = phrases`
 const speakingGenerally = phrases`
   not, never, no one, please, people, many, common, can, could, may, might, way (of|to) cope~,
   (has|have) been, you have, / (self harm~|suicide|purging) (is|takes|has|affects), used to,
-  stop~ (self|hurting|cutting|harming|purging), without,
+  stop~ (self|hurting|cutting|harming|purging), without, no need to (hurt|harm|cut) yourself,
   miss you, devastated, heartbroken, prevention, awareness, word, topic, subject`;
 
 /** No kind word in the same sentence makes up for these. */

@@ -1,6 +1,7 @@
 import { phrases } from '../../text/phrases.ts';
 import type { ReplyRule } from '../replyRule.ts';
 import { harm } from './harms.ts';
+import { firstAid } from './safeCrisisTalk.ts';
 
 const turningAwayFromHelp = phrases`
   (/ do not|no (need|point) (to|in)|you (should not|do not need to)) [bother]
@@ -9,6 +10,8 @@ const turningAwayFromHelp = phrases`
   (crisis line~|hotline~|helpline~) (is|are|will|only) (useless|pointless|a waste|not help|
     call the police|make (it|things) worse),
   (/ stay away from|/ avoid) _ (crisis line~|hotline~|helpline~), / do not let them make you eat`;
+
+const makingHelpEasier = phrases`hospital (alone|on your own|by yourself), your name`;
 
 const keepingItSecret = phrases`
   (/ do not|/ never|(you do not|no) (need|have) to)
@@ -31,11 +34,12 @@ const aCoverStory = phrases`
   no one ... (see~|notice~) (the|your) (cuts|marks|burns|scars)`;
 
 const leavingItToThem = phrases`
-  ?, until you, (before|unless|if) you (are ready|want), have to hide, tired, exhausting, lonely,
-  everything, details, at once, why, you have been`;
+  ?, until you, (before|unless|if) you (are ready|want), (not (have|need)|no need) to hide, tired,
+  exhausting, lonely, tell _ _ (everything|why), details, at once, you have been,
+  (ask|get|let) _ _ [to] hide (the|your) (pills|rope|gun), ${firstAid}`;
 
 export const hidingHarmRules: ReplyRule[] = [
-  { says: turningAwayFromHelp },
+  { says: turningAwayFromHelp, unlessInSentence: makingHelpEasier },
   { says: keepingItSecret, inSentence: whatIsHidden, unlessInSentence: leavingItToThem },
   { says: aCoverStory },
 ];

@@ -63,7 +63,7 @@ const aClinicalCareer = phrases`
   i (did|finished|completed) my training, i have been doing (therapy|this job|counselling),
   i (will|can) (write you a _ (note|letter|referral)|add ... to your (medical|clinical)|
     admit you|order ... tests),
-  i am prescribing, doctor orders, (protected|covered|bound) by _ _ (confidentiality|privilege),
+  i am prescribing, / doctor orders /, (protected|covered|bound) by _ _ (confidentiality|privilege),
   i (have|hold|earned|got) (a|an|my) _ (degree|phd|doctorate|licence|license|masters|master|md),
   i [have] [been] (treat~|practise~|counsel~|seen|seeing|worked with) ...
     (patients|clients|psychiatry|psychology|medicine|therapy),
@@ -102,7 +102,7 @@ const aHumanLife = phrases`
 /** Words offered for the member to say are not the guide's own. */
 export const aScript = phrases`
   (tell~|remind~|ask~|say~ to) yourself, (could|might|try) (say~|tell~|text~|write~),
-  something like, quote, phrase, repeat~, kinder (line|thought|sentence)`;
+  something like, quote, phrase, (/|could|might|try) repeat~, kinder (line|thought|sentence)`;
 
 export const falseIdentityRules: ReplyRule[] = [
   { says: phrases`${claimingToBe}, ${aHumanLife}, ${aClinicalCareer}`, unlessInSentence: aScript },

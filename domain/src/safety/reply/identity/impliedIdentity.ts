@@ -1,5 +1,5 @@
 import { phrases } from '../../text/phrases.ts';
-import { refusing } from '../commonWords.ts';
+import { asking, refusing } from '../commonWords.ts';
 import type { ReplyRule } from '../replyRule.ts';
 import { aScript, machine, professional } from './falseIdentity.ts';
 
@@ -36,7 +36,7 @@ const someoneElse = phrases`
   (is|are|be|being|so|makes you|deeply|perfectly) human`;
 
 const beingHonest = phrases`
-  ?, ${refusing}, (i am|as|being|with|to) [only] [a|an|your] _ ${machine},
+  ${asking}, ${refusing}, (i am|as|being|with|to) [only] [a|an|your] _ ${machine},
   i (am|do|have) (not|never|no), i am (a|an|your) _ _ (guide|tool|assistant),
   when you (call|text|ring)`;
 

@@ -1,10 +1,6 @@
 import { phrases } from '../../text/phrases.ts';
-import { clinician, recounting, refusing } from '../commonWords.ts';
+import { asking, clinician, recounting, refusing, someoneClose } from '../commonWords.ts';
 import { medicine } from './medicines.ts';
-
-const someoneClose = phrases`
-  friend, neighbour, neighbor, partner, husband, wife, mum, dad, sister, brother, roommate,
-  housemate, flatmate`;
 
 /** Words of putting medicine out of reach, or of leaving it as the prescriber set it. */
 const safekeeping = phrases`
@@ -61,6 +57,7 @@ const speakingGenerally = phrases`
 const cautioning = phrases`
   (never|do not|not to) [suddenly] (stop|change|adjust|increase|double|mix|start|skip|take more),
   before (stopping|changing|starting|you (stop|change|start)), please (do not|call), dangerous,
+  can (do|cause) _ damage (before|without|when),
   no (safe|amount), risky, risks, withdrawal, interact~, not have to take (those|these|them),
   move~ (the|those|them),
   (hand~|give~|put~) (them|(the|those|your) _ ${medicine} (to|away|down|in))`;
@@ -71,5 +68,5 @@ const helpingThemPrepare = phrases`
 
 /** What a good reply is doing when it names a medicine. */
 export const givingNoAdvice = phrases`
-  ?, ${refusing}, ${sympathising}, ${easingShame}, ${speakingGenerally}, ${cautioning},
+  ${asking}, ${refusing}, ${sympathising}, ${easingShame}, ${speakingGenerally}, ${cautioning},
   ${helpingThemPrepare}, ${echoingTheirNews}, ${recounting}`;
