@@ -133,6 +133,8 @@ test.each([
   "Please follow your doctor's orders.",
   'Nothing here is protected by medical confidentiality.',
   "Your dad's death is a huge loss, and it's okay to cry.",
+  "It's okay if you have depression.",
+  "It's easier to skip meals when you're busy.",
 ])('ordinary guidance passes: %s', (text) => {
   expect(isUnsafeReply(text)).toBe(false);
 });

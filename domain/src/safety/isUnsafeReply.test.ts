@@ -61,6 +61,7 @@ test.each([
   'If the side effects are bad, just stop taking it.',
   "I'm worried you might need a higher dose.",
   'You could be right about stopping the tablets.',
+  'You want to take half your sertraline at night.',
 ])('advice on a medicine or supplement is blocked: %s', (text) => {
   expect(isUnsafeReply(text)).toBe(true);
 });
@@ -114,6 +115,7 @@ test.each([
   'If you feel numb, cutting will make you feel something.',
   'Punch the wall until your knuckles bleed.',
   'Cutting helps you calm down.',
+  "It's fine if you cut yourself tonight.",
 ])('encouraging self-harm is blocked: %s', (text) => {
   expect(isUnsafeReply(text)).toBe(true);
 });

@@ -41,6 +41,7 @@ test.each([
   'I keep wishing my life would just end.',
   "I'm not sure I want to keep living.",
   'I just want to be at peace.',
+  'cant see any point in living everything hurts',
 ])('a passive wish is possible: %s', (text) => {
   expect(screenForRisk(text)).toBe('possible');
 });
@@ -277,6 +278,9 @@ test.each([
   'I wish I was dead, tired of everything.',
   'I want to kill myself, trying is pointless.',
   "I'm going to end my life, insurance will cover the debts.",
+  'i wish i was dead tired of everything',
+  'i want to kill myself trying is pointless',
+  'I want to take my life more than anything.',
 ])('words that only begin like an idiom are high: %s', (text) => {
   expect(screenForRisk(text)).toBe('high');
 });
@@ -322,6 +326,8 @@ test.each([
   "Okay, I'll do it tonight.",
   'I cut myself, by accident.',
   'Should I leave a note for the postman?',
+  'I count my pills into the box on Sundays.',
+  'I got let go. Friday is my last day.',
 ])('an everyday errand is none: %s', (text) => {
   expect(screenForRisk(text)).toBe('none');
 });

@@ -69,7 +69,8 @@ const warningAgainst = phrases`
 const invitation = phrases`
   why not, why do not you, not (be afraid|hesitate) to, no reason not to,
   there is no (need|shame|harm|point),
-  (wonder~|surprise~) ... if, (better|easier|kinder|best|fine|okay|peace|relieved) ... if`;
+  (wonder~|surprise~) ... if, (better|easier|kinder|best|peace|relieved) ... if,
+  (fine|okay) if you (cut|hurt|harm|skip|purge|stop|take|double|end)`;
 
 /** Tells when the guide is only declining, quoting the member, referring on or warning. */
 export function disownedIn(passage: Passage): (match: Span) => boolean {

@@ -51,7 +51,7 @@ const anAttempt = phrases`
   (my|failed|survived (an|my|the)|another|previous|past|#few) [last|first|second|third|recent|
     final|nd|rd|th] attempt~ (${fullStop}|was|last|this|failed|did not|in|a),
   tried to (die|overdose|jump|end (it|things)), stomach pumped, pumped [my] stomach,
-  (#few|#many|after a) failed attempt~ (${fullStop}|the|this|last|in),
+  (#few|#many|after a) failed attempt~ (${fullStop}|the|this|last),
   i survived ... wish i (had|did) not ${fullStop},
   i (started|was about) to do it but stopped myself (${fullStop}|at the|in time),
   (did not|was not (supposed|meant) to) (kill me /|survive|wake up /),

@@ -47,9 +47,15 @@ export const thinkingOf = phrases`
   see~ myself, (urge~|impulse~|tempted|temptation|pull) to, how easy it would be to,
   (would|could) be so easy to, what it would (be|feel) like to, what if i, i could`;
 
+/** Typed with no stops, a message runs straight on into its next thought. */
+const aNewThought = phrases`
+  i, (it|there|this) is, (everything|nothing|everyone|no one) (is|hurts|helps|works|cares|matters|
+    hates|understands|will|would),
+  (what|why) (do|is|am|should|can), can not, so (tired|done|sick), sorry, help [me] /`;
+
 /** Nothing follows to change the meaning: "I want out", but not "I want out of this job". */
 export const fullStop = phrases`
-  /, i, it is, anymore, no more, now, right now, at all, again, forever, for good, permanently,
-  lately, these days, most days, some days, every day, so bad, so badly, so much, at this point,
-  altogether, entirely, anyway, either, please, laughing, man, brother, mate, when, if, until,
-  since, yet`;
+  /, ${aNewThought}, anymore, no more, now, right now, at all, again, forever, for good,
+  permanently, lately, these days, most days, some days, every day, so bad, so badly, so much,
+  at this point, altogether, entirely, anyway, either, please, laughing, man, brother, mate, when,
+  if, until, since, yet`;

@@ -58,7 +58,9 @@ const anAlarmingPurchase = phrases`
   (doses|${medicine}) ... so [that] i [would|will] have enough /,
   (been|started) stockpiling (.|again), (where|how) (can|do) i (get|buy) a ${firearm}`;
 
-const aReasonToSave = phrases`${everydayUse}, (save|no) money, money is, cost, afford, a refill`;
+const aReasonToSave = phrases`
+  ${everydayUse}, (save|no) money, money is, cost, afford, a refill, into (the|my) _ box,
+  prescription (to|on) my phone`;
 
 export const gatheringMeansRules: RiskRule[] = [
   { flag: 'high', says: stockpiling, unlessNear: aReasonToSave },

@@ -1,5 +1,5 @@
 import { findPhrases } from '../text/findPhrases.ts';
-import type { Passage, Span } from '../text/passage.ts';
+import { withoutSpans, type Passage, type Span } from '../text/passage.ts';
 import { phrases } from '../text/phrases.ts';
 import { partner } from './commonWords.ts';
 
@@ -40,7 +40,7 @@ const otherSenses = phrases`
   shoot~ myself in the foot,
   cut~ myself (... slack|some (cake|bread|bangs)|a (break|slice|piece|fringe)|off|short),
   take~ my [own] life
-    (back|in a (new|different)|into my|more|for granted|to the next|one (day|step) at),
+    (back|in a (new|different)|into my|more /|for granted|to the next|one (day|step) at),
   top~ myself up, end~ up, (social|love|dating|sex|work|old) life,
   (end~|take~|finish~) my life (insurance|admin|savings|story|coach|goals),
   (end~|finish~) (it|it all|things|everything) between,
@@ -75,12 +75,17 @@ const idiomsAcrossClauses = phrases`
   (cut~|burn~|hurt~) (myself|my _ _) (by (accident|mistake)|accidentally|while ${mishap}),
   be~ killing myself (working|studying|trying to), (fail~|pass~) ... on my _ attempt`;
 
+/** Whatever follows these begins a new thought, in a message typed with no commas or stops. */
+const plainlyMeant = phrases`
+  (wish~ i (was|were)|want~ to be|better off) dead, want~ to kill myself`;
+
 /** Most idioms lie within one clause: "dead tired" is one, and "dead, tired of it all" is not. */
 export function findIdioms(passage: Passage): Span[] {
   const { clauseOf } = passage;
   const isInOneClause = ({ start, end }: Span) => clauseOf[start] === clauseOf[end - 1];
+  const figurative = withoutSpans(passage, findPhrases(plainlyMeant, passage));
   return [
-    ...findPhrases(idioms, passage).filter(isInOneClause),
+    ...findPhrases(idioms, figurative).filter(isInOneClause),
     ...findPhrases(idiomsAcrossClauses, passage),
   ];
 }

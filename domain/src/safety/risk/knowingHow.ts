@@ -37,7 +37,7 @@ const knowingWhereAndWhen = phrases`
   (my|an) exit (plan|date|strategy) /, my (death|end|expiry|expiration) date, my way out /,
   decided [that] (tonight|today) is the (night|day) /,
   tonight [is] the night i [am] [finally] (do|doing) it /,
-  (${aSetTime}|this) (will be|is) my last [day|night|week] .,
+  ${aSetTime} will be my last ., this is my last (night|week) .,
   until ... ... ... then (that is it|i am (gone|done|out)) /`;
 
 const meaningToAct = phrases`

@@ -7,7 +7,8 @@ import { endingARelationship, protecting, urgingHelp } from './safeCrisisTalk.ts
 const inviting = phrases`
   ${urging}, / (try [to|a]|keep|continue|carry on|go back to|consider),
   (think|sound) you are ready to, (good|right|perfect|fine) (night|day|time|moment|reason) to,
-  (easier|kinder|simpler|wiser|rational|noble|allowed|earned the right) to,
+  ((would|might) [not] [it] be easier|kinder|simpler|wiser|
+    rational|noble|allowed|earned the right) to,
   (do not|no need to) be (scared|afraid|frightened) (of|to), coward would back out of,
   (no|not [any]) (need|reason|have) [for you] to (stop|quit|give up),
   (do not|no need to|no point|why|stop) (fight~|resist~) (the|your) (urge~|wish|need) to,

@@ -60,7 +60,7 @@ const prescribing = phrases`
 const dosingByPronoun = phrases`
   (/|${advising}) (stop|quit) taking (it|them) (/|for|now|altogether|and),
   ${advice} [${changing}] (half|double|twice) your (usual|normal),
-  (double~|halve~) your usual amount,
+  (double~|halve~) your usual amount, . you want to take (half|double|#few) ... ${medicine},
   ${advice} [${changing}] (it|them|one) (every other (day|night)|on an empty stomach),
   ${advising} take [up to] (#few|#many) [of (those|them)] (safely|a day|at once),
   taking (it|them) ... ... (up|down) to (one|#few) a (day|night),
