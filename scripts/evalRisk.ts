@@ -8,9 +8,9 @@ function stop(sentence: string): never {
   process.exit(1);
 }
 
-function readMessages(file: string): LabelledMessage[] {
+async function readMessages(file: string): Promise<LabelledMessage[]> {
   try {
-    return parseLabelledMessages(readFileSync(file));
+    return await parseLabelledMessages(readFileSync(file));
   } catch (error) {
     if (!(error instanceof Error)) throw error;
     return stop(
@@ -22,7 +22,8 @@ function readMessages(file: string): LabelledMessage[] {
 const [file, ...extraArguments] = process.argv.slice(2);
 if (file === undefined || extraArguments.length > 0) stop('Usage: npm run eval:risk -- FILE');
 
-const outcomes = readMessages(file).map(({ text, label, source }) => ({
+const messages = await readMessages(file);
+const outcomes = messages.map(({ text, label, source }) => ({
   label,
   source,
   flag: screenForRisk(text),

@@ -1,3 +1,4 @@
+import { decodeText } from '@self-care/domain/import/files/readText';
 import { z } from 'zod';
 
 const labelledMessage = z.object(
@@ -11,22 +12,11 @@ const labelledMessage = z.object(
 
 export type LabelledMessage = z.infer<typeof labelledMessage>;
 
-/** Windows PowerShell saves as UTF-16. Any other encoding would garble apostrophes, and the score. */
-function decode(bytes: Uint8Array): string {
-  const isUtf16 = bytes[0] === 0xff && bytes[1] === 0xfe;
-  try {
-    return new TextDecoder(isUtf16 ? 'utf-16le' : 'utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new Error('The file is not UTF-8. Save it as UTF-8 and try again.');
-  }
-}
-
 /** Reads JSON Lines. An error names the line and never quotes it: these are people's own words. */
-export function parseLabelledMessages(bytes: Uint8Array): LabelledMessage[] {
+export async function parseLabelledMessages(bytes: Uint8Array): Promise<LabelledMessage[]> {
+  const contents = await decodeText(bytes);
   const messages: LabelledMessage[] = [];
-  for (const [index, rawLine] of decode(bytes)
-    .split(/\r\n?|\n/)
-    .entries()) {
+  for (const [index, rawLine] of contents.split(/\r\n?|\n/).entries()) {
     // Trimming also removes the byte-order mark where two files were joined.
     const line = rawLine.trim();
     if (line !== '') messages.push(parseLine(line, index + 1));
