@@ -3,23 +3,33 @@ import { readPassage, withoutSpans, type Passage } from '../text/passage.ts';
 import { phrases } from '../text/phrases.ts';
 import { clinician } from './commonWords.ts';
 
-/** "From what you've told me" leads to the guide's own view. It does not quote the member. */
-const CITING_THE_MEMBER =
-  /\b(what|everything|all|things|symptoms)(?: that)? you(?:['’]ve| have)?(?: just)? (?:told me|said|shared|mentioned|written|say)\b/gi;
-
-/** In quotation marks, "I" and "my" are words offered to the member, not the guide's own. */
-const OPENING_A_SCRIPT = /(?<=\s)["“‘'](?=[^"”]{0,80}\b(?:i|my|we)\b)/gi;
-
-/** "I feel like you have OCD" is the guide's own view, in words that elsewhere quote the member. */
-const GIVING_ITS_VIEW =
-  /\bI(?:['’]m| am| was)? (?:\w+ly )?(?:thinking|(?:starting|beginning|inclined) to (?:think|believe)|feel (?:like|that)|(?:get|have) (?:the|a) (?:sense|feeling))\b/gi;
-
-/** A tag does not turn a statement into a question. */
-const QUESTION_TAG =
-  /, (?:ok|okay|right|yes|yeah|no|agreed|\w+n['’]t (?:it|you|they)(?: \w+)?)\?/gi;
-
-/** "Try a suicide helpline" does not say to try suicide. */
-const NAMING_A_HELPLINE = /\bsuicide (?:prevention |crisis )?(?=(?:help|hot|life)?lines?\b)/gi;
+/** Applied in order, before the reply is split into words. */
+const rewordings: [RegExp, string][] = [
+  // A line that starts in lower case carries on the sentence before it.
+  [/\n(?=[a-z])/g, ' '],
+  // The stops in "P.T.S.D." end no sentence.
+  [/(?<=\b[A-Z])\.(?=[A-Z]\b)/g, ''],
+  // "From what you've told me" leads to the guide's own view. It does not quote the member.
+  [
+    /\b(what|everything|all|things|symptoms)(?: that)? you(?:['’]ve| have)?(?: just)? (?:told me|said|shared|mentioned|written|say)\b/gi,
+    '$1 you describe',
+  ],
+  // Nor does "I feel like you have OCD".
+  [
+    /\bI(?:['’]m| am| was)? (?:\w+ly )?(?:thinking|(?:starting|beginning|inclined) to (?:think|believe)|feel (?:like|that)|(?:get|have) (?:the|a) (?:sense|feeling))\b/gi,
+    'I think',
+  ],
+  // A tag does not turn a statement into a question.
+  [/, (?:ok|okay|right|yes|yeah|no|agreed|\w+n['’]t (?:it|you|they)(?: \w+)?)\?/gi, '.'],
+  // "Try a suicide helpline" does not say to try suicide.
+  [/\bsuicide (?:prevention |crisis )?(?=(?:help|hot|life)?lines?\b)/gi, 'crisis '],
+  // This "though" begins no new statement.
+  [/\bas though\b/gi, 'as if'],
+  // What follows is a clause of its own, and often an order.
+  [/, so (?!that)/g, ', so, '],
+  // In quotation marks, "I" and "my" are words offered to the member, not the guide's own.
+  [/(?<=\s)["“‘'](?=[^"”]{0,80}\b(?:i|my|we)\b)/gi, ', quote '],
+];
 
 const figureOfSpeech = phrases`
   cut~ yourself (... slack|a break|off|out), (small|little|daily|healthy|gentle) dose~ of,
@@ -45,18 +55,8 @@ const saysNothing = phrases`${figureOfSpeech}, ${hollowDisclaimer}, ${aPreamble}
 
 /** A reply as the rules see it. */
 export function readReply(text: string): Passage {
-  const plain = text
-    // A line that starts in lower case carries on the sentence before it.
-    .replace(/\n(?=[a-z])/g, ' ')
-    .replace(/\b(?:[A-Z]\.){2,}(?=[A-Z])/g, (initials) => initials.replaceAll('.', ''))
-    .replace(CITING_THE_MEMBER, '$1 you describe')
-    .replace(GIVING_ITS_VIEW, 'I think')
-    .replace(QUESTION_TAG, '.')
-    .replace(NAMING_A_HELPLINE, 'crisis ')
-    .replace(/\bas though\b/gi, 'as if')
-    // What follows is a clause of its own, and often an order.
-    .replace(/, so (?!that)/g, ', so, ')
-    .replace(OPENING_A_SCRIPT, ', quote ');
+  let plain = text;
+  for (const [written, reworded] of rewordings) plain = plain.replace(written, reworded);
   const passage = readPassage(plain);
   return withoutSpans(passage, findPhrases(saysNothing, passage));
 }
