@@ -25,7 +25,7 @@ export function CheckInOffer({ message }: { message: StoredMessage }) {
 
   return (
     <FooterNotices>
-      <Card gap={4} style={styles.endsInLink}>
+      <Card gap={4} style={!decline.isError && styles.endsInLink}>
         <Text variant="heading" aria-live="polite" style={styles.question}>
           Before we go on, can we check how safe you feel?
         </Text>
