@@ -2,11 +2,16 @@ export const HELP_POINTER = '[see “Need help now”]';
 
 // Crisis lines are as short as three digits and look like any other number. So a number that
 // long counts as one unless it is plainly something else.
-const numbers = /(?:\+|\((?=\d+\) ?\d))?\d+(?:(?:[\p{Pd}\p{Zs}().]{1,2}|,(?=\d{3}))\d+)*/gu;
-const longEnoughToDial = /\d{3}|\d\d\D+\d\d\D+\d\d/;
+const numbers = /(?:\+|\((?=\d+\) ?\d))?\p{Nd}+(?:(?:[\p{Pd}\p{Zs}().]{1,2}|,(?=\d{3}))\p{Nd}+)*/gu;
+const longEnoughToDial = /\p{Nd}{3}|\d\d\D+\d\d\D+\d\d/u;
 const toldToCall =
   /\b((call|dial|ring|phone|text|number)\w*( is| on| at| \d+ or)?|text \S+ to)\W{1,4}$/i;
 const toldToDial = /\bdial $/i;
+
+// Some emergency numbers have two digits. "Call 15 now" names one, and "call 15 people" does not.
+const toldToRing = /\b(call|ring|phone)(\W+\d\d\W+or)? \**$/i;
+const countsNothing =
+  /^\**( or \**\d\d\**)?(\W*$|[,;:)] | (now|for|if|and|from|right|straight|immediately)\b)/i;
 
 const lettered = /\b(1\W?)?\d00(\W?\d{3})?[ -]?[A-Z]{3,}(-[A-Z]+)*/g;
 const tripled = /\btriple\W(zero|one|nine)\b/gi;
@@ -40,6 +45,7 @@ function isEverydayNumber(number: string, before: string, after: string): boolea
 
 function isPhoneNumber(number: string, before: string, after: string): boolean {
   if (toldToDial.test(before) && /^\d\d/.test(number)) return true;
+  if (toldToRing.test(before) && /^\d\d$/.test(number)) return countsNothing.test(after);
   if (toldToCall.test(before) && /^\d{3}/.test(number)) return true;
   return longEnoughToDial.test(number) && !isEverydayNumber(number, before, after);
 }
