@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useOptionalMember } from '../../member';
+import { useServices } from '../../services';
 import { ListRow } from '../../ui/List';
 import { useGateQuery } from '../../useLocalQuery';
 import { findLatestCheckOf } from './crisisStorage';
@@ -18,12 +19,13 @@ type Props = { chat?: ChatTrigger; isGuideReachable: boolean };
 
 export function HelpScreen({ chat, isGuideReachable }: Props) {
   const navigation = useNavigation();
+  const { clock } = useServices();
   const member = useOptionalMember();
   const hold = useGuideHold();
   const conversationId = chat?.conversationId ?? null;
   const saveResult = useSaveCheckIn(conversationId);
   const earlier = useGateQuery(['latestCheck', conversationId], (db) =>
-    findLatestCheckOf(db, conversationId),
+    findLatestCheckOf(db, conversationId, clock.now()),
   );
 
   function openGuide(params?: { replyWanted: ReplyWanted }): void {

@@ -14,15 +14,17 @@ export function listRecentChecks(db: Reader): Promise<StoredCheck[]> {
   return listRecords(db, 'crisis_checks', 'ORDER BY finished_at DESC LIMIT ?', [PAGE_SIZE]);
 }
 
+/** One timed after `now` was made on a wrong clock, and says nothing of what has happened since. */
 export async function findLatestCheckOf(
   db: Reader,
   conversationId: string | null,
+  now: Date,
 ): Promise<StoredCheck | null> {
   const [check] = await listRecords(
     db,
     'crisis_checks',
-    'WHERE conversation_id = ? ORDER BY finished_at DESC LIMIT 1',
-    [conversationId],
+    'WHERE conversation_id = ? AND finished_at <= ? ORDER BY finished_at DESC LIMIT 1',
+    [conversationId, now.toISOString()],
   );
   return check ?? null;
 }

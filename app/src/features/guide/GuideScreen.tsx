@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useEffect } from 'react';
+import { useServices } from '../../services';
 import { List, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { UnreadState } from '../../ui/States';
@@ -42,9 +43,10 @@ function GuideRecords() {
 }
 
 export function GuideScreen({ route }: { route: { params?: { replyWanted: ReplyWanted } } }) {
+  const { clock } = useServices();
   const now = useNow();
   const hold = useGuideHold();
-  const stored = useLocalQuery(['chat'], readChat);
+  const stored = useLocalQuery(['chat'], (db) => readChat(db, clock.now()));
   const access = useAccess();
   const provider = useAccount().data?.guideProvider;
   const consent = useSettings().data?.guideConsent;

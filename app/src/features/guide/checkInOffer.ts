@@ -24,11 +24,15 @@ export async function findFlaggedMessage(
 }
 
 /** A flagged message pauses the chat until the member checks in or declines. */
-export async function isOfferOpen(db: Reader, { id, body }: StoredMessage): Promise<boolean> {
+export async function isOfferOpen(
+  db: Reader,
+  { id, body }: StoredMessage,
+  now: Date,
+): Promise<boolean> {
   const declined = await declinedOffer.read(db);
   if (declined?.id === id && declined.riskFlag === body.riskFlag) return false;
 
-  const check = await findLatestCheckOf(db, body.conversationId);
+  const check = await findLatestCheckOf(db, body.conversationId, now);
   return !check || check.body.finishedAt < body.createdAt;
 }
 

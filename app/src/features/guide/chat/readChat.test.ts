@@ -4,15 +4,23 @@ import { readChat } from './readChat';
 
 const at = (time) => `2027-01-08T${time}:00.000Z`;
 
+const NOW = new Date(at('03:20'));
+
 /** Takes the member's messages in the conversation's order, and gives the text that pauses it. */
-async function pausingTextOf(messages) {
+async function pausingTextOf(messages, checkInTimes = []) {
   const { db, save } = await openDatabase();
   await save('conversations', 'talk', { startedAt: at('03:00') });
   for (const [position, message] of messages.entries()) {
     const body = { conversationId: 'talk', role: 'user', position, ...message };
     await save('messages', `message-${position}`, body);
   }
-  return (await readChat(db)).pausingMessage?.body.text;
+  for (const time of checkInTimes) {
+    await save('crisis_checks', `check-${time.replace(':', '')}`, {
+      conversationId: 'talk',
+      finishedAt: at(time),
+    });
+  }
+  return (await readChat(db, NOW)).pausingMessage?.body.text;
 }
 
 const calm = (time) => ({ text: 'Calm', riskFlag: 'none', createdAt: at(time) });
@@ -28,4 +36,16 @@ test('the offer stays when sync brings older messages from another phone', async
 
 test('the offer is made although the clock was set back', async () => {
   expect(await pausingTextOf([calm('03:10'), flagged('03:05')])).toBe('Flagged');
+});
+
+test('a check-in answers the message before it', async () => {
+  expect(await pausingTextOf([flagged('03:10')], ['03:15'])).toBeUndefined();
+});
+
+test('a check-in from before the clock was set back does not answer a new message', async () => {
+  expect(await pausingTextOf([flagged('03:10')], ['04:00'])).toBe('Flagged');
+});
+
+test('a new check-in answers the message after the clock was set back', async () => {
+  expect(await pausingTextOf([flagged('03:10')], ['04:00', '03:15'])).toBeUndefined();
 });

@@ -11,7 +11,7 @@ export type StoredChat = {
   pausingMessage: StoredMessage | null;
 };
 
-export async function readChat(db: Reader): Promise<StoredChat> {
+export async function readChat(db: Reader, now: Date): Promise<StoredChat> {
   const conversation = await findShownConversation(db);
   if (!conversation) {
     return { conversation, lastMessage: null, flaggedMessage: null, pausingMessage: null };
@@ -19,7 +19,7 @@ export async function readChat(db: Reader): Promise<StoredChat> {
 
   const [lastMessage = null] = await listNewestMessages(db, conversation.id, 1);
   const flaggedMessage = await findFlaggedMessage(db, conversation.id);
-  const isPaused = flaggedMessage !== null && (await isOfferOpen(db, flaggedMessage));
+  const isPaused = flaggedMessage !== null && (await isOfferOpen(db, flaggedMessage, now));
   return {
     conversation,
     lastMessage,

@@ -44,7 +44,7 @@ export function useGuideChat(): GuideChat {
       });
       // The stored reply takes the live one's place without a blank frame between.
       await refreshReads(queryClient);
-      const { pausingMessage } = await readChat(member.db);
+      const { pausingMessage } = await readChat(member.db, services.clock.now());
       if (!pausingMessage) AccessibilityInfo.announceForAccessibility('The guide has replied.');
     },
     onError(error) {
