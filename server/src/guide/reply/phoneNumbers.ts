@@ -6,12 +6,11 @@ const numbers = /(?:\+|\((?=\d+\) ?\d))?\p{Nd}+(?:(?:[\p{Pd}\p{Zs}().]{1,2}|,(?=
 const longEnoughToDial = /\p{Nd}{3}|\d\d\D+\d\d\D+\d\d/u;
 const toldToCall =
   /\b((call|dial|ring|phone|text|number)\w*( is| on| at| \d+ or)?|text \S+ to)\W{1,4}$/i;
-const toldToDial = /\bdial $/i;
 
-// Some emergency numbers have two digits. "Call 15 now" names one, and "call 15 people" does not.
-const toldToRing = /\b(call|ring|phone)(\W+\d\d\W+or)? \**$/i;
-const countsNothing =
-  /^\**( or \**\d\d\**)?(\W*$|[,;:)] | (now|for|if|and|from|right|straight|immediately)\b)/i;
+// Some emergency numbers have two digits. "Call 15" names one, and "call 15 people" does not.
+const directlyAfterCall = /\b(call|dial|ring|(?<!(the|your) )phone)(\W+\d+\W+or)? \**$/i;
+const timeOrCount =
+  /^\d\d(:\d|(([-–]| or | to )\d+)? (seconds|minutes|hours|days|times|people|friends)\b)/i;
 
 const lettered = /\b(1\W?)?\d00(\W?\d{3})?[ -]?[A-Z]{3,}(-[A-Z]+)*/g;
 const tripled = /\btriple\W(zero|one|nine)\b/gi;
@@ -44,8 +43,8 @@ function isEverydayNumber(number: string, before: string, after: string): boolea
 }
 
 function isPhoneNumber(number: string, before: string, after: string): boolean {
-  if (toldToDial.test(before) && /^\d\d/.test(number)) return true;
-  if (toldToRing.test(before) && /^\d\d$/.test(number)) return countsNothing.test(after);
+  const mayBeShortCode = /^\d\d/.test(number) && !timeOrCount.test(number + after);
+  if (directlyAfterCall.test(before) && mayBeShortCode) return true;
   if (toldToCall.test(before) && /^\d{3}/.test(number)) return true;
   return longEnoughToDial.test(number) && !isEverydayNumber(number, before, after);
 }
