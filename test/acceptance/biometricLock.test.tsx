@@ -3,49 +3,16 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { readSettings } from '../../app/src/db/settings';
 import { showFailure } from '../../app/src/ui/toast';
 import { fakeBiometrics } from '../fakes/fakePrompts';
-import { leaveAppFor, press, setOnline, setSwitch, type } from '../support/actions';
+import { leaveAppFor, press, setOnline } from '../support/actions';
+import { CONTENT, turnLockOn } from '../support/lock';
 import { relaunch } from '../support/renderApp';
 import { openSettings } from '../support/settings';
-import { plainFilesOn } from '../support/transfer';
 import { bodiesOn } from '../support/twoPhones';
 
 const LOCKED = 'Self Care is locked';
-const CONTENT = 'Biometric lock';
 
 function pressSystemBack() {
   return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-}
-
-/** The lock is on, and from here on whoever holds the phone fails its prompt. */
-async function turnLockOn(options) {
-  const phone = await openSettings(options);
-  await setSwitch(CONTENT, true);
-  await waitFor(async () => expect(await phone.preferenceStore.read()).toContain('"hasLock":true'));
-  phone.biometrics.answer = false;
-  return phone;
-}
-
-/** Starts to sign out, and leaves the question on screen. Gives a way to answer it. */
-async function leaveSignOutOpen({ dialogs }) {
-  const answer = Promise.withResolvers();
-  dialogs.confirm = jest.fn(() => answer.promise);
-  await press('Sign out');
-  await waitFor(() => expect(dialogs.confirm).toHaveBeenCalled());
-  return (isSure) => act(async () => answer.resolve(isSure));
-}
-
-async function shareBrief() {
-  await press('Back');
-  await press(/A brief for therapy/);
-  await type('What I want to bring up', 'Sleep');
-  await press('See the brief');
-  await press('Share as a PDF');
-}
-
-async function leaveShareSheetOpen(phone) {
-  phone.sharing.shareFile = jest.fn(() => new Promise(() => {}));
-  await shareBrief();
-  await waitFor(() => expect(phone.sharing.shareFile).toHaveBeenCalled());
 }
 
 test('after 90 seconds away, the app asks before it shows anything', async () => {
@@ -197,74 +164,7 @@ test('a region chosen while locked is kept as the member’s own', async () => {
   await waitFor(async () => expect((await readSettings(phone.db)).regionCode).toBe('IE'));
 });
 
-test('a question that was left open cannot be answered yes above the lock', async () => {
-  const phone = await turnLockOn();
-  const answer = await leaveSignOutOpen(phone);
-  await leaveAppFor(phone, { seconds: 90 });
-
-  await answer(true);
-
-  expect(await phone.secureStore.read('session')).not.toBeNull();
-});
-
-test('a question that was left open can be answered after unlocking', async () => {
-  const phone = await turnLockOn();
-  const answer = await leaveSignOutOpen(phone);
-  await leaveAppFor(phone, { seconds: 90 });
-  phone.biometrics.answer = true;
-  await press('Unlock');
-  await screen.findByText(CONTENT);
-
-  await answer(true);
-
-  expect(await screen.findByText('Not for emergencies')).toBeOnTheScreen();
-});
-
-test('a PDF that is ready only once the member has left opens no share sheet', async () => {
-  const phone = await turnLockOn();
-  const { write } = phone.pdf;
-  const made = Promise.withResolvers();
-  phone.pdf.write = (...args) => made.promise.then(() => write(...args));
-  await shareBrief();
-
-  await act(async () => phone.appState.set('background'));
-  await act(async () => made.resolve());
-  await act(async () => phone.appState.set('active'));
-
-  expect(await screen.findByText(/Nothing was shared/)).toBeOnTheScreen();
-  expect(phone.sharing.shared).toEqual([]);
-});
-
-test('a share sheet keeps its file through half a minute away', async () => {
-  const phone = await turnLockOn();
-  await leaveShareSheetOpen(phone);
-
-  await leaveAppFor(phone, { seconds: 30 });
-
-  expect(plainFilesOn(phone)).toHaveLength(1);
-});
-
-if (Platform.OS === 'ios') {
-  test('a share sheet that was left open has no file to send above the lock', async () => {
-    const phone = await turnLockOn();
-    await leaveShareSheetOpen(phone);
-
-    await leaveAppFor(phone, { seconds: 90 });
-
-    expect(plainFilesOn(phone)).toEqual([]);
-  });
-}
-
 if (Platform.OS === 'android') {
-  test('the lock leaves a shared file for the app that is still reading it', async () => {
-    const phone = await turnLockOn();
-    await leaveShareSheetOpen(phone);
-
-    await leaveAppFor(phone, { seconds: 90 });
-
-    expect(plainFilesOn(phone)).toHaveLength(1);
-  });
-
   test('Back, pressed twice after cancelling the prompt, leaves the app locked', async () => {
     const phone = await turnLockOn();
     await leaveAppFor(phone, { seconds: 90 });
